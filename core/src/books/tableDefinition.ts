@@ -1,0 +1,43 @@
+import { hasPermission, type Permission } from '../permissions';
+import type { Member } from '../team/tables';
+
+export type StringField<Row> = {
+  [Field in keyof Row]-?: Row[Field] extends string | null ? Field : never;
+}[keyof Row] &
+  keyof Row &
+  string;
+
+/** A field that some roles never receive is optional in its row type. */
+export type RestrictedField<Row> = {
+  [Field in keyof Row]-?: undefined extends Row[Field] ? Field : never;
+}[keyof Row];
+
+/** Which rows a snapshot contains and a device keeps. */
+export type Retention<Field extends string = string> =
+  | { type: 'all' }
+  /** `field` is an Instant or a Day. A row whose `field` is null is still open and always kept. */
+  | { type: 'recent'; field: Field; days: number; maxRows?: number }
+  | { type: 'withParent'; parentKind: string; parentIdField: Field };
+
+export interface TableDefinition<Row> {
+  /** Rows of an append-only table never change after the record that wrote them. */
+  isAppendOnly: boolean;
+  retention: Retention<StringField<Row>>;
+  isVisible(viewer: Member, row: Row): boolean;
+  getHiddenFields?(viewer: Member, row: Row): readonly RestrictedField<Row>[];
+}
+
+export function allowEveryone(): boolean {
+  return true;
+}
+
+export function allowPermission(permission: Permission): (viewer: Member) => boolean {
+  return (viewer) => hasPermission(viewer, permission);
+}
+
+export function restrictFields<Field extends string>(
+  permission: Permission,
+  fields: readonly Field[]
+): (viewer: Member) => readonly Field[] {
+  return (viewer) => (hasPermission(viewer, permission) ? [] : fields);
+}

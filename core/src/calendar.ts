@@ -1,0 +1,86 @@
+// Days and hours in a bakery's time zone, independent of the host's zone.
+import { DateTime, IANAZone } from 'luxon';
+
+/** UTC in the form of `Date.toISOString`, so that string order is time order. */
+export type Instant = string;
+
+/** YYYY-MM-DD in the bakery's time zone. */
+export type Day = string;
+
+/** Both ends are inclusive. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export const DEFAULT_TIME_ZONE = 'Africa/Lagos';
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// An offset lookup goes through Intl and costs more than the rest of a sale. Zones change offset
+// only on quarter hours, so one lookup serves a whole interval.
+const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
+const OFFSET_CACHE_CAPACITY = 10_000;
+const offsetCache = new Map<string, number>();
+
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  const key = `${timeZone}:${Math.floor(epochMs / OFFSET_INTERVAL_MS)}`;
+  let offsetMs = offsetCache.get(key);
+  if (offsetMs === undefined) {
+    if (offsetCache.size >= OFFSET_CACHE_CAPACITY) offsetCache.clear();
+    offsetMs = IANAZone.create(timeZone).offset(epochMs) * MINUTE_MS;
+    offsetCache.set(key, offsetMs);
+  }
+  return offsetMs;
+}
+
+export function toInstant(epochMs: number): Instant {
+  return new Date(epochMs).toISOString();
+}
+
+/** Returns a Date whose UTC fields show the local time in `timeZone`. */
+function shiftToZone(instant: Instant, timeZone: string): Date {
+  const epochMs = Date.parse(instant);
+  return new Date(epochMs + getOffsetMs(epochMs, timeZone));
+}
+
+export function getLocalDay(instant: Instant, timeZone: string): Day {
+  return shiftToZone(instant, timeZone).toISOString().slice(0, 10);
+}
+
+export function getLocalHour(instant: Instant, timeZone: string): number {
+  return shiftToZone(instant, timeZone).getUTCHours();
+}
+
+export function getDayStart(day: Day, timeZone: string): Instant {
+  return toInstant(DateTime.fromISO(day, { zone: timeZone }).toMillis());
+}
+
+export function addDays(day: Day, dayCount: number): Day {
+  return toInstant(Date.parse(day) + dayCount * DAY_MS).slice(0, 10);
+}
+
+export function isDayInRange(day: Day, range: DayRange): boolean {
+  return day >= range.from && day <= range.to;
+}
+
+// For this locale Luxon uses its own month and weekday names instead of the phone's.
+const FORMAT_OPTIONS = { zone: 'utc', locale: 'en-US' };
+
+const DAY_FORMATS = {
+  weekday: 'cccc',
+  short: 'd LLL',
+  withWeekday: 'ccc d LLL',
+  withYear: 'd LLL yyyy',
+} as const;
+
+export function formatDay(day: Day, format: keyof typeof DAY_FORMATS): string {
+  return DateTime.fromISO(day, FORMAT_OPTIONS).toFormat(DAY_FORMATS[format]);
+}
+
+/** Formats as "5:10 am". */
+export function formatTime(instant: Instant, timeZone: string): string {
+  const localTime = DateTime.fromJSDate(shiftToZone(instant, timeZone), FORMAT_OPTIONS);
+  return localTime.toFormat('h:mm a').toLowerCase();
+}

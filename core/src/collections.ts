@@ -1,0 +1,30 @@
+// Array helpers that Hermes does not provide.
+
+export function groupBy<Element, Key>(
+  elements: readonly Element[],
+  getKey: (element: Element) => Key
+): Map<Key, Element[]> {
+  const groups = new Map<Key, Element[]>();
+  for (const element of elements) {
+    const key = getKey(element);
+    const group = groups.get(key);
+    if (group) group.push(element);
+    else groups.set(key, [element]);
+  }
+  return groups;
+}
+
+/** Returns a copy in ascending order of the first key, then the next. The sort is stable. */
+export function sortBy<Element>(
+  elements: readonly Element[],
+  ...keySelectors: ((element: Element) => string | number | bigint)[]
+): Element[] {
+  return [...elements].sort((left, right) => {
+    for (const getKey of keySelectors) {
+      const leftKey = getKey(left);
+      const rightKey = getKey(right);
+      if (leftKey !== rightKey) return leftKey < rightKey ? -1 : 1;
+    }
+    return 0;
+  });
+}

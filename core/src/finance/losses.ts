@@ -1,0 +1,32 @@
+import { deriveRowId } from '../ids';
+import { toMoney } from '../money';
+import type { RuleContext } from '../records/recordDefinition';
+import type { StampedMovement } from '../stock/movements';
+import type { MovementType } from '../stock/tables';
+import type { Loss, LossKind } from './tables';
+
+const LOSS_KIND_BY_MOVEMENT_TYPE: Partial<Record<MovementType, LossKind>> = {
+  adjust: 'count',
+  issue: 'issued',
+  waste: 'waste',
+};
+
+/** `key` must be unique and stable within the record. A zero amount writes nothing. */
+export function postLoss(
+  context: RuleContext,
+  key: string,
+  loss: Omit<Loss, 'id' | 'createdAt'>
+): void {
+  if (loss.amount === 0) return;
+  const id = deriveRowId(context.recordId, `loss:${key}`);
+  context.books.putRow('loss', { id, ...loss, createdAt: context.at });
+}
+
+export function postMovementLoss(context: RuleContext, movement: StampedMovement): void {
+  const kind = LOSS_KIND_BY_MOVEMENT_TYPE[movement.type];
+  // A shortfall stands in for a receipt that nobody has entered yet, so it is no gain.
+  if (!kind || movement.cause === 'shortfall') return;
+  const { outletId, itemId, refId, userId } = movement;
+  const amount = toMoney(-movement.value);
+  postLoss(context, movement.id, { kind, amount, outletId, itemId, refId, userId });
+}

@@ -1,0 +1,84 @@
+// How each ledger row adds to the totals. Posting and rebuilding both go through this module.
+import { requireSafeInteger } from '../arithmetic';
+import type { WritableBooks } from '../books/books';
+import type { Row } from '../books/tables';
+import { getLocalDay, getLocalHour, type Day, type Instant } from '../calendar';
+import { convertQuantityToUnits } from '../quantity';
+import { TOTAL_MEASURES, type Measures, type TotalKind } from './tables';
+
+export const LEDGER_KINDS = ['sale', 'saleLine', 'payment', 'movement', 'expense', 'loss'] as const;
+export type LedgerKind = (typeof LEDGER_KINDS)[number];
+
+type Dimensions<Kind extends TotalKind> = Omit<Row<Kind>, 'id' | keyof Measures<Kind>>;
+
+/** A total's id joins its dimension values: the day, the outlet, then any other. */
+function addToTotal<Kind extends TotalKind>(
+  books: WritableBooks,
+  kind: Kind,
+  dimensions: Dimensions<Kind>,
+  increments: Partial<Measures<Kind>>
+): void {
+  const id = Object.values(dimensions).join(':');
+  const previous = books.getRow(kind, id) as Measures<Kind> | undefined;
+  const measures: readonly (keyof Measures<Kind>)[] = TOTAL_MEASURES[kind];
+  const total: Record<string, unknown> = { id, ...dimensions };
+  for (const measure of measures) {
+    total[measure] = requireSafeInteger((previous?.[measure] ?? 0) + (increments[measure] ?? 0));
+  }
+  books.putRow(kind, total as unknown as Row<Kind>);
+}
+
+function getDayAndOutlet(
+  row: { createdAt: Instant; outletId: string },
+  timeZone: string
+): { day: Day; outletId: string } {
+  return { day: getLocalDay(row.createdAt, timeZone), outletId: row.outletId };
+}
+
+const ACCUMULATORS: {
+  [Kind in LedgerKind]: (books: WritableBooks, row: Row<Kind>, timeZone: string) => void;
+} = {
+  sale(books, sale, timeZone) {
+    const dimensions = getDayAndOutlet(sale, timeZone);
+    const hour = getLocalHour(sale.createdAt, timeZone);
+    addToTotal(books, 'dailyTotal', dimensions, { sales: sale.total });
+    addToTotal(books, 'hourlyTotal', { ...dimensions, hour }, { count: 1, revenue: sale.total });
+  },
+
+  saleLine(books, line, timeZone) {
+    const { itemId, amount: revenue, cost: cogs } = line;
+    const dimensions = getDayAndOutlet(line, timeZone);
+    const units = convertQuantityToUnits(line.qty);
+    addToTotal(books, 'dailyTotal', dimensions, { cogs });
+    addToTotal(books, 'productTotal', { ...dimensions, itemId }, { units, revenue, cogs });
+  },
+
+  payment(books, payment, timeZone) {
+    const increments = { [payment.method]: payment.amount, cashIn: payment.amount };
+    addToTotal(books, 'dailyTotal', getDayAndOutlet(payment, timeZone), increments);
+  },
+
+  movement(books, movement, timeZone) {
+    if (movement.type !== 'receive' || movement.cause === 'opening') return;
+    const increments = { purchases: movement.value };
+    addToTotal(books, 'dailyTotal', getDayAndOutlet(movement, timeZone), increments);
+  },
+
+  expense(books, { date, outletId, amount }) {
+    addToTotal(books, 'dailyTotal', { day: date, outletId }, { expenses: amount });
+  },
+
+  loss(books, loss, timeZone) {
+    const increments = { [`${loss.kind}Loss`]: loss.amount };
+    addToTotal(books, 'dailyTotal', getDayAndOutlet(loss, timeZone), increments);
+  },
+};
+
+export function addLedgerRowToTotals<Kind extends LedgerKind>(
+  books: WritableBooks,
+  kind: Kind,
+  row: Row<Kind>,
+  timeZone: string
+): void {
+  ACCUMULATORS[kind](books, row, timeZone);
+}

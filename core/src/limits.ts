@@ -1,0 +1,17 @@
+/** Upper bounds on input. Forms and the server enforce the same values. */
+export const LIMITS = {
+  recordsPerPush: 500,
+  linesPerRecord: 200,
+  paymentsPerSale: 10,
+  nameLength: 120,
+  unitNameLength: 40,
+  noteLength: 500,
+  deviceIdLength: 100,
+  receiptNumberLength: 24,
+  /** In kobo: ₦10 billion. */
+  money: 1_000_000_000_000,
+  /** In thousandths of a recipe unit: 10,000 tonnes. */
+  quantity: 10_000_000_000_000,
+  units: 10_000_000,
+  batches: 10_000,
+} as const;

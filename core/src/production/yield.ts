@@ -1,0 +1,42 @@
+import { scaleInteger, sumBy } from '../arithmetic';
+import { formatDecimal } from '../decimal';
+import { toMoney, type Money } from '../money';
+import { convertUnitsToQuantity } from '../quantity';
+import { calculateValue } from '../unitCost';
+import { getFrozenUnitCost } from './outputs';
+import type { RunOutput } from './tables';
+
+export type YieldStatus = 'good' | 'amber' | 'red';
+
+export interface Yield {
+  expected: number;
+  actual: number;
+  status: YieldStatus;
+}
+
+const AMBER_BELOW_PERCENT = 95;
+const RED_BELOW_PERCENT = 85;
+
+/** Compares in integers, so that 94.96% is amber although it displays as 95%. */
+function getYieldStatus(actual: number, expected: number): YieldStatus {
+  if (actual * 100 < expected * RED_BELOW_PERCENT) return 'red';
+  return actual * 100 < expected * AMBER_BELOW_PERCENT ? 'amber' : 'good';
+}
+
+export function calculateYield(outputs: readonly Pick<RunOutput, 'expected' | 'actual'>[]): Yield {
+  const expected = sumBy(outputs, (output) => output.expected);
+  const actual = sumBy(outputs, (output) => output.actual ?? 0);
+  return { expected, actual, status: getYieldStatus(actual, expected) };
+}
+
+/** Formats as "92.9%". */
+export function formatYield({ actual, expected }: Yield): string {
+  return `${formatDecimal(scaleInteger(actual, 1000, expected), 1)}%`;
+}
+
+/** The part of the output's cost share that became no stock. Extra units make it negative. */
+export function calculateYieldLoss(output: RunOutput): Money {
+  const unitCost = getFrozenUnitCost(output);
+  const packedValue = calculateValue(convertUnitsToQuantity(output.actual ?? 0), unitCost);
+  return toMoney(unitCost.amount - packedValue);
+}

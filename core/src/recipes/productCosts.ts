@@ -1,0 +1,60 @@
+// Until its first packed run, a product costs what its recipe costs.
+import { requireRow, type Books } from '../books/books';
+import type { DraftBooks } from '../books/draftBooks';
+import { sortBy } from '../collections';
+import type { RuleContext } from '../records/recordDefinition';
+import { addCostVersion } from '../stock/costs';
+import type { Item } from '../stock/tables';
+import { isSameUnitCost, type UnitCost } from '../unitCost';
+import { getRecipeContent, listRecipesWithItem } from './content';
+import { calculateRecipeCost } from './costing';
+
+/** Uses the most recently saved active recipe. Null if there is none or its cost is unknown. */
+function calculateProductCost(books: Books, productId: string): UnitCost | null {
+  const recipe = sortBy(
+    listRecipesWithItem(books, productId).filter(({ active }) => active),
+    ({ effectiveAt }) => effectiveAt,
+    ({ id }) => id
+  ).at(-1);
+  if (!recipe) return null;
+  const cost = calculateRecipeCost(books, getRecipeContent(books, recipe.id));
+  const output = cost.outputs.find(({ itemId }) => itemId === productId);
+  return output && cost.isComplete ? output.unitCost : null;
+}
+
+function hasCostOrPriceChanged(before: Item | undefined, after: Item): boolean {
+  if (!before) return false;
+  return (
+    before.retailPrice !== after.retailPrice || !isSameUnitCost(before.unitCost, after.unitCost)
+  );
+}
+
+function listAffectedProductIds(books: DraftBooks): Set<string> {
+  const repricedRecipes = books
+    .listWrittenRows('item')
+    .filter((item) => hasCostOrPriceChanged(books.base.getRow('item', item.id), item))
+    .flatMap((item) => listRecipesWithItem(books, item.id));
+  // The base's outputs include any product that this record removed from a recipe.
+  const outputs = [...books.listWrittenRows('recipe'), ...repricedRecipes].flatMap(({ id }) => [
+    ...books.base.findRows('recipeOutput', 'recipeId', id),
+    ...books.findRows('recipeOutput', 'recipeId', id),
+  ]);
+  return new Set(outputs.map((output) => output.productItemId));
+}
+
+export function updateProductCosts(context: RuleContext): void {
+  const { books, at } = context;
+  for (const productId of listAffectedProductIds(books)) {
+    const product = requireRow(books, 'item', productId);
+    if (product.costSource === 'run') continue;
+
+    const unitCost = calculateProductCost(books, productId);
+    const previousRecipeCost = product.costSource === 'recipe' ? product.unitCost : null;
+    if (isSameUnitCost(unitCost, previousRecipeCost)) continue;
+
+    // The figure comes from current prices, so even a late record supersedes the previous one.
+    const previousAt = product.costEffectiveAt ?? at;
+    const effectiveAt = previousAt > at ? previousAt : at;
+    addCostVersion(context, productId, { unitCost, source: 'recipe', effectiveAt });
+  }
+}

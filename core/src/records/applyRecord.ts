@@ -1,0 +1,95 @@
+// Turns a record into row changes. Devices and the server both call this function.
+import { UnsafeIntegerError } from '../arithmetic';
+import { requireRow, type Books } from '../books/books';
+import { DraftBooks } from '../books/draftBooks';
+import type { RowChange } from '../books/tables';
+import { postMovementLoss } from '../finance/losses';
+import { addLedgerRowToTotals, LEDGER_KINDS } from '../finance/totals';
+import { hasPermission } from '../permissions';
+import { updateProductCosts } from '../recipes/productCosts';
+import { flagRecord } from '../review/flagRecord';
+import { stampRemainingMovements } from '../stock/movements';
+import type { Member } from '../team/tables';
+import type { RecordEnvelope } from './envelope';
+import {
+  requirePermission,
+  type Override,
+  type RecordDefinition,
+  type RuleContext,
+} from './recordDefinition';
+import { parseOrRefuse, Refusal, type RefusalReason } from './refusal';
+import { isRecordType, RECORD_DEFINITIONS } from './registry';
+
+export interface ApplyOptions extends Pick<RuleContext, 'author' | 'at' | 'sequence' | 'isLate'> {
+  bakeryId: string;
+  /** True on the server and on devices whose member may read finance. Enables the cost step. */
+  hasFullBooks: boolean;
+}
+
+export type ApplyResult = { ok: true; changes: RowChange[] } | { ok: false; reason: RefusalReason };
+
+function getDefinition(type: string): RecordDefinition {
+  if (isRecordType(type)) return RECORD_DEFINITIONS[type];
+  throw new Refusal('invalid_record', { problem: `type: Unknown record type "${type}"` });
+}
+
+function getOverride(record: RecordEnvelope, author: Member): Override | null {
+  if (!record.override || !hasPermission(author, 'supervise')) return null;
+  return { reason: record.override, approvedBy: author.userId };
+}
+
+/** The part of the cost step that every record type shares. */
+function applyCommonCosts(context: RuleContext): void {
+  const { books, bakery } = context;
+  for (const movement of stampRemainingMovements(context)) postMovementLoss(context, movement);
+  updateProductCosts(context);
+  for (const kind of LEDGER_KINDS) {
+    for (const row of books.listWrittenRows(kind)) {
+      addLedgerRowToTotals(books, kind, row, bakery.timeZone);
+    }
+  }
+}
+
+function runRules(books: Books, record: RecordEnvelope, options: ApplyOptions): RowChange[] {
+  const { author, at, sequence, isLate } = options;
+  const definition = getDefinition(record.type);
+  requirePermission(author, definition.permission);
+  const data = parseOrRefuse(definition.schema, record.data);
+  const context: RuleContext = {
+    books: new DraftBooks(books),
+    bakery: requireRow(books, 'bakery', options.bakeryId),
+    author,
+    recordId: record.id,
+    recordType: record.type,
+    deviceId: record.deviceId,
+    at,
+    sequence,
+    override: getOverride(record, author),
+    isLate,
+  };
+
+  definition.checkAndMove(context, data);
+  if (context.override) flagRecord(context, { code: 'override', ...context.override });
+  if (options.hasFullBooks) {
+    definition.applyCosts?.(context, data);
+    applyCommonCosts(context);
+  }
+  return context.books.listChanges();
+}
+
+/** Computes the record's changes, or the reason to refuse it. Never writes to `books`. */
+export function applyRecord(
+  books: Books,
+  record: RecordEnvelope,
+  options: ApplyOptions
+): ApplyResult {
+  try {
+    return { ok: true, changes: runRules(books, record, options) };
+  } catch (error) {
+    if (error instanceof Refusal) return { ok: false, reason: error.reason };
+    if (error instanceof UnsafeIntegerError) {
+      return { ok: false, reason: { code: 'amount_too_large', problem: error.message } };
+    }
+    throw error;
+  }
+}

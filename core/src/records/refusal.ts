@@ -1,0 +1,88 @@
+import type { z } from 'zod';
+
+import type { Money } from '../money';
+import type { Permission, Role } from '../permissions';
+import type { RunStage } from '../production/tables';
+import type { Quantity } from '../quantity';
+import { describeSchemaError } from '../schemas';
+
+/**
+ * The closed list of reasons to refuse a record. The details go back to the record's author, so
+ * they hold nothing that the author's role may not see.
+ */
+export interface RefusalDetails {
+  invalid_record: { problem: string };
+  id_conflict: { id: string };
+  forbidden: { role: Role; permission: Permission };
+  wrong_outlet: { outletId: string };
+  not_found: { kind: string; id: string };
+  amount_too_large: { problem: string };
+  insufficient_stock: { itemId: string; outletId: string; available: Quantity; required: Quantity };
+  item_archived: { itemId: string };
+  recipe_unit_locked: { itemId: string };
+  category_locked: { itemId: string };
+  product_not_in_pieces: { itemId: string };
+  not_a_product: { itemId: string };
+  not_a_material: { itemId: string };
+  batch_too_small: { itemId: string; batches: number };
+  wrong_stage: { runId: string; stage: RunStage };
+  run_not_packed: { runId: string };
+  already_packed: { runId: string };
+  outputs_mismatch: { runId: string };
+  price_mismatch: { itemId: string; unitPrice: Money; listedPrice: Money | null };
+  payments_mismatch: { total: Money; paid: Money };
+  tender_too_low: { cashTendered: Money; cashDue: Money };
+}
+
+export type RefusalCode = keyof RefusalDetails;
+
+export type RefusalReason = {
+  [Code in RefusalCode]: { code: Code } & RefusalDetails[Code];
+}[RefusalCode];
+
+const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
+  invalid_record: 'The record does not match its schema',
+  id_conflict: 'The id belongs to a record with different content',
+  forbidden: 'The role lacks the permission',
+  wrong_outlet: 'The member is assigned to a different outlet',
+  not_found: 'A referenced row does not exist',
+  amount_too_large: 'A computed amount exceeds the safe integer range',
+  insufficient_stock: 'The outlet holds less than the required quantity',
+  item_archived: 'The item is archived',
+  recipe_unit_locked: 'recipeUnit cannot change once movements or recipes refer to the item',
+  category_locked: 'An item in use cannot change between material and finished product',
+  product_not_in_pieces: 'A finished item must have recipeUnit "piece"',
+  not_a_product: 'The item must be in category "finished"',
+  not_a_material: 'The item must be in category "raw" or "packaging"',
+  batch_too_small: 'The expected units of an output round to zero',
+  wrong_stage: "The run's stage does not allow this record",
+  run_not_packed: 'run.pack must precede the stage "ready"',
+  already_packed: 'The run is already packed',
+  outputs_mismatch: "outputs must list exactly the run's products",
+  price_mismatch: "unitPrice differs from the item's price",
+  payments_mismatch: 'The payments do not add up to the total',
+  tender_too_low: 'cashTendered is less than the cash payment',
+};
+
+/** Describes a refusal for API clients. The app words it for people from the code and details. */
+export function describeRefusal({ code, ...details }: RefusalReason): string {
+  const values = Object.entries(details).map(([name, value]) => `${name}: ${value}`);
+  return `${REFUSAL_SUMMARIES[code]} (${values.join(', ')})`;
+}
+
+/** Thrown by a rule. `applyRecord` catches it and discards the record's writes. */
+export class Refusal<Code extends RefusalCode = RefusalCode> extends Error {
+  readonly reason: RefusalReason;
+
+  constructor(code: Code, details: RefusalDetails[Code]) {
+    const reason = { code, ...details } as RefusalReason;
+    super(describeRefusal(reason));
+    this.reason = reason;
+  }
+}
+
+export function parseOrRefuse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw new Refusal('invalid_record', { problem: describeSchemaError(result.error) });
+}

@@ -1,0 +1,39 @@
+// The registry of record types.
+import type { z } from 'zod';
+
+import { addExpense } from '../finance/addExpense';
+import { advanceRun } from '../production/advanceRun';
+import { packRun } from '../production/packRun';
+import { startRun } from '../production/startRun';
+import { saveRecipe } from '../recipes/saveRecipe';
+import { makeSale } from '../sales/makeSale';
+import { adjustStock } from '../stock/adjustStock';
+import { receiveStock } from '../stock/receiveStock';
+import { saveItem } from '../stock/saveItem';
+import { saveOutlet } from '../team/saveOutlet';
+
+export const RECORD_DEFINITIONS = {
+  'outlet.save': saveOutlet,
+  'item.save': saveItem,
+  'stock.receive': receiveStock,
+  'stock.adjust': adjustStock,
+  'recipe.save': saveRecipe,
+  'run.start': startRun,
+  'run.advance': advanceRun,
+  'run.pack': packRun,
+  'sale.make': makeSale,
+  'expense.add': addExpense,
+};
+
+export type RecordType = keyof typeof RECORD_DEFINITIONS;
+
+export const RECORD_TYPES = Object.keys(RECORD_DEFINITIONS) as RecordType[];
+
+/** The `data` of a record as it is sent. */
+export type RecordData<Type extends RecordType> = z.input<
+  (typeof RECORD_DEFINITIONS)[Type]['schema']
+>;
+
+export function isRecordType(type: string): type is RecordType {
+  return Object.hasOwn(RECORD_DEFINITIONS, type);
+}

@@ -1,0 +1,17 @@
+import { deriveRowId } from '../ids';
+import type { RuleContext } from '../records/recordDefinition';
+import type { FlagReason } from './tables';
+
+/** Lists the current record in Review. `key` tells apart several flags with the same code. */
+export function flagRecord(context: RuleContext, reason: FlagReason, key = ''): void {
+  context.books.putRow('reviewFlag', {
+    id: deriveRowId(context.recordId, `flag:${reason.code}:${key}`),
+    recordId: context.recordId,
+    recordType: context.recordType,
+    reason,
+    userId: context.author.userId,
+    createdAt: context.at,
+    settledAt: null,
+    settledBy: null,
+  });
+}

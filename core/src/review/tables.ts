@@ -1,0 +1,68 @@
+import { allowPermission, type TableDefinition } from '../books/tableDefinition';
+import type { Instant } from '../calendar';
+import type { Money } from '../money';
+import { hasPermission } from '../permissions';
+import type { Quantity } from '../quantity';
+import type { RefusalReason } from '../records/refusal';
+
+/** Why an accepted record needs a Manager's attention. */
+export type FlagReason =
+  | { code: 'override'; reason: string; approvedBy: string }
+  | { code: 'shortfall'; itemId: string; outletId: string; qty: Quantity }
+  | { code: 'oversold'; itemId: string; outletId: string; qty: Quantity }
+  | { code: 'unlisted_price'; itemId: string; unitPrice: Money }
+  | { code: 'conflicting_pack'; runId: string; outputs: { itemId: string; units: number }[] };
+
+interface ReviewEntry {
+  id: string;
+  recordType: string;
+  userId: string;
+  createdAt: Instant;
+  settledAt: Instant | null;
+  settledBy: string | null;
+}
+
+export interface ReviewFlag extends ReviewEntry {
+  recordId: string;
+  reason: FlagReason;
+}
+
+/** A record that the server refused. Its `id` is the record's. */
+export interface Rejection extends ReviewEntry {
+  /** The record's `data` as sent. It is JSON text because it may match no schema. */
+  dataJson: string;
+  reason: RefusalReason;
+}
+
+export type VersionedField = 'retailPrice' | 'wholesalePrice' | 'factor';
+
+/** One dated value of a field. The versions of a field are also its change log. */
+export interface FieldVersion {
+  id: string;
+  subjectId: string;
+  field: VersionedField;
+  value: number | string | boolean | null;
+  effectiveAt: Instant;
+  sequence: number;
+  userId: string;
+}
+
+const reviewFlag: TableDefinition<ReviewFlag> = {
+  isAppendOnly: false,
+  retention: { type: 'recent', field: 'settledAt', days: 7, maxRows: 100 },
+  isVisible: allowPermission('supervise'),
+};
+
+const rejection: TableDefinition<Rejection> = {
+  isAppendOnly: false,
+  retention: { type: 'recent', field: 'settledAt', days: 7, maxRows: 100 },
+  isVisible: (viewer, row) => viewer.userId === row.userId || hasPermission(viewer, 'supervise'),
+};
+
+const fieldVersion: TableDefinition<FieldVersion> = {
+  isAppendOnly: true,
+  retention: { type: 'recent', field: 'effectiveAt', days: 30, maxRows: 200 },
+  isVisible: allowPermission('supervise'),
+};
+
+export const reviewTables = { reviewFlag, rejection, fieldVersion };

@@ -1,0 +1,27 @@
+import type { Books } from '../books/books';
+import { sumQuantity, ZERO_QUANTITY, type Quantity } from '../quantity';
+import type { Item } from './tables';
+
+export function getStockLevelId(itemId: string, outletId: string): string {
+  return `${itemId}:${outletId}`;
+}
+
+export function getOutletStock(books: Books, itemId: string, outletId: string): Quantity {
+  return books.getRow('stockLevel', getStockLevelId(itemId, outletId))?.qty ?? ZERO_QUANTITY;
+}
+
+export function getTotalStock(books: Books, itemId: string): Quantity {
+  return sumQuantity(books.findRows('stockLevel', 'itemId', itemId), (level) => level.qty);
+}
+
+/** The first movement of an item creates a stock level, and no rule removes one. */
+export function hasStockHistory(books: Books, itemId: string): boolean {
+  return books.findRows('stockLevel', 'itemId', itemId).length > 0;
+}
+
+/** A reorder level of zero turns the warning off. */
+export function isLowStock(books: Books, item: Item): boolean {
+  return (
+    !item.archived && item.reorderLevel > 0 && getTotalStock(books, item.id) < item.reorderLevel
+  );
+}

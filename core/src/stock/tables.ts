@@ -1,0 +1,161 @@
+import { allowPermission, type TableDefinition } from '../books/tableDefinition';
+import type { Instant } from '../calendar';
+import type { Money } from '../money';
+import { canAccessOutlet, hasPermission } from '../permissions';
+import type { ItemUnits, Quantity } from '../quantity';
+import type { Member } from '../team/tables';
+import type { UnitCost } from '../unitCost';
+
+export const ITEM_CATEGORIES = ['raw', 'packaging', 'finished'] as const;
+export type ItemCategory = (typeof ITEM_CATEGORIES)[number];
+
+export type CostSource = 'edit' | 'receipt' | 'recipe' | 'run';
+
+export interface Item extends ItemUnits {
+  id: string;
+  name: string;
+  category: ItemCategory;
+  reorderLevel: Quantity;
+  photoUrl: string | null;
+  archived: boolean;
+  retailPrice?: Money | null;
+  wholesalePrice?: Money | null;
+  /** The current cost. Null means unknown, which is not the same as free. */
+  unitCost?: UnitCost | null;
+  /** `unitCost` rounded for display. Calculations never use it. */
+  costPerPurchaseUnit?: Money | null;
+  costSource?: CostSource | null;
+  costEffectiveAt?: Instant | null;
+}
+
+export interface CostVersion {
+  id: string;
+  itemId: string;
+  isProduct: boolean;
+  unitCost: UnitCost | null;
+  source: CostSource;
+  effectiveAt: Instant;
+  sequence: number;
+  userId: string;
+}
+
+/** The sum of an item's movements at one outlet. */
+export interface StockLevel {
+  id: string;
+  itemId: string;
+  outletId: string;
+  isProduct: boolean;
+  qty: Quantity;
+}
+
+export const MOVEMENT_TYPES = [
+  'receive',
+  'issue',
+  'adjust',
+  'waste',
+  'production_use',
+  'production_output',
+  'sale',
+  'return',
+  'dispatch_out',
+  'dispatch_in',
+] as const;
+
+export type MovementType = (typeof MOVEMENT_TYPES)[number];
+
+/** Separates movements of one type that the books treat differently. */
+export type MovementCause = 'opening' | 'shortfall';
+
+export interface Movement {
+  id: string;
+  itemId: string;
+  outletId: string;
+  isProduct: boolean;
+  type: MovementType;
+  cause: MovementCause | null;
+  qty: Quantity;
+  /** The outlet's stock of the item once this movement was posted. */
+  balanceAfter: Quantity;
+  unitCost?: UnitCost | null;
+  /** `qty` at `unitCost`, with the sign of `qty`. */
+  value?: Money;
+  /** The run, sale or other record that the movement belongs to. */
+  refId: string;
+  reason: string | null;
+  supplier: string | null;
+  userId: string;
+  createdAt: Instant;
+  /** Posting order: the record's sequence, then the index within that record. */
+  sequence: number;
+  ordinal: number;
+}
+
+/** A storekeeper's adjustment. It moves no stock until a Manager approves it. */
+export interface AdjustmentRequest {
+  id: string;
+  itemId: string;
+  outletId: string;
+  qty: Quantity;
+  reason: string;
+  status: 'pending' | 'approved' | 'declined';
+  userId: string;
+  createdAt: Instant;
+  decidedBy: string | null;
+  decidedAt: Instant | null;
+}
+
+export function isProduct(item: Pick<Item, 'category'>): boolean {
+  return item.category === 'finished';
+}
+
+/** Storekeepers see what materials cost to buy, but not what products cost to make. */
+export function canSeeCost(viewer: Member, isProductCost: boolean): boolean {
+  return hasPermission(viewer, isProductCost ? 'readFinance' : 'manageStock');
+}
+
+const COST_FIELDS = ['unitCost', 'costPerPurchaseUnit', 'costSource', 'costEffectiveAt'] as const;
+export const PRICE_FIELDS = ['retailPrice', 'wholesalePrice'] as const;
+
+const item: TableDefinition<Item> = {
+  isAppendOnly: false,
+  retention: { type: 'all' },
+  isVisible: (viewer, row) => isProduct(row) || hasPermission(viewer, 'readAllStock'),
+  getHiddenFields: (viewer, row) => [
+    ...(canSeeCost(viewer, isProduct(row)) ? [] : COST_FIELDS),
+    ...(hasPermission(viewer, 'sell') ? [] : PRICE_FIELDS),
+  ],
+};
+
+const costVersion: TableDefinition<CostVersion> = {
+  isAppendOnly: true,
+  retention: { type: 'recent', field: 'effectiveAt', days: 90, maxRows: 300 },
+  isVisible: (viewer, row) => canSeeCost(viewer, row.isProduct),
+};
+
+const stockLevel: TableDefinition<StockLevel> = {
+  isAppendOnly: false,
+  retention: { type: 'all' },
+  isVisible: (viewer, row) =>
+    row.isProduct ? canAccessOutlet(viewer, row.outletId) : hasPermission(viewer, 'readAllStock'),
+};
+
+const movement: TableDefinition<Movement> = {
+  isAppendOnly: true,
+  retention: { type: 'recent', field: 'createdAt', days: 30, maxRows: 500 },
+  // A run's inputs together with its outputs would reveal the recipe.
+  isVisible: (viewer, row) =>
+    hasPermission(viewer, 'manageStock') &&
+    (row.type !== 'production_output' || hasPermission(viewer, 'readRecipes')),
+  getHiddenFields: (viewer, row) => {
+    const isOwnReceipt = row.type === 'receive' && row.userId === viewer.userId;
+    return isOwnReceipt || canSeeCost(viewer, row.isProduct) ? [] : ['unitCost', 'value'];
+  },
+};
+
+const adjustmentRequest: TableDefinition<AdjustmentRequest> = {
+  isAppendOnly: false,
+  retention: { type: 'recent', field: 'decidedAt', days: 7, maxRows: 100 },
+  isVisible: allowPermission('manageStock'),
+};
+
+export const stockTables = { item, costVersion, stockLevel, movement, adjustmentRequest };

@@ -1,0 +1,43 @@
+import type { Books } from '../books/books';
+import { sumMoney, toMoney, ZERO_MONEY, type Money } from '../money';
+import { listUnpackedRuns } from '../production/stages';
+import { sumQuantity, type Quantity } from '../quantity';
+import { calculateValue } from '../unitCost';
+import type { Item, ItemCategory } from './tables';
+
+export interface ItemValuation {
+  itemId: string;
+  qty: Quantity;
+  value: Money;
+  /** Quantity by outlet id. */
+  outlets: Record<string, Quantity>;
+}
+
+export interface StockReport {
+  items: ItemValuation[];
+  totals: Record<ItemCategory | 'inProduction', Money>;
+}
+
+export function calculateItemValuation(books: Books, item: Item): ItemValuation {
+  const levels = books.findRows('stockLevel', 'itemId', item.id);
+  const qty = sumQuantity(levels, (level) => level.qty);
+  return {
+    itemId: item.id,
+    qty,
+    value: calculateValue(qty, item.unitCost),
+    outlets: Object.fromEntries(levels.map((level) => [level.outletId, level.qty])),
+  };
+}
+
+/** Values stock at current cost. Reads items, stock levels and runs in progress. */
+export function buildStockReport(books: Books): StockReport {
+  const inProduction = sumMoney(listUnpackedRuns(books), (run) => run.costTotal ?? 0);
+  const totals = { raw: ZERO_MONEY, packaging: ZERO_MONEY, finished: ZERO_MONEY, inProduction };
+  const items: ItemValuation[] = [];
+  for (const item of books.listRows('item')) {
+    const valuation = calculateItemValuation(books, item);
+    items.push(valuation);
+    totals[item.category] = toMoney(totals[item.category] + valuation.value);
+  }
+  return { items, totals };
+}

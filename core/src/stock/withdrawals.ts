@@ -1,0 +1,46 @@
+// Taking stock out of an outlet that may hold too little.
+import { toQuantity, type Quantity } from '../quantity';
+import type { RuleContext } from '../records/recordDefinition';
+import { Refusal } from '../records/refusal';
+import { flagRecord } from '../review/flagRecord';
+import { getOutletStock, getStockLevelId } from './levels';
+import { postMovement, type NewMovement, type StockLine } from './movements';
+import type { Movement } from './tables';
+
+function postShortfall(context: RuleContext, line: StockLine, qty: Quantity): void {
+  const { key, item, outletId } = line;
+  postMovement(context, {
+    key: `shortfall:${key}`,
+    item,
+    outletId,
+    qty,
+    type: 'adjust',
+    cause: 'shortfall',
+    reason: context.override?.reason,
+  });
+  flagRecord(context, { code: 'shortfall', itemId: item.id, outletId, qty }, key);
+}
+
+/**
+ * Takes the positive `withdrawal.qty` out of stock. Short stock refuses the record unless it is
+ * late or overridden. A shortfall adjustment then makes the stock stop at zero, except that a
+ * late sale takes it negative.
+ */
+export function withdrawStock(context: RuleContext, withdrawal: NewMovement): Movement {
+  const { key, item, outletId, qty: required } = withdrawal;
+  const itemId = item.id;
+  const available = getOutletStock(context.books, itemId, outletId);
+
+  if (available < required) {
+    if (!context.override && !context.isLate('stockLevel', getStockLevelId(itemId, outletId))) {
+      throw new Refusal('insufficient_stock', { itemId, outletId, available, required });
+    }
+    if (withdrawal.type === 'sale' && !context.override) {
+      const qty = toQuantity(required - Math.max(available, 0));
+      flagRecord(context, { code: 'oversold', itemId, outletId, qty }, key);
+    } else {
+      postShortfall(context, withdrawal, toQuantity(required - available));
+    }
+  }
+  return postMovement(context, { ...withdrawal, qty: toQuantity(-required) });
+}

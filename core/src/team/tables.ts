@@ -1,0 +1,52 @@
+import { allowEveryone, type TableDefinition } from '../books/tableDefinition';
+import type { Instant } from '../calendar';
+import type { Currency } from '../money';
+import { hasPermission, type Access } from '../permissions';
+
+export interface Bakery {
+  id: string;
+  name: string;
+  currency: Currency;
+  timeZone: string;
+  createdAt: Instant;
+}
+
+export const OUTLET_KINDS = ['store', 'shop', 'van'] as const;
+export type OutletKind = (typeof OUTLET_KINDS)[number];
+
+export interface Outlet {
+  id: string;
+  name: string;
+  kind: OutletKind;
+}
+
+/** An account's membership of one bakery. Rows name their author by `userId`. */
+export interface Member extends Access {
+  id: string;
+  userId: string;
+  name: string;
+  email?: string;
+  active: boolean;
+}
+
+const bakery: TableDefinition<Bakery> = {
+  isAppendOnly: false,
+  retention: { type: 'all' },
+  isVisible: allowEveryone,
+};
+
+const outlet: TableDefinition<Outlet> = {
+  isAppendOnly: false,
+  retention: { type: 'all' },
+  isVisible: allowEveryone,
+};
+
+const member: TableDefinition<Member> = {
+  isAppendOnly: false,
+  retention: { type: 'all' },
+  isVisible: allowEveryone,
+  getHiddenFields: (viewer, row) =>
+    viewer.id === row.id || hasPermission(viewer, 'manageTeam') ? [] : ['email'],
+};
+
+export const teamTables = { bakery, outlet, member };

@@ -1,0 +1,19 @@
+import { scaleInteger } from './arithmetic';
+import { toMoney, ZERO_MONEY, type Money } from './money';
+import type { Quantity } from './quantity';
+
+/** `amount` buys `qty`. It stays a ratio because ₦4,100 ÷ 30 eggs has no exact value in kobo. */
+export interface UnitCost {
+  amount: Money;
+  qty: Quantity;
+}
+
+/** Values `qty` at `unitCost`. An unknown cost contributes nothing. */
+export function calculateValue(qty: Quantity, unitCost: UnitCost | null | undefined): Money {
+  return unitCost ? toMoney(scaleInteger(qty, unitCost.amount, unitCost.qty)) : ZERO_MONEY;
+}
+
+export function isSameUnitCost(left?: UnitCost | null, right?: UnitCost | null): boolean {
+  if (!left || !right) return !left && !right;
+  return BigInt(left.amount) * BigInt(right.qty) === BigInt(right.amount) * BigInt(left.qty);
+}
