@@ -1,0 +1,12 @@
+import { groupBy, sortBy } from './collections';
+
+test('groupBy keeps input order within a group', () => {
+  expect([...groupBy([1, 2, 3], (value) => value % 2)]).toEqual([
+    [1, [1, 3]],
+    [0, [2]],
+  ]);
+});
+
+test('sortBy keeps input order between equal keys', () => {
+  expect(sortBy(['bb', 'c', 'aa'], (text) => text.length)).toEqual(['c', 'bb', 'aa']);
+});

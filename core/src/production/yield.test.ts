@@ -1,0 +1,18 @@
+import { calculateYield, formatYield } from './yield';
+
+test.each([
+  [9500, 'good'],
+  [9499, 'amber'],
+  [8500, 'amber'],
+  [8499, 'red'],
+])('%i of 10,000 units is %s', (actual, status) => {
+  expect(calculateYield([{ expected: 10_000, actual }]).status).toBe(status);
+});
+
+test('45 of 50 loaves and 20 of 20 buns is 92.9%', () => {
+  const outputs = [
+    { expected: 50, actual: 45 },
+    { expected: 20, actual: 20 },
+  ];
+  expect(formatYield(calculateYield(outputs))).toBe('92.9%');
+});
