@@ -1,0 +1,51 @@
+// Resolves a request's headers to an account, and to a member of one bakery.
+import { hasPermission, type Permission } from '@loafbook/core/permissions';
+import type { FastifyRequest } from 'fastify';
+
+import { ApiError } from '../http/apiError';
+import type { Services } from '../services';
+import type { MemberContext, Session } from '../store/accountStore';
+import { listActiveContexts } from './memberships';
+import { requireSession } from './sessions';
+
+export function getBearerToken(request: FastifyRequest): string {
+  const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  if (!token) throw new ApiError('invalid_token', 'Expected "Authorization: Bearer TOKEN"');
+  return token;
+}
+
+export function authenticateAccount(services: Services, request: FastifyRequest): Promise<Session> {
+  return requireSession(services, getBearerToken(request));
+}
+
+/** Routes take their bakery id from this function alone, which keeps bakeries isolated. */
+export async function authenticateMember(
+  services: Services,
+  request: FastifyRequest
+): Promise<MemberContext> {
+  const session = await authenticateAccount(services, request);
+  const bakeryId = request.headers['x-bakery-id']?.toString().toLowerCase();
+  const [context, ...otherContexts] = listActiveContexts(session).filter(
+    ({ bakery }) => !bakeryId || bakery.id === bakeryId
+  );
+  if (!context) {
+    throw new ApiError('not_a_member', 'The account is not an active member of the bakery');
+  }
+  if (otherContexts.length > 0) {
+    throw new ApiError('bakery_required', 'The account is in several bakeries; set X-Bakery-Id');
+  }
+  return context;
+}
+
+export async function authorizeMember(
+  services: Services,
+  request: FastifyRequest,
+  permission: Permission
+): Promise<MemberContext> {
+  const context = await authenticateMember(services, request);
+  if (!hasPermission(context.member, permission)) {
+    const message = `Role "${context.member.role}" lacks the permission "${permission}"`;
+    throw new ApiError('forbidden', message);
+  }
+  return context;
+}

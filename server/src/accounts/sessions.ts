@@ -1,0 +1,39 @@
+import { randomBytes } from 'node:crypto';
+
+import { DAY_MS, toInstant } from '@loafbook/core/calendar';
+
+import { hashText } from '../hashText';
+import { ApiError } from '../http/apiError';
+import type { Services } from '../services';
+import type { Session } from '../store/accountStore';
+
+const TOKEN_BYTES = 32;
+const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
+/** Extending a session on every request would add a write to every read. */
+const MIN_EXTENSION_MS = DAY_MS;
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createSession({ store, clock }: Services, userId: string): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  const expiresAt = toInstant(clock.now() + SESSION_IDLE_TIMEOUT_MS);
+  await store.accounts.insertSession(hashText(token), userId, expiresAt);
+  return token;
+}
+
+export async function requireSession({ store, clock }: Services, token: string): Promise<Session> {
+  const now = clock.now();
+  const tokenHash = hashText(token);
+  const session = await store.accounts.findSession(tokenHash);
+  if (!session || Date.parse(session.expiresAt) <= now) {
+    throw new ApiError('invalid_token', 'The bearer token is unknown, expired or revoked');
+  }
+  const extendedExpiry = now + SESSION_IDLE_TIMEOUT_MS;
+  if (extendedExpiry - Date.parse(session.expiresAt) >= MIN_EXTENSION_MS) {
+    await store.accounts.extendSession(tokenHash, toInstant(extendedExpiry));
+  }
+  return session;
+}
+
+export function revokeSession({ store }: Services, token: string): Promise<void> {
+  return store.accounts.deleteSession(hashText(token));
+}

@@ -1,0 +1,87 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyCors from '@fastify/cors';
+import fastifyHelmet from '@fastify/helmet';
+import fastifyRateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+
+import { registerAccountRoutes } from './accounts/routes';
+import { scheduleCleanup } from './cleanup';
+import { ApiError } from './http/apiError';
+import { handleError } from './http/handleError';
+import { registerWebApp } from './http/webApp';
+import { registerReportRoutes } from './reports/routes';
+import type { Services } from './services';
+import { registerSyncRoutes } from './sync/routes';
+
+export interface ServerOptions extends Services {
+  logger?: FastifyBaseLogger;
+  /** The app's web build. Without it only the API is served. */
+  webDirectory?: string;
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies?: string;
+}
+
+const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+const REQUEST_UPLOAD_TIMEOUT_MS = 120_000;
+const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
+
+async function registerPlugins(app: FastifyInstance): Promise<void> {
+  await app.register(fastifyHelmet, {
+    contentSecurityPolicy: {
+      // TLS ends at a reverse proxy, if there is one, so requests keep the page's scheme.
+      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
+    },
+  });
+  // Any origin is safe, because requests are authenticated by a bearer token and not by cookies.
+  await app.register(fastifyCors, { maxAge: PREFLIGHT_MAX_AGE_SECONDS, exposedHeaders: ['Date'] });
+  await app.register(fastifyCompress, { globalDecompression: false });
+  await app.register(fastifyRateLimit, { global: false });
+}
+
+/** Without this, a keep-alive connection that was busy at shutdown delays it until its timeout. */
+function closeConnectionsOnShutdown(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', async (_request, reply) => {
+    if (isClosing) reply.header('Connection', 'close');
+  });
+}
+
+/** Builds the HTTP server. The caller starts it, and closes the store after closing it. */
+export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
+  const { logger, webDirectory, trustedProxies, ...services } = options;
+  const app = Fastify({
+    loggerInstance: logger,
+    trustProxy: trustedProxies,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_UPLOAD_TIMEOUT_MS,
+    frameworkErrors: handleError,
+    // The default, an error, would let one record fail its whole push.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+  });
+  app.setErrorHandler(handleError);
+  closeConnectionsOnShutdown(app);
+  await registerPlugins(app);
+  if (webDirectory) await registerWebApp(app, webDirectory);
+  app.setNotFoundHandler(({ method, url }) => {
+    throw new ApiError('not_found', `No route matches ${method} ${url}`);
+  });
+
+  await app.register(async (api) => {
+    api.addHook('onRequest', async (_request, reply) => {
+      reply.header('Cache-Control', 'no-store');
+    });
+    api.get('/health', async () => {
+      await services.store.checkHealth();
+      return { status: 'ok' };
+    });
+    registerAccountRoutes(api, services);
+    registerSyncRoutes(api, services);
+    registerReportRoutes(api, services);
+  });
+  scheduleCleanup(app, services);
+  return app;
+}

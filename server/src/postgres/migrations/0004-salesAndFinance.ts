@@ -1,0 +1,139 @@
+export const salesAndFinance = `
+CREATE TABLE sale (
+  bakery_id uuid NOT NULL,
+  id uuid NOT NULL,
+  outlet_id uuid NOT NULL,
+  mode text NOT NULL CHECK (mode IN ('retail', 'wholesale', 'return', 'van')),
+  customer_id uuid,
+  trip_id uuid,
+  total bigint NOT NULL CHECK (total >= 0 OR mode = 'return'),
+  receipt_number text,
+  cash_tendered bigint CHECK (cash_tendered >= 0),
+  user_id uuid NOT NULL,
+  device_id text NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (bakery_id, id),
+  FOREIGN KEY (bakery_id, outlet_id) REFERENCES outlet
+);
+CREATE INDEX ON sale (bakery_id, created_at, id);
+CALL make_append_only('sale');
+
+CREATE TABLE sale_line (
+  bakery_id uuid NOT NULL,
+  id uuid NOT NULL,
+  sale_id uuid NOT NULL,
+  outlet_id uuid NOT NULL,
+  item_id uuid NOT NULL,
+  qty bigint NOT NULL CHECK (qty <> 0),
+  unit_price bigint NOT NULL CHECK (unit_price >= 0),
+  amount bigint NOT NULL,
+  unit_cost unit_cost,
+  cost bigint NOT NULL,
+  ordinal integer NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (bakery_id, id),
+  FOREIGN KEY (bakery_id, sale_id) REFERENCES sale
+);
+CREATE INDEX ON sale_line (sale_id);
+CALL make_append_only('sale_line');
+
+CREATE TABLE payment (
+  bakery_id uuid NOT NULL,
+  id uuid NOT NULL,
+  sale_id uuid,
+  customer_id uuid,
+  outlet_id uuid NOT NULL,
+  method text NOT NULL CHECK (method IN ('cash', 'transfer', 'card', 'credit')),
+  amount bigint NOT NULL CHECK (amount <> 0),
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (bakery_id, id),
+  FOREIGN KEY (bakery_id, sale_id) REFERENCES sale
+);
+CREATE INDEX ON payment (sale_id);
+CALL make_append_only('payment');
+
+CREATE TABLE expense (
+  bakery_id uuid NOT NULL REFERENCES bakery_head,
+  id uuid NOT NULL,
+  category text NOT NULL,
+  amount bigint NOT NULL CHECK (amount <> 0),
+  date date NOT NULL,
+  note text,
+  outlet_id uuid,
+  user_id uuid NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (bakery_id, id),
+  FOREIGN KEY (bakery_id, outlet_id) REFERENCES outlet
+);
+CREATE INDEX ON expense (bakery_id, date, id);
+CALL make_append_only('expense');
+
+CREATE TABLE loss (
+  bakery_id uuid NOT NULL,
+  id uuid NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('yield', 'waste', 'issued', 'shortage', 'count', 'cash')),
+  amount bigint NOT NULL CHECK (amount <> 0),
+  outlet_id uuid NOT NULL,
+  item_id uuid,
+  ref_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (bakery_id, id),
+  FOREIGN KEY (bakery_id, outlet_id) REFERENCES outlet
+);
+CREATE INDEX ON loss (bakery_id, created_at, id);
+CALL make_append_only('loss');
+
+CREATE TABLE daily_total (
+  bakery_id uuid NOT NULL REFERENCES bakery_head,
+  id text COLLATE "C" NOT NULL,
+  day date NOT NULL,
+  outlet_id uuid,
+  sales bigint NOT NULL,
+  returns bigint NOT NULL,
+  cogs bigint NOT NULL,
+  cash bigint NOT NULL,
+  transfer bigint NOT NULL,
+  card bigint NOT NULL,
+  credit bigint NOT NULL,
+  cash_in bigint NOT NULL,
+  expenses bigint NOT NULL,
+  purchases bigint NOT NULL,
+  yield_loss bigint NOT NULL,
+  waste_loss bigint NOT NULL,
+  issued_loss bigint NOT NULL,
+  shortage_loss bigint NOT NULL,
+  count_loss bigint NOT NULL,
+  cash_loss bigint NOT NULL,
+  revision jsonb NOT NULL,
+  PRIMARY KEY (bakery_id, id)
+);
+CREATE INDEX ON daily_total (bakery_id, day, id);
+
+CREATE TABLE hourly_total (
+  bakery_id uuid NOT NULL REFERENCES bakery_head,
+  id text COLLATE "C" NOT NULL,
+  day date NOT NULL,
+  outlet_id uuid,
+  hour smallint NOT NULL CHECK (hour BETWEEN 0 AND 23),
+  count bigint NOT NULL,
+  revenue bigint NOT NULL,
+  revision jsonb NOT NULL,
+  PRIMARY KEY (bakery_id, id)
+);
+CREATE INDEX ON hourly_total (bakery_id, day, id);
+
+CREATE TABLE product_total (
+  bakery_id uuid NOT NULL REFERENCES bakery_head,
+  id text COLLATE "C" NOT NULL,
+  day date NOT NULL,
+  outlet_id uuid,
+  item_id uuid NOT NULL,
+  units bigint NOT NULL,
+  revenue bigint NOT NULL,
+  cogs bigint NOT NULL,
+  revision jsonb NOT NULL,
+  PRIMARY KEY (bakery_id, id)
+);
+CREATE INDEX ON product_total (bakery_id, day, id);
+`;

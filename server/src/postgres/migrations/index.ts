@@ -1,0 +1,14 @@
+// The registry of migrations. They run forward only, in name order; a released one never changes.
+import { accountsAndSync } from './0001-accountsAndSync';
+import { stock } from './0002-stock';
+import { recipesAndProduction } from './0003-recipesAndProduction';
+import { salesAndFinance } from './0004-salesAndFinance';
+import { review } from './0005-review';
+
+export const MIGRATIONS: Record<string, string> = {
+  '0001-accountsAndSync': accountsAndSync,
+  '0002-stock': stock,
+  '0003-recipesAndProduction': recipesAndProduction,
+  '0004-salesAndFinance': salesAndFinance,
+  '0005-review': review,
+};

@@ -1,0 +1,45 @@
+import { buildProfitReport } from '@loafbook/core/finance/profitReport';
+import { buildSalesReport } from '@loafbook/core/finance/salesReport';
+import { daySchema } from '@loafbook/core/schemas';
+import { buildStockReport } from '@loafbook/core/stock/valuation';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import { authorizeMember } from '../accounts/authentication';
+import { queryBooks } from '../books/lazyBooks';
+import { parseRequest } from '../http/apiError';
+import type { Services } from '../services';
+import type { BakeryReader } from '../store/bakeryStore';
+
+const dayRangeSchema = z
+  .object({ from: daySchema, to: daySchema })
+  .refine(({ from, to }) => from <= to, '"from" must not be after "to"');
+
+const REPORTS: Record<string, (reader: BakeryReader, query: unknown) => Promise<object>> = {
+  stock: (reader) => queryBooks(reader, buildStockReport),
+
+  async profit(reader, query) {
+    const range = parseRequest(dayRangeSchema, query);
+    return buildProfitReport(await reader.sumTotals('dailyTotal', range, 'outletId'));
+  },
+
+  async sales(reader, query) {
+    const range = parseRequest(dayRangeSchema, query);
+    return buildSalesReport({
+      daily: await reader.sumTotals('dailyTotal', range, 'outletId'),
+      hourly: await reader.sumTotals('hourlyTotal', range, 'hour'),
+      products: await reader.sumTotals('productTotal', range, 'itemId'),
+    });
+  },
+};
+
+export function registerReportRoutes(app: FastifyInstance, services: Services): void {
+  for (const [name, buildReport] of Object.entries(REPORTS)) {
+    app.get(`/reports/${name}`, async (request) => {
+      const { bakery } = await authorizeMember(services, request, 'readFinance');
+      return services.store.bakeries.readConsistently(bakery.id, (reader) =>
+        buildReport(reader, request.query)
+      );
+    });
+  }
+}

@@ -1,0 +1,28 @@
+import { existsSync } from 'node:fs';
+
+import { describeSchemaError } from '@loafbook/core/schemas';
+import { z } from 'zod';
+
+export const settingsSchema = z.object({
+  DATABASE_URL: z
+    .string('Required, as in postgres://user:password@host/database')
+    .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://'),
+  SMTP_URL: z
+    .string('Required, as in smtps://user:password@host:465')
+    .regex(/^smtps?:\/\//, 'Must start with smtp:// or smtps://'),
+  MAIL_FROM: z
+    .string('Required, as in Loafbook <no-reply@example.com>')
+    .includes('@', 'Must contain an email address'),
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUSTED_PROXIES: z.string().optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+/** Reads the environment. A .env file in the working directory supplies unset variables. */
+export function readSettings<Settings>(schema: z.ZodType<Settings>): Settings {
+  if (existsSync('.env')) process.loadEnvFile();
+  const result = schema.safeParse(process.env);
+  if (!result.success) throw new Error(`Invalid settings. ${describeSchemaError(result.error)}`);
+  return result.data;
+}

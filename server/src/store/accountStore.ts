@@ -1,0 +1,65 @@
+import type { Instant } from '@loafbook/core/calendar';
+import type { Access } from '@loafbook/core/permissions';
+import type { Bakery, Member } from '@loafbook/core/team/tables';
+
+import type { BakeryHead } from './changeLog';
+
+export interface Account {
+  userId: string;
+  email: string;
+}
+
+/** A member and the state of their bakery, read at one instant. */
+export interface MemberContext {
+  member: Member;
+  bakery: Bakery;
+  head: BakeryHead;
+}
+
+export interface Session extends Account {
+  expiresAt: Instant;
+  /** Includes deactivated members. */
+  memberContexts: MemberContext[];
+}
+
+export interface SignInCode {
+  email: string;
+  codeHash: string;
+  expiresAt: Instant;
+  attemptCount: number;
+}
+
+export interface Invite extends Access {
+  id: string;
+  bakeryId: string;
+  codeHash: string;
+  /** The `userId` of the inviter. */
+  createdBy: string;
+  expiresAt: Instant;
+}
+
+/** Each method is atomic. */
+export interface AccountStore {
+  /**
+   * Increments the counter and returns its value. A counter that is missing or expired at `now`
+   * restarts at 1 and lasts until `expiresAt`.
+   */
+  incrementCounter(key: string, now: Instant, expiresAt: Instant): Promise<number>;
+
+  /** Replaces any earlier code for the same email. */
+  saveSignInCode(code: SignInCode): Promise<void>;
+  /** Increments the code's `attemptCount` and returns the result. */
+  countSignInAttempt(email: string): Promise<SignInCode | undefined>;
+  /** Returns whether this call deleted the code. */
+  deleteSignInCode(email: string, codeHash: string): Promise<boolean>;
+
+  findOrCreateAccount(email: string): Promise<Account>;
+
+  insertSession(tokenHash: string, userId: string, expiresAt: Instant): Promise<void>;
+  findSession(tokenHash: string): Promise<Session | undefined>;
+  extendSession(tokenHash: string, expiresAt: Instant): Promise<void>;
+  deleteSession(tokenHash: string): Promise<void>;
+
+  insertInvite(invite: Invite): Promise<void>;
+  findInvite(codeHash: string): Promise<Invite | undefined>;
+}

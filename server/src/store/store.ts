@@ -1,0 +1,21 @@
+// What the server needs from storage. A store holds no account, sync or bakery rules.
+import type { Instant } from '@loafbook/core/calendar';
+
+import type { AccountStore } from './accountStore';
+import type { BakeryStore } from './bakeryStore';
+
+export interface Store {
+  accounts: AccountStore;
+  bakeries: BakeryStore;
+  /** Rejects with `StoreUnavailableError` unless the storage answers. */
+  checkHealth(): Promise<void>;
+  /** Deletes whatever expired before `now`, and log entries committed before `logCutoff`. */
+  deleteExpired(now: Instant, logCutoff: Instant): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** The storage did not answer. The same call may succeed later. */
+export class StoreUnavailableError extends Error {}
+
+/** The storage refused a value. The same call will fail again. */
+export class ConstraintViolationError extends Error {}

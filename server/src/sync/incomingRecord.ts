@@ -1,0 +1,58 @@
+// Turns one element of a push, which may be any JSON value, into values that are safe to store.
+import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/records/envelope';
+import type { RefusalReason } from '@loafbook/core/records/refusal';
+import { describeSchemaError, idSchema, nameSchema } from '@loafbook/core/schemas';
+import { configure } from 'safe-stable-stringify';
+
+import { hashText } from '../hashText';
+
+/** Twice the size of the largest valid `data`. */
+const MAX_DATA_JSON_LENGTH = 64_000;
+const TRUNCATED_DATA_LENGTH = 1000;
+
+/** Sorts keys and escapes NUL. The depth limit prevents a stack overflow. */
+const toCanonicalJson = configure({ maximumDepth: 16 });
+
+export type IncomingRecord = {
+  /** The id as sent, if it is a string. */
+  sentId: string | null;
+  /** The id in lower case, if it is a uuid. */
+  id: string | null;
+  type: string;
+  contentHash: string;
+  dataJson: string;
+} & (
+  | { envelope: RecordEnvelope; refusal?: undefined }
+  /** The record is rejected without running its rule. */
+  | { envelope?: RecordEnvelope; refusal: RefusalReason }
+);
+
+/** Oversized data becomes a JSON string of its first characters, so the result always parses. */
+function serializeData(data: unknown): string {
+  const json = toCanonicalJson(data) ?? 'null';
+  if (json.length <= MAX_DATA_JSON_LENGTH) return json;
+  return JSON.stringify(json.slice(0, TRUNCATED_DATA_LENGTH));
+}
+
+export function parseIncomingRecord(input: unknown): IncomingRecord {
+  const {
+    id,
+    type,
+    at,
+    deviceId,
+    data,
+    override = null,
+  } = (input ?? {}) as Record<string, unknown>;
+  const fields = {
+    sentId: typeof id === 'string' ? id : null,
+    id: idSchema.safeParse(id).data ?? null,
+    type: nameSchema.safeParse(type).data ?? 'unknown',
+    // `offline` and `seen` are left out, because a device may update them between attempts.
+    contentHash: hashText(toCanonicalJson({ type, at, deviceId, data, override }) ?? ''),
+    dataJson: serializeData(data),
+  };
+  const result = recordEnvelopeSchema.safeParse(input);
+  if (result.success) return { ...fields, envelope: result.data };
+  const problem = describeSchemaError(result.error);
+  return { ...fields, refusal: { code: 'invalid_record', problem } };
+}

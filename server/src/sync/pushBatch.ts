@@ -1,0 +1,178 @@
+// Decides the records of one transaction in memory. It has no side effects, so it can be repeated.
+import { requireRow } from '@loafbook/core/books/books';
+import { DraftBooks } from '@loafbook/core/books/draftBooks';
+import { applyChanges } from '@loafbook/core/books/memoryBooks';
+import type { RowChange, RowKind } from '@loafbook/core/books/tables';
+import { toInstant, type Instant } from '@loafbook/core/calendar';
+import { applyRecord, type ApplyResult } from '@loafbook/core/records/applyRecord';
+import type { RecordEnvelope } from '@loafbook/core/records/envelope';
+import { describeRefusal, type RefusalReason } from '@loafbook/core/records/refusal';
+import { correctRecordTime } from '@loafbook/core/sync/clock';
+import type { PushResult } from '@loafbook/core/sync/protocol';
+import type { Member } from '@loafbook/core/team/tables';
+
+import { CommitBuilder } from '../books/commitBuilder';
+import type { LazyBooks } from '../books/lazyBooks';
+import { getOtherDeviceSequence } from '../books/revisions';
+import { ApiError } from '../http/apiError';
+import {
+  INITIAL_POSITION,
+  type BakeryHead,
+  type Commit,
+  type LogPosition,
+  type RecordOutcome,
+  type StoredRecord,
+} from '../store/changeLog';
+import { decodeCursor } from './cursor';
+import type { IncomingRecord } from './incomingRecord';
+
+/** One request. Times are epoch milliseconds; `sentAt` is by the device's clock. */
+export interface Push {
+  memberId: string;
+  sentAt: number;
+  receivedAt: number;
+  records: IncomingRecord[];
+}
+
+export interface BatchInput {
+  bakeryId: string;
+  head: BakeryHead;
+  books: LazyBooks;
+  /** The outcomes of those records that an earlier transaction decided. */
+  storedOutcomes: RecordOutcome[];
+  committedAt: Instant;
+}
+
+/** A fault that recurs on every retry would block the device's queue, so it rejects the record. */
+export const SERVER_FAULT_REFUSAL: RefusalReason = {
+  code: 'invalid_record',
+  problem: 'The server could not apply the record; its log has the cause',
+};
+
+function createRejectedResult(id: string | null, refusal: RefusalReason): PushResult {
+  return { id, status: 'rejected', code: refusal.code, message: describeRefusal(refusal) };
+}
+
+function createRepeatResult(incoming: IncomingRecord, outcome: RecordOutcome): PushResult {
+  if (outcome.contentHash !== incoming.contentHash) {
+    return createRejectedResult(incoming.sentId, { code: 'id_conflict', id: outcome.id });
+  }
+  if (outcome.refusal) return createRejectedResult(incoming.sentId, outcome.refusal);
+  return { id: incoming.sentId, status: 'duplicate' };
+}
+
+function createRejection(record: StoredRecord, author: Member, reason: RefusalReason): RowChange {
+  const { id, type: recordType, dataJson, madeAt: createdAt } = record;
+  const row = { id, recordType, dataJson, reason, userId: author.userId, createdAt };
+  return { kind: 'rejection', id, row: { ...row, settledAt: null, settledBy: null } };
+}
+
+/** An invalid cursor proves nothing about what the device knew, so it counts as the start. */
+function getSeenPosition(envelope: RecordEnvelope, head: BakeryHead): LogPosition | undefined {
+  if (!envelope.seen) return undefined;
+  const position = decodeCursor(envelope.seen, head.epoch)?.position;
+  return position && position.sequence <= head.position.sequence ? position : INITIAL_POSITION;
+}
+
+function getRecordTime(push: Push, envelope?: RecordEnvelope, seen?: LogPosition): Instant {
+  const { sentAt, receivedAt } = push;
+  if (!envelope) return toInstant(receivedAt);
+  const seenAt = seen ? Date.parse(seen.committedAt) : 0;
+  return correctRecordTime({ madeAt: Date.parse(envelope.at), sentAt, receivedAt, seenAt });
+}
+
+export class PushBatch {
+  /** Unexpected exceptions from rules, by record id. */
+  readonly ruleErrors = new Map<string, unknown>();
+  private readonly books: DraftBooks;
+  private readonly builder: CommitBuilder;
+  private readonly outcomes: Map<string, RecordOutcome>;
+
+  constructor(private readonly input: BatchInput) {
+    this.books = new DraftBooks(input.books);
+    this.builder = new CommitBuilder(input.head.position, input.committedAt, input.books);
+    this.outcomes = new Map(input.storedOutcomes.map((outcome) => [outcome.id, outcome]));
+  }
+
+  addPush(push: Push): PushResult[] {
+    // The member may have been deactivated while the push waited for the lock.
+    if (!requireRow(this.books, 'member', push.memberId).active) {
+      throw new ApiError('not_a_member', `Member ${push.memberId} is deactivated`);
+    }
+    return push.records.map((incoming) => this.addRecord(push, incoming));
+  }
+
+  buildCommit(): Commit {
+    return this.builder.buildCommit();
+  }
+
+  private addRecord(push: Push, incoming: IncomingRecord): PushResult {
+    const { id, sentId } = incoming;
+    if (id === null) {
+      return createRejectedResult(sentId, { code: 'invalid_record', problem: 'id: Invalid UUID' });
+    }
+    const outcome = this.outcomes.get(id);
+    if (outcome) return createRepeatResult(incoming, outcome);
+
+    const { refusal } = this.addNewRecord(push, id, incoming);
+    return refusal ? createRejectedResult(sentId, refusal) : { id: sentId, status: 'accepted' };
+  }
+
+  private addNewRecord(push: Push, id: string, incoming: IncomingRecord): StoredRecord {
+    const { envelope } = incoming;
+    const author = requireRow(this.books, 'member', push.memberId);
+    const seen = envelope && getSeenPosition(envelope, this.input.head);
+    const madeAt = getRecordTime(push, envelope, seen);
+    const result: ApplyResult = incoming.refusal
+      ? { ok: false, reason: incoming.refusal }
+      : this.runRule(incoming.envelope, author, madeAt, seen);
+
+    const record: StoredRecord = {
+      id,
+      sequence: this.builder.nextSequence,
+      memberId: author.id,
+      deviceId: envelope?.deviceId ?? null,
+      type: incoming.type,
+      dataJson: incoming.dataJson,
+      contentHash: incoming.contentHash,
+      offline: envelope?.offline ?? false,
+      override: envelope?.override ?? null,
+      status: result.ok ? 'accepted' : 'rejected',
+      refusal: result.ok ? null : result.reason,
+      madeAt,
+      receivedAt: toInstant(push.receivedAt),
+    };
+    const changes = result.ok ? result.changes : [createRejection(record, author, result.reason)];
+    applyChanges(this.books, changes);
+    this.builder.addChanges(changes, record);
+    this.outcomes.set(id, record);
+    return record;
+  }
+
+  private runRule(
+    envelope: RecordEnvelope,
+    author: Member,
+    at: Instant,
+    seen: LogPosition | undefined
+  ): ApplyResult {
+    const isLate = (kind: RowKind, id: string): boolean => {
+      if (envelope.offline) return true;
+      if (!seen || !this.books.getRow(kind, id)) return false;
+      const revision = this.builder.getRevision(kind, id);
+      return getOtherDeviceSequence(revision, envelope.deviceId) > seen.sequence;
+    };
+    try {
+      return applyRecord(this.books, envelope, {
+        bakeryId: this.input.bakeryId,
+        author,
+        at,
+        sequence: this.builder.nextSequence,
+        isLate,
+        hasFullBooks: true,
+      });
+    } catch (error) {
+      this.ruleErrors.set(envelope.id, error);
+      return { ok: false, reason: SERVER_FAULT_REFUSAL };
+    }
+  }
+}

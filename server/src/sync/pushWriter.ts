@@ -1,0 +1,78 @@
+import { toInstant } from '@loafbook/core/calendar';
+import type { PushResult } from '@loafbook/core/sync/protocol';
+
+import { BooksCache } from '../books/booksCache';
+import type { LazyBooks } from '../books/lazyBooks';
+import type { ErrorLogger, Services } from '../services';
+import type { BakeryTransaction } from '../store/bakeryStore';
+import type { Commit } from '../store/changeLog';
+import { ConstraintViolationError } from '../store/store';
+import type { IncomingRecord } from './incomingRecord';
+import { PushBatch, SERVER_FAULT_REFUSAL, type Push } from './pushBatch';
+
+/** Commits pushes under their bakery's lock. */
+export class PushWriter {
+  private readonly cache = new BooksCache();
+
+  constructor(
+    private readonly services: Services,
+    private readonly logError: ErrorLogger
+  ) {}
+
+  /** Commits all of `pushes` in one transaction, and returns the results of each. */
+  async commitGroup(bakeryId: string, pushes: readonly Push[]): Promise<PushResult[][]> {
+    const { books, commit, results } = await this.services.store.bakeries.runTransaction(
+      bakeryId,
+      (transaction) => this.writePushes(bakeryId, transaction, pushes)
+    );
+    books.applyChanges(commit.changes);
+    this.cache.putBooks(bakeryId, books, commit.position);
+    return results;
+  }
+
+  /** If the store refuses a value, bisects the push and rejects only the record at fault. */
+  async commitPush(bakeryId: string, push: Push): Promise<PushResult[]> {
+    const commitRecords = (records: IncomingRecord[]): Promise<PushResult[]> =>
+      this.commitPush(bakeryId, { ...push, records });
+
+    try {
+      return (await this.commitGroup(bakeryId, [push])).flat();
+    } catch (error) {
+      if (!(error instanceof ConstraintViolationError)) throw error;
+      const { records } = push;
+      if (records.length > 1) {
+        const middleIndex = Math.floor(records.length / 2);
+        const firstResults = await commitRecords(records.slice(0, middleIndex));
+        return [...firstResults, ...(await commitRecords(records.slice(middleIndex)))];
+      }
+      const [record] = records;
+      if (!record || record.refusal) throw error;
+      this.logError(error, `The store refused the rows of record ${record.id}`);
+      return commitRecords([{ ...record, refusal: SERVER_FAULT_REFUSAL }]);
+    }
+  }
+
+  private async writePushes(
+    bakeryId: string,
+    transaction: BakeryTransaction,
+    pushes: readonly Push[]
+  ): Promise<{ books: LazyBooks; commit: Commit; results: PushResult[][] }> {
+    const recordIds = pushes.flatMap((push) => push.records.flatMap((record) => record.id ?? []));
+    const storedOutcomes = await transaction.findOutcomes(recordIds);
+    const books = await this.cache.takeBooks(bakeryId, transaction);
+    const committedAt = toInstant(this.services.clock.now());
+    const input = { bakeryId, head: transaction.head, books, storedOutcomes, committedAt };
+
+    const { results, commit, ruleErrors } = await books.evaluate(transaction, () => {
+      const batch = new PushBatch(input);
+      return {
+        results: pushes.map((push) => batch.addPush(push)),
+        commit: batch.buildCommit(),
+        ruleErrors: batch.ruleErrors,
+      };
+    });
+    ruleErrors.forEach((error, id) => this.logError(error, `The rule of record ${id} threw`));
+    if (commit.records.length > 0) await transaction.writeCommit(commit);
+    return { books, commit, results };
+  }
+}

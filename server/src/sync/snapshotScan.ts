@@ -1,0 +1,89 @@
+// Reads the rows that each table's `retention` puts in a snapshot, one chunk at a time.
+import { ROW_KINDS, TABLES, type RowChange, type RowKind } from '@loafbook/core/books/tables';
+import { addDays, type Day } from '@loafbook/core/calendar';
+
+import type { MemberContext } from '../store/accountStore';
+import type { BakeryReader, ScanKey, ScanRange } from '../store/bakeryStore';
+import { toVisibleChanges } from './page';
+
+const ROWS_PER_CHUNK = 200;
+/** Bounds the scan for a member who may see few or none of a capped table's rows. */
+const MAX_SCANNED_PER_VISIBLE_ROW = 12;
+
+export interface SnapshotScan {
+  kind: RowKind;
+  range: ScanRange;
+  maxRows?: number;
+}
+
+export interface ScanProgress {
+  before?: ScanKey;
+  scannedCount: number;
+  visibleCount: number;
+}
+
+export function listSnapshotScans(today: Day): SnapshotScan[] {
+  return ROW_KINDS.flatMap((kind): SnapshotScan[] => {
+    const { retention } = TABLES[kind];
+    if (retention.type === 'withParent') return [];
+    if (retention.type === 'all') return [{ kind, range: { type: 'all' } }];
+
+    // Open rows go first, so that a row that closes between two pages is found by the second scan.
+    const { field, days, maxRows } = retention;
+    return [
+      { kind, range: { type: 'open', field } },
+      { kind, range: { type: 'recent', field, firstDay: addDays(today, -days) }, maxRows },
+    ];
+  });
+}
+
+/** Returns `parents` followed by their visible descendants. */
+async function addDescendants(
+  reader: BakeryReader,
+  context: MemberContext,
+  parentKind: RowKind,
+  parents: RowChange[]
+): Promise<RowChange[]> {
+  if (parents.length === 0) return [];
+  const groups = [parents];
+  for (const kind of ROW_KINDS) {
+    const { retention } = TABLES[kind];
+    if (retention.type !== 'withParent' || retention.parentKind !== parentKind) continue;
+    const filter = { field: retention.parentIdField, values: parents.map(({ id }) => id) };
+    const children = toVisibleChanges(context, await reader.loadRows([{ kind, filter }]));
+    groups.push(await addDescendants(reader, context, kind, children));
+  }
+  return groups.flat();
+}
+
+function getScanKey(range: ScanRange, row: { id: string }): ScanKey {
+  const { id } = row;
+  return range.type === 'recent' ? { value: Reflect.get(row, range.field), id } : { id };
+}
+
+/** `nextProgress` is absent once the scan is complete. */
+export async function readScanChunk(
+  reader: BakeryReader,
+  context: MemberContext,
+  { kind, range, maxRows = Infinity }: SnapshotScan,
+  progress: ScanProgress = { scannedCount: 0, visibleCount: 0 }
+): Promise<{ changes: RowChange[]; nextProgress?: ScanProgress }> {
+  const rows = await reader.scanRows({
+    kind,
+    range,
+    before: progress.before,
+    limit: ROWS_PER_CHUNK,
+  });
+  const scanned = rows.map((row) => ({ kind, id: row.id, row }) as RowChange);
+  const visible = toVisibleChanges(context, scanned).slice(0, maxRows - progress.visibleCount);
+  const changes = await addDescendants(reader, context, kind, visible);
+
+  const scannedCount = progress.scannedCount + scanned.length;
+  const visibleCount = progress.visibleCount + visible.length;
+  const isAtLimit =
+    visibleCount >= maxRows || scannedCount >= maxRows * MAX_SCANNED_PER_VISIBLE_ROW;
+  const lastRowOfFullChunk = rows[ROWS_PER_CHUNK - 1];
+  if (isAtLimit || !lastRowOfFullChunk) return { changes };
+  const before = getScanKey(range, lastRowOfFullChunk);
+  return { changes, nextProgress: { before, scannedCount, visibleCount } };
+}
