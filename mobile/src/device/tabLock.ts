@@ -1,0 +1,7 @@
+// A phone runs one instance of the app, so that instance always holds the lock.
+import type { RequestTabLock } from './tabLock.types';
+
+export const requestTabLock: RequestTabLock = (onChange) => {
+  onChange(true);
+  return { takeOver: () => onChange(true) };
+};

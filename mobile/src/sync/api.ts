@@ -1,0 +1,52 @@
+// The server's API as the app sees it. Every call rejects with an ApiError.
+import type { ApiErrorCode } from '@loafbook/core/sync/apiErrors';
+import type { RecordEnvelope } from '@loafbook/core/records/envelope';
+import type { PullQuery, PullResponse, PushResponse } from '@loafbook/core/sync/protocol';
+import type {
+  createBakeryRequestSchema,
+  CreateBakeryResponse,
+  Membership,
+  redeemInviteRequestSchema,
+  RedeemInviteResponse,
+  SignInResponse,
+} from '@loafbook/core/team/accounts';
+import type { z } from 'zod';
+
+/** `unreachable` covers no network, a timeout, and a response that is not from the API. */
+export type ApiFailureCode = ApiErrorCode | 'unreachable';
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiFailureCode,
+    message: string
+  ) {
+    super(message);
+  }
+}
+
+export type CreateBakeryRequest = z.input<typeof createBakeryRequestSchema>;
+export type RedeemInviteRequest = z.input<typeof redeemInviteRequestSchema>;
+
+export interface PushRequest {
+  sentAt: string;
+  records: RecordEnvelope[];
+}
+
+export interface SyncTransport {
+  pushRecords(request: PushRequest, signal: AbortSignal): Promise<PushResponse>;
+  pullChanges(query: PullQuery, signal: AbortSignal): Promise<PullResponse>;
+}
+
+export interface Api extends SyncTransport {
+  requestSignInCode(email: string): Promise<void>;
+  verifySignInCode(email: string, code: string): Promise<SignInResponse>;
+  revokeToken(): Promise<void>;
+  listMemberships(): Promise<{ memberships: Membership[] }>;
+  createBakery(request: CreateBakeryRequest): Promise<CreateBakeryResponse>;
+  redeemInvite(request: RedeemInviteRequest): Promise<RedeemInviteResponse>;
+}
+
+export interface Credentials {
+  token?: string;
+  bakeryId?: string;
+}

@@ -1,0 +1,60 @@
+// The API over HTTP.
+import { API_ERROR_STATUSES, type ApiErrorCode } from '@loafbook/core/sync/apiErrors';
+import axios, { type AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
+
+import { ApiError, type Api, type Credentials } from './api';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+/** Allows for a full snapshot page on a 2G connection. */
+const PULL_TIMEOUT_MS = 60_000;
+
+const errorBodySchema = z.object({
+  code: z.enum(Object.keys(API_ERROR_STATUSES) as ApiErrorCode[]),
+  message: z.string(),
+});
+
+/** Trusts only the API's own error body, so that a proxy's 401 signs nobody out. */
+function toApiError(error: unknown): ApiError {
+  const body = errorBodySchema.safeParse(axios.isAxiosError(error) && error.response?.data);
+  return body.success
+    ? new ApiError(body.data.code, body.data.message)
+    : new ApiError('unreachable', String(error));
+}
+
+export function createHttpApi(serverUrl: string, { token, bakeryId }: Credentials): Api {
+  const client = axios.create({
+    baseURL: serverUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: { Authorization: token && `Bearer ${token}`, 'X-Bakery-Id': bakeryId },
+    // Strict parsing turns a captive portal's HTML page into a failure.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
+  });
+
+  async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+    try {
+      return (await client.request<Body>(config)).data;
+    } catch (error) {
+      throw toApiError(error);
+    }
+  }
+
+  function postJson<Body>(url: string, data: object, signal?: AbortSignal): Promise<Body> {
+    return sendRequest({ method: 'POST', url, data, signal });
+  }
+
+  return {
+    requestSignInCode: (email) => postJson('/auth/sign-in', { email }),
+    verifySignInCode: (email, code) => postJson('/auth/sign-in', { email, code }),
+    revokeToken: () => postJson('/auth/sign-out', {}),
+    listMemberships: () => sendRequest({ url: '/memberships' }),
+    createBakery: (request) => postJson('/bakeries', request),
+    redeemInvite: (request) => postJson('/invites/redeem', request),
+    pushRecords: (request, signal) => postJson('/sync/push', request, signal),
+    pullChanges(query, signal) {
+      const timeout = query.wait ? query.wait * 1000 + REQUEST_TIMEOUT_MS : PULL_TIMEOUT_MS;
+      return sendRequest({ url: '/sync', params: query, signal, timeout });
+    },
+  };
+}

@@ -1,0 +1,54 @@
+// Applies each table's retention to the confirmed rows.
+import type { Books, WritableBooks } from '@loafbook/core/books/books';
+import type { Retention } from '@loafbook/core/books/tableDefinition';
+import { ROW_KINDS, TABLES, type RowKind } from '@loafbook/core/books/tables';
+import { addDays, type Instant } from '@loafbook/core/calendar';
+import { sortBy } from '@loafbook/core/collections';
+
+const DAY_LENGTH = 'YYYY-MM-DD'.length;
+
+/** Omits the rows whose `field` is null, which retention always keeps. */
+function listFieldValues(
+  books: Books,
+  kind: RowKind,
+  field: string
+): { id: string; value: string }[] {
+  return books.listRows(kind).flatMap((row) => {
+    const value: unknown = Reflect.get(row, field);
+    return typeof value === 'string' ? [{ id: row.id, value }] : [];
+  });
+}
+
+function listExpiredRows(books: Books, kind: RowKind, now: Instant): { id: string }[] {
+  const retention: Retention = TABLES[kind].retention;
+  if (retention.type === 'all') return [];
+  if (retention.type === 'withParent') {
+    return listFieldValues(books, kind, retention.parentIdField).filter(
+      ({ value }) => !books.getRow(retention.parentKind as RowKind, value)
+    );
+  }
+
+  const rows = sortBy(listFieldValues(books, kind, retention.field), (row) => row.value);
+  const newest = rows.at(-1)?.value ?? now;
+  // Counting back from the newest row keeps a clock that is set ahead from expiring everything.
+  const referenceDay = (newest < now ? newest : now).slice(0, DAY_LENGTH);
+  // The extra day covers the offset between UTC and the bakery's time zone.
+  const firstKeptDay = addDays(referenceDay, -retention.days - 1);
+  const excessCount = rows.length - (retention.maxRows ?? Infinity);
+  return rows.filter(({ value }, index) => index < excessCount || value < firstKeptDay);
+}
+
+/** Removes the expired rows and returns the kinds that lost any. */
+export function pruneRows(books: WritableBooks, now: Instant): Set<RowKind> {
+  const prunedKinds = new Set<RowKind>();
+  const parentsFirst = sortBy(ROW_KINDS, (kind) =>
+    Number(TABLES[kind].retention.type === 'withParent')
+  );
+  for (const kind of parentsFirst) {
+    for (const { id } of listExpiredRows(books, kind, now)) {
+      books.removeRow(kind, id);
+      prunedKinds.add(kind);
+    }
+  }
+  return prunedKinds;
+}

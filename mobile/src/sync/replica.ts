@@ -1,0 +1,235 @@
+// One member's data on this device. Orders the writes to the queue and the cache so that a crash
+// between any two of them neither loses nor doubles a record.
+import type { RowChange } from '@loafbook/core/books/tables';
+import { toInstant } from '@loafbook/core/calendar';
+import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/records/envelope';
+import type { RefusalReason } from '@loafbook/core/records/refusal';
+import type { RecordType } from '@loafbook/core/records/registry';
+import { describeSchemaError } from '@loafbook/core/schemas';
+import { Mutex } from 'async-mutex';
+
+import type { SyncEnvironment, SyncIdentity } from './environment';
+import { LocalBooks, type BooksView } from './localBooks';
+import type { Page } from './page';
+import { advanceReceiptSeries, formatReceiptNumber, type ReceiptSeries } from './receiptSeries';
+import { calculateFingerprint, RecordQueue } from './recordQueue';
+import { RowCache } from './rowCache';
+import { openStoredValues } from './storedValues';
+
+/** A queue up to this length is replayed after every page. */
+const SHORT_QUEUE_LENGTH = 50;
+
+export interface Submission {
+  id: string;
+  type: RecordType;
+  data: object;
+  override?: string;
+  offline: boolean;
+}
+
+export type SubmitFailure = RefusalReason | { code: 'storage_failed' } | { code: 'signed_out' };
+export type SubmitOutcome = { ok: true; id: string } | { ok: false; reason: SubmitFailure };
+
+export interface ReplicaState {
+  /** Null until the first snapshot is complete. */
+  view: BooksView | null;
+  pendingRecords: readonly RecordEnvelope[];
+  /** Records that are kept in storage but can never be sent. */
+  quarantinedCount: number;
+}
+
+export class Replica {
+  private readonly books: LocalBooks;
+  /** Held from checking a record to applying it, so that no page changes the books in between. */
+  private readonly booksMutex = new Mutex();
+  /** Separate from `booksMutex`, so that a sale never waits for a checkpoint. */
+  private readonly cacheMutex = new Mutex();
+  private isClosed = false;
+  /** The cursor of the rows on screen. */
+  private seenCursor: string | undefined;
+  /** The cursor to pull from. Undefined when a snapshot is needed. */
+  private pullCursor: string | undefined;
+  /** Saved changes that are not on screen yet. The draft still shows the records behind them. */
+  private deferred = { changes: [] as RowChange[], recordCount: 0 };
+
+  private constructor(
+    private readonly environment: SyncEnvironment,
+    private readonly identity: SyncIdentity,
+    private readonly queue: RecordQueue,
+    private readonly cache: RowCache,
+    private readonly onChange: (state: ReplicaState) => void
+  ) {
+    this.books = new LocalBooks(identity, environment.reportError);
+  }
+
+  static async open(
+    environment: SyncEnvironment,
+    identity: SyncIdentity,
+    onChange: (state: ReplicaState) => void
+  ): Promise<Replica> {
+    const [queueValues, cacheValues] = await Promise.all([
+      openStoredValues(environment, `queue-${identity.memberId}`),
+      openStoredValues(environment, `cache-${identity.memberId}`),
+    ]);
+    const cache = new RowCache(cacheValues, environment.createId);
+    const [queue, content] = await Promise.all([
+      RecordQueue.load(queueValues, environment.createId),
+      cache.load(),
+    ]);
+    const replica = new Replica(environment, identity, queue, cache, onChange);
+    if (content) replica.replaceBooks(content);
+    if (content?.isOutdated) replica.pullCursor = undefined;
+    replica.publishState();
+    return replica;
+  }
+
+  getPullCursor(): string | undefined {
+    return this.pullCursor;
+  }
+
+  listPendingRecords(): readonly RecordEnvelope[] {
+    return this.queue.listRecords();
+  }
+
+  isRecordSaved(recordId: string): boolean {
+    return this.queue.findFingerprint(recordId) !== undefined;
+  }
+
+  submitRecord(submission: Submission): Promise<SubmitOutcome> {
+    return this.booksMutex.runExclusive(async (): Promise<SubmitOutcome> => {
+      if (this.isClosed) return { ok: false, reason: { code: 'signed_out' } };
+      let { data } = submission;
+      let receiptSeries = this.queue.getReceiptSeries();
+      if (submission.type === 'sale.make') {
+        receiptSeries = advanceReceiptSeries(receiptSeries);
+        data = { ...data, receiptNumber: formatReceiptNumber(receiptSeries) };
+      }
+      const envelope = recordEnvelopeSchema.safeParse({
+        ...submission,
+        data,
+        deviceId: this.identity.deviceId,
+        at: toInstant(this.environment.getTime()),
+        seen: this.seenCursor,
+      });
+      if (envelope.success) return this.saveRecord(envelope.data, receiptSeries);
+      const problem = describeSchemaError(envelope.error);
+      return { ok: false, reason: { code: 'invalid_record', problem } };
+    });
+  }
+
+  savePage(page: Page): Promise<void> {
+    return this.runCacheUpdate(async () => {
+      if (page.changes.length + page.acknowledgedIds.length > 0) await this.cache.appendPage(page);
+      await this.updateBooks(() => this.applyPage(page));
+      await this.queue.flush();
+      if (this.cache.isJournalFull() && this.deferred.recordCount === 0) {
+        await this.compactCache(page.cursor);
+      }
+    });
+  }
+
+  saveSnapshot(snapshot: Page): Promise<void> {
+    return this.runCacheUpdate(async () => {
+      // The checkpoint discards the journal, whose acknowledgements must have taken effect.
+      await this.queue.flush();
+      await this.cache.writeCheckpoint(snapshot);
+      await this.updateBooks(() => this.replaceBooks(snapshot));
+      await this.queue.flush();
+      await this.cache.removeUnusedGenerations();
+    });
+  }
+
+  quarantineRecord(recordId: string): Promise<void> {
+    return this.runCacheUpdate(async () => {
+      await this.queue.quarantineRecord(recordId);
+      await this.updateBooks(() => this.applyDeferredChanges());
+    });
+  }
+
+  /** Resolves once the writes in progress have finished. No write starts afterwards. */
+  async close(): Promise<void> {
+    await this.booksMutex.runExclusive(() => (this.isClosed = true));
+    await this.cacheMutex.waitForUnlock();
+  }
+
+  /** Removes the cached rows of a closed replica. The queue stays. */
+  clearCache(): Promise<void> {
+    return this.cache.clear();
+  }
+
+  private async saveRecord(record: RecordEnvelope, series: ReceiptSeries): Promise<SubmitOutcome> {
+    const { id } = record;
+    const savedFingerprint = this.queue.findFingerprint(id);
+    if (savedFingerprint !== undefined) {
+      const isRepeat = savedFingerprint === calculateFingerprint(record);
+      return isRepeat ? { ok: true, id } : { ok: false, reason: { code: 'id_conflict', id } };
+    }
+    // Only the till may go beyond what the device's own books allow, and only while offline.
+    const isLate = record.offline === true && record.type === 'sale.make';
+    const result = this.books.checkRecord(record, isLate);
+    if (!result.ok) return result;
+    try {
+      await this.queue.appendRecord(record, series);
+    } catch (error) {
+      this.environment.reportError(error);
+      return { ok: false, reason: { code: 'storage_failed' } };
+    }
+    this.books.addQueuedChanges(result.changes);
+    this.publishState();
+    return { ok: true, id };
+  }
+
+  private applyPage({ changes, acknowledgedIds, cursor }: Page): void {
+    const acknowledgedCount = this.queue.acknowledgeRecords(new Set(acknowledgedIds));
+    const recordCount = this.deferred.recordCount + acknowledgedCount;
+    this.deferred = { changes: [...this.deferred.changes, ...changes], recordCount };
+    this.pullCursor = cursor;
+    // A long queue is replayed each time it has halved, so draining it takes linear time.
+    const isReplayDue =
+      this.queue.listRecords().length <= Math.max(recordCount, SHORT_QUEUE_LENGTH);
+    if (acknowledgedCount > 0 && !isReplayDue) return;
+    if (recordCount + this.deferred.changes.length > 0) this.applyDeferredChanges();
+    this.seenCursor = cursor;
+  }
+
+  private applyDeferredChanges(): void {
+    this.books.addConfirmedChanges(this.deferred.changes, this.queue.listRecords());
+    this.deferred = { changes: [], recordCount: 0 };
+  }
+
+  private replaceBooks({ changes, acknowledgedIds, cursor }: Page): void {
+    this.queue.acknowledgeRecords(new Set(acknowledgedIds));
+    this.books.replaceConfirmedRows(changes, this.queue.listRecords());
+    this.deferred = { changes: [], recordCount: 0 };
+    this.pullCursor = cursor;
+    this.seenCursor = cursor;
+  }
+
+  private async compactCache(cursor: string): Promise<void> {
+    const changes = this.books.pruneConfirmedRows(toInstant(this.environment.getTime()));
+    this.publishState();
+    await this.cache.writeCheckpoint({ changes, acknowledgedIds: [], cursor });
+    await this.cache.removeUnusedGenerations();
+  }
+
+  private runCacheUpdate(update: () => Promise<void>): Promise<void> {
+    return this.cacheMutex.runExclusive(async () => {
+      if (!this.isClosed) await update();
+    });
+  }
+
+  private updateBooks(update: () => void): Promise<void> {
+    return this.booksMutex.runExclusive(() => {
+      update();
+      this.publishState();
+    });
+  }
+
+  private publishState(): void {
+    this.onChange({
+      view: this.seenCursor === undefined ? null : this.books.getView(),
+      pendingRecords: this.queue.listRecords(),
+      quarantinedCount: this.queue.getQuarantinedCount(),
+    });
+  }
+}

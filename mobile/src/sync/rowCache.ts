@@ -1,0 +1,151 @@
+// The stored copy of the confirmed rows: a chunked checkpoint, then a journal of pulled pages.
+// Storage has no multi-key transaction, so each state change is the write of a single value.
+import { ROW_KINDS, type RowChange } from '@loafbook/core/books/tables';
+import { z } from 'zod';
+
+import type { Page } from './page';
+import type { StoredValues } from './storedValues';
+
+const MANIFEST_KEY = 'manifest';
+const GENERATION_PREFIX = 'generation/';
+const ROWS_PER_CHUNK = 500;
+// These bound the work of reading the journal at start-up.
+export const MAX_JOURNAL_PAGES = 100;
+const MAX_JOURNAL_CHANGES = 5000;
+
+const changeSchema = z.object({
+  kind: z.string(),
+  id: z.string(),
+  row: z.looseObject({ id: z.string() }).nullable(),
+});
+const changesSchema = z.array(changeSchema).transform((changes) => changes as RowChange[]);
+const positionShape = { cursor: z.string(), acknowledgedIds: z.array(z.string()) };
+const journalPageSchema = z.object({
+  ...positionShape,
+  previousCursor: z.string(),
+  changes: changesSchema,
+});
+const manifestSchema = z.object({
+  ...positionShape,
+  generationId: z.string(),
+  chunkCount: z.int().min(0),
+  rowKinds: z.array(z.string()),
+});
+type Manifest = z.output<typeof manifestSchema>;
+
+/** A checkpoint and its journal. */
+interface Generation {
+  id: string;
+  cursor: string;
+  journalPageCount: number;
+  journalChangeCount: number;
+}
+
+export interface CacheContent extends Page {
+  /** True if the app version that wrote it had other row kinds, so that rows may be missing. */
+  isOutdated: boolean;
+}
+
+function getKeyPrefix(generationId: string, part: 'chunk' | 'journal'): string {
+  return `${GENERATION_PREFIX}${generationId}/${part}/`;
+}
+
+export class RowCache {
+  private generation: Generation | undefined;
+
+  constructor(
+    private readonly values: StoredValues,
+    private readonly createId: () => string
+  ) {}
+
+  /** Returns the checkpoint and journal as one page, or null if any part is missing or damaged. */
+  async load(): Promise<CacheContent | null> {
+    const manifest = await this.values.readValue(MANIFEST_KEY, manifestSchema);
+    if (!manifest) return null;
+    const { generationId: id, chunkCount } = manifest;
+    const journalPrefix = getKeyPrefix(id, 'journal');
+    const journalPageCount = (await this.values.listKeys(journalPrefix)).length;
+    const [chunks, journal] = await Promise.all([
+      this.readSequence(getKeyPrefix(id, 'chunk'), chunkCount, changesSchema),
+      this.readSequence(journalPrefix, journalPageCount, journalPageSchema),
+    ]);
+    if (!chunks || !journal) return null;
+
+    let { cursor } = manifest;
+    for (const page of journal) {
+      if (page.previousCursor !== cursor) return null;
+      cursor = page.cursor;
+    }
+    const journalChanges = journal.flatMap((page) => page.changes);
+    this.generation = { id, cursor, journalPageCount, journalChangeCount: journalChanges.length };
+    return {
+      changes: [...chunks.flat(), ...journalChanges],
+      acknowledgedIds: [manifest, ...journal].flatMap((page) => page.acknowledgedIds),
+      cursor,
+      isOutdated: ROW_KINDS.some((kind) => !manifest.rowKinds.includes(kind)),
+    };
+  }
+
+  async appendPage(page: Page): Promise<void> {
+    const { generation } = this;
+    if (!generation) throw new Error('appendPage requires a loaded or written checkpoint');
+    const key = getKeyPrefix(generation.id, 'journal') + generation.journalPageCount;
+    await this.values.writeValue(key, { ...page, previousCursor: generation.cursor });
+    generation.cursor = page.cursor;
+    generation.journalPageCount += 1;
+    generation.journalChangeCount += page.changes.length;
+  }
+
+  isJournalFull(): boolean {
+    const { journalPageCount = 0, journalChangeCount = 0 } = this.generation ?? {};
+    return journalPageCount >= MAX_JOURNAL_PAGES || journalChangeCount >= MAX_JOURNAL_CHANGES;
+  }
+
+  /** Replaces the whole cache. The old generation stays valid until the manifest is written. */
+  async writeCheckpoint({ changes, acknowledgedIds, cursor }: Page): Promise<void> {
+    const id = this.createId();
+    const chunkCount = Math.ceil(changes.length / ROWS_PER_CHUNK);
+    try {
+      for (let index = 0; index < chunkCount; index += 1) {
+        const chunk = changes.slice(index * ROWS_PER_CHUNK, (index + 1) * ROWS_PER_CHUNK);
+        await this.values.writeValue(getKeyPrefix(id, 'chunk') + index, chunk);
+      }
+    } catch (error) {
+      // On a full disk, the queue needs the space that the partial checkpoint took.
+      await this.removeUnusedGenerations();
+      throw error;
+    }
+    const manifest: Manifest = {
+      generationId: id,
+      chunkCount,
+      rowKinds: ROW_KINDS,
+      acknowledgedIds,
+      cursor,
+    };
+    await this.values.writeValue(MANIFEST_KEY, manifest);
+    this.generation = { id, cursor, journalPageCount: 0, journalChangeCount: 0 };
+  }
+
+  async removeUnusedGenerations(): Promise<void> {
+    const keys = await this.values.listKeys(GENERATION_PREFIX);
+    await this.values.removeValues(keys.filter((key) => key.split('/')[1] !== this.generation?.id));
+  }
+
+  async clear(): Promise<void> {
+    this.generation = undefined;
+    // The manifest goes first, so that a crash cannot leave a checkpoint without its journal.
+    await this.values.removeValues([MANIFEST_KEY, ...(await this.values.listKeys(''))]);
+  }
+
+  /** Reads the values at `prefix` + 0 to `count` - 1. Returns null unless all are readable. */
+  private async readSequence<Value>(
+    prefix: string,
+    count: number,
+    schema: z.ZodType<Value>
+  ): Promise<Value[] | null> {
+    const values = await Promise.all(
+      Array.from({ length: count }, (_, index) => this.values.readValue(prefix + index, schema))
+    );
+    return values.includes(undefined) ? null : (values as Value[]);
+  }
+}

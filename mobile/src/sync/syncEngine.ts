@@ -1,0 +1,129 @@
+// Syncs one member's replica with the server. Instances share nothing, so a device may run several.
+import type { RecordData, RecordType } from '@loafbook/core/records/registry';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { ApiError, type ApiFailureCode, type SyncTransport } from './api';
+import type { SyncEnvironment, SyncIdentity } from './environment';
+import { Puller } from './puller';
+import { Replica, type ReplicaState, type SubmitOutcome } from './replica';
+import { RetryLoop } from './retryLoop';
+import { Sender } from './sender';
+
+export type FailureCode = ApiFailureCode | 'storage_failed';
+
+export interface SyncState extends ReplicaState {
+  /** False from a failed request or a lost network until the next successful request. */
+  isOnline: boolean;
+  /** Why the latest push or pull failed. Null once a later pull has succeeded. */
+  failure: FailureCode | null;
+  /** How many rows of the latest snapshot have arrived. */
+  snapshotRowCount: number;
+}
+
+export const INITIAL_SYNC_STATE: SyncState = {
+  view: null,
+  pendingRecords: [],
+  quarantinedCount: 0,
+  isOnline: true,
+  failure: null,
+  snapshotRowCount: 0,
+};
+
+export interface SubmitOptions {
+  /** Create it with the form or cart. Submitting it twice with the same data saves one record. */
+  id?: string;
+  /** A Manager's reason to break a rule that allows it. */
+  override?: string;
+}
+
+export interface SyncEngine extends Pick<StoreApi<SyncState>, 'getState' | 'subscribe'> {
+  /** Checks and durably queues a record, without waiting for the network. Requires a `view`. */
+  submitRecord<Type extends RecordType>(
+    type: Type,
+    data: RecordData<Type>,
+    options?: SubmitOptions
+  ): Promise<SubmitOutcome>;
+  /** Whether the record is queued or was recently acknowledged. */
+  isRecordSaved(recordId: string): boolean;
+  retryNow(): void;
+  /** Resolves once the engine can no longer write to storage. */
+  stop(): Promise<void>;
+  /** Removes the cached rows of a stopped engine. The queue stays. */
+  clearCache(): Promise<void>;
+}
+
+/** Storage is the only I/O besides the API, so it accounts for every other error. */
+export function getFailureCode(error: unknown): FailureCode {
+  return error instanceof ApiError ? error.code : 'storage_failed';
+}
+
+/** Loads the member's queue and cache, then syncs in the background until stopped. */
+export async function startSyncEngine(
+  environment: SyncEnvironment,
+  identity: SyncIdentity,
+  transport: SyncTransport
+): Promise<SyncEngine> {
+  const { getState, setState, subscribe } = createStore(() => INITIAL_SYNC_STATE);
+  const replica = await Replica.open(environment, identity, setState);
+
+  function handleResponse<Response>(response: Response): Response {
+    if (!getState().isOnline) {
+      setState({ isOnline: true });
+      for (const loop of loops) loop.skipBackoff();
+    }
+    return response;
+  }
+
+  function handleError(error: unknown): void {
+    const failure = getFailureCode(error);
+    if (failure === 'storage_failed') environment.reportError(error);
+    setState(failure === 'storage_failed' ? { failure } : { failure, isOnline: false });
+  }
+
+  function retryNow(): void {
+    for (const loop of loops) loop.restart();
+  }
+
+  const observedTransport: SyncTransport = {
+    pushRecords: (request, signal) => transport.pushRecords(request, signal).then(handleResponse),
+    pullChanges: (query, signal) => transport.pullChanges(query, signal).then(handleResponse),
+  };
+  const sender = new Sender(replica, observedTransport, environment.getTime);
+  const sendLoop = new RetryLoop(environment, sender, handleError);
+  const puller = new Puller(replica, observedTransport, {
+    onPageSaved: () => setState({ failure: null }),
+    onSnapshotProgress: (snapshotRowCount) => setState({ snapshotRowCount, failure: null }),
+    onSnapshotSaved() {
+      // A server restored from a backup may have lost records that it had accepted.
+      sender.markAllUnsent();
+      sendLoop.requestRun();
+    },
+  });
+  const loops = [sendLoop, new RetryLoop(environment, puller, handleError)];
+
+  const unsubscribeFromConnectivity = environment.connectivity.subscribe((isConnected) => {
+    if (!isConnected) setState({ isOnline: false });
+    // A request also follows a lost network, because the hint may be wrong.
+    retryNow();
+  });
+  for (const loop of loops) loop.requestRun();
+
+  return {
+    getState,
+    subscribe,
+    async submitRecord(type, data, { id = environment.createId(), override } = {}) {
+      const offline = !getState().isOnline;
+      const outcome = await replica.submitRecord({ id, type, data, override, offline });
+      sendLoop.requestRun();
+      return outcome;
+    },
+    isRecordSaved: (recordId) => replica.isRecordSaved(recordId),
+    retryNow,
+    stop() {
+      unsubscribeFromConnectivity();
+      for (const loop of loops) loop.stop();
+      return replica.close();
+    },
+    clearCache: () => replica.clearCache(),
+  };
+}
