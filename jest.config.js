@@ -12,6 +12,7 @@ module.exports = {
       displayName: 'server',
       testMatch: ['<rootDir>/{server,dev,test}/**/*.test.ts'],
     },
+    '<rootDir>/mobile',
   ],
   testTimeout: 60_000,
   collectCoverageFrom: ['core/src/**/*.ts'],

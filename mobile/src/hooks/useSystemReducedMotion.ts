@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Tracks the operating system's reduced-motion setting. */
+export function useSystemReducedMotion(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
+}

@@ -1,0 +1,49 @@
+// Initialises i18next with one catalogue, composed from a JSON file per module.
+// Hermes may lack Intl.PluralRules, so the polyfill loads first.
+import 'intl-pluralrules';
+
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import account from './en/account.json';
+import common from './en/common.json';
+import dashboard from './en/dashboard.json';
+import finance from './en/finance.json';
+import help from './en/help.json';
+import navigation from './en/navigation.json';
+import production from './en/production.json';
+import recipes from './en/recipes.json';
+import refusals from './en/refusals.json';
+import sales from './en/sales.json';
+import stock from './en/stock.json';
+import sync from './en/sync.json';
+
+const translation = {
+  account,
+  common,
+  dashboard,
+  finance,
+  help,
+  navigation,
+  production,
+  recipes,
+  refusals,
+  sales,
+  stock,
+  sync,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation } },
+  // React renders interpolated values as text, so HTML escaping would corrupt them.
+  interpolation: { escapeValue: false },
+});
+
+export { i18next };

@@ -1,0 +1,25 @@
+// Registers the root component. Each entry point calls this with its own services.
+// The Metro runtime must be the first import for Fast Refresh to work on web.
+import '@expo/metro-runtime';
+import './i18n';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { type Services, ServicesContext } from './hooks/useServices';
+
+export type { Services, SignInOverlayProps } from './hooks/useServices';
+
+const routeContext = require.context('../app');
+
+export function startApp(services: Services): void {
+  function App(): ReactElement {
+    return (
+      <ServicesContext value={services}>
+        <ExpoRoot context={routeContext} />
+      </ServicesContext>
+    );
+  }
+  registerRootComponent(App);
+}

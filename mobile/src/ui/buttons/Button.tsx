@@ -1,0 +1,89 @@
+// A labelled button in one of five variants.
+import type { ReactElement } from 'react';
+
+import { borderWidths, spacing } from '@/theme';
+
+import { Spinner } from '../feedback/Spinner';
+import { Icon, type IconName } from '../text/Icon';
+import { Text } from '../text/Text';
+import { createThemedStyles, selectStyles } from '../theme/styles';
+import { RaisedPressable } from './RaisedPressable';
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+const VARIANTS = {
+  primary: { surface: 'orange', shadow: 'control', color: 'primary' },
+  dark: { surface: 'bar', shadow: 'none', color: 'primary' },
+  secondary: { surface: 'card', shadow: 'none', color: 'primary' },
+  dashed: { surface: 'page', shadow: 'none', color: 'secondary' },
+  danger: { surface: 'redTint', shadow: 'none', color: 'red' },
+} as const;
+
+interface ButtonProps extends Action {
+  variant?: keyof typeof VARIANTS;
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  trailingIcon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  flex?: number;
+  'aria-label'?: string;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  trailingIcon,
+  isLoading,
+  isDisabled,
+  flex,
+  ...pressableProps
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const { surface, shadow, color } = VARIANTS[variant];
+  return (
+    <RaisedPressable
+      aria-label={label}
+      aria-busy={isLoading}
+      {...pressableProps}
+      isDisabled={isDisabled || isLoading}
+      surface={surface}
+      shadow={shadow}
+      radius="button"
+      style={{ flex }}
+      contentStyle={selectStyles(styles, 'content', {
+        small: size === 'small',
+        neutral: variant === 'secondary' || variant === 'dark',
+        dashed: variant === 'dashed',
+        danger: variant === 'danger',
+      })}
+    >
+      {isLoading ? <Spinner /> : icon && <Icon name={icon} color={color} />}
+      <Text variant={size === 'small' ? 'chip' : 'button'} color={color} align="center">
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} color={color} />}
+    </RaisedPressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
+  content: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxs,
+  },
+  small: { minHeight: sizes.target },
+  neutral: { borderColor: colors.controlEdge },
+  dashed: { borderStyle: 'dashed', borderWidth: borderWidths.thin, borderColor: colors.fieldEdge },
+  danger: { borderColor: colors.red },
+}));

@@ -1,0 +1,66 @@
+// A single choice among chips that fill the row and scroll when they overflow it.
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { type AccentColor, layout, spacing } from '@/theme';
+
+import type { IconName } from '../text/Icon';
+import { Chip } from './Chip';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  color?: AccentColor;
+}
+
+interface SegmentsProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  color?: AccentColor;
+  /** Extends the scroll area over the body's side padding. Pass false in a row or a card. */
+  isEdgeToEdge?: boolean;
+}
+
+export function Segments<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  color,
+  isEdgeToEdge = true,
+}: SegmentsProps<Value>): ReactElement {
+  const overflow = isEdgeToEdge ? layout.gutter : spacing.xxs;
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scrollView, { marginHorizontal: -overflow }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: overflow }]}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          color={option.color ?? color}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0, marginVertical: -spacing.xxs },
+  // The vertical padding keeps the focus ring from being clipped.
+  content: { flexGrow: 1, gap: spacing.xs, paddingVertical: spacing.xxs },
+});

@@ -1,0 +1,32 @@
+// A PickerField bound to a string value of a react-hook-form form.
+import type { ReactElement } from 'react';
+import { Controller, type FieldValues } from 'react-hook-form';
+
+import type { FormBinding } from './FormTextField';
+import { PickerField, type PickerFieldProps } from './PickerField';
+
+type FormPickerFieldProps<Values extends FieldValues, Output> = FormBinding<Values, Output> &
+  Omit<PickerFieldProps<string>, 'value' | 'onChange' | 'ref'>;
+
+export function FormPickerField<Values extends FieldValues, Output>({
+  form,
+  name,
+  error,
+  ...fieldProps
+}: FormPickerFieldProps<Values, Output>): ReactElement {
+  return (
+    <Controller
+      control={form.control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <PickerField
+          {...fieldProps}
+          ref={field.ref}
+          value={field.value}
+          onChange={field.onChange}
+          error={error ?? fieldState.error?.message}
+        />
+      )}
+    />
+  );
+}

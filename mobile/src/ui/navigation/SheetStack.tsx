@@ -1,0 +1,41 @@
+// The root stack. Every route is presented as a sheet unless it is registered with PAGE_OPTIONS.
+import {
+  DefaultTheme,
+  type NativeStackNavigationOptions,
+  Stack,
+  ThemeProvider as NavigationThemeProvider,
+} from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+
+import { useTheme } from '../theme/themeContext';
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+export const PAGE_OPTIONS: NativeStackNavigationOptions = { presentation: 'card' };
+
+export function SheetStack({ children }: PropsWithChildren): ReactElement {
+  const { colors, isDark } = useTheme();
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.page);
+  }, [colors.page]);
+
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.page },
+  };
+  return (
+    <NavigationThemeProvider value={navigationTheme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack screenOptions={SHEET_OPTIONS}>{children}</Stack>
+    </NavigationThemeProvider>
+  );
+}

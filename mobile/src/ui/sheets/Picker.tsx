@@ -1,0 +1,137 @@
+// A searchable, virtualised list of options that covers the sheet or screen beneath it.
+import { createContext, type ReactElement, use, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, type TextInput } from 'react-native';
+
+import { useIsWide } from '@/hooks/useIsWide';
+import { useSearch } from '@/hooks/useSearch';
+
+import { Button } from '../buttons/Button';
+import { FlatPressable } from '../buttons/FlatPressable';
+import { Notice } from '../feedback/Notice';
+import { SearchField } from '../fields/SearchField';
+import { ListRow } from '../lists/ListRow';
+import { VirtualList } from '../lists/VirtualList';
+import { Icon } from '../text/Icon';
+import { SheetFrame } from './SheetFrame';
+
+/** Notifies the enclosing sheet, which leaves the accessibility tree while it is covered. */
+export const PickerVisibilityContext = createContext<((isVisible: boolean) => void) | null>(null);
+
+export interface PickerOption<Value = string> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+export interface PickerSelection<Value> {
+  options: readonly PickerOption<Value>[];
+  value?: Value | null;
+  onChange: (value: Value) => void;
+  /** A footer button for creating an option. `onPress` receives the search text. */
+  addAction?: { label: string; onPress: (query: string) => void };
+}
+
+interface PickerProps<Value> extends PickerSelection<Value> {
+  title: string;
+  onClose: () => void;
+}
+
+function getOptionText({ label, description = '' }: PickerOption): string {
+  return `${label} ${description}`;
+}
+
+export function Picker<Value extends string>({
+  title,
+  options,
+  value,
+  onChange,
+  addAction,
+  onClose,
+}: PickerProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const [query, setQuery] = useState('');
+  const matches = useSearch(options, getOptionText, query);
+
+  // autoFocus would fire while the dialog beneath still traps focus.
+  const searchRef = useRef<TextInput>(null);
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    if (isShown && isWide) searchRef.current?.focus();
+  }, [isShown, isWide]);
+
+  const setIsVisible = use(PickerVisibilityContext);
+  useEffect(() => {
+    setIsVisible?.(true);
+    return () => setIsVisible?.(false);
+  }, [setIsVisible]);
+
+  function selectOption(option: PickerOption<Value>): void {
+    onClose();
+    onChange(option.value);
+  }
+
+  function handleAdd(): void {
+    onClose();
+    addAction?.onPress(query.trim());
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onShow={() => setIsShown(true)}
+      onRequestClose={onClose}
+    >
+      <SheetFrame
+        title={title}
+        isScrollable={false}
+        onRequestClose={onClose}
+        footer={
+          addAction && (
+            <Button variant="secondary" icon="plus" label={addAction.label} onPress={handleAdd} />
+          )
+        }
+      >
+        <VirtualList
+          items={matches}
+          getKey={(option) => option.value}
+          header={
+            <SearchField
+              label={t('common.search.label')}
+              value={query}
+              onChangeText={setQuery}
+              ref={searchRef}
+            />
+          }
+          empty={
+            <Notice
+              message={
+                options.length > 0
+                  ? t('common.picker.noMatches', { query })
+                  : t('common.picker.empty')
+              }
+            />
+          }
+          renderRow={(option) => (
+            <FlatPressable
+              role="option"
+              aria-selected={option.value === value}
+              onPress={() => selectOption(option)}
+            >
+              <ListRow
+                title={option.label}
+                subtitle={option.description}
+                trailing={option.value === value && <Icon name="check" color="teal" />}
+              />
+            </FlatPressable>
+          )}
+        />
+      </SheetFrame>
+    </Modal>
+  );
+}

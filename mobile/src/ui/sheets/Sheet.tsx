@@ -1,0 +1,53 @@
+// The root of every sheet route. It asks before the user dismisses unsaved input.
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { requestConfirmation, useConfirmStore } from '../feedback/confirmStore';
+import { closeSheet } from './closeSheet';
+import { ModalLayer } from './ModalLayer';
+import { PickerVisibilityContext } from './Picker';
+import { type SheetContent, SheetFrame } from './SheetFrame';
+import { useHistoryGuard } from './useHistoryGuard';
+
+interface SheetProps extends SheetContent {
+  /** Guards the close button, backdrop, swipe, Escape and back. `closeSheet` never asks. */
+  isDirty?: boolean;
+}
+
+export function Sheet({ isDirty = false, ...content }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const isConfirming = useConfirmStore((state) => state.request !== null);
+
+  function confirmDiscard(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+  }
+
+  async function requestClose(): Promise<boolean> {
+    const shouldClose = !isDirty || (await confirmDiscard());
+    if (shouldClose) closeSheet();
+    return shouldClose;
+  }
+
+  useHistoryGuard(isDirty && isFocused, requestClose);
+
+  return (
+    <ModalLayer
+      label={content.title}
+      isActive={isFocused && !isPickerVisible && !isConfirming}
+      onRequestClose={requestClose}
+    >
+      <PickerVisibilityContext value={setIsPickerVisible}>
+        <SheetFrame {...content} onRequestClose={requestClose} />
+      </PickerVisibilityContext>
+    </ModalLayer>
+  );
+}
