@@ -1,13 +1,12 @@
 // Locates the developer's PostgreSQL server. Development and tests create their databases on it.
 import { existsSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { parseEnv } from 'node:util';
 
 import { createConnectionConfig } from '@loafbook/server/postgres/database';
+import { ENV_FILE } from '@loafbook/server/settings';
 import { Client, type QueryResultRow } from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://localhost/loafbook_dev';
-const ENV_FILE = path.resolve(__dirname, '../.env');
 
 /** Reads DATABASE_URL from the environment, then from .env. Its database may not exist yet. */
 export function readDatabaseUrl(): string {

@@ -1,7 +1,11 @@
 import { existsSync } from 'node:fs';
+import path from 'node:path';
 
 import { describeSchemaError } from '@loafbook/core/schemas';
 import { z } from 'zod';
+
+/** In the project's root, which is two levels above both server/src and server/dist. */
+export const ENV_FILE = path.resolve(__dirname, '../../.env');
 
 export const settingsSchema = z.object({
   DATABASE_URL: z
@@ -19,9 +23,9 @@ export const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-/** Reads the environment. A .env file in the working directory supplies unset variables. */
+/** Reads the environment. `ENV_FILE` supplies unset variables. */
 export function readSettings<Settings>(schema: z.ZodType<Settings>): Settings {
-  if (existsSync('.env')) process.loadEnvFile();
+  if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
   const result = schema.safeParse(process.env);
   if (!result.success) throw new Error(`Invalid settings. ${describeSchemaError(result.error)}`);
   return result.data;

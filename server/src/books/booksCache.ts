@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 import type { BakeryTransaction } from '../store/bakeryStore';
-import { isSamePosition, type LogPosition } from '../store/changeLog';
+import { isSamePosition, type BakeryHead } from '../store/changeLog';
 import { LazyBooks } from './lazyBooks';
 
 const MAX_CACHED_ENTRIES = 100_000;
@@ -9,7 +9,7 @@ const MAX_REPLAY_BYTES = 2 * 1024 * 1024;
 
 /** Keeps the rows that recent pushes read, so that the next push need not load them. */
 export class BooksCache {
-  private readonly cache = new LRUCache<string, { books: LazyBooks; position: LogPosition }>({
+  private readonly cache = new LRUCache<string, BakeryHead & { books: LazyBooks }>({
     maxSize: MAX_CACHED_ENTRIES,
     sizeCalculation: ({ books }) => Math.max(books.entryCount, 1),
   });
@@ -20,8 +20,8 @@ export class BooksCache {
    */
   async takeBooks(bakeryId: string, transaction: BakeryTransaction): Promise<LazyBooks> {
     const cached = this.cache.get(bakeryId);
-    if (!cached) return new LazyBooks();
     this.cache.delete(bakeryId);
+    if (cached?.epoch !== transaction.head.epoch) return new LazyBooks();
 
     const { books, position } = cached;
     const head = transaction.head.position;
@@ -35,8 +35,8 @@ export class BooksCache {
     return books;
   }
 
-  /** `books` must match the committed state at `position`. */
-  putBooks(bakeryId: string, books: LazyBooks, position: LogPosition): void {
-    this.cache.set(bakeryId, { books, position });
+  /** `books` must match the committed state at `head`. */
+  putBooks(bakeryId: string, books: LazyBooks, head: BakeryHead): void {
+    this.cache.set(bakeryId, { ...head, books });
   }
 }

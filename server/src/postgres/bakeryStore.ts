@@ -38,6 +38,11 @@ export function createBakeryStore(
   notifier: CommitNotifier
 ): BakeryStore {
   return {
+    async listBakeryIds() {
+      const bakeries = await database.query<{ id: string }>('SELECT id FROM bakery ORDER BY id');
+      return bakeries.map(({ id }) => id);
+    },
+
     getReader: (bakeryId) => new PostgresBakeryReader(database, tables, bakeryId),
 
     readConsistently: (bakeryId, callback) =>

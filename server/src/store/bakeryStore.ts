@@ -80,6 +80,7 @@ export interface BakeryTransaction extends BakeryReader {
 export type TransactionCallback<Result> = (transaction: BakeryTransaction) => Promise<Result>;
 
 export interface BakeryStore {
+  listBakeryIds(): Promise<string[]>;
   /** Each call of the reader sees the latest committed state. */
   getReader(bakeryId: string): BakeryReader;
   /** Every call of the reader sees the same state. It blocks no writer. */

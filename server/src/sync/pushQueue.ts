@@ -29,7 +29,7 @@ export class PushQueue {
   /** A bakery has an entry for as long as its queue is being drained. */
   private readonly queues = new Map<string, QueuedPush[]>();
 
-  constructor(private readonly writer: PushWriter) {}
+  constructor(private readonly writer: Pick<PushWriter, 'commitGroup' | 'commitPush'>) {}
 
   /** Resolves once the push is committed. */
   enqueuePush(bakeryId: string, push: Push): Promise<PushResult[]> {

@@ -21,12 +21,12 @@ export class PushWriter {
 
   /** Commits all of `pushes` in one transaction, and returns the results of each. */
   async commitGroup(bakeryId: string, pushes: readonly Push[]): Promise<PushResult[][]> {
-    const { books, commit, results } = await this.services.store.bakeries.runTransaction(
+    const { books, epoch, commit, results } = await this.services.store.bakeries.runTransaction(
       bakeryId,
       (transaction) => this.writePushes(bakeryId, transaction, pushes)
     );
     books.applyChanges(commit.changes);
-    this.cache.putBooks(bakeryId, books, commit.position);
+    this.cache.putBooks(bakeryId, books, { epoch, position: commit.position });
     return results;
   }
 
@@ -56,7 +56,7 @@ export class PushWriter {
     bakeryId: string,
     transaction: BakeryTransaction,
     pushes: readonly Push[]
-  ): Promise<{ books: LazyBooks; commit: Commit; results: PushResult[][] }> {
+  ): Promise<{ books: LazyBooks; epoch: string; commit: Commit; results: PushResult[][] }> {
     const recordIds = pushes.flatMap((push) => push.records.flatMap((record) => record.id ?? []));
     const storedOutcomes = await transaction.findOutcomes(recordIds);
     const books = await this.cache.takeBooks(bakeryId, transaction);
@@ -73,6 +73,6 @@ export class PushWriter {
     });
     ruleErrors.forEach((error, id) => this.logError(error, `The rule of record ${id} threw`));
     if (commit.records.length > 0) await transaction.writeCommit(commit);
-    return { books, commit, results };
+    return { books, epoch: transaction.head.epoch, commit, results };
   }
 }

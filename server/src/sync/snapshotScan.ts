@@ -25,8 +25,11 @@ export interface ScanProgress {
 export function listSnapshotScans(today: Day): SnapshotScan[] {
   return ROW_KINDS.flatMap((kind): SnapshotScan[] => {
     const { retention } = TABLES[kind];
-    if (retention.type === 'withParent') return [];
     if (retention.type === 'all') return [{ kind, range: { type: 'all' } }];
+    if (retention.type === 'withParent') {
+      // Rows that have a parent are sent with it, which leaves those whose parent id is null.
+      return [{ kind, range: { type: 'open', field: retention.parentIdField } }];
+    }
 
     // Open rows go first, so that a row that closes between two pages is found by the second scan.
     const { field, days, maxRows } = retention;

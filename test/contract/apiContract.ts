@@ -1,0 +1,35 @@
+// The behaviour of the API that every Store must support. Nothing here may depend on PostgreSQL.
+import type { Store } from '@loafbook/server/store/store';
+
+import { startServerOnStore, type TestServer } from '../support/testServer';
+import { describeBakeries } from './bakeries';
+import { describeLateRecords } from './lateRecords';
+import { describePull } from './pull';
+import { describePush } from './push';
+import { describeRejections } from './rejections';
+import { describeReports } from './reports';
+import { describeSignIn } from './signIn';
+import { describeSnapshot } from './snapshot';
+
+export function describeApiContract(openStore: () => Promise<Store>) {
+  let server: TestServer;
+  const getServer = () => server;
+
+  beforeAll(async () => {
+    server = await startServerOnStore(await openStore());
+  });
+  afterEach(() => jest.restoreAllMocks());
+  afterAll(async () => {
+    await server.close();
+    await server.store.close();
+  });
+
+  describe('sign-in', () => describeSignIn(getServer));
+  describe('bakeries and invites', () => describeBakeries(getServer));
+  describe('push', () => describePush(getServer));
+  describe('rejections', () => describeRejections(getServer));
+  describe('late records', () => describeLateRecords(getServer));
+  describe('pull', () => describePull(getServer));
+  describe('snapshot', () => describeSnapshot(getServer));
+  describe('reports', () => describeReports(getServer));
+}

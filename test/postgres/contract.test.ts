@@ -1,0 +1,4 @@
+import { describeApiContract } from '../contract/apiContract';
+import { openTestStore } from '../support/testServer';
+
+describeApiContract(openTestStore);

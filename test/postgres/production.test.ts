@@ -1,0 +1,110 @@
+// Runs the bundle that `npm start` runs, as a separate process.
+import { execFileSync, spawn, spawnSync, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { createBakery, generateEmail, requestSignInCode } from '../../dev/api/accounts';
+import { replaceDatabaseName } from '../../dev/database';
+import { startMailCatcher, type MailCatcher } from '../../dev/mailCatcher';
+import { createStockedBakery } from '../support/stockedBakery';
+import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
+
+const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+
+let database: TestDatabase;
+let mailCatcher: MailCatcher;
+let serverProcess: ChildProcess | undefined;
+
+function createSpawnOptions(overrides = {}) {
+  const settings = {
+    DATABASE_URL: database.url,
+    SMTP_URL: mailCatcher.smtpUrl,
+    MAIL_FROM: 'no-reply@example.com',
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'info',
+  };
+  return { cwd: SERVER_DIRECTORY, env: { ...process.env, ...settings, ...overrides } };
+}
+
+function runScript(script: string, overrides?: object) {
+  return spawnSync(process.execPath, [script], {
+    ...createSpawnOptions(overrides),
+    encoding: 'utf8',
+  });
+}
+
+async function startServerProcess() {
+  const child = spawn(process.execPath, ['dist/main.js'], createSpawnOptions());
+  serverProcess = child;
+  const logLines: string[] = [];
+  const log = createInterface(child.stdout).on('line', (line) => logLines.push(line));
+  const waitForLog = (pattern: RegExp) =>
+    new Promise<string>((resolve) => {
+      log.on('line', (line) => {
+        const match = line.match(pattern);
+        if (match) resolve(match[0]);
+      });
+    });
+  const url = await waitForLog(/http:\/\/127\.0\.0\.1:\d+/);
+  return { url, mailCatcher, clock: Date, child, logLines, waitForLog };
+}
+
+beforeAll(async () => {
+  execFileSync('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY });
+  [database, mailCatcher] = await Promise.all([createTestDatabase(), startMailCatcher()]);
+});
+afterEach(() => void serverProcess?.kill('SIGKILL'));
+afterAll(() => Promise.all([database.drop(), mailCatcher.close()]));
+
+it('answers a long poll and exits with status 0 on SIGTERM', async () => {
+  const server = await startServerProcess();
+  const { owner } = await createStockedBakery(server);
+  const { cursor } = await owner.pullAll();
+  const response = owner.pullPage({ since: cursor, wait: 120 });
+  await server.waitForLog(/wait=120/);
+  const exit = once(server.child, 'exit');
+  server.child.kill('SIGTERM');
+
+  expect(await response).toEqual({ changes: [], cursor, more: false });
+  expect(await exit).toEqual([0, null]);
+});
+
+it('writes no token or code to the log or the database', async () => {
+  const server = await startServerProcess();
+  const { owner } = await createBakery(server);
+  const invite = await owner.post<{ code: string }>('/invites', { role: 'cashier' });
+  const signInCode = await requestSignInCode(server, generateEmail());
+  const storedRows = await database.query(
+    'SELECT session::text, invite::text, sign_in_code::text FROM session, invite, sign_in_code'
+  );
+
+  expect(storedRows).not.toEqual([]);
+  expect(JSON.stringify([storedRows, server.logLines])).not.toMatch(
+    new RegExp(`${owner.identity.token}|${invite.code}|\\b${signInCode}\\b`)
+  );
+});
+
+it('names an invalid setting and exits with status 1', () => {
+  expect(runScript('dist/main.js', { SMTP_URL: 'localhost' })).toMatchObject({
+    status: 1,
+    stderr: 'Invalid settings. SMTP_URL: Must start with smtp:// or smtps://\n',
+  });
+});
+
+it('names a missing database and exits with status 1', () => {
+  const DATABASE_URL = replaceDatabaseName(database.url, `${database.name}_missing`);
+  expect(runScript('dist/main.js', { DATABASE_URL })).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^PostgreSQL is unavailable: .*_missing/),
+  });
+});
+
+it('reports each bakery from the rebuild command', async () => {
+  const { bakeryId } = await createStockedBakery(await startServerProcess());
+  expect(runScript('dist/rebuild.js')).toMatchObject({
+    status: 0,
+    stdout: expect.stringContaining(`Bakery ${bakeryId}: corrected 0 rows`),
+  });
+});
