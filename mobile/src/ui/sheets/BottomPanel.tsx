@@ -50,7 +50,7 @@ export function BottomPanel({ onRequestClose, children }: BottomPanelProps): Rea
         // Scrolling a form back to its top must not dismiss it.
         enableContentPanningGesture={false}
         keyboardBehavior="extend"
-        animateOnMount={!isMotionReduced}
+        // animateOnMount stays on: without it the sheet never opens if its handle is measured last.
         animationConfigs={springs.sheet}
         overrideReduceMotion={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never}
         handleComponent={SheetHandle}
