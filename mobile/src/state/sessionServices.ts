@@ -1,0 +1,11 @@
+import type { SecretStore } from '@/device/secrets.types';
+import type { RequestTabLock } from '@/device/tabLock.types';
+import type { Api, Credentials } from '@/sync/api';
+import type { SyncEnvironment } from '@/sync/environment';
+
+/** Everything outside the app that the session depends on. */
+export interface SessionServices extends SyncEnvironment {
+  secrets: SecretStore;
+  requestTabLock: RequestTabLock;
+  createApi: (credentials: Credentials) => Api;
+}

@@ -1,0 +1,58 @@
+// What the sync capsule and the queue screen show.
+import type { Books } from '@loafbook/core/books/books';
+import { sortBy } from '@loafbook/core/collections';
+import type { RecordEnvelope } from '@loafbook/core/records/envelope';
+import type { Rejection } from '@loafbook/core/review/tables';
+import { createStore, useStore } from 'zustand';
+
+import { INITIAL_SYNC_STATE } from '@/sync/syncEngine';
+
+import { selectMember, useBooks } from './books';
+
+/** A copy of the current engine's state, which the session keeps up to date. */
+export const syncStore = createStore(() => INITIAL_SYNC_STATE);
+
+export interface SyncStatus {
+  isOnline: boolean;
+  pendingCount: number;
+  /** The member's unsettled rejections, plus `quarantinedCount`. */
+  failedCount: number;
+  /** Records that are kept on the device but can never be sent, such as damaged ones. */
+  quarantinedCount: number;
+  /** True while pulled changes cannot be saved, which usually means that the device is full. */
+  isStorageFailing: boolean;
+}
+
+function selectOwnRejections(books: Books): Rejection[] {
+  const rejections = books.findRows('rejection', 'userId', selectMember(books).userId);
+  return sortBy(
+    rejections.filter((rejection) => rejection.settledAt === null),
+    (rejection) => rejection.createdAt
+  );
+}
+
+/** False without a network, and also while the server is unreachable. */
+export function useIsOnline(): boolean {
+  return useStore(syncStore, (state) => state.isOnline);
+}
+
+/** Lists the member's unacknowledged records, oldest first. */
+export function usePendingRecords(): readonly RecordEnvelope[] {
+  return useStore(syncStore, (state) => state.pendingRecords);
+}
+
+/** Lists the member's records that the server rejected and nobody has settled, oldest first. */
+export function useFailedRecords(): Rejection[] {
+  return useBooks(selectOwnRejections);
+}
+
+export function useSyncStatus(): SyncStatus {
+  const quarantinedCount = useStore(syncStore, (state) => state.quarantinedCount);
+  return {
+    isOnline: useIsOnline(),
+    pendingCount: usePendingRecords().length,
+    failedCount: useFailedRecords().length + quarantinedCount,
+    quarantinedCount,
+    isStorageFailing: useStore(syncStore, (state) => state.failure === 'storage_failed'),
+  };
+}
