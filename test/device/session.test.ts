@@ -9,6 +9,8 @@ import { sessionStore, type SessionStatus } from '@/state/sessionStore';
 import { syncStore } from '@/state/syncStatus';
 
 import { createBakery, generateEmail, inviteMember, signIn } from '../../dev/api/accounts';
+import type { MemberClient } from '../../dev/api/memberClient';
+import { updateMember } from '../support/stockedBakery';
 import { fromNaira } from '../support/testBakery';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { createServerBakery, type ServerBakery } from './serverBakery';
@@ -176,6 +178,30 @@ describe('a cashier with four unsent sales worth ₦9,000', () => {
 
     await session.signOut();
     await expectSalesToArriveAfterSignIn();
+  });
+});
+
+describe('a signed-in manager', () => {
+  let manager: MemberClient;
+
+  beforeEach(async () => {
+    manager = await inviteMember(server, bakery.owner, 'manager');
+    await signInAs(manager.identity.email);
+  });
+
+  test('loses the ingredients on becoming a cashier', async () => {
+    await updateMember(server, manager, { role: 'cashier' });
+    await waitUntil(() => selectMember(getBooks()).role === 'cashier');
+
+    expect(getBooks().listRows('item')).toMatchObject([{ name: 'Loaf' }]);
+  });
+
+  test('loses the bakery and its cache on deactivation', async () => {
+    await updateMember(server, manager, { active: false });
+    await waitForStatus('needsBakery');
+
+    expect(sessionStore.getState().notice).toContain('no longer have access');
+    expect(environment.storage.getNamespace(`cache-${manager.identity.memberId}`).size).toBe(0);
   });
 });
 

@@ -60,10 +60,10 @@ export class SessionController {
   }
 
   /** Saves `account` and opens the bakery that it names. */
-  switchAccount(account: Account, notice: string | null = null): Promise<void> {
+  switchAccount(account: Account): Promise<void> {
     return this.runTransition(async (storage) => {
       await storage.saveAccount(account);
-      await this.openAccount(account, notice);
+      await this.openAccount(account);
     });
   }
 
@@ -157,8 +157,10 @@ export class SessionController {
       if (this.account?.bakeryId !== bakeryId) return;
       const memberships = this.account.memberships.filter((other) => other.bakeryId !== bakeryId);
       const account = { ...this.account, memberships, bakeryId: null };
+      const engine = this.running?.engine;
       await storage.saveAccount(account);
       await this.openAccount(account, getFailureMessage('not_a_member'));
+      await engine?.clearCache();
     });
   }
 
