@@ -8,8 +8,11 @@ import { initReactI18next } from 'react-i18next';
 import account from './en/account.json';
 import common from './en/common.json';
 import dashboard from './en/dashboard.json';
+import dates from './en/dates.json';
 import finance from './en/finance.json';
+import forms from './en/forms.json';
 import help from './en/help.json';
+import { helpPages } from './en/helpPages';
 import navigation from './en/navigation.json';
 import production from './en/production.json';
 import recipes from './en/recipes.json';
@@ -22,8 +25,11 @@ const translation = {
   account,
   common,
   dashboard,
+  dates,
   finance,
+  forms,
   help,
+  helpPages,
   navigation,
   production,
   recipes,

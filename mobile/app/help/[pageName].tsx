@@ -1,0 +1,1 @@
+export { HelpPageSheet as default } from '@/features/help/HelpPageSheet';

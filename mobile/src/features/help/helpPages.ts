@@ -1,0 +1,37 @@
+// The registry of help pages, in reading order.
+import { hasPermission, type Permission } from '@loafbook/core/permissions';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { helpPages } from '@/i18n/en/helpPages';
+import { useMember } from '@/state/books';
+import type { IconName } from '@/ui';
+
+type HelpPageName = keyof typeof helpPages;
+
+/** A page without a permission is for every role. */
+const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission }> = {
+  start: { icon: 'flag', permission: 'readFinance' },
+  offline: { icon: 'cloud-off' },
+};
+
+export interface HelpPage {
+  name: HelpPageName;
+  icon: IconName;
+  title: string;
+  summary: string;
+  sections: { heading: string; body: string }[];
+}
+
+/** Lists the pages for the member's role. */
+export function useHelpPages(): HelpPage[] {
+  const { t } = useTranslation();
+  const member = useMember();
+  return useMemo(() => {
+    return (Object.keys(HELP_PAGES) as HelpPageName[]).flatMap((name) => {
+      const { icon, permission } = HELP_PAGES[name];
+      if (permission && !hasPermission(member, permission)) return [];
+      return [{ name, icon, ...t(`helpPages.${name}`, { returnObjects: true }) }];
+    });
+  }, [member, t]);
+}

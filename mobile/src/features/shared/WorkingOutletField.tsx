@@ -1,0 +1,21 @@
+// Chooses the outlet that the member is working at. A bakery with one outlet never sees it.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { setWorkingOutlet, useOutlets, useWorkingOutlet } from '@/state/outlets';
+import { PickerField } from '@/ui';
+
+export function WorkingOutletField(): ReactElement | null {
+  const { t } = useTranslation();
+  const outlets = useOutlets();
+  const workingOutlet = useWorkingOutlet();
+  if (outlets.length < 2) return null;
+  return (
+    <PickerField
+      label={t('forms.outlet')}
+      options={outlets.map((outlet) => ({ value: outlet.id, label: outlet.name }))}
+      value={workingOutlet?.id ?? null}
+      onChange={setWorkingOutlet}
+    />
+  );
+}

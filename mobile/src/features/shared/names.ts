@@ -1,0 +1,19 @@
+// Display names for the ids that rows hold. A row that the device lacks has an empty name.
+import type { Books } from '@loafbook/core/books/books';
+
+export function getUserName(books: Books, userId: string): string {
+  return books.findRows('member', 'userId', userId)[0]?.name ?? '';
+}
+
+export function getRowName(
+  books: Books,
+  kind: 'item' | 'outlet' | 'recipe' | 'member',
+  id: string
+): string {
+  return books.getRow(kind, id)?.name ?? '';
+}
+
+/** Joins the non-empty parts of a subtitle: "3 mixes · 12 min · Amina". */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,34 @@
+import { addDays, formatDay, formatTime, getLocalDay } from '@loafbook/core/calendar';
+import type { Day, Instant } from '@loafbook/core/calendar';
+import { useTranslation } from 'react-i18next';
+
+import { useBakery, useToday } from '@/state/books';
+
+export interface DateFormat {
+  /** "Today", "Yesterday", "Mon 2 Mar" or "2 Mar 2025". */
+  formatRelativeDay: (day: Day) => string;
+  /** "Today, 5:10 am". */
+  formatInstant: (instant: Instant) => string;
+}
+
+export function useDateFormat(): DateFormat {
+  const { t } = useTranslation();
+  const { timeZone } = useBakery();
+  const today = useToday();
+
+  function formatRelativeDay(day: Day): string {
+    if (day === today) return t('dates.today');
+    if (day === addDays(today, -1)) return t('dates.yesterday');
+    const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+    return formatDay(day, isThisYear ? 'withWeekday' : 'withYear');
+  }
+
+  function formatInstant(instant: Instant): string {
+    return t('dates.dayAndTime', {
+      day: formatRelativeDay(getLocalDay(instant, timeZone)),
+      time: formatTime(instant, timeZone),
+    });
+  }
+
+  return { formatRelativeDay, formatInstant };
+}

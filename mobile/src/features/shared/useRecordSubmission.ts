@@ -1,0 +1,30 @@
+import type { RecordData, RecordType } from '@loafbook/core/records/registry';
+import { useState } from 'react';
+
+import { createId } from '@/device/ids';
+import { submitRecord, type SubmitResult } from '@/state/records';
+import type { SubmitOptions } from '@/sync/syncEngine';
+import { useHaptics } from '@/ui';
+
+export interface RecordSubmission<Type extends RecordType> {
+  submit: (data: RecordData<Type>, options?: Omit<SubmitOptions, 'id'>) => Promise<SubmitResult>;
+  /** Why the last attempt failed, worded for the user. */
+  errorMessage: string | null;
+}
+
+/** Submits a form's record. The id lives as long as the form, so a double tap saves one record. */
+export function useRecordSubmission<Type extends RecordType>(type: Type): RecordSubmission<Type> {
+  const [id] = useState(createId);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const playHaptic = useHaptics();
+
+  return {
+    errorMessage,
+    async submit(data, options) {
+      const result = await submitRecord(type, data, { ...options, id });
+      setErrorMessage(result.ok ? null : result.message);
+      playHaptic(result.ok ? 'success' : 'error');
+      return result;
+    },
+  };
+}
