@@ -82,7 +82,11 @@ export class PostgresBakeryReader implements BakeryReader {
   }
 
   async scanRows<Kind extends RowKind>(scan: RowScan<Kind>): Promise<Row<Kind>[]> {
-    const { identifier, rowExpression } = this.tables[scan.kind];
+    const { identifier, columns, rowExpression } = this.tables[scan.kind];
+    const { range } = scan;
+    if (range.type === 'open' && !columns.find(({ field }) => field === range.field)?.isNullable) {
+      return [];
+    }
     const parameters = new ParameterList(this.bakeryId);
     const results = await this.connection.query<{ row: Row<Kind> }>(
       `SELECT ${rowExpression} AS row FROM ${identifier} ${buildScanClauses(scan, parameters)}

@@ -12,6 +12,7 @@ export interface Column {
   /** The quoted name. */
   identifier: string;
   type: string;
+  isNullable: boolean;
 }
 
 export interface Table {
@@ -30,6 +31,7 @@ interface CatalogColumn {
   tableName: string;
   name: string;
   type: string;
+  isNullable: boolean;
 }
 
 export function toSnakeCase(name: string): string {
@@ -64,10 +66,11 @@ function buildRowExpression(tableIdentifier: string, columns: readonly Column[])
 function describeTable(kind: keyof Tables, catalogColumns: CatalogColumn[] | undefined): Table {
   const identifier = toIdentifier(kind);
   if (!catalogColumns) throw new Error(`No migration creates table ${identifier} for "${kind}"`);
-  const columns = catalogColumns.map(({ name, type }) => ({
+  const columns = catalogColumns.map(({ name, type, isNullable }) => ({
     field: toCamelCase(name),
     identifier: escapeIdentifier(name),
     type,
+    isNullable,
   }));
   const isAppendOnly = kind === 'record' || TABLES[kind].isAppendOnly;
   return {
@@ -81,7 +84,8 @@ function describeTable(kind: keyof Tables, catalogColumns: CatalogColumn[] | und
 export async function loadTables(database: Queryable): Promise<Tables> {
   const kinds = [...ROW_KINDS, 'record' as const];
   const catalogColumns = await database.query<CatalogColumn>(
-    `SELECT table_name AS "tableName", attname AS name, format_type(atttypid, atttypmod) AS type
+    `SELECT table_name AS "tableName", attname AS name, format_type(atttypid, atttypmod) AS type,
+       NOT attnotnull AS "isNullable"
      FROM unnest($1::text[]) AS table_name
      JOIN pg_attribute ON attrelid = to_regclass(quote_ident(table_name))
      WHERE attnum > 0 AND NOT attisdropped AND attname <> 'bakery_id'

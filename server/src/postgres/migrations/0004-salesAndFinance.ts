@@ -15,7 +15,9 @@ CREATE TABLE sale (
   PRIMARY KEY (bakery_id, id),
   FOREIGN KEY (bakery_id, outlet_id) REFERENCES outlet
 );
-CREATE INDEX ON sale (bakery_id, created_at, id);
+-- The predicate keeps foreign key checks on the primary key. With stale statistics they would
+-- otherwise use this index and scan all of a bakery's sales for each new line.
+CREATE INDEX ON sale (bakery_id, created_at, id) WHERE created_at IS NOT NULL;
 CALL make_append_only('sale');
 
 CREATE TABLE sale_line (
