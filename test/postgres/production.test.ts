@@ -1,54 +1,28 @@
-// Runs the bundle that `npm start` runs, as a separate process.
-import { execFileSync, spawn, spawnSync, type ChildProcess } from 'node:child_process';
+import { execFileSync, spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
-import { createInterface } from 'node:readline';
 
 import { createBakery, generateEmail, requestSignInCode } from '../../dev/api/accounts';
 import { replaceDatabaseName } from '../../dev/database';
 import { startMailCatcher, type MailCatcher } from '../../dev/mailCatcher';
+import { createSpawnOptions, SERVER_DIRECTORY, startServerProcess } from '../support/serverProcess';
 import { createStockedBakery } from '../support/stockedBakery';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
-
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
 let database: TestDatabase;
 let mailCatcher: MailCatcher;
 let serverProcess: ChildProcess | undefined;
 
-function createSpawnOptions(overrides = {}) {
-  const settings = {
-    DATABASE_URL: database.url,
-    SMTP_URL: mailCatcher.smtpUrl,
-    MAIL_FROM: 'no-reply@example.com',
-    HOST: '127.0.0.1',
-    PORT: '0',
-    LOG_LEVEL: 'info',
-  };
-  return { cwd: SERVER_DIRECTORY, env: { ...process.env, ...settings, ...overrides } };
-}
-
 function runScript(script: string, overrides?: object) {
   return spawnSync(process.execPath, [script], {
-    ...createSpawnOptions(overrides),
+    ...createSpawnOptions(database.url, mailCatcher, overrides),
     encoding: 'utf8',
   });
 }
 
-async function startServerProcess() {
-  const child = spawn(process.execPath, ['dist/main.js'], createSpawnOptions());
-  serverProcess = child;
-  const logLines: string[] = [];
-  const log = createInterface(child.stdout).on('line', (line) => logLines.push(line));
-  const waitForLog = (pattern: RegExp) =>
-    new Promise<string>((resolve) => {
-      log.on('line', (line) => {
-        const match = line.match(pattern);
-        if (match) resolve(match[0]);
-      });
-    });
-  const url = await waitForLog(/http:\/\/127\.0\.0\.1:\d+/);
-  return { url, mailCatcher, clock: Date, child, logLines, waitForLog };
+async function startServer() {
+  const server = await startServerProcess(database.url, mailCatcher);
+  serverProcess = server.child;
+  return server;
 }
 
 beforeAll(async () => {
@@ -59,7 +33,7 @@ afterEach(() => void serverProcess?.kill('SIGKILL'));
 afterAll(() => Promise.all([database.drop(), mailCatcher.close()]));
 
 it('answers a long poll and exits with status 0 on SIGTERM', async () => {
-  const server = await startServerProcess();
+  const server = await startServer();
   const { owner } = await createStockedBakery(server);
   const { cursor } = await owner.pullAll();
   const response = owner.pullPage({ since: cursor, wait: 120 });
@@ -72,7 +46,7 @@ it('answers a long poll and exits with status 0 on SIGTERM', async () => {
 });
 
 it('writes no token or code to the log or the database', async () => {
-  const server = await startServerProcess();
+  const server = await startServer();
   const { owner } = await createBakery(server);
   const invite = await owner.post<{ code: string }>('/invites', { role: 'cashier' });
   const signInCode = await requestSignInCode(server, generateEmail());
@@ -102,7 +76,7 @@ it('names a missing database and exits with status 1', () => {
 });
 
 it('reports each bakery from the rebuild command', async () => {
-  const { bakeryId } = await createStockedBakery(await startServerProcess());
+  const { bakeryId } = await createStockedBakery(await startServer());
   expect(runScript('dist/rebuild.js')).toMatchObject({
     status: 0,
     stdout: expect.stringContaining(`Bakery ${bakeryId}: corrected 0 rows`),
