@@ -11,6 +11,10 @@ export type LedgerKind = (typeof LEDGER_KINDS)[number];
 
 type Dimensions<Kind extends TotalKind> = Omit<Row<Kind>, 'id' | keyof Measures<Kind>>;
 
+function createZeroMeasures(kind: TotalKind): Record<string, number> {
+  return Object.fromEntries(TOTAL_MEASURES[kind].map((measure) => [measure, 0]));
+}
+
 /** A total's id joins its dimension values: the day, the outlet, then any other. */
 function addToTotal<Kind extends TotalKind>(
   books: WritableBooks,
@@ -19,13 +23,12 @@ function addToTotal<Kind extends TotalKind>(
   increments: Partial<Measures<Kind>>
 ): void {
   const id = Object.values(dimensions).join(':');
-  const previous = books.getRow(kind, id) as Measures<Kind> | undefined;
-  const measures: readonly (keyof Measures<Kind>)[] = TOTAL_MEASURES[kind];
-  const total: Record<string, unknown> = { id, ...dimensions };
-  for (const measure of measures) {
-    total[measure] = requireSafeInteger((previous?.[measure] ?? 0) + (increments[measure] ?? 0));
+  const previous = books.getRow(kind, id) ?? { id, ...dimensions, ...createZeroMeasures(kind) };
+  const total = { ...previous } as Measures<Kind>;
+  for (const measure of Object.keys(increments) as (keyof Measures<Kind>)[]) {
+    total[measure] = requireSafeInteger(total[measure] + (increments[measure] ?? 0));
   }
-  books.putRow(kind, total as unknown as Row<Kind>);
+  books.putRow(kind, total as Row<Kind>);
 }
 
 function getDayAndOutlet(
