@@ -1,18 +1,14 @@
-// The root layout: fonts, theme, the route stack and the hosts for toasts and confirmations.
-import { Stack } from 'expo-router';
+// The root layout: fonts, theme, the session gate and the hosts for toasts and confirmations.
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { SessionGate } from '@/features/account/SessionGate';
+import { useSessionStart } from '@/features/account/useSessionStart';
+import { RootStack } from '@/features/navigation/RootStack';
 import { useAppFonts } from '@/hooks/useAppFonts';
-import {
-  ConfirmHost,
-  DEFAULT_THEME_PREFERENCES,
-  PAGE_OPTIONS,
-  SheetStack,
-  ThemeProvider,
-  ToastHost,
-} from '@/ui';
+import { usePreferences } from '@/state/preferences';
+import { ConfirmHost, ThemeProvider, ToastHost } from '@/ui';
 
 export { CrashScreen as ErrorBoundary } from '@/ui';
 
@@ -23,6 +19,8 @@ void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {
   const areFontsReady = useAppFonts();
+  const preferences = usePreferences();
+  useSessionStart();
 
   useEffect(() => {
     if (areFontsReady) SplashScreen.hide();
@@ -31,10 +29,10 @@ export default function RootLayout(): ReactElement | null {
   if (!areFontsReady) return null;
   return (
     <GestureHandlerRootView>
-      <ThemeProvider preferences={DEFAULT_THEME_PREFERENCES}>
-        <SheetStack>
-          <Stack.Screen name="(tabs)" options={PAGE_OPTIONS} />
-        </SheetStack>
+      <ThemeProvider preferences={preferences}>
+        <SessionGate>
+          <RootStack />
+        </SessionGate>
         <ConfirmHost />
         <ToastHost />
       </ThemeProvider>

@@ -1,0 +1,1 @@
+export { SettingsSheet as default } from '@/features/account/SettingsSheet';

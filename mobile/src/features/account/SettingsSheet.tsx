@@ -1,0 +1,100 @@
+// This device's preferences, the member's account, and sign-out.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBakery, useMember } from '@/state/books';
+import { setPreferences, usePreferences } from '@/state/preferences';
+import { signOut, useSession } from '@/state/session';
+import { usePendingRecords } from '@/state/syncStatus';
+import {
+  Button,
+  ListCard,
+  ListRow,
+  requestConfirmation,
+  SectionLabel,
+  Segments,
+  Sheet,
+  StatusBadge,
+  Toggle,
+} from '@/ui';
+
+import { MembershipList } from './MembershipList';
+
+const APPEARANCES = [
+  { value: 'light', icon: 'sun' },
+  { value: 'dark', icon: 'moon' },
+  { value: 'system', icon: 'smartphone' },
+] as const;
+const TOGGLE_NAMES = ['largeTouch', 'reducedMotion', 'haptics'] as const;
+
+export function SettingsSheet(): ReactElement {
+  const { t } = useTranslation();
+  const preferences = usePreferences();
+  const member = useMember();
+  const bakery = useBakery();
+  const otherMemberships = useSession().memberships.filter(
+    ({ bakeryId }) => bakeryId !== bakery.id
+  );
+  const pendingCount = usePendingRecords().length;
+
+  async function requestSignOut(): Promise<void> {
+    const isConfirmed =
+      pendingCount === 0 ||
+      (await requestConfirmation({
+        title: t('account.signOut.unsentTitle', { count: pendingCount }),
+        message: t('account.signOut.unsentMessage', { count: pendingCount }),
+        confirmLabel: t('account.signOut.confirm'),
+        cancelLabel: t('account.signOut.cancel'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) await signOut();
+  }
+
+  return (
+    <Sheet title={t('account.settings.title')} overline={bakery.name}>
+      <SectionLabel>{t('account.settings.appearance')}</SectionLabel>
+      <Segments
+        label={t('account.settings.appearance')}
+        options={APPEARANCES.map((option) => ({
+          ...option,
+          label: t(`account.settings.appearances.${option.value}`),
+        }))}
+        value={preferences.appearance}
+        onChange={(appearance) => setPreferences({ appearance })}
+      />
+      <ListCard>
+        {TOGGLE_NAMES.map((name) => (
+          <Toggle
+            key={name}
+            label={t(`account.settings.${name}.label`)}
+            hint={t(`account.settings.${name}.hint`)}
+            value={preferences[name]}
+            onChange={(value) => setPreferences({ [name]: value })}
+          />
+        ))}
+      </ListCard>
+      {otherMemberships.length > 0 && (
+        <>
+          <SectionLabel>{t('account.settings.switchBakery')}</SectionLabel>
+          <MembershipList memberships={otherMemberships} />
+        </>
+      )}
+      <SectionLabel>{t('account.settings.account')}</SectionLabel>
+      <ListCard>
+        <ListRow
+          title={member.name}
+          subtitle={member.email}
+          trailing={
+            <StatusBadge status="info" icon="user" label={t(`account.roles.${member.role}`)} />
+          }
+        />
+      </ListCard>
+      <Button
+        label={t('account.signOut.action')}
+        icon="log-out"
+        variant="secondary"
+        onPress={requestSignOut}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { canOpenRoute, getHomeModule, splitModules } from './modules';
+
+test.each([
+  ['owner', '/'],
+  ['manager', '/'],
+  ['storekeeper', '/stock'],
+  ['production', '/bake'],
+  ['cashier', '/till'],
+  ['driver', '/help'],
+] as const)('the home of role %s is %s', (role, expectedHref) => {
+  expect(getHomeModule(role).href).toBe(expectedHref);
+});
+
+test('modules that exceed five tabs move under More', () => {
+  const { tabs, overflow } = splitModules('owner');
+  expect(tabs.map(({ name }) => name)).toEqual(['index', 'stock', 'bake', 'till', 'more']);
+  expect(overflow.map(({ name }) => name)).toEqual(['recipes', 'expenses', 'help']);
+});
+
+test('a role whose modules fit the tab bar has no More tab', () => {
+  expect(splitModules('cashier').tabs.map(({ name }) => name)).toEqual(['till', 'help']);
+});
+
+test.each([
+  ['index', false],
+  ['stock/item/[itemId]', false],
+  ['till/pay', true],
+  ['settings', true],
+])('canOpenRoute for a cashier and %s is %s', (routeName, expected) => {
+  expect(canOpenRoute('cashier', routeName)).toBe(expected);
+});
