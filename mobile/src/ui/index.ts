@@ -37,6 +37,7 @@ export { Row } from './layout/Row';
 export { Screen, TabScreenContext } from './layout/Screen';
 export { Surface } from './layout/Surface';
 export { ListCard } from './lists/ListCard';
+export { ListCell } from './lists/ListCell';
 export { ListRow } from './lists/ListRow';
 export { VirtualList } from './lists/VirtualList';
 export { PAGE_OPTIONS, SheetStack } from './navigation/SheetStack';

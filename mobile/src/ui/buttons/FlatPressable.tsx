@@ -1,45 +1,29 @@
 // A pressable with no surface of its own, which dims while held.
-import type { ReactElement, ReactNode, Ref } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { opacities } from '@/theme';
 
-import { useHaptics } from '../theme/themeContext';
+import { BasePressable, type BasePressableProps } from './BasePressable';
 
 export interface FlatPressableProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'onPress' | 'disabled'
+  BasePressableProps,
+  'haptic' | 'style' | 'children'
 > {
-  onPress: () => void;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<View>;
   children: ReactNode;
 }
 
 export function FlatPressable({
-  onPress,
   isDisabled,
   style,
   ...pressableProps
 }: FlatPressableProps): ReactElement {
-  const playHaptic = useHaptics();
   return (
-    <Pressable
-      role="button"
+    <BasePressable
       {...pressableProps}
-      disabled={isDisabled}
-      onPress={() => {
-        playHaptic('select');
-        onPress();
-      }}
+      haptic="select"
+      isDisabled={isDisabled}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
     />
   );

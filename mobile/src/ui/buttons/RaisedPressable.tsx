@@ -1,12 +1,11 @@
 // An outlined pressable that sinks onto its shadow while held.
 // It allocates no animated values, so a grid of hundreds stays cheap.
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { opacities, radii } from '@/theme';
 
 import { RaisedSurface, type RaisedSurfaceProps } from '../layout/RaisedSurface';
-import { useHaptics } from '../theme/themeContext';
+import { BasePressable } from './BasePressable';
 import type { FlatPressableProps } from './FlatPressable';
 
 type RaisedPressableProps = FlatPressableProps & Omit<RaisedSurfaceProps, 'isPressed'>;
@@ -17,21 +16,15 @@ export function RaisedPressable({
   shadow,
   contentStyle,
   style,
-  onPress,
   isDisabled,
   children,
   ...pressableProps
 }: RaisedPressableProps): ReactElement {
-  const playHaptic = useHaptics();
   return (
-    <Pressable
-      role="button"
+    <BasePressable
       {...pressableProps}
-      disabled={isDisabled}
-      onPress={() => {
-        playHaptic('tap');
-        onPress();
-      }}
+      haptic="tap"
+      isDisabled={isDisabled}
       style={[{ borderRadius: radii[radius], opacity: isDisabled ? opacities.disabled : 1 }, style]}
     >
       {({ pressed }) => (
@@ -45,6 +38,6 @@ export function RaisedPressable({
           {children}
         </RaisedSurface>
       )}
-    </Pressable>
+    </BasePressable>
   );
 }

@@ -10,6 +10,7 @@ import { Column } from '../layout/Column';
 import { Divider } from '../layout/Divider';
 import { Surface } from '../layout/Surface';
 import { createThemedStyles, selectStyles } from '../theme/styles';
+import { ListCell } from './ListCell';
 
 interface VirtualListProps<Item> {
   items: readonly Item[];
@@ -38,6 +39,7 @@ export function VirtualList<Item>({
     <FlashList
       data={items}
       keyExtractor={getKey}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <Surface
           name="card"
