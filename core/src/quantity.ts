@@ -48,12 +48,24 @@ export function parseQuantity(text: string, unitSize: Quantity): ParseResult<Qua
   return { ok: true, value: toQuantity(scaleInteger(result.value, unitSize, 1000)) };
 }
 
+/** In "pack of 100" only the head noun is inflected. */
+function inflectNoun(noun: string, inflectWord: (word: string) => string): string {
+  return ENDS_WITH_INVARIANT_UNIT.test(noun)
+    ? noun
+    : noun.replace(/^.+?(?= of | \(|$)/, inflectWord);
+}
+
+export function pluralizeNoun(noun: string): string {
+  return inflectNoun(noun, pluralize.plural);
+}
+
+export function singularizeNoun(noun: string): string {
+  return inflectNoun(noun, pluralize.singular);
+}
+
 /** Joins a formatted count to a noun that the user typed: "1 bag", "2.5 bags", "3 kg". */
 export function joinCountAndNoun(formattedCount: string, noun: string): string {
-  const isInvariant = /^−?1$/.test(formattedCount) || ENDS_WITH_INVARIANT_UNIT.test(noun);
-  // In "pack of 100" the head noun takes the plural.
-  const inflected = isInvariant ? noun : noun.replace(/^.+?(?= of | \(|$)/, pluralize.plural);
-  return `${formattedCount} ${inflected}`;
+  return `${formattedCount} ${/^−?1$/.test(formattedCount) ? noun : pluralizeNoun(noun)}`;
 }
 
 /** Formats in the recipe unit, or in kilograms or litres where that loses no precision. */

@@ -13,6 +13,10 @@ type DatedCost = Pick<CostVersion, 'unitCost' | 'source' | 'effectiveAt'>;
 /** A packed run outranks a recipe, which outranks a typed or received price of any date. */
 const SOURCES_BY_PRECEDENCE: CostSource[][] = [['run'], ['recipe'], ['receipt', 'edit']];
 
+export function hasCalculatedCost(item: Item): boolean {
+  return item.costSource === 'run' || item.costSource === 'recipe';
+}
+
 /** Of two costs with the same time, the later one in `costs` wins. */
 function selectCost(costs: readonly DatedCost[]): DatedCost | undefined {
   const sortedCosts = sortBy(costs, (cost) => cost.effectiveAt);

@@ -12,6 +12,7 @@ type HelpPageName = keyof typeof helpPages;
 /** A page without a permission is for every role. */
 const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission }> = {
   start: { icon: 'flag', permission: 'readFinance' },
+  stock: { icon: 'package', permission: 'manageStock' },
   offline: { icon: 'cloud-off' },
 };
 

@@ -1,7 +1,7 @@
 // Schemas that turn the text of a form field into a value, with errors worded for the user.
 import { parseDecimal, type ParseResult } from '@loafbook/core/decimal';
 import { LIMITS } from '@loafbook/core/limits';
-import { parseMoney, type Money } from '@loafbook/core/money';
+import { formatAmount, parseMoney, type Money } from '@loafbook/core/money';
 import { parseQuantity, type Quantity } from '@loafbook/core/quantity';
 import { z } from 'zod';
 
@@ -35,6 +35,11 @@ function parseUnits(text: string): ParseResult<number> {
 
 export function createMoneyField(options?: NumberOptions): FieldSchema<Money> {
   return createNumberField('money', parseMoney, options);
+}
+
+/** Returns the text that prefills a money field. An unknown amount leaves it blank. */
+export function formatMoneyField(amount: Money | null = null): string {
+  return amount === null ? '' : formatAmount(amount);
 }
 
 /** Reads a count of a unit that holds `unitSize`. */

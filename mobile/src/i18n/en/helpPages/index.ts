@@ -1,7 +1,9 @@
 import offline from './offline.json';
 import start from './start.json';
+import stock from './stock.json';
 
 export const helpPages = {
   offline,
   start,
+  stock,
 };

@@ -1,0 +1,1 @@
+export { EditItemSheet as default } from '@/features/stock/EditItemSheet';

@@ -1,0 +1,1 @@
+export { NewItemSheet as default } from '@/features/stock/NewItemSheet';

@@ -1,0 +1,1 @@
+export { AuditLogSheet as default } from '@/features/stock/AuditLogSheet';

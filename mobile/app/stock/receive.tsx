@@ -1,0 +1,1 @@
+export { ReceiveSheet as default } from '@/features/stock/ReceiveSheet';

@@ -1,0 +1,107 @@
+// The form that creates the item with `itemId`, or edits it if it exists.
+import { zodResolver } from '@hookform/resolvers/zod';
+import { hasCalculatedCost } from '@loafbook/core/stock/costs';
+import { isItemInUse } from '@loafbook/core/stock/saveItem';
+import { isProduct } from '@loafbook/core/stock/tables';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
+import { getBooks, useBooks, useFormatMoney, useMember } from '@/state/books';
+import { Button, closeSheet, FormTextField, Notice, Sheet, showToast } from '@/ui';
+
+import { confirmCosts } from './confirmCosts';
+import { FormQuantityField } from './FormQuantityField';
+import { ItemCategoryField } from './ItemCategoryField';
+import { ItemCostField } from './ItemCostField';
+import {
+  convertItemToValues,
+  createBlankValues,
+  createItemSchema,
+  getDraftUnits,
+  pickChangedFields,
+  type ItemFields,
+  type ItemValues,
+} from './itemForm';
+import { ItemPriceFields } from './ItemPriceFields';
+import { ItemUnitFields } from './ItemUnitFields';
+
+interface ItemFormSheetProps {
+  itemId: string;
+  presetValues?: Partial<ItemValues>;
+}
+
+export function ItemFormSheet({ itemId, presetValues }: ItemFormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const member = useMember();
+  const formatMoney = useFormatMoney();
+  // Comparing with the live item would revert an edit that syncs while the form is open.
+  const [original] = useState(() => getBooks().getRow('item', itemId));
+  const isInUse = useBooks(isItemInUse, itemId);
+  const { submit, errorMessage } = useRecordSubmission('item.save');
+  const form = useForm({
+    resolver: zodResolver(createItemSchema(member)),
+    defaultValues: original ? convertItemToValues(original) : createBlankValues(presetValues),
+  });
+  const values = useWatch({ control: form.control, compute: (current: ItemValues) => current });
+  const { isDirty, isSubmitting } = form.formState;
+
+  async function confirmChangedCost(fields: ItemFields): Promise<boolean> {
+    const { costPerPurchaseUnit: amount = null, factor } = fields;
+    const isUnchanged = amount === original?.costPerPurchaseUnit && factor === original.factor;
+    if (amount === null || isUnchanged || (original && hasCalculatedCost(original))) return true;
+    const item = { ...original, ...fields };
+    return confirmCosts([{ item, typedCost: { amount, qty: factor } }], formatMoney);
+  }
+
+  async function saveItem(fields: ItemFields): Promise<void> {
+    const changedFields = original ? pickChangedFields(original, fields) : fields;
+    if (Object.keys(changedFields).length === 0) return closeSheet();
+    if (!(await confirmChangedCost(fields))) return;
+    const result = await submit({ itemId, ...changedFields });
+    if (!result.ok) return;
+    const category = t(`stock.categories.${fields.category}`);
+    showToast(
+      t(original ? 'stock.form.saved' : 'stock.form.added', { name: fields.name, category })
+    );
+    closeSheet();
+  }
+
+  return (
+    <Sheet
+      title={original ? t('stock.item.edit') : t(`stock.form.newTitle.${values.category}`)}
+      isDirty={isDirty}
+      footer={
+        <>
+          {errorMessage ? <Notice status="error" message={errorMessage} /> : null}
+          <Button
+            label={t('stock.form.save')}
+            isLoading={isSubmitting}
+            onPress={form.handleSubmit(saveItem)}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        form={form}
+        name="name"
+        nextName={isProduct(values) ? 'retailPrice' : 'purchaseUnit'}
+        label={t('stock.fields.name')}
+        placeholder={t(`stock.form.namePlaceholder.${values.category}`)}
+      />
+      <ItemCategoryField form={form} isInUse={isInUse} />
+      {isProduct(values) && <ItemPriceFields form={form} />}
+      <ItemUnitFields form={form} values={values} itemId={itemId} isInUse={isInUse} />
+      <ItemCostField form={form} values={values} original={original} />
+      <FormQuantityField
+        form={form}
+        name="reorderLevel"
+        unitName="reorderUnit"
+        units={getDraftUnits(values)}
+        label={t('stock.fields.reorderLevel')}
+        hint={t('stock.form.reorderLevelHint')}
+      />
+    </Sheet>
+  );
+}

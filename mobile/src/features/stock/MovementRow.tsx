@@ -1,0 +1,67 @@
+// One read-only row of the audit log.
+import type { Books } from '@loafbook/core/books/books';
+import { formatPurchaseQuantity } from '@loafbook/core/quantity';
+import { formatExactQuantity } from '@loafbook/core/stock/entryUnits';
+import type { Item, Movement } from '@loafbook/core/stock/tables';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getRowName, getUserName, joinDetails } from '@/features/shared/names';
+import { useDateFormat } from '@/features/shared/useDateFormat';
+import { useBooks } from '@/state/books';
+import { ListRow, StatusBadge, Text } from '@/ui';
+
+interface MovementDetails {
+  item: Item | undefined;
+  userName: string;
+  /** Null in a bakery with one outlet. */
+  outletName: string | null;
+}
+
+function selectDetails(books: Books, movement: Movement): MovementDetails {
+  const hasSeveralOutlets = books.listRows('outlet').length > 1;
+  return {
+    item: books.getRow('item', movement.itemId),
+    userName: getUserName(books, movement.userId),
+    outletName: hasSeveralOutlets ? getRowName(books, 'outlet', movement.outletId) : null,
+  };
+}
+
+function describeMovement({ type, cause, supplier }: Movement, t: TFunction): string {
+  if (cause) return t(`stock.log.causes.${cause}`);
+  return supplier ? t('stock.log.receivedFrom', { supplier }) : t(`stock.log.types.${type}`);
+}
+
+interface MovementRowProps {
+  movement: Movement;
+  /** For a list of one item's movements. */
+  isItemNameHidden?: boolean;
+}
+
+export function MovementRow({ movement, isItemNameHidden }: MovementRowProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatInstant } = useDateFormat();
+  const { item, userName, outletName } = useBooks(selectDetails, movement);
+  if (!item) return null;
+
+  const { qty, balanceAfter, reason, createdAt } = movement;
+  const description = describeMovement(movement, t);
+  return (
+    <ListRow
+      title={isItemNameHidden ? description : item.name}
+      titleVariant={isItemNameHidden ? 'bodyBold' : 'rowTitle'}
+      subtitle={joinDetails(!isItemNameHidden && description, reason, outletName)}
+      value={`${qty > 0 ? '+' : ''}${formatExactQuantity(qty, item)}`}
+      valueColor={qty > 0 ? 'teal' : 'primary'}
+      valueCaption={t('stock.log.balance', {
+        quantity: formatPurchaseQuantity(balanceAfter, item),
+      })}
+    >
+      <Text variant="caption" color="tertiary">
+        {joinDetails(userName, formatInstant(createdAt))}
+      </Text>
+      {balanceAfter < 0 && <StatusBadge status="error" label={t('stock.negative')} />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,75 @@
+// One line of the receive form: an item, its quantity and its cost.
+import { formatExactQuantity } from '@loafbook/core/stock/entryUnits';
+import type { Item } from '@loafbook/core/stock/tables';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormMoneyField } from '@/features/shared/FormMoneyField';
+import { useFormatMoney } from '@/state/books';
+import { Card, Column, IconButton, Row, Text } from '@/ui';
+
+import { describeConversion } from './describeConversion';
+import { FormQuantityField } from './FormQuantityField';
+import { calculateTotal, type ReceiptLine, type ReceiveForm } from './receiveForm';
+
+interface ReceiveLineCardProps {
+  form: ReceiveForm;
+  index: number;
+  item: Item;
+  parsedLine: ReceiptLine | undefined;
+  onRemove: () => void;
+}
+
+export function ReceiveLineCard({
+  form,
+  index,
+  item,
+  parsedLine,
+  onRemove,
+}: ReceiveLineCardProps): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const conversion = describeConversion(item);
+  const lineTotal =
+    parsedLine &&
+    t('stock.receive.lineTotal', {
+      quantity: formatExactQuantity(parsedLine.qty, item),
+      value: formatMoney(calculateTotal([parsedLine])),
+    });
+  return (
+    <Card gap="sm" groupLabel={item.name}>
+      <Row>
+        <Column flex={1} gap="none">
+          <Text variant="cardTitle">{item.name}</Text>
+          {conversion ? (
+            <Text variant="caption" color="secondary">
+              {conversion}
+            </Text>
+          ) : null}
+        </Column>
+        <IconButton
+          shape="circle"
+          icon="trash-2"
+          label={t('stock.receive.removeLine', { name: item.name })}
+          onPress={onRemove}
+        />
+      </Row>
+      <FormQuantityField
+        form={form}
+        name={`lines.${index}.quantity`}
+        unitName={`lines.${index}.unit`}
+        nextName={`lines.${index}.cost`}
+        units={item}
+        label={t('stock.fields.quantity')}
+        autoFocus
+      />
+      <FormMoneyField
+        form={form}
+        name={`lines.${index}.cost`}
+        label={t('stock.fields.cost', { unit: item.purchaseUnit })}
+        hint={lineTotal}
+        selectTextOnFocus
+      />
+    </Card>
+  );
+}

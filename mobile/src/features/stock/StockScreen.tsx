@@ -1,0 +1,115 @@
+// The Stock tab: items by category, or those running low, with a search across all of them.
+import { listStockSummaries } from '@loafbook/core/stock/summaries';
+import { ITEM_CATEGORIES, type ItemCategory } from '@loafbook/core/stock/tables';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBooks } from '@/state/books';
+import {
+  IconButton,
+  Notice,
+  Screen,
+  SearchField,
+  Segments,
+  VirtualList,
+  type SegmentOption,
+} from '@/ui';
+
+import { EmptyCategory } from './EmptyCategory';
+import { StockLeadCard, type StockView } from './StockLeadCard';
+import { StockRow } from './StockRow';
+import { useStockSearch } from './useStockSearch';
+
+export function StockScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { filter } = useLocalSearchParams<{ filter?: string }>();
+  const [category, setCategory] = useState<ItemCategory>('raw');
+  const [query, setQuery] = useState('');
+  const summaries = useBooks(listStockSummaries);
+  const matches = useStockSearch(summaries, query);
+
+  const view: StockView = filter === 'low' ? 'low' : category;
+  const isSearching = query.trim() !== '';
+  const lowSummaries = summaries.filter(({ isLow }) => isLow);
+  const hasLowStock = lowSummaries.length > 0;
+  const viewSummaries =
+    view === 'low' ? lowSummaries : summaries.filter(({ item }) => item.category === view);
+  const viewOptions: SegmentOption<StockView>[] = ITEM_CATEGORIES.map((value) => ({
+    value,
+    label: t(`stock.categories.${value}`),
+  }));
+  if (hasLowStock || view === 'low') {
+    viewOptions.push({ value: 'low', label: t('stock.list.runningLow') });
+  }
+
+  function selectView(selectedView: StockView): void {
+    setQuery('');
+    if (selectedView !== 'low') setCategory(selectedView);
+    router.setParams({ filter: selectedView === 'low' ? 'low' : undefined });
+  }
+
+  const addAction = {
+    label: t('stock.list.add'),
+    onPress: () =>
+      router.push({ pathname: '/stock/item/new', params: { category, name: query.trim() } }),
+  };
+
+  function renderEmptyList(): ReactElement {
+    if (isSearching) {
+      return <Notice message={t('stock.list.noMatches', { query })} action={addAction} />;
+    }
+    if (view === 'low') return <Notice status="success" message={t('stock.list.nothingLow')} />;
+    return <EmptyCategory category={view} />;
+  }
+
+  return (
+    <Screen
+      title={t('stock.title')}
+      overline={
+        hasLowStock
+          ? t('stock.lowCount', { count: lowSummaries.length })
+          : t('stock.itemCount', { count: summaries.length })
+      }
+      overlineColor={hasLowStock ? 'red' : 'tertiary'}
+      actions={
+        <IconButton
+          icon="list"
+          label={t('stock.log.title')}
+          onPress={() => router.push('/stock/log')}
+        />
+      }
+      addAction={addAction}
+      isScrollable={false}
+    >
+      <VirtualList
+        items={isSearching ? matches : viewSummaries}
+        getKey={(summary) => summary.itemId}
+        renderRow={(summary) => (
+          <StockRow
+            summary={summary}
+            onPress={() => router.push(`/stock/item/${summary.itemId}`)}
+          />
+        )}
+        empty={renderEmptyList()}
+        header={
+          <>
+            <Segments
+              label={t('stock.fields.category')}
+              color="orange"
+              options={viewOptions}
+              value={isSearching ? null : view}
+              onChange={selectView}
+            />
+            {!isSearching && viewSummaries.length > 0 && (
+              <StockLeadCard view={view} summaries={viewSummaries} />
+            )}
+            {summaries.length > 0 && (
+              <SearchField label={t('stock.list.search')} value={query} onChangeText={setQuery} />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
