@@ -13,6 +13,7 @@ type HelpPageName = keyof typeof helpPages;
 const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission }> = {
   start: { icon: 'flag', permission: 'readFinance' },
   stock: { icon: 'package', permission: 'manageStock' },
+  till: { icon: 'shopping-bag', permission: 'sellAtCounter' },
   offline: { icon: 'cloud-off' },
 };
 

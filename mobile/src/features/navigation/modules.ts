@@ -24,7 +24,7 @@ const MODULES: AppModule[] = [
   { name: 'index', href: '/', icon: 'home', permission: 'readFinance' },
   { name: 'stock', href: '/stock' as Href, icon: 'package', permission: 'manageStock' },
   { name: 'bake', href: '/bake' as Href, icon: 'layers', permission: 'runProduction' },
-  { name: 'till', href: '/till' as Href, icon: 'shopping-bag', permission: 'sellAtCounter' },
+  { name: 'till', href: '/till', icon: 'shopping-bag', permission: 'sellAtCounter' },
   { name: 'recipes', href: '/recipes' as Href, icon: 'book-open', permission: 'readRecipes' },
   { name: 'expenses', href: '/expenses' as Href, icon: 'credit-card', permission: 'readFinance' },
   HELP_MODULE,

@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 
+import { DoubleTapGuard } from '../buttons/DoubleTapGuard';
 import { useTheme } from '../theme/themeContext';
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
@@ -36,6 +37,7 @@ export function SheetStack({ children }: PropsWithChildren): ReactElement {
     <NavigationThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={SHEET_OPTIONS}>{children}</Stack>
+      <DoubleTapGuard />
     </NavigationThemeProvider>
   );
 }

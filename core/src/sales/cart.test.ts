@@ -1,0 +1,69 @@
+import { fromNaira, TestBakery } from '@loafbook/test/support/testBakery';
+
+import { LIMITS } from '../limits';
+import { addLines, priceCart, setLineUnits, subtractLines } from './cart';
+
+const createLines = (unitsByItem: Record<string, number>) =>
+  Object.entries(unitsByItem).map(([itemId, units]) => ({ itemId, units }));
+
+describe('editing lines', () => {
+  const lines = createLines({ loaf: 2, bun: 1 });
+
+  test('adding to a line keeps its index', () => {
+    expect(addLines(lines, createLines({ loaf: 1 }))).toEqual(createLines({ loaf: 3, bun: 1 }));
+  });
+
+  test('a line set to zero stays listed', () => {
+    const editedLines = setLineUnits(lines, { itemId: 'loaf', units: 0 });
+    expect(editedLines).toEqual(createLines({ loaf: 0, bun: 1 }));
+  });
+
+  test('an addition removes the lines without units', () => {
+    const additions = createLines({ pie: 1 });
+    expect(addLines(createLines({ loaf: 0 }), additions)).toEqual(additions);
+  });
+
+  test('subtracting a sale leaves the units added since', () => {
+    const soldLines = createLines({ loaf: 1, bun: 1 });
+    expect(subtractLines(lines, soldLines)).toEqual(createLines({ loaf: 1 }));
+  });
+});
+
+describe('priceCart', () => {
+  let bakery: TestBakery;
+  beforeEach(() => {
+    bakery = new TestBakery();
+  });
+
+  test('adds up units and amounts', () => {
+    const lines = [
+      { itemId: bakery.addProduct({ retailPrice: fromNaira(1200) }), units: 3 },
+      { itemId: bakery.addProduct({ retailPrice: fromNaira(250) }), units: 2 },
+    ];
+    expect(priceCart(bakery.books, lines)).toMatchObject({ unitCount: 5, total: fromNaira(4100) });
+  });
+
+  test.each([null, 0])('refuses a product whose retailPrice is %p', (retailPrice) => {
+    const { lines } = priceCart(bakery.books, [
+      { itemId: bakery.addProduct({ retailPrice }), units: 1 },
+    ]);
+    expect(lines[0]?.refusal).toMatchObject({ code: 'price_mismatch', listedPrice: null });
+  });
+
+  test('refuses an archived product', () => {
+    const itemId = bakery.addProduct();
+    bakery.books.putRow('item', { ...bakery.getRow('item', itemId), archived: true });
+    const { lines } = priceCart(bakery.books, [{ itemId, units: 1 }]);
+    expect(lines[0]?.refusal?.code).toBe('item_archived');
+  });
+
+  test('refuses a line whose amount would overflow', () => {
+    const itemId = bakery.addProduct({ retailPrice: LIMITS.money });
+    const { lines } = priceCart(bakery.books, [{ itemId, units: 999_999 }]);
+    expect(lines[0]?.refusal?.code).toBe('amount_too_large');
+  });
+
+  test('omits a line whose item does not exist', () => {
+    expect(priceCart(bakery.books, createLines({ missing: 1 })).lines).toEqual([]);
+  });
+});

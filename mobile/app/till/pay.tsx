@@ -1,0 +1,1 @@
+export { PaySheet as default } from '@/features/sales/PaySheet';

@@ -1,0 +1,22 @@
+// A label on the left and an amount of money on the right.
+import type { Money } from '@loafbook/core/money';
+import type { ReactElement } from 'react';
+
+import { useFormatMoney } from '@/state/books';
+import { Figure, Row, Text } from '@/ui';
+
+interface AmountRowProps {
+  label: string;
+  amount: Money;
+  size?: 'small' | 'medium' | 'large';
+}
+
+export function AmountRow({ label, amount, size = 'small' }: AmountRowProps): ReactElement {
+  const formatMoney = useFormatMoney();
+  return (
+    <Row accessible justify="space-between">
+      <Text variant={size === 'small' ? 'body' : 'rowTitle'}>{label}</Text>
+      <Figure size={size}>{formatMoney(amount)}</Figure>
+    </Row>
+  );
+}

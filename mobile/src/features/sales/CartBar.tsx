@@ -1,0 +1,56 @@
+// The cart's total and checkout buttons on phones. It keeps its size when the cart is empty, so
+// the grid above it never moves, and it then links to the last receipt.
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatMoney } from '@/state/books';
+import { usePricedCart } from '@/state/cart';
+import { Card, Column, Figure, FlatPressable, Icon, Row, Text, useTheme } from '@/ui';
+
+import { CheckoutButtons } from './CheckoutButtons';
+import { LastSaleSummary } from './LastSaleSummary';
+import { SaleFailureNotice } from './SaleFailureNotice';
+
+export function CartBar(): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const summarySize = { minHeight: useTheme().sizes.target };
+  const { unitCount, total } = usePricedCart();
+  const isEmpty = unitCount === 0;
+  const items = t('sales.cart.itemCount', { count: unitCount });
+  return (
+    <>
+      <SaleFailureNotice />
+      <Card
+        surface={isEmpty ? 'card' : 'yellow'}
+        shadow={isEmpty ? 'none' : 'lead'}
+        radius="lead"
+        padding="sm"
+        groupLabel={t('sales.cart.title')}
+      >
+        <Column justify="center" style={summarySize}>
+          {isEmpty ? (
+            <LastSaleSummary />
+          ) : (
+            <FlatPressable
+              aria-label={t('sales.cart.open', { items, total: formatMoney(total) })}
+              onPress={() => router.navigate('/till/cart')}
+            >
+              <Row padding="xxs" gap="xs" style={summarySize}>
+                <Text variant="rowTitle">{items}</Text>
+                <Icon name="chevron-up" />
+                <Column flex={1}>
+                  <Figure size="large" align="right">
+                    {formatMoney(total)}
+                  </Figure>
+                </Column>
+              </Row>
+            </FlatPressable>
+          )}
+        </Column>
+        <CheckoutButtons />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+// The cart beside the grid on wide screens. Between sales it shows the last receipt.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { useBooks, useFormatMoney } from '@/state/books';
+import { useCart, usePricedCart } from '@/state/cart';
+import { Column, LeadCard, Row, Text, useTheme } from '@/ui';
+
+import { CartLines } from './CartLines';
+import { CheckoutButtons } from './CheckoutButtons';
+import { ClearCartButton } from './ClearCartButton';
+import { LastSaleSummary } from './LastSaleSummary';
+import { ReceiptPaper } from './ReceiptPaper';
+import { SaleFailureNotice } from './SaleFailureNotice';
+import { selectReceipt } from './selectReceipt';
+
+export function CartPanel(): ReactElement {
+  const { t } = useTranslation();
+  const { sizes } = useTheme();
+  const formatMoney = useFormatMoney();
+  const { lines, total } = usePricedCart();
+  const lastSaleId = useCart((cart) => cart.lastSaleId);
+  const lastReceipt = useBooks(selectReceipt, lastSaleId);
+  const hasLines = lines.length > 0;
+  return (
+    <>
+      <Row justify="space-between" style={{ minHeight: sizes.target }}>
+        <Text role="heading" aria-level={2} variant="sheetTitle">
+          {t(lastReceipt && !hasLines ? 'sales.lastSale.title' : 'sales.cart.title')}
+        </Text>
+        {hasLines && <ClearCartButton />}
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {hasLines ? (
+          <CartLines />
+        ) : (
+          <Column>
+            <LastSaleSummary />
+            {lastReceipt && <ReceiptPaper receipt={lastReceipt} />}
+          </Column>
+        )}
+      </ScrollView>
+      <SaleFailureNotice />
+      <LeadCard color="yellow" overline={t('sales.total')} figure={formatMoney(total)}>
+        <CheckoutButtons />
+      </LeadCard>
+    </>
+  );
+}

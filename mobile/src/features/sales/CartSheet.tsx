@@ -1,0 +1,39 @@
+// The cart on phones, for changing quantities.
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePricedCart } from '@/state/cart';
+import { Card, Sheet } from '@/ui';
+
+import { AmountRow } from './AmountRow';
+import { CartLines } from './CartLines';
+import { CheckoutButtons } from './CheckoutButtons';
+import { ClearCartButton } from './ClearCartButton';
+import { EmptyCartSheet } from './EmptyCartSheet';
+import { returnToTill } from './returnToTill';
+import { SaleFailureNotice } from './SaleFailureNotice';
+
+export function CartSheet(): ReactElement {
+  const { t } = useTranslation();
+  const { unitCount, total } = usePricedCart();
+  const [wasOpenedEmpty] = useState(unitCount === 0);
+  if (wasOpenedEmpty) return <EmptyCartSheet title={t('sales.cart.title')} />;
+  return (
+    <Sheet
+      title={t('sales.cart.title')}
+      overline={t('sales.cart.itemCount', { count: unitCount })}
+      actions={<ClearCartButton onCleared={returnToTill} />}
+      footer={
+        <>
+          <SaleFailureNotice />
+          <AmountRow label={t('sales.total')} amount={total} size="large" />
+          <CheckoutButtons onSold={returnToTill} />
+        </>
+      }
+    >
+      <Card>
+        <CartLines />
+      </Card>
+    </Sheet>
+  );
+}

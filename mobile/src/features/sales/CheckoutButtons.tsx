@@ -1,0 +1,33 @@
+// "Exact cash", which finishes the sale at once, and "Pay", which opens the pay sheet.
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePricedCart } from '@/state/cart';
+import { Row, SingleTapButton } from '@/ui';
+
+import { useFinishSale } from './useFinishSale';
+
+export function CheckoutButtons({ onSold }: { onSold?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { unitCount, total } = usePricedCart();
+  const finishSale = useFinishSale(onSold);
+  return (
+    <Row>
+      <SingleTapButton
+        label={t('sales.cart.exactCash')}
+        variant="secondary"
+        flex={1}
+        isDisabled={unitCount === 0}
+        onPress={() => finishSale({ payments: [{ method: 'cash', amount: total }] })}
+      />
+      <SingleTapButton
+        label={t('sales.pay.title')}
+        variant="dark"
+        flex={1}
+        isDisabled={unitCount === 0}
+        onPress={() => router.navigate('/till/pay')}
+      />
+    </Row>
+  );
+}

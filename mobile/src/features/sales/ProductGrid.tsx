@@ -1,0 +1,74 @@
+// A virtualised grid of the products that match the search, with as many columns as fit.
+import type { Item } from '@loafbook/core/stock/tables';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useIsWide } from '@/hooks/useIsWide';
+import { useSearch } from '@/hooks/useSearch';
+import { layout, spacing } from '@/theme';
+import { Notice, useTheme } from '@/ui';
+
+import { ProductTile } from './ProductTile';
+
+const CELL_PADDING = spacing.sm / 2;
+const GRID_PADDING = layout.gutter - CELL_PADDING;
+const MIN_COLUMN_COUNT = 2;
+const PHONE_SIZES = { minCellWidth: 106, drawingSize: 76 };
+const WIDE_SIZES = { minCellWidth: 156, drawingSize: 116 };
+
+interface ProductGridProps {
+  products: readonly Item[];
+  query: string;
+  outletId: string;
+}
+
+function getProductName(product: Item): string {
+  return product.name;
+}
+
+export function ProductGrid({ products, query, outletId }: ProductGridProps): ReactElement {
+  const { t } = useTranslation();
+  const matches = useSearch(products, getProductName, query);
+  const { minCellWidth, drawingSize } = useIsWide() ? WIDE_SIZES : PHONE_SIZES;
+  const textScale = useTheme().scale * useWindowDimensions().fontScale;
+  const [width, setWidth] = useState(0);
+  const fittingColumnCount = Math.floor((width - 2 * GRID_PADDING) / (minCellWidth * textScale));
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    // A hidden tab measures zero, which must not unmount the list.
+    if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width);
+  }
+
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      {width > 0 && (
+        <FlashList
+          data={matches}
+          numColumns={Math.max(MIN_COLUMN_COUNT, fittingColumnCount)}
+          keyExtractor={(product) => product.id}
+          renderItem={({ item }) => (
+            <View style={styles.cell}>
+              <ProductTile product={item} outletId={outletId} drawingSize={drawingSize} />
+            </View>
+          )}
+          ListEmptyComponent={
+            <View style={styles.cell}>
+              <Notice message={t('common.picker.noMatches', { query })} />
+            </View>
+          }
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: GRID_PADDING, paddingBottom: spacing.sm },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
+});

@@ -1,0 +1,119 @@
+// One product in the grid. It subscribes to its own stock and units, so a tap renders no other tile.
+import { formatDecimal } from '@loafbook/core/decimal';
+import { LIMITS } from '@loafbook/core/limits';
+import { getSellingPrice } from '@loafbook/core/sales/products';
+import { getOutletStock } from '@loafbook/core/stock/levels';
+import type { Item } from '@loafbook/core/stock/tables';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { selectItemDrawing } from '@/features/shared/itemDrawing';
+import { useBooks, useFormatMoney } from '@/state/books';
+import { addToCart, getCart, useCartUnits } from '@/state/cart';
+import { borderWidths, radii, spacing, type SurfaceName } from '@/theme';
+import {
+  CountBadge,
+  createThemedStyles,
+  Drawing,
+  type DrawingName,
+  Figure,
+  RaisedPressable,
+  showToast,
+  Surface,
+  Text,
+} from '@/ui';
+
+const DRAWING_TINTS: Partial<Record<DrawingName, SurfaceName>> = {
+  bun: 'orangeTint',
+  box: 'orangeTint',
+  slicedBread: 'tealTint',
+  cake: 'tealTint',
+  sausageRoll: 'redTint',
+  pie: 'plumTint',
+  bottle: 'plumTint',
+};
+
+interface ProductTileProps {
+  product: Item;
+  outletId: string;
+  drawingSize: number;
+}
+
+export const ProductTile = memo(function ProductTile({
+  product,
+  outletId,
+  drawingSize,
+}: ProductTileProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatMoney = useFormatMoney();
+  const units = useCartUnits(product.id);
+  const stock = useBooks(getOutletStock, product.id, outletId);
+
+  const { name } = product;
+  const drawing = selectItemDrawing(product);
+  const price = product.archived ? null : getSellingPrice(product);
+  const unavailableKey = product.archived ? 'sales.tile.archived' : 'sales.tile.unpriced';
+  const priceText = price === null ? t(`${unavailableKey}.label`) : formatMoney(price);
+  const stockText = t('sales.tile.stock', { stock: formatDecimal(stock, 3) });
+  const labelKey = units > 0 ? 'sales.tile.labelInCart' : 'sales.tile.label';
+
+  function handlePress(): void {
+    if (price === null) {
+      showToast(t(`${unavailableKey}.message`, { name }), { status: 'warning' });
+    } else if (units === 0 && getCart().lines.length >= LIMITS.linesPerRecord) {
+      showToast(t('sales.cart.full', { limit: LIMITS.linesPerRecord }), { status: 'warning' });
+    } else {
+      addToCart([{ itemId: product.id, units: 1 }]);
+    }
+  }
+
+  return (
+    <RaisedPressable
+      aria-label={t(labelKey, { name, price: priceText, stock: stockText, units })}
+      radius="tile"
+      shadow={price === null ? 'none' : 'card'}
+      style={styles.tile}
+      contentStyle={units > 0 && styles.inCart}
+      onPress={handlePress}
+    >
+      <Surface
+        name={price === null ? 'well' : (DRAWING_TINTS[drawing] ?? 'yellowTint')}
+        style={styles.picture}
+      >
+        <Drawing name={drawing} size={drawingSize} />
+        {units > 0 && <CountBadge count={units} variant="quantity" style={styles.badge} />}
+      </Surface>
+      <View style={styles.details}>
+        <Text variant="captionBold" numberOfLines={3} style={styles.name}>
+          {name}
+        </Text>
+        <Figure color={price === null ? 'secondary' : 'primary'}>{priceText}</Figure>
+        <Text
+          variant={stock < 0 ? 'captionBold' : 'caption'}
+          color={stock < 0 ? 'red' : 'secondary'}
+        >
+          {stockText}
+        </Text>
+      </View>
+    </RaisedPressable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  tile: { flexGrow: 1 },
+  // The count badge alone is too faint on dark tints.
+  inCart: { borderColor: isDark ? colors.yellow : colors.outline },
+  picture: {
+    alignItems: 'center',
+    paddingVertical: spacing.xxs,
+    borderTopLeftRadius: radii.tile - borderWidths.strong,
+    borderTopRightRadius: radii.tile - borderWidths.strong,
+    borderBottomWidth: borderWidths.strong,
+    borderColor: colors.outline,
+  },
+  badge: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
+  details: { flexGrow: 1, padding: spacing.xs, paddingTop: spacing.xxs },
+  name: { flexGrow: 1 },
+}));

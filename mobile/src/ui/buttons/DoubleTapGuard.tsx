@@ -1,0 +1,34 @@
+// An invisible view that briefly absorbs touches in one area of the window. Mounted once.
+import type { ReactElement } from 'react';
+import { type LayoutRectangle, View } from 'react-native';
+import { create } from 'zustand';
+
+import { WindowOverlay } from '../layout/WindowOverlay';
+
+const DOUBLE_TAP_TIMEOUT_MS = 500;
+
+const useGuardStore = create<{ area: LayoutRectangle | null }>(() => ({ area: null }));
+
+let releaseTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** `area` is in window coordinates. */
+export function blockDoubleTap(area: LayoutRectangle): void {
+  clearTimeout(releaseTimer);
+  useGuardStore.setState({ area });
+  releaseTimer = setTimeout(() => useGuardStore.setState({ area: null }), DOUBLE_TAP_TIMEOUT_MS);
+}
+
+export function DoubleTapGuard(): ReactElement | null {
+  const area = useGuardStore((state) => state.area);
+  if (!area) return null;
+  const { x: left, y: top, width, height } = area;
+  return (
+    <WindowOverlay>
+      <View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        style={{ position: 'absolute', left, top, width, height, pointerEvents: 'auto' }}
+      />
+    </WindowOverlay>
+  );
+}
