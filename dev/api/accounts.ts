@@ -50,7 +50,7 @@ export async function signIn(server: ApiServer, email = generateEmail()): Promis
   return { ...response, email, client };
 }
 
-function createMemberClient(
+export function createMemberClient(
   server: ApiServer,
   { token, email, userId }: SignedInAccount,
   { bakeryId, memberId }: { bakeryId: string; memberId: string }

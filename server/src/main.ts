@@ -7,14 +7,10 @@ import { pino } from 'pino';
 import { buildServer } from './buildServer';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { openPostgresStore } from './postgres/postgresStore';
-import { runCommand } from './runCommand';
+import { runCommand, waitForShutdownSignal } from './runCommand';
 import { readSettings, settingsSchema } from './settings';
 
 const WEB_DIRECTORY = path.resolve(__dirname, '../../mobile/dist');
-
-function waitForShutdownSignal(): Promise<NodeJS.Signals> {
-  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-}
 
 runCommand(async () => {
   const settings = readSettings(settingsSchema);

@@ -5,3 +5,7 @@ export function runCommand(command: () => Promise<void>): void {
     process.exit(1);
   });
 }
+
+export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}

@@ -1,0 +1,13 @@
+// The registry of activities. A key seeds its activity's randomness and record ids.
+import type { Activity } from '../activity';
+import { planExpenses } from './expenses';
+import { planProduction } from './production';
+import { planPurchases } from './purchases';
+import { planRetailSales } from './retailSales';
+
+export const ACTIVITIES: Record<string, Activity> = {
+  purchases: planPurchases,
+  production: planProduction,
+  retailSales: planRetailSales,
+  expenses: planExpenses,
+};
