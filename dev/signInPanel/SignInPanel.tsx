@@ -2,8 +2,11 @@
 import { ROLES, type Role } from '@loafbook/core/permissions';
 import type { SignInOverlayProps } from '@loafbook/mobile/startApp';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Card, Chip, Row, Text } from '@/ui';
+import { spacing } from '@/theme';
+import { Card, Chip, Row, Surface, Text } from '@/ui';
 
 import { getStaffEmail } from '../sample/staff';
 import { CaughtCodeButton } from './CaughtCodeButton';
@@ -18,23 +21,33 @@ export function SignInPanel({
   onSubmitCode,
 }: SignInOverlayProps): ReactElement {
   return (
-    <Card surface="tealTint" padding="sm" groupLabel="Development sign-in">
-      <Text variant="overline" color="secondary" align="center">
-        Development · {email ? 'caught mail' : 'sample staff'}
-      </Text>
-      {email ? (
-        <CaughtCodeButton key={email} email={email} onSubmitCode={onSubmitCode} />
-      ) : (
-        <Row wrap gap="xxs" justify="center">
-          {ROLES.map((role) => (
-            <Chip
-              key={role}
-              label={formatRole(role)}
-              onPress={() => onRequestCode(getStaffEmail(role))}
-            />
-          ))}
-        </Row>
-      )}
-    </Card>
+    <Surface name="page">
+      <SafeAreaView edges={['bottom']} style={styles.dock}>
+        <Card surface="tealTint" padding="sm" groupLabel="Development sign-in" style={styles.card}>
+          <Text variant="overline" color="secondary" align="center">
+            Development · {email ? 'caught mail' : 'sample staff'}
+          </Text>
+          {email ? (
+            <CaughtCodeButton key={email} email={email} onSubmitCode={onSubmitCode} />
+          ) : (
+            <Row wrap gap="xxs" justify="center">
+              {ROLES.map((role) => (
+                <Chip
+                  key={role}
+                  label={formatRole(role)}
+                  onPress={() => onRequestCode(getStaffEmail(role))}
+                />
+              ))}
+            </Row>
+          )}
+        </Card>
+      </SafeAreaView>
+    </Surface>
   );
 }
+
+// The panel takes its own space beneath the screen, so it never covers the form.
+const styles = StyleSheet.create({
+  dock: { alignItems: 'center', padding: spacing.xs },
+  card: { maxWidth: '100%' },
+});
