@@ -9,6 +9,7 @@ import { useFormatMoney } from '@/state/books';
 import { Card, Column, IconButton, Row, Text } from '@/ui';
 
 import { describeConversion } from './describeConversion';
+import { formatInlineName } from './formatInlineName';
 import { FormQuantityField } from './FormQuantityField';
 import { calculateTotal, type ReceiptLine, type ReceiveForm } from './receiveForm';
 
@@ -60,8 +61,7 @@ export function ReceiveLineCard({
         unitName={`lines.${index}.unit`}
         nextName={`lines.${index}.cost`}
         units={item}
-        label={t('stock.fields.quantity')}
-        autoFocus
+        label={t('stock.fields.quantity', { name: formatInlineName(item.name) })}
       />
       <FormMoneyField
         form={form}

@@ -30,6 +30,7 @@ import {
 } from '@/ui';
 
 import { confirmCosts } from './confirmCosts';
+import { formatInlineName } from './formatInlineName';
 import { ItemChoiceList } from './ItemChoiceList';
 import {
   calculateTotal,
@@ -46,11 +47,6 @@ import { ReceiveLineCard } from './ReceiveLineCard';
 function selectReceivableStock(books: Books): StockSummary[] {
   const summaries = listStockSummaries(books).filter(({ item }) => !item.archived);
   return sortBy(summaries, ({ item }) => Number(isProduct(item)));
-}
-
-/** Lowercases "Flour" for use inside a sentence, but keeps a brand such as "Golden Penny". */
-function formatInlineName(name: string): string {
-  return /^.[^A-Z]*$/.test(name) ? name.toLowerCase() : name;
 }
 
 export function ReceiveSheet(): ReactElement {

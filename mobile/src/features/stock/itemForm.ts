@@ -90,7 +90,8 @@ export function convertItemToValues(item: Item): ItemValues {
     factor: formatDecimal(item.factor, 3),
     costPerPurchaseUnit: formatMoneyField(item.costPerPurchaseUnit),
     reorderLevel: item.reorderLevel > 0 ? formatUnitCount(item.reorderLevel, reorderUnit) : '',
-    reorderUnit: reorderUnit.kind,
+    // A level of 20 pieces must not become 20 crates when the edit adds a purchase unit.
+    reorderUnit: item.factor === ONE_RECIPE_UNIT ? 'recipe' : reorderUnit.kind,
     retailPrice: formatMoneyField(item.retailPrice),
     wholesalePrice: formatMoneyField(item.wholesalePrice),
   };
