@@ -4,7 +4,6 @@ import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SessionGate } from '@/features/account/SessionGate';
-import { useSessionStart } from '@/features/account/useSessionStart';
 import { RootStack } from '@/features/navigation/RootStack';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { usePreferences } from '@/state/preferences';
@@ -20,7 +19,6 @@ void SplashScreen.preventAutoHideAsync();
 export default function RootLayout(): ReactElement | null {
   const areFontsReady = useAppFonts();
   const preferences = usePreferences();
-  useSessionStart();
 
   useEffect(() => {
     if (areFontsReady) SplashScreen.hide();

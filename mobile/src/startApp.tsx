@@ -1,4 +1,4 @@
-// Registers the root component. Each entry point calls this with its own services.
+// Starts the session and registers the root component. Each entry point passes its own services.
 // The Metro runtime must be the first import for Fast Refresh to work on web.
 import '@expo/metro-runtime';
 import './i18n';
@@ -8,6 +8,8 @@ import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { type Services, ServicesContext } from './hooks/useServices';
+import { createDeviceServices } from './state/deviceServices';
+import { startSession } from './state/session';
 
 export type { Services, SignInOverlayProps } from './hooks/useServices';
 
@@ -21,5 +23,6 @@ export function startApp(services: Services): void {
       </ServicesContext>
     );
   }
+  startSession(createDeviceServices(services.serverUrl));
   registerRootComponent(App);
 }

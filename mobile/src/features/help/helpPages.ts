@@ -14,6 +14,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   start: { icon: 'flag', permission: 'readFinance' },
   stock: { icon: 'package', permission: 'manageStock' },
   till: { icon: 'shopping-bag', permission: 'sellAtCounter' },
+  expenses: { icon: 'credit-card', permission: 'readFinance' },
   offline: { icon: 'cloud-off' },
 };
 

@@ -4,20 +4,17 @@ import type { ReactElement } from 'react';
 
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMember } from '@/state/books';
-import { TabScreenContext } from '@/ui';
 
-import { SettingsButton } from '../account/SettingsButton';
 import { ModuleBar } from './ModuleBar';
 import { getHomeModule } from './modules';
 import { TabScene } from './TabScene';
-
-const TAB_SCREEN_PARTS = { actions: <SettingsButton /> };
+import { TabScreenProvider } from './TabScreenProvider';
 
 export function TabsLayout(): ReactElement {
   const isWide = useIsWide();
   const homeModule = getHomeModule(useMember().role);
   return (
-    <TabScreenContext value={TAB_SCREEN_PARTS}>
+    <TabScreenProvider>
       <Tabs
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
         screenLayout={({ route, children }) => (
@@ -28,6 +25,6 @@ export function TabsLayout(): ReactElement {
         {/* The back button returns to the first route, so that has to be the member's home. */}
         <Tabs.Screen name={homeModule.name} />
       </Tabs>
-    </TabScreenContext>
+    </TabScreenProvider>
   );
 }

@@ -1,0 +1,1 @@
+export { ExpenseSheet as default } from '@/features/finance/ExpenseSheet';

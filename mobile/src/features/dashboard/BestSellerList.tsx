@@ -1,0 +1,48 @@
+// The products that sold the most units today.
+import type { Books } from '@loafbook/core/books/books';
+import { formatDecimal } from '@loafbook/core/decimal';
+import type { SalesReport } from '@loafbook/core/finance/salesReport';
+import type { Item } from '@loafbook/core/stock/tables';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBooks, useFormatMoney } from '@/state/books';
+import { Drawing, ListCard, ListRow, SectionLabel } from '@/ui';
+
+import { selectItemDrawing } from '../shared/itemDrawing';
+
+const MAX_ROW_COUNT = 3;
+
+type ProductSales = SalesReport['products'][number];
+
+function selectBestSellers(
+  books: Books,
+  products: ProductSales[]
+): (ProductSales & { item: Item })[] {
+  return products.slice(0, MAX_ROW_COUNT).flatMap((product) => {
+    const item = books.getRow('item', product.itemId);
+    return item ? [{ ...product, item }] : [];
+  });
+}
+
+export function BestSellerList({ products }: { products: ProductSales[] }): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const bestSellers = useBooks(selectBestSellers, products);
+  return (
+    <>
+      <SectionLabel>{t('dashboard.bestSellers')}</SectionLabel>
+      <ListCard>
+        {bestSellers.map(({ item, units, revenue }) => (
+          <ListRow
+            key={item.id}
+            leading={<Drawing name={selectItemDrawing(item)} size={44} />}
+            title={item.name}
+            subtitle={t('dashboard.unitsSold', { units: formatDecimal(units) })}
+            value={formatMoney(revenue)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

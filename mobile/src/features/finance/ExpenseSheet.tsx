@@ -1,0 +1,103 @@
+// The form that records an expense.
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addDays } from '@loafbook/core/calendar';
+import { LIMITS } from '@loafbook/core/limits';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { i18next } from '@/i18n';
+import { useFormatMoney, useToday } from '@/state/books';
+import {
+  Button,
+  closeSheet,
+  Field,
+  FormPickerField,
+  FormTextField,
+  Notice,
+  Segments,
+  Sheet,
+  showToast,
+} from '@/ui';
+
+import { allowBlank, createMoneyField, createTextField } from '../shared/fieldSchemas';
+import { FormMoneyField } from '../shared/FormMoneyField';
+import { useRecordSubmission } from '../shared/useRecordSubmission';
+
+const expenseFormSchema = z.object({
+  amount: createMoneyField(),
+  category: z.string().min(1, i18next.t('finance.form.categoryRequired')),
+  dayOffset: z.number(),
+  note: allowBlank(createTextField(LIMITS.noteLength)),
+});
+
+export function ExpenseSheet(): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const today = useToday();
+  const { submit, errorMessage } = useRecordSubmission('expense.add');
+  const categories = t('finance.categories', { returnObjects: true });
+  const form = useForm({
+    resolver: zodResolver(expenseFormSchema),
+    defaultValues: { amount: '', category: '', dayOffset: 0, note: '' },
+  });
+
+  const saveExpense = form.handleSubmit(async ({ dayOffset, ...expense }) => {
+    const result = await submit({ ...expense, date: addDays(today, dayOffset) });
+    if (!result.ok) return;
+    showToast(t('finance.form.saved', { amount: formatMoney(expense.amount) }));
+    closeSheet();
+  });
+
+  return (
+    <Sheet
+      title={t('finance.addExpense')}
+      isDirty={form.formState.isDirty}
+      footer={
+        <>
+          {errorMessage ? <Notice status="error" message={errorMessage} /> : null}
+          <Button
+            label={t('finance.form.save')}
+            isLoading={form.formState.isSubmitting}
+            onPress={saveExpense}
+          />
+        </>
+      }
+    >
+      <FormMoneyField form={form} name="amount" label={t('finance.form.amount')} />
+      <FormPickerField
+        form={form}
+        name="category"
+        label={t('finance.form.category')}
+        options={categories.map((category) => ({ value: category, label: category }))}
+      />
+      <Field label={t('finance.form.day')}>
+        <Controller
+          control={form.control}
+          name="dayOffset"
+          render={({ field }) => (
+            <Segments
+              label={t('finance.form.day')}
+              options={[
+                { value: 0, label: t('dates.today') },
+                { value: -1, label: t('dates.yesterday') },
+              ]}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Field>
+      <FormTextField form={form} name="note" label={t('finance.form.note')} />
+      <Notice
+        message={t('finance.form.purchaseMessage')}
+        action={{
+          label: t('finance.form.purchaseAction'),
+          onPress: () => router.navigate('/stock/receive'),
+        }}
+      />
+    </Sheet>
+  );
+}

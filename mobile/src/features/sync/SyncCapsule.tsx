@@ -1,0 +1,14 @@
+// The banner with the pending count. Pressing it opens the queue.
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { StatusCapsule } from '@/ui';
+
+import { useSyncSummary } from './useSyncSummary';
+
+export function SyncCapsule(): ReactElement {
+  const { message, ...appearance } = useSyncSummary();
+  return (
+    <StatusCapsule {...appearance} label={message} onPress={() => router.navigate('/queue')} />
+  );
+}
