@@ -34,6 +34,7 @@ interface TestFixtures {
 
 export const test = baseTest.extend<TestFixtures, { server: PostgresTestServer }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provideFixture) => {
       if (!existsSync(path.join(WEB_DIRECTORY, 'index.html'))) {
         throw new Error(`${WEB_DIRECTORY} has no web build. Run "npm run build -w mobile".`);

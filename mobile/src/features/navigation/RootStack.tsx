@@ -1,5 +1,5 @@
 // The tabs, and the sheets that open over them.
-import { Stack, useSegments } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PAGE_OPTIONS, SheetStack } from '@/ui';
@@ -8,10 +8,12 @@ import { RouteGuard } from './RouteGuard';
 
 export function RootStack(): ReactElement {
   return (
-    <RouteGuard routeName={useSegments().join('/')}>
-      <SheetStack>
-        <Stack.Screen name="(tabs)" options={PAGE_OPTIONS} />
-      </SheetStack>
-    </RouteGuard>
+    <SheetStack
+      screenLayout={({ route, children }) => (
+        <RouteGuard routeName={route.name}>{children}</RouteGuard>
+      )}
+    >
+      <Stack.Screen name="(tabs)" options={PAGE_OPTIONS} />
+    </SheetStack>
   );
 }

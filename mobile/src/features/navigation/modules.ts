@@ -22,11 +22,11 @@ export const MORE_MODULE: AppModule = { name: 'more', href: '/more', icon: 'grid
 /** In display order. A role's home is the first module that it may open. */
 const MODULES: AppModule[] = [
   { name: 'index', href: '/', icon: 'home', permission: 'readFinance' },
-  { name: 'stock', href: '/stock' as Href, icon: 'package', permission: 'manageStock' },
+  { name: 'stock', href: '/stock', icon: 'package', permission: 'manageStock' },
   { name: 'bake', href: '/bake' as Href, icon: 'layers', permission: 'runProduction' },
   { name: 'till', href: '/till', icon: 'shopping-bag', permission: 'sellAtCounter' },
   { name: 'recipes', href: '/recipes' as Href, icon: 'book-open', permission: 'readRecipes' },
-  { name: 'expenses', href: '/expenses' as Href, icon: 'credit-card', permission: 'readFinance' },
+  { name: 'expenses', href: '/expenses', icon: 'credit-card', permission: 'readFinance' },
   HELP_MODULE,
 ];
 

@@ -7,7 +7,7 @@ import {
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { type ComponentProps, type ReactElement, useEffect } from 'react';
 
 import { DoubleTapGuard } from '../buttons/DoubleTapGuard';
 import { useTheme } from '../theme/themeContext';
@@ -21,7 +21,9 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 
 export const PAGE_OPTIONS: NativeStackNavigationOptions = { presentation: 'card' };
 
-export function SheetStack({ children }: PropsWithChildren): ReactElement {
+export function SheetStack(
+  props: Pick<ComponentProps<typeof Stack>, 'children' | 'screenLayout'>
+): ReactElement {
   const { colors, isDark } = useTheme();
 
   useEffect(() => {
@@ -36,7 +38,7 @@ export function SheetStack({ children }: PropsWithChildren): ReactElement {
   return (
     <NavigationThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Stack screenOptions={SHEET_OPTIONS}>{children}</Stack>
+      <Stack {...props} screenOptions={SHEET_OPTIONS} />
       <DoubleTapGuard />
     </NavigationThemeProvider>
   );
