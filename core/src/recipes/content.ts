@@ -3,7 +3,13 @@ import { requireRow, type Books } from '../books/books';
 import type { Instant } from '../calendar';
 import { sortBy } from '../collections';
 import { selectVersionAt } from '../review/fieldVersions';
+import { normalizeName } from '../search';
 import type { Recipe, RecipeContent } from './tables';
+
+export function listActiveRecipes(books: Books): Recipe[] {
+  const recipes = books.listRows('recipe').filter((recipe) => recipe.active);
+  return sortBy(recipes, (recipe) => normalizeName(recipe.name));
+}
 
 export function getRecipeContent(books: Books, recipeId: string): RecipeContent {
   const lines = sortBy(books.findRows('recipeLine', 'recipeId', recipeId), (row) => row.ordinal);

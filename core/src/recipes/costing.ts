@@ -72,3 +72,9 @@ export function calculateRecipeCost(books: Books, content: RecipeContent): Recip
     averageUnitCost: totalUnits > 0 ? calculateOutputUnitCost(batchCost, totalUnits) : null,
   };
 }
+
+/** Null if any ingredient has no price, or if the batch makes none of the product. */
+export function getProductUnitCost(cost: RecipeCost, productId: string): UnitCost | null {
+  const output = cost.outputs.find(({ itemId }) => itemId === productId);
+  return output && cost.isComplete ? output.unitCost : null;
+}

@@ -7,7 +7,7 @@ import { addCostVersion } from '../stock/costs';
 import type { Item } from '../stock/tables';
 import { isSameUnitCost, type UnitCost } from '../unitCost';
 import { getRecipeContent, listRecipesWithItem } from './content';
-import { calculateRecipeCost } from './costing';
+import { calculateRecipeCost, getProductUnitCost } from './costing';
 
 /** Uses the most recently saved active recipe. Null if there is none or its cost is unknown. */
 function calculateProductCost(books: Books, productId: string): UnitCost | null {
@@ -18,8 +18,7 @@ function calculateProductCost(books: Books, productId: string): UnitCost | null 
   ).at(-1);
   if (!recipe) return null;
   const cost = calculateRecipeCost(books, getRecipeContent(books, recipe.id));
-  const output = cost.outputs.find(({ itemId }) => itemId === productId);
-  return output && cost.isComplete ? output.unitCost : null;
+  return getProductUnitCost(cost, productId);
 }
 
 function hasCostOrPriceChanged(before: Item | undefined, after: Item): boolean {

@@ -23,9 +23,9 @@ export const MORE_MODULE: AppModule = { name: 'more', href: '/more', icon: 'grid
 const MODULES: AppModule[] = [
   { name: 'index', href: '/', icon: 'home', permission: 'readFinance' },
   { name: 'stock', href: '/stock', icon: 'package', permission: 'manageStock' },
-  { name: 'bake', href: '/bake' as Href, icon: 'layers', permission: 'runProduction' },
+  { name: 'bake', href: '/bake', icon: 'layers', permission: 'runProduction' },
   { name: 'till', href: '/till', icon: 'shopping-bag', permission: 'sellAtCounter' },
-  { name: 'recipes', href: '/recipes' as Href, icon: 'book-open', permission: 'readRecipes' },
+  { name: 'recipes', href: '/recipes', icon: 'book-open', permission: 'readRecipes' },
   { name: 'expenses', href: '/expenses', icon: 'credit-card', permission: 'readFinance' },
   HELP_MODULE,
 ];

@@ -1,5 +1,7 @@
 import expenses from './expenses.json';
 import offline from './offline.json';
+import production from './production.json';
+import recipes from './recipes.json';
 import start from './start.json';
 import stock from './stock.json';
 import till from './till.json';
@@ -7,6 +9,8 @@ import till from './till.json';
 export const helpPages = {
   expenses,
   offline,
+  production,
+  recipes,
   start,
   stock,
   till,

@@ -1,0 +1,1 @@
+export { PackRunSheet as default } from '@/features/production/pack/PackRunSheet';

@@ -1,0 +1,1 @@
+export { StartRunSheet as default } from '@/features/production/start/StartRunSheet';

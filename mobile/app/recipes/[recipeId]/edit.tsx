@@ -1,0 +1,1 @@
+export { EditRecipeSheet as default } from '@/features/recipes/editor/EditRecipeSheet';

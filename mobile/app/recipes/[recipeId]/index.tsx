@@ -1,0 +1,1 @@
+export { RecipeSheet as default } from '@/features/recipes/RecipeSheet';

@@ -1,0 +1,1 @@
+export { NewRecipeSheet as default } from '@/features/recipes/editor/NewRecipeSheet';

@@ -1,0 +1,61 @@
+// The production board.
+import type { Books } from '@loafbook/core/books/books';
+import type { Instant } from '@loafbook/core/calendar';
+import { listBoardRuns, listRunsInProgress } from '@loafbook/core/production/stages';
+import { BOARD_STAGES } from '@loafbook/core/production/tables';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsWide } from '@/hooks/useIsWide';
+import { useBooks } from '@/state/books';
+import { Column, IconButton, Screen } from '@/ui';
+
+import type { BoardColumn } from './board/boardProps';
+import { EmptyBoard } from './board/EmptyBoard';
+import { PhoneBoard } from './board/PhoneBoard';
+import { useDoubleTapGuard } from './board/useDoubleTapGuard';
+import { useNow } from './board/useNow';
+import { WideBoard } from './board/WideBoard';
+
+function selectColumns(books: Books, now: Instant): BoardColumn[] {
+  return BOARD_STAGES.map((stage) => ({ stage, runs: listBoardRuns(books, stage, now) }));
+}
+
+export function BakeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const now = useNow();
+  const columns = useBooks(selectColumns, now);
+  const runCount = useBooks(listRunsInProgress).length;
+  const { pointerEvents, suspendInput } = useDoubleTapGuard();
+  const isEmpty = columns.every(({ runs }) => runs.length === 0);
+  const Board = isWide ? WideBoard : PhoneBoard;
+  return (
+    <Screen
+      title={t('production.title')}
+      overline={t('production.runCount', { count: runCount })}
+      overlineColor={runCount > 0 ? 'teal' : 'tertiary'}
+      actions={
+        !isWide && (
+          <IconButton
+            icon="book-open"
+            label={t('production.openRecipes')}
+            onPress={() => router.navigate('/recipes')}
+          />
+        )
+      }
+      addAction={{ label: t('production.startRun'), onPress: () => router.navigate('/bake/start') }}
+      isFullWidth={!isEmpty}
+      isScrollable={isEmpty}
+    >
+      {isEmpty ? (
+        <EmptyBoard />
+      ) : (
+        <Column flex={1} gap="sm" style={{ pointerEvents }}>
+          <Board columns={columns} now={now} onAdvanced={suspendInput} />
+        </Column>
+      )}
+    </Screen>
+  );
+}

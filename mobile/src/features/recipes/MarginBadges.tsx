@@ -1,0 +1,41 @@
+// A product's margin at each selling price that it has.
+import { formatDecimal } from '@loafbook/core/decimal';
+import { calculateMargin, type MarginStatus } from '@loafbook/core/recipes/margins';
+import { type Item, PRICE_FIELDS } from '@loafbook/core/stock/tables';
+import type { UnitCost } from '@loafbook/core/unitCost';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row, type Status, StatusBadge } from '@/ui';
+
+const BADGE_STATUSES: Record<MarginStatus, Status> = {
+  healthy: 'success',
+  low: 'warning',
+  negative: 'error',
+};
+
+interface MarginBadgesProps {
+  product: Item;
+  unitCost: UnitCost;
+}
+
+export function MarginBadges({ product, unitCost }: MarginBadgesProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xxs" wrap>
+      {!product.retailPrice && (
+        <StatusBadge status="neutral" icon="tag" label={t('recipes.margin.noRetailPrice')} />
+      )}
+      {PRICE_FIELDS.map((priceField) => {
+        const price = product[priceField];
+        if (!price) return null;
+        const { percent, status } = calculateMargin(price, unitCost);
+        const label = t(`recipes.margin.${status}`, {
+          priceName: t(`recipes.margin.${priceField}`),
+          percent: formatDecimal(percent),
+        });
+        return <StatusBadge key={priceField} status={BADGE_STATUSES[status]} label={label} />;
+      })}
+    </Row>
+  );
+}

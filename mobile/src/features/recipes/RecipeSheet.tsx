@@ -1,0 +1,77 @@
+// One recipe at a chosen scale: its cost, products, margins and ingredients.
+import { formatBatches } from '@loafbook/core/recipes/scaling';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBooks, usePermission } from '@/state/books';
+import { Button, IconButton, LeadCard, ListCard, SectionLabel, Sheet } from '@/ui';
+
+import { joinDetails } from '@/features/shared/names';
+import { UnavailableSheet } from '@/features/shared/UnavailableSheet';
+import { AverageUnitCost } from './AverageUnitCost';
+import { BatchStepper } from './BatchStepper';
+import { IngredientRow } from './IngredientRow';
+import { MissingPriceNotice } from './MissingPriceNotice';
+import { OutputRow } from './OutputRow';
+import { selectRecipe, selectRecipeView } from './recipeView';
+import { useCostFormat } from './useCostFormat';
+
+export function RecipeSheet(): ReactElement {
+  const { t } = useTranslation();
+  const { formatBatchCost } = useCostFormat();
+  const { recipeId } = useLocalSearchParams<{ recipeId: string }>();
+  const canEdit = usePermission('editRecipes');
+  const [batches, setBatches] = useState(1);
+  const recipe = useBooks(selectRecipe, recipeId);
+  const { lines, outputs, cost } = useBooks(selectRecipeView, recipeId, batches);
+  if (!recipe)
+    return <UnavailableSheet title={t('recipes.title')} message={t('refusals.not_found.recipe')} />;
+
+  const batchesLabel = formatBatches(batches, recipe.batchLabel);
+  return (
+    <Sheet
+      title={recipe.name}
+      overline={joinDetails(batchesLabel, t('recipes.productCount', { count: outputs.length }))}
+      overlineColor="teal"
+      actions={
+        canEdit && (
+          <IconButton
+            icon="edit-2"
+            label={t('recipes.edit')}
+            onPress={() => router.navigate(`/recipes/${recipeId}/edit`)}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('production.startRun')}
+          isDisabled={batches === 0}
+          onPress={() =>
+            router.navigate({ pathname: '/bake/start', params: { recipeId, batches } })
+          }
+        />
+      }
+    >
+      <LeadCard
+        color="yellow"
+        overline={t(cost ? 'recipes.cost.batch' : 'recipes.batchSize')}
+        figure={cost ? formatBatchCost(cost) : batchesLabel}
+        trailing={<BatchStepper recipeId={recipeId} value={batches} onChange={setBatches} />}
+      />
+      {cost && <MissingPriceNotice cost={cost} />}
+      <ListCard aria-label={t('recipes.products')}>
+        {outputs.map((output) => (
+          <OutputRow key={output.product.id} {...output} cost={cost} />
+        ))}
+      </ListCard>
+      {cost && <AverageUnitCost cost={cost} />}
+      <SectionLabel>{t('recipes.ingredients')}</SectionLabel>
+      <ListCard aria-label={t('recipes.ingredients')}>
+        {lines.map((line) => (
+          <IngredientRow key={line.item.id} {...line} />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}
