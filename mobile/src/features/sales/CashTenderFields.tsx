@@ -3,7 +3,7 @@
 import { formatAmount, parseMoney, type Money } from '@loafbook/core/money';
 import { calculateChange } from '@loafbook/core/sales/amounts';
 import { suggestTenders } from '@loafbook/core/sales/tenders';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -31,6 +31,7 @@ export function CashTenderFields({ form, cashDue }: CashTenderFieldsProps): Reac
   const fieldText = useWatch({ control: form.control, name: 'cashTendered' });
   const tenderText = isDisabled ? '' : fieldText;
   const [isOtherChosen, setIsOtherChosen] = useState(false);
+  useEffect(() => void form.trigger('cashTendered'), [form, cashDue]);
 
   // Each option's value is the text that it puts in the field.
   const presetOptions = [
@@ -40,7 +41,8 @@ export function CashTenderFields({ form, cashDue }: CashTenderFieldsProps): Reac
       label: formatMoney(amount),
     })),
   ];
-  const isFieldVisible = isOtherChosen || !presetOptions.some(({ value }) => value === tenderText);
+  const isPreset = presetOptions.some(({ value }) => value === tenderText);
+  const isFieldVisible = !isDisabled && (isOtherChosen || !isPreset);
   const tender = parseMoney(tenderText);
   const cashTendered = tender.ok ? tender.value : cashDue;
   const change = calculateChange(cashTendered, [{ method: 'cash', amount: cashDue }]);
@@ -65,7 +67,7 @@ export function CashTenderFields({ form, cashDue }: CashTenderFieldsProps): Reac
           name="cashTendered"
           label={t('sales.cashTendered')}
           isLabelHidden
-          autoFocus={isOtherChosen}
+          autoFocus={tenderText === ''}
           onFocus={() => setIsOtherChosen(true)}
         />
       )}

@@ -1,5 +1,5 @@
 // What the till shows until the bakery has a product.
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ export function NoProducts(): ReactElement {
   const canSetPrices = usePermission('setPrices');
   const addAction = {
     label: t('sales.noProducts.add'),
-    onPress: () => router.navigate('/stock' as Href),
+    onPress: () => router.navigate('/stock/item/new?category=finished'),
   };
   return (
     <EmptyState

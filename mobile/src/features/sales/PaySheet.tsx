@@ -42,6 +42,10 @@ export function PaySheet(): ReactElement {
   });
   const payments = readPayments(useWatch({ control: form.control, name: 'amounts' }));
   const paid = sumPayments(payments);
+  const errorMessage =
+    paid === total
+      ? form.formState.errors.cashTendered?.message
+      : describeReason({ code: 'payments_mismatch', total, paid });
 
   async function submitCheckout(checkout: Checkout): Promise<void> {
     // Tried even without a reason, because stock may have arrived since the refusal.
@@ -60,13 +64,8 @@ export function PaySheet(): ReactElement {
         <>
           <SaleFailureNotice hasOverrideLink={false} />
           <Column role="status" aria-live="polite" align="center">
-            {paid !== total && (
-              <StatusBadge
-                status="error"
-                label={describeReason({ code: 'payments_mismatch', total, paid })}
-              />
-            )}
-            {paid === total && !hasFailed && (
+            {errorMessage && <StatusBadge status="error" label={errorMessage} />}
+            {!errorMessage && !hasFailed && (
               <StatusBadge
                 status="success"
                 label={t('sales.pay.addsUp', { total: formatMoney(total) })}

@@ -4,10 +4,21 @@ import { sumPayments } from '@loafbook/core/sales/amounts';
 import { assignRemainder } from '@loafbook/core/sales/split';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FormMoneyField } from '@/features/shared/FormMoneyField';
+import { useFormatMoney } from '@/state/books';
 import { spacing } from '@/theme';
-import { Column, createThemedStyles, FlatPressable, Icon, type IconName, Row, Text } from '@/ui';
+import {
+  Column,
+  createThemedStyles,
+  FlatPressable,
+  Icon,
+  type IconName,
+  Row,
+  Text,
+  useTheme,
+} from '@/ui';
 
 import type { PayForm, TillMethod, TillPayment } from './payForm';
 
@@ -16,6 +27,11 @@ const METHOD_ICONS: Record<TillMethod, IconName> = {
   transfer: 'smartphone',
   card: 'credit-card',
 };
+
+/** The widest character of an amount field, at the default text size. */
+const DIGIT_WIDTH = 14;
+const MIN_BUTTON_WIDTH = 128;
+const FIELD_PADDING = 2 * spacing.md + spacing.sm;
 
 interface PaymentMethodRowProps {
   form: PayForm;
@@ -33,6 +49,10 @@ export function PaymentMethodRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const methodName = t(`sales.methods.${method}`);
+  const textScale = useTheme().scale * useWindowDimensions().fontScale;
+  const totalText = useFormatMoney()(total);
+  // The field wraps beneath the button when the total does not fit beside it.
+  const minFieldWidth = totalText.length * DIGIT_WIDTH * textScale + FIELD_PADDING;
   const assignedPayments = assignRemainder(total, payments, method);
   const assignedAmount = sumPayments(assignedPayments, method);
 
@@ -45,7 +65,7 @@ export function PaymentMethodRow({
   }
 
   return (
-    <Row gap="xxs" align="flex-start" style={styles.row}>
+    <Row wrap gap="xxs" align="flex-start" style={styles.row}>
       <FlatPressable onPress={applyAssignedPayments} style={styles.button}>
         <Icon name={METHOD_ICONS[method]} />
         <Column flex={1} gap="none">
@@ -57,24 +77,27 @@ export function PaymentMethodRow({
           )}
         </Column>
       </FlatPressable>
-      <FormMoneyField
-        form={form}
-        name={`amounts.${method}`}
-        label={methodName}
-        isLabelHidden
-        placeholder="0"
-        textAlign="right"
-        selectTextOnFocus
-        flex={1}
-      />
+      <View style={[styles.field, { flexBasis: minFieldWidth }]}>
+        <FormMoneyField
+          form={form}
+          name={`amounts.${method}`}
+          label={methodName}
+          isLabelHidden
+          placeholder="0"
+          textAlign="right"
+          selectTextOnFocus
+        />
+      </View>
     </Row>
   );
 }
 
-const useStyles = createThemedStyles(({ sizes }) => ({
+const useStyles = createThemedStyles(({ sizes, scale }) => ({
   row: { paddingVertical: spacing.xs },
+  field: { flexGrow: 1, flexShrink: 1 },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: MIN_BUTTON_WIDTH * scale,
     minHeight: sizes.field,
     flexDirection: 'row',
     alignItems: 'center',

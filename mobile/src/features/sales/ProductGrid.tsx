@@ -1,7 +1,7 @@
 // A virtualised grid of the products that match the search, with as many columns as fit.
 import type { Item } from '@loafbook/core/stock/tables';
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -36,6 +36,9 @@ export function ProductGrid({ products, query, outletId }: ProductGridProps): Re
   const [width, setWidth] = useState(0);
   const fittingColumnCount = Math.floor((width - 2 * GRID_PADDING) / (minCellWidth * textScale));
 
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     // A hidden tab measures zero, which must not unmount the list.
     if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width);
@@ -45,6 +48,7 @@ export function ProductGrid({ products, query, outletId }: ProductGridProps): Re
     <View style={styles.container} onLayout={handleLayout}>
       {width > 0 && (
         <FlashList
+          ref={listRef}
           data={matches}
           numColumns={Math.max(MIN_COLUMN_COUNT, fittingColumnCount)}
           keyExtractor={(product) => product.id}
