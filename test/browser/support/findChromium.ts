@@ -4,7 +4,7 @@ import path from 'node:path';
 import { readSettings } from '@loafbook/server/settings';
 import { z } from 'zod';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
 export function findChromium() {

@@ -2,7 +2,7 @@
 import type { Books } from '@loafbook/core/books/books';
 import { listRunsInProgress } from '@loafbook/core/production/stages';
 import { isLowStock } from '@loafbook/core/stock/levels';
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +31,7 @@ export function OperationTiles(): ReactElement {
         badge={
           runCount > 0 && <StatusBadge status="info" icon="clock" label={t('dashboard.active')} />
         }
-        onPress={() => router.navigate('/bake' as Href)}
+        onPress={() => router.navigate('/bake')}
       />
     </Row>
   );

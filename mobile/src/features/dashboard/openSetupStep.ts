@@ -8,13 +8,13 @@ const STEP_HREFS: Record<SetupStep, Href> = {
   ingredient: '/stock/item/new',
   receipt: '/stock/receive',
   product: '/stock/item/new?category=finished',
-  recipe: '/recipes/new' as Href,
-  run: '/bake/start' as Href,
+  recipe: '/recipes/new',
+  run: '/bake/start',
   sale: '/till',
 };
 
 /** Opens the screen for `step`. A run that has already started is completed on the board. */
 export function openSetupStep(step: SetupStep): void {
   const isRunStarted = step === 'run' && listRunsInProgress(getBooks()).length > 0;
-  router.navigate(isRunStarted ? ('/bake' as Href) : STEP_HREFS[step]);
+  router.navigate(isRunStarted ? '/bake' : STEP_HREFS[step]);
 }
