@@ -1,4 +1,5 @@
 // `npm run dev`: the API, the mail catcher, the sample bakery and the Expo dev server.
+import { joinCountAndNoun } from '@loafbook/core/quantity';
 import { runCommand, waitForShutdownSignal } from '@loafbook/server/runCommand';
 import { readSettings } from '@loafbook/server/settings';
 
@@ -14,7 +15,7 @@ import { startExpo } from './startExpo';
 async function updateSampleBakery(server: DevServer, databaseUrl: string): Promise<string> {
   try {
     const { records, refusals } = await seedSampleBakery(server, databaseUrl);
-    const summary = `${records.length} records added`;
+    const summary = `${joinCountAndNoun(String(records.length), 'record')} added`;
     if (refusals.length === 0) return summary;
     return `${summary}, ${refusals.length} skipped because of changes made in the app`;
   } catch (error) {
