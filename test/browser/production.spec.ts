@@ -97,7 +97,8 @@ test('production staff work a run offline with no money on screen', async ({
   await getButton(page, 'Enter units').click();
   await saveUnits(page, '38', '20');
   await getButton(page, 'Finish run').click();
-  await expect(page.getByRole('radio', { name: 'Ready 1' })).toBeChecked();
+  const readyChip = page.getByRole('radio', { name: 'Ready 1', checked: true });
+  await expect(readyChip).toBeInViewport({ ratio: 1 });
   await expect(getCard(page)).toContainText('Yield 82.9%, very low');
   await expect(page.locator('body')).not.toContainText('₦');
 

@@ -1,5 +1,5 @@
 // A single choice among chips that fill the row and scroll when they overflow it.
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { type AccentColor, layout, spacing } from '@/theme';
@@ -34,8 +34,19 @@ export function Segments<Value extends string | number>({
   isEdgeToEdge = true,
 }: SegmentsProps<Value>): ReactElement {
   const overflow = isEdgeToEdge ? layout.gutter : spacing.xxs;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isFirstSelected = options[0]?.value === value;
+  const isLastSelected = options.at(-1)?.value === value;
+
+  // A selection at either end may be outside the visible part of the row.
+  useEffect(() => {
+    if (isFirstSelected) scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+    else if (isLastSelected) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }, [isFirstSelected, isLastSelected]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={label}

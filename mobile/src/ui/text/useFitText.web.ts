@@ -9,12 +9,12 @@ const MIN_FONT_SIZE = 9;
 function fitFontSize(element: HTMLElement | null): void {
   if (!element) return;
   element.style.fontSize = '';
+  // scrollWidth is rounded, and a subpixel overflow must not replace digits with an ellipsis.
+  element.style.textOverflow = 'clip';
   let fontSize = parseFloat(getComputedStyle(element).fontSize);
   while (element.scrollWidth > element.clientWidth && fontSize > MIN_FONT_SIZE) {
     fontSize -= 1;
     element.style.fontSize = `${fontSize}px`;
-    // scrollWidth is rounded, and a subpixel overflow must not replace digits with an ellipsis.
-    element.style.textOverflow = 'clip';
   }
 }
 

@@ -8,7 +8,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks } from '@/state/books';
-import { Column, FormTextField, Row, Segments, Text } from '@/ui';
+import { Column, FormTextField, Row, Segments, Text, useTheme } from '@/ui';
 
 import { useCostFormat } from '../useCostFormat';
 import { EditorRow, type RowBinding } from './EditorRow';
@@ -31,6 +31,7 @@ function selectLineCost(
 export function LineFields({ form, index, item, onRemove }: LineFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatLineCost } = useCostFormat();
+  const { sizes } = useTheme();
   const { control } = form;
   const quantity = useWatch({ control, name: `lines.${index}.quantity` });
   const { field: unitField } = useController({ control, name: `lines.${index}.unit` });
@@ -45,7 +46,7 @@ export function LineFields({ form, index, item, onRemove }: LineFieldsProps): Re
       costLabel={cost !== undefined && <Text variant="figureSmall">{formatLineCost(cost)}</Text>}
       onRemove={onRemove}
     >
-      <Row gap="xs">
+      <Row gap="xs" align="flex-start">
         <FormTextField
           form={form}
           name={`lines.${index}.quantity`}
@@ -55,7 +56,7 @@ export function LineFields({ form, index, item, onRemove }: LineFieldsProps): Re
           keypad="decimal"
           flex={2}
         />
-        <Column flex={3}>
+        <Column flex={3} justify="center" style={{ minHeight: sizes.field }}>
           <Segments
             label={t('recipes.editor.unit', { name: item.name })}
             options={unitOptions}
