@@ -35,6 +35,10 @@ function getOffsetMs(epochMs: number, timeZone: string): number {
   return offsetMs;
 }
 
+export function isValidTimeZone(timeZone: string): boolean {
+  return IANAZone.isValidZone(timeZone);
+}
+
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
 }

@@ -1,4 +1,4 @@
-// Array helpers that Hermes does not provide.
+// Collection helpers that Hermes does not provide.
 
 export function groupBy<Element, Key>(
   elements: readonly Element[],
@@ -27,4 +27,10 @@ export function sortBy<Element>(
     }
     return 0;
   });
+}
+
+/** Drops undefined values, so that spreading an edit leaves the other fields as they were. */
+export function omitUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
+  const entries = Object.entries(fields).filter(([, value]) => value !== undefined);
+  return Object.fromEntries(entries) as Partial<Fields>;
 }

@@ -5,6 +5,7 @@ export const LIMITS = {
   paymentsPerSale: 10,
   nameLength: 120,
   unitNameLength: 40,
+  phoneLength: 40,
   noteLength: 500,
   deviceIdLength: 100,
   receiptNumberLength: 24,

@@ -18,6 +18,8 @@ export const CURRENCY_SYMBOLS = {
 
 export type Currency = keyof typeof CURRENCY_SYMBOLS;
 
+export const CURRENCIES = Object.keys(CURRENCY_SYMBOLS) as Currency[];
+
 // Keyboards without ₦ lead people to type N or #.
 const CURRENCY_PREFIX = /^([-−]?) ?(?:ngn|gh₵|ksh|[₦n#r$£€])/i;
 const CURRENCY_SUFFIX = /(?:naira|ngn|₦)$/i;

@@ -12,6 +12,8 @@ export const ROLES = [
 export type Role = (typeof ROLES)[number];
 
 const PERMISSIONS = {
+  /** Change one's own name and dismiss one's own rejected records. */
+  manageSelf: ROLES,
   manageBakery: ['owner'],
   manageTeam: ['owner'],
   setPrices: ['owner'],

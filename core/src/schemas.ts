@@ -20,6 +20,7 @@ export const idSchema = z.uuid().toLowerCase();
 export const nameSchema = createTextSchema(LIMITS.nameLength).min(1);
 export const unitNameSchema = createTextSchema(LIMITS.unitNameLength).min(1);
 export const noteSchema = createTextSchema(LIMITS.noteLength);
+export const phoneSchema = createTextSchema(LIMITS.phoneLength);
 export const reasonSchema = noteSchema.min(1);
 
 export const instantSchema = z.iso.datetime({ offset: true });

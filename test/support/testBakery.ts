@@ -43,6 +43,8 @@ export class TestBakery {
     this.books.putRow('bakery', {
       id: this.id,
       name: 'Test bakery',
+      address: null,
+      phone: null,
       currency: 'NGN',
       timeZone: DEFAULT_TIME_ZONE,
       createdAt: START_TIME,
@@ -68,8 +70,9 @@ export class TestBakery {
     return toInstant(this.currentTime);
   }
 
+  /** Returns the member who started with `role`. */
   getMember(role: Role) {
-    return this.books.findRows('member', 'role', role)[0]!;
+    return this.listRows('member').find(({ email }) => email === `${role}@example.com`)!;
   }
 
   getRow<Kind extends RowKind>(kind: Kind, id: string) {

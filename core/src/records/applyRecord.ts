@@ -2,17 +2,20 @@
 import { UnsafeIntegerError } from '../arithmetic';
 import { requireRow, type Books } from '../books/books';
 import { DraftBooks } from '../books/draftBooks';
-import type { RowChange } from '../books/tables';
+import { applyChanges } from '../books/memoryBooks';
+import type { RowChange, RowKind } from '../books/tables';
 import { postMovementLoss } from '../finance/losses';
 import { addLedgerRowToTotals, LEDGER_KINDS } from '../finance/totals';
 import { hasPermission } from '../permissions';
 import { updateProductCosts } from '../recipes/productCosts';
 import { flagRecord } from '../review/flagRecord';
 import { stampRemainingMovements } from '../stock/movements';
+import { findFormerAccess } from '../team/formerAccess';
 import type { Member } from '../team/tables';
 import type { RecordEnvelope } from './envelope';
 import {
   requirePermission,
+  type DelegatedRecord,
   type Override,
   type RecordDefinition,
   type RuleContext,
@@ -51,10 +54,14 @@ function applyCommonCosts(context: RuleContext): void {
 }
 
 function runRules(books: Books, record: RecordEnvelope, options: ApplyOptions): RowChange[] {
-  const { author, at, sequence, isLate } = options;
+  const { at, sequence, isLate } = options;
   const definition = getDefinition(record.type);
+  const formerAccess = definition.requiresCurrentAccess ? null : findFormerAccess(books, options);
+  const author = { ...options.author, ...formerAccess };
   requirePermission(author, definition.permission);
   const data = parseOrRefuse(definition.schema, record.data);
+  if (!author.active) throw new Refusal('member_deactivated', { memberId: author.id });
+
   const context: RuleContext = {
     books: new DraftBooks(books),
     bakery: requireRow(books, 'bakery', options.bakeryId),
@@ -70,11 +77,29 @@ function runRules(books: Books, record: RecordEnvelope, options: ApplyOptions): 
 
   definition.checkAndMove(context, data);
   if (context.override) flagRecord(context, { code: 'override', ...context.override });
+  if (formerAccess) flagRecord(context, { code: 'former_access', ...formerAccess });
   if (options.hasFullBooks) {
     definition.applyCosts?.(context, data);
     applyCommonCosts(context);
   }
+
+  const delegated = definition.getDelegatedRecord?.(context, data);
+  if (delegated) applyDelegatedRecord(context.books, delegated, options);
   return context.books.listChanges();
+}
+
+function applyDelegatedRecord(
+  books: DraftBooks,
+  { record, author }: DelegatedRecord,
+  options: ApplyOptions
+): void {
+  if (getDefinition(record.type).requiresCurrentAccess) {
+    throw new Refusal('not_reapplicable', { recordType: record.type });
+  }
+  // The authority is the delegating member's present role, so only their own row is not late.
+  const isLate = (kind: RowKind): boolean => kind !== 'member';
+  const delegatedOptions = { ...options, author, at: record.at, isLate };
+  applyChanges(books, runRules(books, record, delegatedOptions));
 }
 
 /** Computes the record's changes, or the reason to refuse it. Never writes to `books`. */

@@ -6,6 +6,7 @@ import type { RowKind } from '../books/tables';
 import type { Instant } from '../calendar';
 import { canAccessOutlet, hasPermission, type Permission } from '../permissions';
 import type { Bakery, Member, Outlet } from '../team/tables';
+import type { RecordEnvelope } from './envelope';
 import { Refusal } from './refusal';
 
 /** A Manager's authority to break a rule that allows it. */
@@ -35,8 +36,18 @@ export interface RuleContext {
   isLate: (kind: RowKind, id: string) => boolean;
 }
 
+export interface DelegatedRecord {
+  record: RecordEnvelope;
+  author: Member;
+}
+
 export interface RecordDefinition<Schema extends z.ZodType = z.ZodType> {
   permission: Permission;
+  /**
+   * Marks a record that grants access or clears Review. Its author must hold the permission when it
+   * arrives, because a demoted member could otherwise backdate one.
+   */
+  requiresCurrentAccess?: true;
   schema: Schema;
   /**
    * Step 1: refusals, quantities, payments and balances. It runs on the author's device too, so it
@@ -48,6 +59,8 @@ export interface RecordDefinition<Schema extends z.ZodType = z.ZodType> {
    * Movements that it leaves unstamped take the cost in force.
    */
   applyCosts?(context: RuleContext, data: z.output<Schema>): void;
+  /** Another member's record to apply after this one, as a late record. Both or neither apply. */
+  getDelegatedRecord?(context: RuleContext, data: z.output<Schema>): DelegatedRecord;
 }
 
 /** Infers the type of `data` in both steps from the schema. */

@@ -15,6 +15,10 @@ export interface RefusalDetails {
   id_conflict: { id: string };
   forbidden: { role: Role; permission: Permission };
   wrong_outlet: { outletId: string };
+  member_deactivated: { memberId: string };
+  last_owner: { memberId: string };
+  already_settled: { id: string };
+  not_reapplicable: { recordType: string };
   not_found: { kind: string; id: string };
   amount_too_large: { problem: string };
   insufficient_stock: { itemId: string; outletId: string; available: Quantity; required: Quantity };
@@ -45,6 +49,10 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   id_conflict: 'The id belongs to a record with different content',
   forbidden: 'The role lacks the permission',
   wrong_outlet: 'The member is assigned to a different outlet',
+  member_deactivated: 'The member is deactivated, so the record is held for a Manager to accept',
+  last_owner: 'The bakery must keep one active Owner',
+  already_settled: 'The rejection is already settled',
+  not_reapplicable: 'A record of this type cannot be applied on behalf of its author',
   not_found: 'A referenced row does not exist',
   amount_too_large: 'A computed amount exceeds the safe integer range',
   insufficient_stock: 'The outlet holds less than the required quantity',

@@ -6,14 +6,26 @@ import { advanceRun } from '../production/advanceRun';
 import { packRun } from '../production/packRun';
 import { startRun } from '../production/startRun';
 import { saveRecipe } from '../recipes/saveRecipe';
+import { acceptRejection } from '../review/acceptRejection';
+import { dismissRejection } from '../review/dismissRejection';
+import { settleFlags } from '../review/settleFlags';
 import { makeSale } from '../sales/makeSale';
 import { adjustStock } from '../stock/adjustStock';
 import { receiveStock } from '../stock/receiveStock';
 import { saveItem } from '../stock/saveItem';
+import { renameMember } from '../team/renameMember';
 import { saveOutlet } from '../team/saveOutlet';
+import { updateBakery } from '../team/updateBakery';
+import { updateMember } from '../team/updateMember';
 
 export const RECORD_DEFINITIONS = {
+  'bakery.update': updateBakery,
   'outlet.save': saveOutlet,
+  'member.update': updateMember,
+  'member.rename': renameMember,
+  'review.settle': settleFlags,
+  'review.accept': acceptRejection,
+  'review.dismiss': dismissRejection,
   'item.save': saveItem,
   'stock.receive': receiveStock,
   'stock.adjust': adjustStock,

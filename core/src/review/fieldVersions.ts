@@ -4,9 +4,8 @@ import type { Instant } from '../calendar';
 import { sortBy } from '../collections';
 import { deriveRowId } from '../ids';
 import type { RuleContext } from '../records/recordDefinition';
-import type { FieldVersion, VersionedField } from './tables';
+import type { FieldValue, FieldVersion, VersionedField } from './tables';
 
-type FieldValue = FieldVersion['value'];
 type Subject<Field extends VersionedField> = { id: string } & { [Key in Field]?: FieldValue };
 
 interface Version {
@@ -57,18 +56,20 @@ export function getFieldValueAt<Field extends VersionedField, Row extends Subjec
  * Logs `value` as of the record's time and returns the field's current value. The two differ
  * when a later edit reached the server first.
  */
-export function addFieldVersion<Value extends FieldValue>(
+export function addFieldVersion<Field extends VersionedField, Value extends FieldValue>(
   context: RuleContext,
-  subjectId: string,
-  field: VersionedField,
+  subject: Subject<Field>,
+  field: Field,
   value: Value
 ): Value {
+  const subjectId = subject.id;
   const latest = sortVersions(listFieldVersions(context.books, subjectId, field)).at(-1);
   context.books.putRow('fieldVersion', {
     id: deriveRowId(context.recordId, `field:${subjectId}:${field}`),
     subjectId,
     field,
     value,
+    previousValue: subject[field] ?? null,
     effectiveAt: context.at,
     sequence: context.sequence,
     userId: context.author.userId,

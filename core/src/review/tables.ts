@@ -1,13 +1,14 @@
 import { allowPermission, type TableDefinition } from '../books/tableDefinition';
 import type { Instant } from '../calendar';
 import type { Money } from '../money';
-import { hasPermission } from '../permissions';
+import { hasPermission, type Role } from '../permissions';
 import type { Quantity } from '../quantity';
 import type { RefusalReason } from '../records/refusal';
 
 /** Why an accepted record needs a Manager's attention. */
 export type FlagReason =
   | { code: 'override'; reason: string; approvedBy: string }
+  | { code: 'former_access'; role: Role; outletId: string | null }
   | { code: 'shortfall'; itemId: string; outletId: string; qty: Quantity }
   | { code: 'oversold'; itemId: string; outletId: string; qty: Quantity }
   | { code: 'unlisted_price'; itemId: string; unitPrice: Money }
@@ -32,16 +33,21 @@ export interface Rejection extends ReviewEntry {
   /** The record's `data` as sent. It is JSON text because it may match no schema. */
   dataJson: string;
   reason: RefusalReason;
+  /** The author cleared it from their own list. It stays in Review until a Manager settles it. */
+  dismissedByAuthor: boolean;
 }
 
-export type VersionedField = 'retailPrice' | 'wholesalePrice' | 'factor';
+export type VersionedField =
+  'retailPrice' | 'wholesalePrice' | 'factor' | 'role' | 'outletId' | 'active' | 'name';
+export type FieldValue = number | string | boolean | null;
 
 /** One dated value of a field. The versions of a field are also its change log. */
 export interface FieldVersion {
   id: string;
   subjectId: string;
   field: VersionedField;
-  value: number | string | boolean | null;
+  value: FieldValue;
+  previousValue: FieldValue;
   effectiveAt: Instant;
   sequence: number;
   userId: string;

@@ -107,10 +107,10 @@ export const saveItem = defineRecord({
       const price = edit[field];
       if (price === undefined || (price === null && !existing)) continue;
       if (price !== before[field]) requirePermission(context.author, 'setPrices');
-      item[field] = addFieldVersion(context, item.id, field, price);
+      item[field] = addFieldVersion(context, before, field, price);
     }
     if (edit.factor !== undefined) {
-      item.factor = addFieldVersion(context, item.id, 'factor', edit.factor);
+      item.factor = addFieldVersion(context, before, 'factor', edit.factor);
     }
     books.putRow('item', item);
     saveTypedCost(context, before, edit);

@@ -6,6 +6,8 @@ import { hasPermission, type Access } from '../permissions';
 export interface Bakery {
   id: string;
   name: string;
+  address: string | null;
+  phone: string | null;
   currency: Currency;
   timeZone: string;
   createdAt: Instant;

@@ -14,7 +14,7 @@ let books: MemoryBooks;
 function openWorkspace() {
   books = new MemoryBooks();
   const bakery = { id: 'bakery', name: 'Bakery', timeZone: 'Africa/Lagos', createdAt: '' };
-  books.putRow('bakery', { ...bakery, currency: 'NGN' });
+  books.putRow('bakery', { ...bakery, address: null, phone: null, currency: 'NGN' });
   const workspace = { books, revisions: {}, engine: {}, identity: { bakeryId: bakery.id } };
   workspaceStore.setState(workspace as unknown as Workspace, true);
 }

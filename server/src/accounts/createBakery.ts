@@ -20,6 +20,8 @@ export async function createBakery(
   const bakery: Bakery = {
     id: randomUUID(),
     name,
+    address: null,
+    phone: null,
     currency: 'NGN',
     timeZone: DEFAULT_TIME_ZONE,
     createdAt,

@@ -64,7 +64,11 @@ function createRepeatResult(incoming: IncomingRecord, outcome: RecordOutcome): P
 function createRejection(record: StoredRecord, author: Member, reason: RefusalReason): RowChange {
   const { id, type: recordType, dataJson, madeAt: createdAt } = record;
   const row = { id, recordType, dataJson, reason, userId: author.userId, createdAt };
-  return { kind: 'rejection', id, row: { ...row, settledAt: null, settledBy: null } };
+  return {
+    kind: 'rejection',
+    id,
+    row: { ...row, dismissedByAuthor: false, settledAt: null, settledBy: null },
+  };
 }
 
 /** An invalid cursor proves nothing about what the device knew, so it counts as the start. */

@@ -31,6 +31,12 @@ const DETAIL_BUILDERS: {
   [Type in RecordType]: (data: ParsedData<Type>, books: Books) => RecordDetails;
 } = {
   'outlet.save': ({ name }) => ({ subtitle: name }),
+  'bakery.update': ({ name }) => ({ subtitle: name }),
+  'member.update': ({ memberId }, books) => ({ subtitle: getRowName(books, 'member', memberId) }),
+  'member.rename': ({ name }) => ({ subtitle: name }),
+  'review.settle': () => ({}),
+  'review.accept': () => ({}),
+  'review.dismiss': () => ({}),
   'item.save': ({ itemId, name }, books) => ({
     subtitle: name ?? getRowName(books, 'item', itemId),
   }),

@@ -52,6 +52,8 @@ CREATE TABLE bakery (
   bakery_id uuid NOT NULL REFERENCES bakery_head,
   id uuid NOT NULL CHECK (id = bakery_id),
   name text NOT NULL,
+  address text,
+  phone text,
   currency text NOT NULL,
   time_zone text NOT NULL,
   created_at timestamptz NOT NULL,

@@ -73,6 +73,7 @@ CREATE TABLE production_run (
   FOREIGN KEY (bakery_id, recipe_id) REFERENCES recipe,
   FOREIGN KEY (bakery_id, outlet_id) REFERENCES outlet
 );
+CREATE INDEX ON production_run (recipe_id);
 CREATE INDEX ON production_run (stage, bakery_id);
 CREATE INDEX ON production_run (bakery_id, finished_at, id);
 

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { isValidTimeZone } from '../calendar';
+import { omitUndefined } from '../collections';
+import { CURRENCIES } from '../money';
+import { defineRecord } from '../records/recordDefinition';
+import { nameSchema, noteSchema, phoneSchema } from '../schemas';
+
+export const updateBakery = defineRecord({
+  permission: 'manageBakery',
+  requiresCurrentAccess: true,
+  schema: z
+    .object({
+      name: nameSchema,
+      address: noteSchema.nullable(),
+      phone: phoneSchema.nullable(),
+      currency: z.enum(CURRENCIES),
+      timeZone: nameSchema.refine(isValidTimeZone, 'Must be an IANA zone such as Africa/Lagos'),
+    })
+    .partial(),
+
+  checkAndMove({ books, bakery }, edit) {
+    books.putRow('bakery', { ...bakery, ...omitUndefined(edit) });
+  },
+});
