@@ -5,6 +5,7 @@ import fastifyRateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import { registerAccountRoutes } from './accounts/routes';
+import { registerApprovalRoutes } from './approvals/routes';
 import { scheduleCleanup } from './cleanup';
 import { ApiError } from './http/apiError';
 import { handleError } from './http/handleError';
@@ -79,6 +80,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
       return { status: 'ok' };
     });
     registerAccountRoutes(api, services);
+    registerApprovalRoutes(api, services);
     registerSyncRoutes(api, services);
     registerReportRoutes(api, services);
   });

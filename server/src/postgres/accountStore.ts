@@ -40,6 +40,10 @@ export function createAccountStore(database: Queryable, tables: Tables): Account
       return count;
     },
 
+    async decrementCounter(key) {
+      await database.query('UPDATE rate_counter SET count = count - 1 WHERE key = $1', [key]);
+    },
+
     async saveSignInCode({ email, codeHash, expiresAt, attemptCount }) {
       await database.query(
         `INSERT INTO sign_in_code (email, code_hash, expires_at, attempt_count)

@@ -1,13 +1,14 @@
 import type { ErrorLogger } from '../services';
 import type { Store } from '../store/store';
 import { createAccountStore } from './accountStore';
+import { createApprovalStore } from './approvalStore';
 import { createBakeryStore } from './bakeryStore';
 import { CommitNotifier } from './commitNotifier';
 import { Database } from './database';
 import { migrateToLatest } from './migrate';
 import { loadTables, type Tables } from './rowTables';
 
-const EXPIRING_TABLES = ['session', 'sign_in_code', 'rate_counter', 'invite'];
+const EXPIRING_TABLES = ['session', 'sign_in_code', 'rate_counter', 'invite', 'approval_key'];
 
 async function checkConnection(database: Database): Promise<void> {
   await database.query('SELECT 1');
@@ -36,6 +37,7 @@ export async function openPostgresStore(
 
   return {
     accounts: createAccountStore(database, tables),
+    approvals: createApprovalStore(database),
     bakeries: createBakeryStore(database, tables, notifier),
     checkHealth: () => checkConnection(database),
 

@@ -45,6 +45,8 @@ export interface AccountStore {
    * restarts at 1 and lasts until `expiresAt`.
    */
   incrementCounter(key: string, now: Instant, expiresAt: Instant): Promise<number>;
+  /** Reverses one increment. A missing counter stays missing. */
+  decrementCounter(key: string): Promise<void>;
 
   /** Replaces any earlier code for the same email. */
   saveSignInCode(code: SignInCode): Promise<void>;

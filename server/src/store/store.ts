@@ -2,10 +2,12 @@
 import type { Instant } from '@loafbook/core/calendar';
 
 import type { AccountStore } from './accountStore';
+import type { ApprovalStore } from './approvalStore';
 import type { BakeryStore } from './bakeryStore';
 
 export interface Store {
   accounts: AccountStore;
+  approvals: ApprovalStore;
   bakeries: BakeryStore;
   /** Rejects with `StoreUnavailableError` unless the storage answers. */
   checkHealth(): Promise<void>;

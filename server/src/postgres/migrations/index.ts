@@ -4,6 +4,7 @@ import { stock } from './0002-stock';
 import { recipesAndProduction } from './0003-recipesAndProduction';
 import { salesAndFinance } from './0004-salesAndFinance';
 import { review } from './0005-review';
+import { approvals } from './0006-approvals';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accountsAndSync': accountsAndSync,
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0003-recipesAndProduction': recipesAndProduction,
   '0004-salesAndFinance': salesAndFinance,
   '0005-review': review,
+  '0006-approvals': approvals,
 };

@@ -1,0 +1,20 @@
+import type { Instant } from '@loafbook/core/calendar';
+
+/** An HMAC key that signs approvals in the name of one account. */
+export interface StoredApprovalKey {
+  id: string;
+  secret: string;
+  userId: string;
+  expiresAt: Instant;
+}
+
+/** The secrets that authenticate approvals. None of them is synced. Each method is atomic. */
+export interface ApprovalStore {
+  /** Replaces any earlier hash of the same member. */
+  savePinHash(memberId: string, pinHash: string): Promise<void>;
+  findPinHash(memberId: string): Promise<string | undefined>;
+
+  /** Inserts the key, or updates its `expiresAt`. */
+  saveKey(key: StoredApprovalKey): Promise<void>;
+  findKeys(keyIds: readonly string[]): Promise<StoredApprovalKey[]>;
+}
