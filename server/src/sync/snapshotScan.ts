@@ -59,7 +59,7 @@ async function addDescendants(
   return groups.flat();
 }
 
-function getScanKey(range: ScanRange, row: { id: string }): ScanKey {
+export function getScanKey(range: ScanRange, row: { id: string }): ScanKey {
   const { id } = row;
   return range.type === 'recent' ? { value: Reflect.get(row, range.field), id } : { id };
 }

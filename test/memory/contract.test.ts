@@ -1,0 +1,4 @@
+import { describeApiContract } from '../contract/apiContract';
+import { MemoryStore } from './memoryStore';
+
+describeApiContract(async () => new MemoryStore());
