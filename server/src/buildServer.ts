@@ -5,6 +5,7 @@ import fastifyRateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import { registerAccountRoutes } from './accounts/routes';
+import { registerTeamRoutes } from './accounts/teamRoutes';
 import { registerApprovalRoutes } from './approvals/routes';
 import { scheduleCleanup } from './cleanup';
 import { ApiError } from './http/apiError';
@@ -83,6 +84,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     registerApprovalRoutes(api, services);
     registerSyncRoutes(api, services);
     registerReportRoutes(api, services);
+    registerTeamRoutes(api, services);
   });
   scheduleCleanup(app, services);
   return app;

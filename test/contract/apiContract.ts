@@ -10,6 +10,7 @@ import { describeRejections } from './rejections';
 import { describeReports } from './reports';
 import { describeSignIn } from './signIn';
 import { describeSnapshot } from './snapshot';
+import { describeOpenInvites, describeSyncTimes, describeTimeZoneChange } from './team';
 
 export function describeApiContract(openStore: () => Promise<Store>) {
   let server: TestServer;
@@ -26,6 +27,9 @@ export function describeApiContract(openStore: () => Promise<Store>) {
 
   describe('sign-in', () => describeSignIn(getServer));
   describe('bakeries and invites', () => describeBakeries(getServer));
+  describe('open invites', () => describeOpenInvites(getServer));
+  describe('sync times', () => describeSyncTimes(getServer));
+  describe('time zone change', () => describeTimeZoneChange(getServer));
   describe('push', () => describePush(getServer));
   describe('rejections', () => describeRejections(getServer));
   describe('late records', () => describeLateRecords(getServer));

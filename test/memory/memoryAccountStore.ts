@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Instant } from '@loafbook/core/calendar';
+import type { SyncTime } from '@loafbook/core/team/accounts';
 import type {
   Account,
   AccountStore,
@@ -12,6 +13,7 @@ import type { MemoryBakeryStore } from './memoryBakeryStore';
 
 export class MemoryAccountStore implements AccountStore {
   private readonly accounts: Account[] = [];
+  private readonly syncTimesByBakeryId = new Map<string, Map<string, SyncTime>>();
   private readonly countersByKey = new Map<string, { count: number; expiresAt: Instant }>();
   private readonly codesByEmail = new Map<string, SignInCode>();
   private readonly sessionsByTokenHash = new Map<string, { userId: string; expiresAt: Instant }>();
@@ -77,8 +79,21 @@ export class MemoryAccountStore implements AccountStore {
     this.sessionsByTokenHash.delete(tokenHash);
   }
 
+  async saveSyncTime(bakeryId: string, syncTime: SyncTime) {
+    const syncTimes = this.syncTimesByBakeryId.get(bakeryId) ?? new Map<string, SyncTime>();
+    this.syncTimesByBakeryId.set(bakeryId, syncTimes.set(syncTime.memberId, syncTime));
+  }
+
+  async listSyncTimes(bakeryId: string) {
+    return [...(this.syncTimesByBakeryId.get(bakeryId)?.values() ?? [])];
+  }
+
   async insertInvite(invite: Invite) {
     this.invitesById.set(invite.id, invite);
+  }
+
+  async listInvites(bakeryId: string) {
+    return [...this.invitesById.values()].filter((invite) => invite.bakeryId === bakeryId);
   }
 
   async findInvite(codeHash: string) {

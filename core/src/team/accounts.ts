@@ -1,7 +1,8 @@
 // The wire format of sign-in, bakeries and invites.
 import { z } from 'zod';
 
-import { ROLES, type Role } from '../permissions';
+import type { Instant } from '../calendar';
+import { ROLES, type Access, type Role } from '../permissions';
 import { idSchema, nameSchema } from '../schemas';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -12,6 +13,11 @@ export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH)
 /** Codes are read aloud and pasted from messages, so case, spaces and dashes are ignored. */
 export function normalizeCode(code: string): string {
   return code.replace(/[\s-]/g, '').toUpperCase();
+}
+
+/** Splits a code into groups of four, for reading aloud. */
+export function formatInviteCode(code: string): string {
+  return code.replace(/(.{4})(?=.)/g, '$1 ');
 }
 
 const codeSchema = nameSchema.transform(normalizeCode);
@@ -29,6 +35,8 @@ export const createInviteRequestSchema = z.object({
   role: z.enum(ROLES),
   outletId: idSchema.nullish(),
 });
+
+export const mailInviteRequestSchema = z.object({ code: codeSchema, email: emailSchema });
 
 export const redeemInviteRequestSchema = z.object({
   code: codeSchema,
@@ -52,6 +60,26 @@ export interface CreateBakeryResponse {
   bakeryId: string;
   outletId: string;
   memberId: string;
+}
+
+export interface CreateInviteResponse {
+  id: string;
+  code: string;
+  expiresAt: Instant;
+}
+
+/** An invite that can still be redeemed. The server does not keep its code. */
+export interface OpenInvite extends Access {
+  id: string;
+  /** The `userId` of the inviter. */
+  createdBy: string;
+  expiresAt: Instant;
+}
+
+/** When any device last pushed or pulled as the member, to within a minute. */
+export interface SyncTime {
+  memberId: string;
+  syncedAt: Instant;
 }
 
 export type RedeemInviteResponse = Membership;

@@ -3,6 +3,11 @@ import { HEAD_EXPRESSION } from './bakeryReader';
 import type { Queryable } from './database';
 import type { Tables } from './rowTables';
 
+const INVITE_QUERY = `
+  SELECT id, bakery_id AS "bakeryId", code_hash AS "codeHash", role,
+    outlet_id AS "outletId", created_by AS "createdBy", expires_at AS "expiresAt"
+  FROM invite`;
+
 /** One statement, so that each member and their bakery's head are read at the same instant. */
 function buildSessionQuery({ member, bakery }: Tables): string {
   return `
@@ -100,6 +105,20 @@ export function createAccountStore(database: Queryable, tables: Tables): Account
       await database.query('DELETE FROM session WHERE token_hash = $1', [tokenHash]);
     },
 
+    async saveSyncTime(bakeryId, { memberId, syncedAt }) {
+      await database.query(
+        `INSERT INTO sync_time (bakery_id, member_id, synced_at) VALUES ($1, $2, $3)
+         ON CONFLICT (bakery_id, member_id) DO UPDATE SET synced_at = $3`,
+        [bakeryId, memberId, syncedAt]
+      );
+    },
+
+    listSyncTimes: (bakeryId) =>
+      database.query(
+        'SELECT member_id AS "memberId", synced_at AS "syncedAt" FROM sync_time WHERE bakery_id = $1',
+        [bakeryId]
+      ),
+
     async insertInvite({ bakeryId, id, codeHash, role, outletId, createdBy, expiresAt }) {
       await database.query(
         `INSERT INTO invite (bakery_id, id, code_hash, role, outlet_id, created_by, expires_at)
@@ -108,13 +127,12 @@ export function createAccountStore(database: Queryable, tables: Tables): Account
       );
     },
 
+    listInvites: (bakeryId) => database.query(`${INVITE_QUERY} WHERE bakery_id = $1`, [bakeryId]),
+
     async findInvite(codeHash) {
-      const [invite] = await database.query<Invite>(
-        `SELECT id, bakery_id AS "bakeryId", code_hash AS "codeHash", role,
-           outlet_id AS "outletId", created_by AS "createdBy", expires_at AS "expiresAt"
-         FROM invite WHERE code_hash = $1`,
-        [codeHash]
-      );
+      const [invite] = await database.query<Invite>(`${INVITE_QUERY} WHERE code_hash = $1`, [
+        codeHash,
+      ]);
       return invite;
     },
   };

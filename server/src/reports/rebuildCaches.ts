@@ -12,7 +12,7 @@ import { addToStockLevel } from '@loafbook/core/stock/movements';
 import { CommitBuilder } from '../books/commitBuilder';
 import { queryBooks } from '../books/lazyBooks';
 import type { Services } from '../services';
-import type { BakeryReader, ScanKey } from '../store/bakeryStore';
+import type { BakeryReader, BakeryTransaction, ScanKey } from '../store/bakeryStore';
 
 const CACHE_KINDS = ['stockLevel', ...(Object.keys(TOTAL_MEASURES) as TotalKind[])] as const;
 const ROWS_PER_READ = 1000;
@@ -73,6 +73,20 @@ async function findDifferences(reader: BakeryReader, bakeryId: string): Promise<
   return differences;
 }
 
+/** Writes the corrections as one commit. `builder` must start at the transaction's last position. */
+export async function correctCaches(
+  transaction: BakeryTransaction,
+  bakeryId: string,
+  builder: CommitBuilder
+): Promise<CacheDifference[]> {
+  const differences = await findDifferences(transaction, bakeryId);
+  for (const { kind, id, expected } of differences) {
+    builder.addChanges([{ kind, id, row: expected } as RowChange]);
+  }
+  if (differences.length > 0) await transaction.writeCommit(builder.buildCommit());
+  return differences;
+}
+
 /**
  * Corrects the bakery's caches and returns what differed. The corrections go through the change
  * log, so devices and running servers receive them. Pushes are blocked only if something differs.
@@ -86,13 +100,11 @@ export async function rebuildCaches(
   );
   if (unlockedDifferences.length === 0) return [];
 
-  return store.bakeries.runTransaction(bakeryId, async (transaction) => {
-    const differences = await findDifferences(transaction, bakeryId);
-    const builder = new CommitBuilder(transaction.head.position, toInstant(clock.now()));
-    for (const { kind, id, expected } of differences) {
-      builder.addChanges([{ kind, id, row: expected } as RowChange]);
-    }
-    if (differences.length > 0) await transaction.writeCommit(builder.buildCommit());
-    return differences;
-  });
+  return store.bakeries.runTransaction(bakeryId, (transaction) =>
+    correctCaches(
+      transaction,
+      bakeryId,
+      new CommitBuilder(transaction.head.position, toInstant(clock.now()))
+    )
+  );
 }

@@ -1,5 +1,5 @@
 import type { Instant } from '@loafbook/core/calendar';
-import type { Access } from '@loafbook/core/permissions';
+import type { OpenInvite, SyncTime } from '@loafbook/core/team/accounts';
 import type { Bakery, Member } from '@loafbook/core/team/tables';
 
 import type { BakeryHead } from './changeLog';
@@ -29,13 +29,9 @@ export interface SignInCode {
   attemptCount: number;
 }
 
-export interface Invite extends Access {
-  id: string;
+export interface Invite extends OpenInvite {
   bakeryId: string;
   codeHash: string;
-  /** The `userId` of the inviter. */
-  createdBy: string;
-  expiresAt: Instant;
 }
 
 /** Each method is atomic. */
@@ -62,6 +58,12 @@ export interface AccountStore {
   extendSession(tokenHash: string, expiresAt: Instant): Promise<void>;
   deleteSession(tokenHash: string): Promise<void>;
 
+  /** Replaces the member's earlier time. */
+  saveSyncTime(bakeryId: string, syncTime: SyncTime): Promise<void>;
+  listSyncTimes(bakeryId: string): Promise<SyncTime[]>;
+
   insertInvite(invite: Invite): Promise<void>;
+  /** Includes expired invites, in no particular order. */
+  listInvites(bakeryId: string): Promise<Invite[]>;
   findInvite(codeHash: string): Promise<Invite | undefined>;
 }

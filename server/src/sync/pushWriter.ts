@@ -2,13 +2,23 @@ import { toInstant } from '@loafbook/core/calendar';
 import type { PushResult } from '@loafbook/core/sync/protocol';
 
 import { BooksCache } from '../books/booksCache';
+import { CommitBuilder } from '../books/commitBuilder';
 import type { LazyBooks } from '../books/lazyBooks';
+import { correctCaches } from '../reports/rebuildCaches';
 import type { ErrorLogger, Services } from '../services';
 import type { BakeryTransaction } from '../store/bakeryStore';
 import type { Commit } from '../store/changeLog';
 import { ConstraintViolationError } from '../store/store';
 import type { IncomingRecord } from './incomingRecord';
 import { PushBatch, SERVER_FAULT_REFUSAL, type Push } from './pushBatch';
+
+function hasTimeZoneChange(booksBefore: LazyBooks, commit: Commit): boolean {
+  return commit.changes.some(
+    (change) =>
+      change.kind === 'bakery' &&
+      change.row?.timeZone !== booksBefore.getRow('bakery', change.id)?.timeZone
+  );
+}
 
 /** Commits pushes under their bakery's lock. */
 export class PushWriter {
@@ -73,6 +83,10 @@ export class PushWriter {
     });
     ruleErrors.forEach((error, id) => this.logError(error, `The rule of record ${id} threw`));
     if (commit.records.length > 0) await transaction.writeCommit(commit);
+    if (hasTimeZoneChange(books, commit)) {
+      // Totals are keyed by local day and hour. In this transaction, no crash can leave them stale.
+      await correctCaches(transaction, bakeryId, new CommitBuilder(commit.position, committedAt));
+    }
     return { books, epoch: transaction.head.epoch, commit, results };
   }
 }

@@ -14,6 +14,7 @@ import { parseIncomingRecord } from './incomingRecord';
 import { pullChanges } from './pull';
 import { PushQueue } from './pushQueue';
 import { PushWriter } from './pushWriter';
+import { SyncTimeRecorder } from './syncTimeRecorder';
 
 const PUSH_BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 const MAX_WAIT_SECONDS = 120;
@@ -24,7 +25,11 @@ const pullQuerySchema = z.object({
   oldestQueuedId: idSchema.optional(),
 });
 
-function registerPushRoute(app: FastifyInstance, services: Services): void {
+function registerPushRoute(
+  app: FastifyInstance,
+  services: Services,
+  syncTimes: SyncTimeRecorder
+): void {
   const writer = new PushWriter(services, (error, message) =>
     app.log.error({ err: error }, message)
   );
@@ -40,11 +45,16 @@ function registerPushRoute(app: FastifyInstance, services: Services): void {
       receivedAt,
       records: records.map(parseIncomingRecord),
     });
+    await syncTimes.recordSync({ bakery, member });
     return { results } satisfies PushResponse;
   });
 }
 
-function registerPullRoute(app: FastifyInstance, services: Services): void {
+function registerPullRoute(
+  app: FastifyInstance,
+  services: Services,
+  syncTimes: SyncTimeRecorder
+): void {
   const activePolls = new Set<AbortController>();
   app.addHook('preClose', async () => activePolls.forEach((poll) => poll.abort()));
 
@@ -57,7 +67,11 @@ function registerPullRoute(app: FastifyInstance, services: Services): void {
     try {
       return await pullChanges(
         services,
-        () => authenticateMember(services, request),
+        async () => {
+          const context = await authenticateMember(services, request);
+          await syncTimes.recordSync(context);
+          return context;
+        },
         query,
         poll.signal
       );
@@ -69,6 +83,7 @@ function registerPullRoute(app: FastifyInstance, services: Services): void {
 }
 
 export function registerSyncRoutes(app: FastifyInstance, services: Services): void {
-  registerPushRoute(app, services);
-  registerPullRoute(app, services);
+  const syncTimes = new SyncTimeRecorder(services);
+  registerPushRoute(app, services, syncTimes);
+  registerPullRoute(app, services, syncTimes);
 }

@@ -97,6 +97,14 @@ CREATE TABLE invite (
   FOREIGN KEY (bakery_id, outlet_id) REFERENCES outlet
 );
 
+CREATE TABLE sync_time (
+  bakery_id uuid NOT NULL,
+  member_id uuid NOT NULL,
+  synced_at timestamptz NOT NULL,
+  PRIMARY KEY (bakery_id, member_id),
+  FOREIGN KEY (bakery_id, member_id) REFERENCES member
+);
+
 CREATE TABLE record (
   bakery_id uuid NOT NULL,
   id uuid NOT NULL,
