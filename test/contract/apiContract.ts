@@ -2,6 +2,7 @@
 import type { Store } from '@loafbook/server/store/store';
 
 import { startServerOnStore, type TestServer } from '../support/testServer';
+import { describeApprovals } from './approvals';
 import { describeBakeries } from './bakeries';
 import { describeLateRecords } from './lateRecords';
 import { describePull } from './pull';
@@ -32,6 +33,7 @@ export function describeApiContract(openStore: () => Promise<Store>) {
   describe('time zone change', () => describeTimeZoneChange(getServer));
   describe('push', () => describePush(getServer));
   describe('rejections', () => describeRejections(getServer));
+  describe('approvals', () => describeApprovals(getServer));
   describe('late records', () => describeLateRecords(getServer));
   describe('pull', () => describePull(getServer));
   describe('snapshot', () => describeSnapshot(getServer));

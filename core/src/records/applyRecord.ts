@@ -6,17 +6,15 @@ import { applyChanges } from '../books/memoryBooks';
 import type { RowChange, RowKind } from '../books/tables';
 import { postMovementLoss } from '../finance/losses';
 import { addLedgerRowToTotals, LEDGER_KINDS } from '../finance/totals';
-import { hasPermission } from '../permissions';
 import { updateProductCosts } from '../recipes/productCosts';
 import { flagRecord } from '../review/flagRecord';
 import { stampRemainingMovements } from '../stock/movements';
 import { findFormerAccess } from '../team/formerAccess';
-import type { Member } from '../team/tables';
 import type { RecordEnvelope } from './envelope';
+import { getOverride, type OverridableReason, type Override } from './override';
 import {
   requirePermission,
   type DelegatedRecord,
-  type Override,
   type RecordDefinition,
   type RuleContext,
 } from './recordDefinition';
@@ -36,11 +34,6 @@ function getDefinition(type: string): RecordDefinition {
   throw new Refusal('invalid_record', { problem: `type: Unknown record type "${type}"` });
 }
 
-function getOverride(record: RecordEnvelope, author: Member): Override | null {
-  if (!record.override || !hasPermission(author, 'supervise')) return null;
-  return { reason: record.override, approvedBy: author.userId };
-}
-
 /** The part of the cost step that every record type shares. */
 function applyCommonCosts(context: RuleContext): void {
   const { books, bakery } = context;
@@ -53,7 +46,12 @@ function applyCommonCosts(context: RuleContext): void {
   }
 }
 
-function runRules(books: Books, record: RecordEnvelope, options: ApplyOptions): RowChange[] {
+function runRules(
+  books: Books,
+  record: RecordEnvelope,
+  options: ApplyOptions,
+  assumedOverride?: Override
+): RowChange[] {
   const { at, sequence, isLate } = options;
   const definition = getDefinition(record.type);
   const formerAccess = definition.requiresCurrentAccess ? null : findFormerAccess(books, options);
@@ -71,12 +69,15 @@ function runRules(books: Books, record: RecordEnvelope, options: ApplyOptions): 
     deviceId: record.deviceId,
     at,
     sequence,
-    override: getOverride(record, author),
+    override: assumedOverride ?? getOverride(books, record, author),
     isLate,
   };
 
   definition.checkAndMove(context, data);
-  if (context.override) flagRecord(context, { code: 'override', ...context.override });
+  if (context.override) {
+    const { reason, approvedBy } = context.override;
+    flagRecord(context, { code: 'override', reason, approvedBy });
+  }
   if (formerAccess) flagRecord(context, { code: 'former_access', ...formerAccess });
   if (options.hasFullBooks) {
     definition.applyCosts?.(context, data);
@@ -102,14 +103,9 @@ function applyDelegatedRecord(
   applyChanges(books, runRules(books, record, delegatedOptions));
 }
 
-/** Computes the record's changes, or the reason to refuse it. Never writes to `books`. */
-export function applyRecord(
-  books: Books,
-  record: RecordEnvelope,
-  options: ApplyOptions
-): ApplyResult {
+function catchRefusal(computeChanges: () => RowChange[]): ApplyResult {
   try {
-    return { ok: true, changes: runRules(books, record, options) };
+    return { ok: true, changes: computeChanges() };
   } catch (error) {
     if (error instanceof Refusal) return { ok: false, reason: error.reason };
     if (error instanceof UnsafeIntegerError) {
@@ -117,4 +113,35 @@ export function applyRecord(
     }
     throw error;
   }
+}
+
+/** Computes the record's changes, or the reason to refuse it. Never writes to `books`. */
+export function applyRecord(
+  books: Books,
+  record: RecordEnvelope,
+  options: ApplyOptions
+): ApplyResult {
+  return catchRefusal(() => runRules(books, record, options));
+}
+
+/**
+ * Lists every refusal that an override of the record would waive, so that a Manager approves none
+ * unseen. The list is empty if the record would be refused even then. Never writes to `books`.
+ */
+export function previewOverride(
+  books: Books,
+  record: RecordEnvelope,
+  { bakeryId, author }: Pick<ApplyOptions, 'bakeryId' | 'author'>
+): OverridableReason[] {
+  const override: Override = { reason: '', approvedBy: author.userId, waivedRefusals: [] };
+  const options: ApplyOptions = {
+    bakeryId,
+    author,
+    at: record.at,
+    sequence: Number.MAX_SAFE_INTEGER,
+    isLate: () => false,
+    hasFullBooks: false,
+  };
+  const result = catchRefusal(() => runRules(books, record, options, override));
+  return result.ok ? override.waivedRefusals : [];
 }

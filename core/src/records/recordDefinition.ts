@@ -7,13 +7,8 @@ import type { Instant } from '../calendar';
 import { canAccessOutlet, hasPermission, type Permission } from '../permissions';
 import type { Bakery, Member, Outlet } from '../team/tables';
 import type { RecordEnvelope } from './envelope';
+import type { Override } from './override';
 import { Refusal } from './refusal';
-
-/** A Manager's authority to break a rule that allows it. */
-export interface Override {
-  reason: string;
-  approvedBy: string;
-}
 
 /** Everything that a rule may read. Rules have no other input. */
 export interface RuleContext {

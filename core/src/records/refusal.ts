@@ -14,6 +14,7 @@ export interface RefusalDetails {
   invalid_record: { problem: string };
   id_conflict: { id: string };
   forbidden: { role: Role; permission: Permission };
+  invalid_approval: { approvedBy: string };
   wrong_outlet: { outletId: string };
   member_deactivated: { memberId: string };
   last_owner: { memberId: string };
@@ -48,6 +49,7 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   invalid_record: 'The record does not match its schema',
   id_conflict: 'The id belongs to a record with different content',
   forbidden: 'The role lacks the permission',
+  invalid_approval: "The approval is not an active Manager's signature of this record",
   wrong_outlet: 'The member is assigned to a different outlet',
   member_deactivated: 'The member is deactivated, so the record is held for a Manager to accept',
   last_owner: 'The bakery must keep one active Owner',

@@ -1,4 +1,5 @@
 import type { Money } from '../money';
+import { refuseUnlessOverridden } from '../records/override';
 import type { RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { listFieldVersions } from '../review/fieldVersions';
@@ -18,8 +19,9 @@ export function checkSalePrice(context: RuleContext, item: Item, unitPrice: Mone
 
   const listedPrice = item.retailPrice ?? null;
   if (unitPrice === listedPrice) return;
-  if (!context.override && !context.isLate('item', itemId)) {
-    throw new Refusal('price_mismatch', { itemId, unitPrice, listedPrice });
+  if (!context.isLate('item', itemId)) {
+    const details = { itemId, unitPrice, listedPrice };
+    refuseUnlessOverridden(context.override, { code: 'price_mismatch', ...details });
   }
   const pastPrices = listFieldVersions(context.books, itemId, 'retailPrice');
   if (!pastPrices.some((version) => version.value === unitPrice)) {

@@ -1,7 +1,7 @@
 // Taking stock out of an outlet that may hold too little.
 import { toQuantity, type Quantity } from '../quantity';
+import { refuseUnlessOverridden } from '../records/override';
 import type { RuleContext } from '../records/recordDefinition';
-import { Refusal } from '../records/refusal';
 import { flagRecord } from '../review/flagRecord';
 import { getOutletStock, getStockLevelId } from './levels';
 import { postMovement, type NewMovement, type StockLine } from './movements';
@@ -32,8 +32,9 @@ export function withdrawStock(context: RuleContext, withdrawal: NewMovement): Mo
   const available = getOutletStock(context.books, itemId, outletId);
 
   if (available < required) {
-    if (!context.override && !context.isLate('stockLevel', getStockLevelId(itemId, outletId))) {
-      throw new Refusal('insufficient_stock', { itemId, outletId, available, required });
+    if (!context.isLate('stockLevel', getStockLevelId(itemId, outletId))) {
+      const details = { itemId, outletId, available, required };
+      refuseUnlessOverridden(context.override, { code: 'insufficient_stock', ...details });
     }
     if (withdrawal.type === 'sale' && !context.override) {
       const qty = toQuantity(required - Math.max(available, 0));

@@ -19,11 +19,10 @@ import { openStoredValues } from './storedValues';
 /** A queue up to this length is replayed after every page. */
 const SHORT_QUEUE_LENGTH = 50;
 
-export interface Submission {
+export interface Submission extends Pick<RecordEnvelope, 'override' | 'approval'> {
   id: string;
   type: RecordType;
   data: object;
-  override?: string;
   offline: boolean;
 }
 

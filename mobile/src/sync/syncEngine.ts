@@ -1,4 +1,5 @@
 // Syncs one member's replica with the server. Instances share nothing, so a device may run several.
+import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -29,11 +30,9 @@ export const INITIAL_SYNC_STATE: SyncState = {
   snapshotRowCount: 0,
 };
 
-export interface SubmitOptions {
+export interface SubmitOptions extends Pick<RecordEnvelope, 'override' | 'approval'> {
   /** Create it with the form or cart. Submitting it twice with the same data saves one record. */
   id?: string;
-  /** A Manager's reason to break a rule that allows it. */
-  override?: string;
 }
 
 export interface SyncEngine extends Pick<StoreApi<SyncState>, 'getState' | 'subscribe'> {
@@ -111,9 +110,9 @@ export async function startSyncEngine(
   return {
     getState,
     subscribe,
-    async submitRecord(type, data, { id = environment.createId(), override } = {}) {
+    async submitRecord(type, data, { id = environment.createId(), ...options } = {}) {
       const offline = !getState().isOnline;
-      const outcome = await replica.submitRecord({ id, type, data, override, offline });
+      const outcome = await replica.submitRecord({ ...options, id, type, data, offline });
       sendLoop.requestRun();
       return outcome;
     },

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { DAY_MS, toInstant } from '@loafbook/core/calendar';
 
+import { registerApprovalKey } from '../approvals/keys';
 import { hashText } from '../hashText';
 import { ApiError } from '../http/apiError';
 import type { Services } from '../services';
@@ -13,14 +14,17 @@ const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 const MIN_EXTENSION_MS = DAY_MS;
 
 /** Returns the new session's token. Only its hash is stored. */
-export async function createSession({ store, clock }: Services, userId: string): Promise<string> {
+export async function createSession(services: Services, userId: string): Promise<string> {
+  const { store, clock } = services;
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
   const expiresAt = toInstant(clock.now() + SESSION_IDLE_TIMEOUT_MS);
   await store.accounts.insertSession(hashText(token), userId, expiresAt);
+  await registerApprovalKey(services, userId, token);
   return token;
 }
 
-export async function requireSession({ store, clock }: Services, token: string): Promise<Session> {
+export async function requireSession(services: Services, token: string): Promise<Session> {
+  const { store, clock } = services;
   const now = clock.now();
   const tokenHash = hashText(token);
   const session = await store.accounts.findSession(tokenHash);
@@ -29,6 +33,7 @@ export async function requireSession({ store, clock }: Services, token: string):
   }
   const extendedExpiry = now + SESSION_IDLE_TIMEOUT_MS;
   if (extendedExpiry - Date.parse(session.expiresAt) >= MIN_EXTENSION_MS) {
+    await registerApprovalKey(services, session.userId, token);
     await store.accounts.extendSession(tokenHash, toInstant(extendedExpiry));
   }
   return session;

@@ -1,10 +1,7 @@
 import type { Instant } from '@loafbook/core/calendar';
+import type { ApprovalKey } from '@loafbook/core/records/approval';
 
-/** An HMAC key that signs approvals in the name of one account. */
-export interface StoredApprovalKey {
-  id: string;
-  secret: string;
-  userId: string;
+export interface StoredApprovalKey extends ApprovalKey {
   expiresAt: Instant;
 }
 

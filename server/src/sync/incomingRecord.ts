@@ -1,17 +1,14 @@
 // Turns one element of a push, which may be any JSON value, into values that are safe to store.
+import { toCanonicalJson } from '@loafbook/core/canonicalJson';
 import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RefusalReason } from '@loafbook/core/records/refusal';
 import { describeSchemaError, idSchema, nameSchema } from '@loafbook/core/schemas';
-import { configure } from 'safe-stable-stringify';
 
 import { hashText } from '../hashText';
 
 /** Twice the size of the largest valid `data`. */
 const MAX_DATA_JSON_LENGTH = 64_000;
 const TRUNCATED_DATA_LENGTH = 1000;
-
-/** Sorts keys and escapes NUL. The depth limit prevents a stack overflow. */
-const toCanonicalJson = configure({ maximumDepth: 16 });
 
 export type IncomingRecord = {
   /** The id as sent, if it is a string. */

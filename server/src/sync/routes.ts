@@ -8,6 +8,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import { authenticateMember } from '../accounts/authentication';
+import { verifyApprovals } from '../approvals/verifyApprovals';
 import { parseRequest } from '../http/apiError';
 import type { Services } from '../services';
 import { parseIncomingRecord } from './incomingRecord';
@@ -43,7 +44,7 @@ function registerPushRoute(
       memberId: member.id,
       sentAt: Date.parse(sentAt),
       receivedAt,
-      records: records.map(parseIncomingRecord),
+      records: await verifyApprovals(services, member.id, records.map(parseIncomingRecord)),
     });
     await syncTimes.recordSync({ bakery, member });
     return { results } satisfies PushResponse;
