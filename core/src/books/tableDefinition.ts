@@ -24,6 +24,8 @@ export interface TableDefinition<Row> {
   isAppendOnly: boolean;
   retention: Retention<StringField<Row>>;
   isVisible(viewer: Member, row: Row): boolean;
+  /** A removal carries only an id, so by default it reaches everyone. */
+  isRemovalVisible?(viewer: Member): boolean;
   getHiddenFields?(viewer: Member, row: Row): readonly RestrictedField<Row>[];
 }
 

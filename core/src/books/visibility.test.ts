@@ -73,7 +73,7 @@ test.each([
   expect(redactRow(bakery.getMember(role), 'rejection', rejection) !== null).toBe(expected);
 });
 
-test('a removal reaches every role', () => {
+test('a removal reaches every role by default', () => {
   const removal = { kind: 'item', id: bakery.loafId, row: null } as const;
   expect(redactChanges(bakery.getMember('driver'), [removal])).toEqual([removal]);
 });

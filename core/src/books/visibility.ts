@@ -16,10 +16,11 @@ export function redactRow<Kind extends RowKind>(
   return redactedRow;
 }
 
-/** Filters `changes` by row and by field. A removal carries only an id and reaches everyone. */
+/** Filters `changes` by row and by field. */
 export function redactChanges(viewer: Member, changes: readonly RowChange[]): RowChange[] {
   return changes.flatMap((change) => {
-    if (!change.row) return [change];
+    if (!change.row)
+      return TABLES[change.kind].isRemovalVisible?.(viewer) === false ? [] : [change];
     const row = redactRow(viewer, change.kind, change.row);
     return row ? [{ ...change, row } as RowChange] : [];
   });

@@ -55,6 +55,7 @@ const currentRecipeTable = {
   isAppendOnly: false,
   retention: { type: 'all' },
   isVisible: allowPermission('readRecipes'),
+  isRemovalVisible: allowPermission('readRecipes'),
 } as const;
 
 const recipe: TableDefinition<Recipe> = currentRecipeTable;

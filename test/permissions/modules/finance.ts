@@ -1,0 +1,42 @@
+import { DEFAULT_TIME_ZONE, getLocalDay, toInstant } from '@loafbook/core/calendar';
+
+import { ALL_DAYS } from '../../support/stockedBakery';
+import { MANAGERS, type ModulePolicy } from '../policy';
+
+const EXPENSE_AMOUNT = 3_517_919;
+const roles = MANAGERS;
+
+export const financePolicy: ModulePolicy = {
+  rows: {
+    expense: { roles, fields: 'id category amount date note outletId userId createdAt' },
+    loss: { roles, fields: 'id kind amount outletId itemId refId userId createdAt' },
+    dailyTotal: {
+      roles,
+      fields: `id day outletId sales returns cogs cash transfer card credit cashIn expenses purchases
+        yieldLoss wasteLoss issuedLoss shortageLoss countLoss cashLoss`,
+    },
+    hourlyTotal: { roles, fields: 'id day outletId hour count revenue' },
+    productTotal: { roles, fields: 'id day outletId itemId units revenue cogs' },
+  },
+  records: {
+    'expense.add': {
+      roles,
+      buildData: ({ server }) => ({
+        category: 'Diesel',
+        amount: EXPENSE_AMOUNT,
+        date: getLocalDay(toInstant(server.clock.now()), DEFAULT_TIME_ZONE),
+      }),
+    },
+  },
+  routes: {
+    'GET /reports/profit': {
+      roles,
+      sendRequest: ({ client }) => client.get('/reports/profit', ALL_DAYS),
+    },
+    'GET /reports/sales': {
+      roles,
+      sendRequest: ({ client }) => client.get('/reports/sales', ALL_DAYS),
+    },
+  },
+  markers: { 'an expense': { value: EXPENSE_AMOUNT, roles } },
+};

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import { inviteMember } from '../../../dev/api/accounts';
+import { ALL_ROLES, OWNER, type ModulePolicy } from '../policy';
+
+const COLLEAGUE_EMAIL = 'marker-colleague@example.com';
+
+export const teamPolicy: ModulePolicy = {
+  rows: {
+    bakery: { roles: ALL_ROLES, fields: 'id name address phone currency timeZone createdAt' },
+    outlet: { roles: ALL_ROLES, fields: 'id name kind' },
+    member: {
+      roles: ALL_ROLES,
+      fields: 'id userId name role outletId active',
+      restrictedFields: {
+        email: (row, viewer) => (row.userId === viewer.userId ? ALL_ROLES : OWNER),
+      },
+    },
+  },
+  records: {
+    'bakery.update': { roles: OWNER, buildData: () => ({ address: '12 Market Road' }) },
+    'outlet.save': {
+      roles: OWNER,
+      buildData: () => ({ outletId: randomUUID(), name: 'Van', kind: 'van' }),
+    },
+    'member.update': {
+      roles: OWNER,
+      async buildData({ server, owner }) {
+        const { identity } = await inviteMember(server, owner, 'cashier');
+        return { memberId: identity.memberId, role: 'manager' };
+      },
+    },
+    'member.rename': { roles: ALL_ROLES, buildData: (_bakery, { role }) => ({ name: role }) },
+  },
+  routes: {
+    'POST /invites': {
+      roles: OWNER,
+      sendRequest: ({ client }) => client.post('/invites', { role: 'cashier' }),
+    },
+  },
+  markers: { "a colleague's email": { value: COLLEAGUE_EMAIL, roles: OWNER } },
+  writeExtraRows: ({ server, owner }) =>
+    inviteMember(server, owner, 'cashier', { email: COLLEAGUE_EMAIL }),
+};
