@@ -4,6 +4,7 @@ import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 
 import type { ModulePolicy, RecordPolicy, RoutePolicy, RowPolicy } from '../policy';
 import { accountsPolicy } from './accounts';
+import { approvalsPolicy } from './approvals';
 import { financePolicy } from './finance';
 import { productionPolicy } from './production';
 import { recipesPolicy } from './recipes';
@@ -17,6 +18,7 @@ export const MODULE_POLICIES = [
   accountsPolicy,
   syncPolicy,
   teamPolicy,
+  approvalsPolicy,
   stockPolicy,
   recipesPolicy,
   productionPolicy,

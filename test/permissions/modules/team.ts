@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { inviteMember } from '../../../dev/api/accounts';
-import { ALL_ROLES, OWNER, type ModulePolicy } from '../policy';
+import { generateEmail, inviteMember } from '../../../dev/api/accounts';
+import type { MemberClient } from '../../../dev/api/memberClient';
+import { ALL_ROLES, MANAGERS, OWNER, type ModulePolicy } from '../policy';
 
 const COLLEAGUE_EMAIL = 'marker-colleague@example.com';
+
+function createInvite(client: MemberClient) {
+  return client.post<{ id: string; code: string }>('/invites', { role: 'cashier' });
+}
 
 export const teamPolicy: ModulePolicy = {
   rows: {
@@ -35,7 +40,26 @@ export const teamPolicy: ModulePolicy = {
   routes: {
     'POST /invites': {
       roles: OWNER,
-      sendRequest: ({ client }) => client.post('/invites', { role: 'cashier' }),
+      sendRequest: ({ client }) => createInvite(client),
+    },
+    'GET /invites': { roles: OWNER, sendRequest: ({ client }) => client.get('/invites') },
+    'POST /invites/revoke': {
+      roles: OWNER,
+      async sendRequest({ client }, { owner }) {
+        const { id: inviteId } = await createInvite(owner);
+        return client.post('/invites/revoke', { inviteId });
+      },
+    },
+    'POST /invites/mail': {
+      roles: OWNER,
+      async sendRequest({ client }, { owner }) {
+        const { code } = await createInvite(owner);
+        return client.post('/invites/mail', { code, email: generateEmail() });
+      },
+    },
+    'GET /members/sync-times': {
+      roles: MANAGERS,
+      sendRequest: ({ client }) => client.get('/members/sync-times'),
     },
   },
   markers: { "a colleague's email": { value: COLLEAGUE_EMAIL, roles: OWNER } },
