@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import type { RowChange } from '../books/tables';
+import type { Instant } from '../calendar';
 import { LIMITS } from '../limits';
 import type { RefusalCode } from '../records/refusal';
 import { instantSchema } from '../schemas';
@@ -56,4 +57,6 @@ export interface PullResponse {
   reset?: true;
   /** How many records the cursor is still behind. A device far behind prefers a snapshot. */
   backlog?: number;
+  /** When the server sent the response. A device compares its own clock with it. */
+  serverTime?: Instant;
 }

@@ -1,12 +1,13 @@
 // How screens read the books. Everything here requires the session to have been "ready".
 import { requireRow, type Books } from '@loafbook/core/books/books';
-import { getLocalDay, MINUTE_MS, toInstant, type Day } from '@loafbook/core/calendar';
+import { getLocalDay, type Day } from '@loafbook/core/calendar';
 import { formatMoney, type Money } from '@loafbook/core/money';
 import { hasPermission, type Permission } from '@loafbook/core/permissions';
 import type { Bakery, Member } from '@loafbook/core/team/tables';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { getCurrentTime, subscribeToTime } from './clock';
 import { createTrackedSelector } from './trackedSelector';
 import { getWorkspace, workspaceStore } from './workspace';
 
@@ -57,15 +58,8 @@ export function useFormatMoney(): (amount: Money) => string {
   return useCallback((amount) => formatMoney(amount, currency), [currency]);
 }
 
-function subscribeToMinutes(listener: () => void): () => void {
-  const interval = setInterval(listener, MINUTE_MS);
-  return () => clearInterval(interval);
-}
-
 /** Returns the day in the bakery's time zone, and renders again when it ends. */
 export function useToday(): Day {
   const { timeZone } = useBakery();
-  return useSyncExternalStore(subscribeToMinutes, () =>
-    getLocalDay(toInstant(Date.now()), timeZone)
-  );
+  return useSyncExternalStore(subscribeToTime, () => getLocalDay(getCurrentTime(), timeZone));
 }

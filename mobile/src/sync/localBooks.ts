@@ -11,6 +11,7 @@ import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 
 import type { SyncIdentity } from './environment';
 import { pruneRows } from './pruneRows';
+import type { ServerClock } from './serverClock';
 
 /** Above any sequence from the server, so that queued records sort after confirmed ones. */
 const FIRST_PROVISIONAL_SEQUENCE = 2 ** 48;
@@ -32,7 +33,8 @@ export class LocalBooks {
 
   constructor(
     private readonly identity: SyncIdentity,
-    private readonly reportError: (error: unknown) => void
+    private readonly reportError: (error: unknown) => void,
+    private readonly clock: ServerClock
   ) {}
 
   /** The view is the same object until a row changes. */
@@ -46,7 +48,7 @@ export class LocalBooks {
     const result = applyRecord(this.draft, record, {
       bakeryId: this.identity.bakeryId,
       author,
-      at: record.at,
+      at: this.clock.correctTime(record.at),
       sequence: this.nextSequence,
       isLate: () => isLate,
       hasFullBooks: hasPermission(author, 'readFinance'),

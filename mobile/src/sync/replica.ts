@@ -6,6 +6,7 @@ import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/record
 import type { RefusalReason } from '@loafbook/core/records/refusal';
 import type { RecordType } from '@loafbook/core/records/registry';
 import { describeSchemaError } from '@loafbook/core/schemas';
+import type { RequestTimes } from '@loafbook/core/sync/clock';
 import { Mutex } from 'async-mutex';
 
 import type { SyncEnvironment, SyncIdentity } from './environment';
@@ -14,6 +15,7 @@ import type { Page } from './page';
 import { advanceReceiptSeries, formatReceiptNumber, type ReceiptSeries } from './receiptSeries';
 import { calculateFingerprint, RecordQueue } from './recordQueue';
 import { RowCache } from './rowCache';
+import { ServerClock } from './serverClock';
 import { openStoredValues } from './storedValues';
 
 /** A queue up to this length is replayed after every page. */
@@ -35,6 +37,8 @@ export interface ReplicaState {
   pendingRecords: readonly RecordEnvelope[];
   /** Records that are kept in storage but can never be sent. */
   quarantinedCount: number;
+  /** What to add to the device's time to get the server's. 0 while its clock is right. */
+  clockOffsetMs: number;
 }
 
 export class Replica {
@@ -56,9 +60,10 @@ export class Replica {
     private readonly identity: SyncIdentity,
     private readonly queue: RecordQueue,
     private readonly cache: RowCache,
+    readonly clock: ServerClock,
     private readonly onChange: (state: ReplicaState) => void
   ) {
-    this.books = new LocalBooks(identity, environment.reportError);
+    this.books = new LocalBooks(identity, environment.reportError, clock);
   }
 
   static async open(
@@ -71,11 +76,12 @@ export class Replica {
       openStoredValues(environment, `cache-${identity.memberId}`),
     ]);
     const cache = new RowCache(cacheValues, environment.createId);
-    const [queue, content] = await Promise.all([
+    const [queue, content, clock] = await Promise.all([
       RecordQueue.load(queueValues, environment.createId),
       cache.load(),
+      ServerClock.load(environment),
     ]);
-    const replica = new Replica(environment, identity, queue, cache, onChange);
+    const replica = new Replica(environment, identity, queue, cache, clock, onChange);
     if (content) replica.replaceBooks(content);
     if (content?.isOutdated) replica.pullCursor = undefined;
     replica.publishState();
@@ -145,6 +151,16 @@ export class Replica {
     });
   }
 
+  /** Replays the queue if the clock offset has changed, which can move its records to another day. */
+  updateClock(request?: RequestTimes): Promise<void> {
+    return this.runCacheUpdate(async () => {
+      const previousOffsetMs = this.clock.getOffset();
+      await this.clock.updateOffset(request);
+      if (this.clock.getOffset() === previousOffsetMs) return;
+      await this.updateBooks(() => this.applyDeferredChanges());
+    });
+  }
+
   /** Resolves once the writes in progress have finished. No write starts afterwards. */
   async close(): Promise<void> {
     await this.booksMutex.runExclusive(() => (this.isClosed = true));
@@ -205,7 +221,7 @@ export class Replica {
   }
 
   private async compactCache(cursor: string): Promise<void> {
-    const changes = this.books.pruneConfirmedRows(toInstant(this.environment.getTime()));
+    const changes = this.books.pruneConfirmedRows(this.clock.getTime());
     this.publishState();
     await this.cache.writeCheckpoint({ changes, acknowledgedIds: [], cursor });
     await this.cache.removeUnusedGenerations();
@@ -229,6 +245,7 @@ export class Replica {
       view: this.seenCursor === undefined ? null : this.books.getView(),
       pendingRecords: this.queue.listRecords(),
       quarantinedCount: this.queue.getQuarantinedCount(),
+      clockOffsetMs: this.clock.getOffset(),
     });
   }
 }

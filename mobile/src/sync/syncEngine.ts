@@ -1,4 +1,5 @@
 // Syncs one member's replica with the server. Instances share nothing, so a device may run several.
+import type { Instant } from '@loafbook/core/calendar';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -25,6 +26,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   view: null,
   pendingRecords: [],
   quarantinedCount: 0,
+  clockOffsetMs: 0,
   isOnline: true,
   failure: null,
   snapshotRowCount: 0,
@@ -44,6 +46,8 @@ export interface SyncEngine extends Pick<StoreApi<SyncState>, 'getState' | 'subs
   ): Promise<SubmitOutcome>;
   /** Whether the record is queued or was recently acknowledged. */
   isRecordSaved(recordId: string): boolean;
+  /** The device's time, corrected by the last known offset from the server's. */
+  getServerTime(): Instant;
   retryNow(): void;
   /** Resolves once the engine can no longer write to storage. */
   stop(): Promise<void>;
@@ -77,6 +81,8 @@ export async function startSyncEngine(
     const failure = getFailureCode(error);
     if (failure === 'storage_failed') environment.reportError(error);
     setState(failure === 'storage_failed' ? { failure } : { failure, isOnline: false });
+    // While offline, each retry checks whether the device's clock has been set.
+    void replica.updateClock();
   }
 
   function retryNow(): void {
@@ -85,7 +91,15 @@ export async function startSyncEngine(
 
   const observedTransport: SyncTransport = {
     pushRecords: (request, signal) => transport.pushRecords(request, signal).then(handleResponse),
-    pullChanges: (query, signal) => transport.pullChanges(query, signal).then(handleResponse),
+    async pullChanges(query, signal) {
+      const startedAt = environment.getTime();
+      const response = await transport.pullChanges(query, signal);
+      if (response.serverTime) {
+        const serverTime = Date.parse(response.serverTime);
+        await replica.updateClock({ startedAt, finishedAt: environment.getTime(), serverTime });
+      }
+      return handleResponse(response);
+    },
   };
   const sender = new Sender(replica, observedTransport, environment.getTime);
   const sendLoop = new RetryLoop(environment, sender, handleError);
@@ -117,6 +131,7 @@ export async function startSyncEngine(
       return outcome;
     },
     isRecordSaved: (recordId) => replica.isRecordSaved(recordId),
+    getServerTime: () => replica.clock.getTime(),
     retryNow,
     stop() {
       unsubscribeFromConnectivity();

@@ -61,5 +61,5 @@ export async function pullChanges(
     result = await readResponse(services, await authenticate(), { ...query, since });
     if (result.isIdle) await nextCommit;
   }
-  return result.response;
+  return { ...result.response, serverTime: toInstant(services.clock.now()) };
 }

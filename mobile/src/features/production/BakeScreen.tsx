@@ -9,13 +9,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsWide } from '@/hooks/useIsWide';
 import { useBooks } from '@/state/books';
+import { useNow } from '@/state/clock';
 import { Column, IconButton, Screen } from '@/ui';
 
 import type { BoardColumn } from './board/boardProps';
 import { EmptyBoard } from './board/EmptyBoard';
 import { PhoneBoard } from './board/PhoneBoard';
 import { useDoubleTapGuard } from './board/useDoubleTapGuard';
-import { useNow } from './board/useNow';
 import { WideBoard } from './board/WideBoard';
 
 function selectColumns(books: Books, now: Instant): BoardColumn[] {

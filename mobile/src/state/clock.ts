@@ -1,0 +1,29 @@
+// The time that screens show.
+import { MINUTE_MS, type Instant } from '@loafbook/core/calendar';
+import { useEffect, useState } from 'react';
+
+import { getWorkspace, workspaceStore } from './workspace';
+
+const REFRESH_INTERVAL_MS = MINUTE_MS / 2;
+
+/** Returns the current time, corrected for a wrong device clock. Use it instead of `Date.now`. */
+export function getCurrentTime(): Instant {
+  return getWorkspace().engine.getServerTime();
+}
+
+/** The workspace changes with the clock offset, because the queue is then replayed. */
+export function subscribeToTime(listener: () => void): () => void {
+  const interval = setInterval(listener, REFRESH_INTERVAL_MS);
+  const unsubscribe = workspaceStore.subscribe(listener);
+  return () => {
+    clearInterval(interval);
+    unsubscribe();
+  };
+}
+
+/** Returns the current time, refreshed often enough for figures in whole minutes. */
+export function useNow(): Instant {
+  const [now, setNow] = useState(getCurrentTime);
+  useEffect(() => subscribeToTime(() => setNow(getCurrentTime())), []);
+  return now;
+}
