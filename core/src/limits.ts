@@ -1,6 +1,9 @@
 /** Upper bounds on input. Forms and the server enforce the same values. */
 export const LIMITS = {
   recordsPerPush: 500,
+  /** What a member may still send after each deactivation: records, and characters of `data`. */
+  heldRecords: 2000,
+  heldDataLength: 2_000_000,
   linesPerRecord: 200,
   paymentsPerSale: 10,
   nameLength: 120,

@@ -4,6 +4,7 @@ import type { Store } from '@loafbook/server/store/store';
 import { startServerOnStore, type TestServer } from '../support/testServer';
 import { describeApprovals } from './approvals';
 import { describeBakeries } from './bakeries';
+import { describeChangedAccess } from './changedAccess';
 import { describeLateRecords } from './lateRecords';
 import { describePull } from './pull';
 import { describePush } from './push';
@@ -35,6 +36,7 @@ export function describeApiContract(openStore: () => Promise<Store>) {
   describe('rejections', () => describeRejections(getServer));
   describe('approvals', () => describeApprovals(getServer));
   describe('late records', () => describeLateRecords(getServer));
+  describe('changed access', () => describeChangedAccess(getServer));
   describe('pull', () => describePull(getServer));
   describe('snapshot', () => describeSnapshot(getServer));
   describe('reports', () => describeReports(getServer));

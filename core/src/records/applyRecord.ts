@@ -7,7 +7,7 @@ import type { RowChange, RowKind } from '../books/tables';
 import { postMovementLoss } from '../finance/losses';
 import { addLedgerRowToTotals, LEDGER_KINDS } from '../finance/totals';
 import { updateProductCosts } from '../recipes/productCosts';
-import { flagRecord } from '../review/flagRecord';
+import { attachDataToFlags, flagRecord } from '../review/flagRecord';
 import { stampRemainingMovements } from '../stock/movements';
 import { findFormerAccess } from '../team/formerAccess';
 import type { RecordEnvelope } from './envelope';
@@ -83,6 +83,7 @@ function runRules(
     definition.applyCosts?.(context, data);
     applyCommonCosts(context);
   }
+  attachDataToFlags(context, data);
 
   const delegated = definition.getDelegatedRecord?.(context, data);
   if (delegated) applyDelegatedRecord(context.books, delegated, options);
@@ -97,7 +98,7 @@ function applyDelegatedRecord(
   if (getDefinition(record.type).requiresCurrentAccess) {
     throw new Refusal('not_reapplicable', { recordType: record.type });
   }
-  // The authority is the delegating member's present role, so only their own row is not late.
+  // `author` already has the access to apply, so no former access may replace it.
   const isLate = (kind: RowKind): boolean => kind !== 'member';
   const delegatedOptions = { ...options, author, at: record.at, isLate };
   applyChanges(books, runRules(books, record, delegatedOptions));

@@ -55,7 +55,7 @@ export interface RecordDefinition<Schema extends z.ZodType = z.ZodType> {
    */
   applyCosts?(context: RuleContext, data: z.output<Schema>): void;
   /** Another member's record to apply after this one, as a late record. Both or neither apply. */
-  getDelegatedRecord?(context: RuleContext, data: z.output<Schema>): DelegatedRecord;
+  getDelegatedRecord?(context: RuleContext, data: z.output<Schema>): DelegatedRecord | null;
 }
 
 /** Infers the type of `data` in both steps from the schema. */

@@ -17,7 +17,7 @@ export const dismissRejection = defineRecord({
     if (rejection.settledAt !== null) return;
 
     const changes = hasPermission(author, 'supervise')
-      ? { settledAt: at, settledBy: author.userId }
+      ? { outcome: 'dismissed' as const, settledAt: at, settledBy: author.userId }
       : { dismissedByAuthor: true };
     books.putRow('rejection', { ...rejection, ...changes });
   },

@@ -9,9 +9,16 @@ export function flagRecord(context: RuleContext, reason: FlagReason, key = ''): 
     recordId: context.recordId,
     recordType: context.recordType,
     reason,
+    dataJson: null,
     userId: context.author.userId,
     createdAt: context.at,
     settledAt: null,
     settledBy: null,
   });
+}
+
+/** Stores `data` with the current record's first flag, since a flag can outlive the record's rows. */
+export function attachDataToFlags({ books }: RuleContext, data: unknown): void {
+  const [firstFlag] = books.listWrittenRows('reviewFlag');
+  if (firstFlag) books.putRow('reviewFlag', { ...firstFlag, dataJson: JSON.stringify(data) });
 }

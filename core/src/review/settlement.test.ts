@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { fromNaira, TestBakery } from '@loafbook/test/support/testBakery';
+import { addRejection, FORBIDDEN } from '@loafbook/test/support/addRejection';
+import { fromBags, fromNaira, TestBakery } from '@loafbook/test/support/testBakery';
 
 let bakery: TestBakery;
 let sale: ReturnType<TestBakery['buildSale']>;
@@ -9,39 +10,49 @@ beforeEach(() => {
   sale = bakery.buildSale(bakery.addProduct(), 2);
 });
 
-function addCashierRejection(recordType: string, data: object) {
-  const cashier = bakery.getMember('cashier');
-  const id = randomUUID();
-  bakery.books.putRow('rejection', {
-    id,
-    recordType,
-    dataJson: JSON.stringify(data),
-    reason: { code: 'member_deactivated', memberId: cashier.id },
-    dismissedByAuthor: false,
-    userId: cashier.userId,
-    createdAt: bakery.advanceClock(),
-    settledAt: null,
-    settledBy: null,
-  });
-  return id;
+function buildAdjustment() {
+  const itemId = bakery.addMaterial();
+  return { outletId: bakery.outletId, itemId, qty: fromBags(1), reason: 'Found a bag' };
 }
 
 describe('review.accept', () => {
   test("keeps the record's id, time and author", () => {
-    const rejectionId = addCashierRejection('sale.make', sale);
+    const rejectionId = addRejection(bakery, 'sale.make', sale);
     const { userId, createdAt } = bakery.getRow('rejection', rejectionId);
     bakery.submitRecord('review.accept', { rejectionId }, { role: 'manager' });
     expect(bakery.getRow('sale', rejectionId)).toMatchObject({ userId, createdAt });
   });
 
   test('adds the record to the totals once', () => {
-    bakery.submitRecord('review.accept', { rejectionId: addCashierRejection('sale.make', sale) });
+    bakery.submitRecord('review.accept', { rejectionId: addRejection(bakery, 'sale.make', sale) });
     expect(bakery.getProfit().revenue).toBe(fromNaira(2000));
   });
 
-  test('is refused a second time', () => {
-    const rejectionId = addCashierRejection('sale.make', sale);
+  test('by two Managers applies the record once', () => {
+    const rejectionId = addRejection(bakery, 'sale.make', sale);
+    bakery.submitRecord('review.accept', { rejectionId }, { role: 'manager' });
+    bakery.submitRecord('review.accept', { rejectionId }, { isLate: true });
+    expect(bakery.getProfit().revenue).toBe(fromNaira(2000));
+  });
+
+  test("applies a refused record with the Manager's access", () => {
+    const adjustment = buildAdjustment();
+    const rejectionId = addRejection(bakery, 'stock.adjust', adjustment, { reason: FORBIDDEN });
+    bakery.submitRecord('review.accept', { rejectionId }, { role: 'manager' });
+    expect(bakery.getStock(adjustment.itemId)).toBe(adjustment.qty);
+  });
+
+  test("applies a held record with its author's access", () => {
+    const rejectionId = addRejection(bakery, 'stock.adjust', buildAdjustment(), {
+      role: 'storekeeper',
+    });
     bakery.submitRecord('review.accept', { rejectionId });
+    expect(bakery.getRow('adjustmentRequest', rejectionId).status).toBe('pending');
+  });
+
+  test('is refused after a dismissal', () => {
+    const rejectionId = addRejection(bakery, 'sale.make', sale);
+    bakery.submitRecord('review.dismiss', { rejectionId });
     expect(bakery.getRefusal('review.accept', { rejectionId }, { isLate: true })?.code).toBe(
       'already_settled'
     );
@@ -49,7 +60,7 @@ describe('review.accept', () => {
 
   test('grants no more than the role of the member who accepts', () => {
     const outlet = { outletId: randomUUID(), name: 'Shop', kind: 'shop' };
-    const rejectionId = addCashierRejection('outlet.save', outlet);
+    const rejectionId = addRejection(bakery, 'outlet.save', outlet, { role: 'owner' });
     expect(bakery.getRefusal('review.accept', { rejectionId }, { role: 'manager' })?.code).toBe(
       'forbidden'
     );
@@ -57,14 +68,14 @@ describe('review.accept', () => {
 
   test('never applies a change of access', () => {
     const promotion = { memberId: bakery.getMember('cashier').id, role: 'owner' };
-    const rejectionId = addCashierRejection('member.update', promotion);
+    const rejectionId = addRejection(bakery, 'member.update', promotion);
     expect(bakery.getRefusal('review.accept', { rejectionId })?.code).toBe('not_reapplicable');
   });
 });
 
 describe('review.dismiss', () => {
   test('by the author leaves the rejection in Review', () => {
-    const rejectionId = addCashierRejection('sale.make', sale);
+    const rejectionId = addRejection(bakery, 'sale.make', sale);
     bakery.submitRecord('review.dismiss', { rejectionId }, { role: 'cashier' });
     expect(bakery.getRow('rejection', rejectionId)).toMatchObject({
       dismissedByAuthor: true,
@@ -73,7 +84,7 @@ describe('review.dismiss', () => {
   });
 
   test('by two Managers is credited to the first', () => {
-    const rejectionId = addCashierRejection('sale.make', sale);
+    const rejectionId = addRejection(bakery, 'sale.make', sale);
     bakery.submitRecord('review.dismiss', { rejectionId }, { role: 'manager' });
     bakery.submitRecord('review.dismiss', { rejectionId });
     expect(bakery.getRow('rejection', rejectionId).settledBy).toBe(
@@ -82,7 +93,7 @@ describe('review.dismiss', () => {
   });
 
   test('by other staff is refused', () => {
-    const rejectionId = addCashierRejection('sale.make', sale);
+    const rejectionId = addRejection(bakery, 'sale.make', sale);
     expect(bakery.getRefusal('review.dismiss', { rejectionId }, { role: 'driver' })?.code).toBe(
       'forbidden'
     );

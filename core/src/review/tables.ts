@@ -14,7 +14,7 @@ export type FlagReason =
   | { code: 'unlisted_price'; itemId: string; unitPrice: Money }
   | { code: 'conflicting_pack'; runId: string; outputs: { itemId: string; units: number }[] };
 
-interface ReviewEntry {
+export interface ReviewRow {
   id: string;
   recordType: string;
   userId: string;
@@ -23,16 +23,23 @@ interface ReviewEntry {
   settledBy: string | null;
 }
 
-export interface ReviewFlag extends ReviewEntry {
+export interface ReviewFlag extends ReviewRow {
   recordId: string;
   reason: FlagReason;
+  /** The record's `data`. Only its first flag has it, because a record can raise hundreds. */
+  dataJson: string | null;
 }
 
 /** A record that the server refused. Its `id` is the record's. */
-export interface Rejection extends ReviewEntry {
+export interface Rejection extends ReviewRow {
   /** The record's `data` as sent. It is JSON text because it may match no schema. */
   dataJson: string;
+  /** Null if the record's envelope was malformed. */
+  deviceId: string | null;
+  /** The record's position in the bakery's arrival order. */
+  sequence: number;
   reason: RefusalReason;
+  outcome: 'accepted' | 'dismissed' | null;
   /** The author cleared it from their own list. It stays in Review until a Manager settles it. */
   dismissedByAuthor: boolean;
 }

@@ -19,15 +19,11 @@ export function authenticateAccount(services: Services, request: FastifyRequest)
 }
 
 /** Routes take their bakery id from this function alone, which keeps bakeries isolated. */
-export async function authenticateMember(
-  services: Services,
-  request: FastifyRequest
-): Promise<MemberContext> {
-  const session = await authenticateAccount(services, request);
+function selectContext(contexts: MemberContext[], request: FastifyRequest): MemberContext {
   const bakeryId = request.headers['x-bakery-id']?.toString().toLowerCase();
-  const [context, ...otherContexts] = listActiveContexts(session).filter(
-    ({ bakery }) => !bakeryId || bakery.id === bakeryId
-  );
+  const matches = contexts.filter(({ bakery }) => !bakeryId || bakery.id === bakeryId);
+  const activeMatches = matches.filter(({ member }) => member.active);
+  const [context, ...otherContexts] = activeMatches.length > 0 ? activeMatches : matches;
   if (!context) {
     throw new ApiError('not_a_member', 'The account is not an active member of the bakery');
   }
@@ -35,6 +31,21 @@ export async function authenticateMember(
     throw new ApiError('bakery_required', 'The account is in several bakeries; set X-Bakery-Id');
   }
   return context;
+}
+
+export async function authenticateMember(
+  services: Services,
+  request: FastifyRequest
+): Promise<MemberContext> {
+  return selectContext(listActiveContexts(await authenticateAccount(services, request)), request);
+}
+
+/** Also admits a deactivated member, whose records are held for Review. For pushes only. */
+export async function authenticateSender(
+  services: Services,
+  request: FastifyRequest
+): Promise<MemberContext> {
+  return selectContext((await authenticateAccount(services, request)).memberContexts, request);
 }
 
 export async function authorizeMember(

@@ -4,9 +4,11 @@ import { DraftBooks } from '@loafbook/core/books/draftBooks';
 import { applyChanges } from '@loafbook/core/books/memoryBooks';
 import type { RowChange, RowKind } from '@loafbook/core/books/tables';
 import { toInstant, type Instant } from '@loafbook/core/calendar';
+import { LIMITS } from '@loafbook/core/limits';
 import { applyRecord, type ApplyResult } from '@loafbook/core/records/applyRecord';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import { describeRefusal, type RefusalReason } from '@loafbook/core/records/refusal';
+import { isOverHeldLimit } from '@loafbook/core/review/heldRecords';
 import { correctRecordTime } from '@loafbook/core/sync/clock';
 import type { PushResult } from '@loafbook/core/sync/protocol';
 import type { Member } from '@loafbook/core/team/tables';
@@ -62,13 +64,10 @@ function createRepeatResult(incoming: IncomingRecord, outcome: RecordOutcome): P
 }
 
 function createRejection(record: StoredRecord, author: Member, reason: RefusalReason): RowChange {
-  const { id, type: recordType, dataJson, madeAt: createdAt } = record;
-  const row = { id, recordType, dataJson, reason, userId: author.userId, createdAt };
-  return {
-    kind: 'rejection',
-    id,
-    row: { ...row, dismissedByAuthor: false, settledAt: null, settledBy: null },
-  };
+  const { id, type: recordType, dataJson, deviceId, sequence, madeAt: createdAt } = record;
+  const content = { id, recordType, dataJson, deviceId, sequence, reason, createdAt };
+  const unsettled = { dismissedByAuthor: false, outcome: null, settledAt: null, settledBy: null };
+  return { kind: 'rejection', id, row: { ...content, ...unsettled, userId: author.userId } };
 }
 
 /** An invalid cursor proves nothing about what the device knew, so it counts as the start. */
@@ -99,11 +98,14 @@ export class PushBatch {
   }
 
   addPush(push: Push): PushResult[] {
-    // The member may have been deactivated while the push waited for the lock.
-    if (!requireRow(this.books, 'member', push.memberId).active) {
-      throw new ApiError('not_a_member', `Member ${push.memberId} is deactivated`);
+    const member = requireRow(this.books, 'member', push.memberId);
+    const results = push.records.map((incoming) => this.addRecord(push, incoming));
+    // The error discards the batch, so the records stay in the device's queue.
+    if (!member.active && isOverHeldLimit(this.books, member)) {
+      const limit = `${LIMITS.heldRecords} records or ${LIMITS.heldDataLength} characters of data`;
+      throw new ApiError('not_a_member', `A deactivated member may send at most ${limit}`);
     }
-    return push.records.map((incoming) => this.addRecord(push, incoming));
+    return results;
   }
 
   buildCommit(): Commit {

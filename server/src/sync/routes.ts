@@ -7,7 +7,7 @@ import {
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import { authenticateMember } from '../accounts/authentication';
+import { authenticateMember, authenticateSender } from '../accounts/authentication';
 import { verifyApprovals } from '../approvals/verifyApprovals';
 import { parseRequest } from '../http/apiError';
 import type { Services } from '../services';
@@ -38,7 +38,7 @@ function registerPushRoute(
 
   app.post('/sync/push', { bodyLimit: PUSH_BODY_LIMIT_BYTES }, async (request) => {
     const receivedAt = services.clock.now();
-    const { bakery, member } = await authenticateMember(services, request);
+    const { bakery, member } = await authenticateSender(services, request);
     const { sentAt, records } = parseRequest(pushRequestSchema, request.body);
     const results = await queue.enqueuePush(bakery.id, {
       memberId: member.id,

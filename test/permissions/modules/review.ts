@@ -21,12 +21,12 @@ export const reviewPolicy: ModulePolicy = {
   rows: {
     reviewFlag: {
       roles: MANAGERS,
-      fields: 'id recordId recordType reason userId createdAt settledAt settledBy',
+      fields: 'id recordId recordType reason dataJson userId createdAt settledAt settledBy',
     },
     rejection: {
       roles: (row, viewer) => (row.userId === viewer.userId ? ALL_ROLES : MANAGERS),
       fields:
-        'id recordType dataJson reason dismissedByAuthor userId createdAt settledAt settledBy',
+        'id recordType dataJson reason deviceId sequence outcome dismissedByAuthor userId createdAt settledAt settledBy',
     },
     fieldVersion: {
       roles: MANAGERS,

@@ -5,6 +5,7 @@ CREATE TABLE review_flag (
   record_id uuid NOT NULL,
   record_type text NOT NULL,
   reason jsonb NOT NULL,
+  data_json text,
   user_id uuid NOT NULL,
   created_at timestamptz NOT NULL,
   settled_at timestamptz,
@@ -13,6 +14,7 @@ CREATE TABLE review_flag (
   PRIMARY KEY (bakery_id, id),
   FOREIGN KEY (bakery_id, record_id) REFERENCES record
 );
+CREATE INDEX ON review_flag (record_id);
 CREATE INDEX ON review_flag (bakery_id, settled_at, id);
 
 CREATE TABLE rejection (
@@ -20,6 +22,9 @@ CREATE TABLE rejection (
   id uuid NOT NULL,
   record_type text NOT NULL,
   data_json text NOT NULL,
+  device_id text,
+  sequence bigint NOT NULL,
+  outcome text CHECK (outcome IN ('accepted', 'dismissed')),
   dismissed_by_author boolean NOT NULL,
   reason jsonb NOT NULL,
   user_id uuid NOT NULL,
@@ -30,6 +35,7 @@ CREATE TABLE rejection (
   PRIMARY KEY (bakery_id, id),
   FOREIGN KEY (bakery_id, id) REFERENCES record
 );
+CREATE INDEX ON rejection (user_id);
 CREATE INDEX ON rejection (bakery_id, settled_at, id);
 
 CREATE TABLE field_version (

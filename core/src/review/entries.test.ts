@@ -1,0 +1,70 @@
+import { addRejection, FORBIDDEN } from '@loafbook/test/support/addRejection';
+import { TestBakery } from '@loafbook/test/support/testBakery';
+
+import { findReviewEntry, isReapplicable, listHeldGroups, listReviewEntries } from './entries';
+
+let bakery: TestBakery;
+let oversale: ReturnType<TestBakery['buildSale']>;
+beforeEach(() => {
+  bakery = new TestBakery();
+  oversale = bakery.buildSale(bakery.addProduct(), 2);
+});
+
+const listOpenStatuses = () => listReviewEntries(bakery.books).open.map(({ status }) => status);
+
+test('a record with two flags is one entry', () => {
+  bakery.submitRecord('sale.make', oversale, { override: 'Tray not entered' });
+  expect(bakery.listRows('reviewFlag')).toHaveLength(2);
+  expect(listOpenStatuses()).toEqual(['overridden']);
+});
+
+test("a flagged entry has its record's data", () => {
+  const saleId = bakery.submitRecord('sale.make', oversale, { isLate: true });
+  expect(JSON.parse(findReviewEntry(bakery.books, saleId)!.dataJson!)).toMatchObject(oversale);
+});
+
+test('open entries are newest first, with held records last', () => {
+  bakery.submitRecord('sale.make', oversale, { isLate: true });
+  addRejection(bakery, 'stock.adjust', {}, { reason: FORBIDDEN });
+  addRejection(bakery, 'sale.make', oversale);
+  expect(listOpenStatuses()).toEqual(['refused', 'flagged', 'held']);
+});
+
+test('an accepted record that raises a flag stays open', () => {
+  bakery.submitRecord('review.accept', {
+    rejectionId: addRejection(bakery, 'sale.make', oversale),
+  });
+  expect(listOpenStatuses()).toEqual(['flagged']);
+});
+
+test('a settled entry names its outcome and who settled it', () => {
+  const rejectionId = addRejection(bakery, 'sale.make', oversale);
+  bakery.submitRecord('review.dismiss', { rejectionId }, { role: 'manager' });
+  expect(listReviewEntries(bakery.books)).toMatchObject({
+    open: [],
+    settled: [{ status: 'dismissed', settledBy: bakery.getMember('manager').userId }],
+  });
+});
+
+test('held records are grouped in arrival order, whatever their times', () => {
+  const secondId = addRejection(bakery, 'sale.make', oversale, { sequence: 2 });
+  const firstId = addRejection(bakery, 'sale.make', oversale, { sequence: 1 });
+  expect(listHeldGroups(bakery.books)).toMatchObject([
+    { held: [{ id: firstId }, { id: secondId }] },
+  ]);
+});
+
+test("an active member's refused records form no group", () => {
+  addRejection(bakery, 'stock.adjust', {}, { reason: FORBIDDEN });
+  expect(listHeldGroups(bakery.books)).toEqual([]);
+});
+
+test.each([
+  ['expense.add', { category: 'Diesel', amount: 100, date: '2026-03-02' }, true],
+  ['expense.add', {}, false],
+  ['member.rename', { name: 'Ada' }, false],
+  ['sale.future', {}, false],
+])('isReapplicable for %s with %j is %s', (recordType, data, expected) => {
+  const rejection = bakery.getRow('rejection', addRejection(bakery, recordType, data));
+  expect(isReapplicable(rejection)).toBe(expected);
+});
