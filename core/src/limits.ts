@@ -4,6 +4,8 @@ export const LIMITS = {
   /** What a member may still send after each deactivation: records, and characters of `data`. */
   heldRecords: 2000,
   heldDataLength: 2_000_000,
+  /** Characters of JSON: about twice the largest `data` that the other limits allow. */
+  recordDataLength: 64_000,
   linesPerRecord: 200,
   paymentsPerSale: 10,
   nameLength: 120,

@@ -43,13 +43,24 @@ export const quantityChangeSchema = z
 export const unitsSchema = z.int().min(0).max(LIMITS.units);
 export const positiveUnitsSchema = unitsSchema.min(1);
 
-export function createLinesSchema<Line extends z.ZodType>(lineSchema: Line): z.ZodArray<Line> {
-  return z.array(lineSchema).min(1).max(LIMITS.linesPerRecord);
+type ListSchema<Element extends z.ZodType> = z.ZodType<z.output<Element>[], z.input<Element>[]>;
+
+/** Checks the length first. `z.array().max()` parses every element before it refuses a long list. */
+export function createListSchema<Element extends z.ZodType>(
+  elementSchema: Element,
+  minLength: number,
+  maxLength: number
+): ListSchema<Element> {
+  return z.array(z.any()).min(minLength).max(maxLength).pipe(z.array(elementSchema));
+}
+
+export function createLinesSchema<Line extends z.ZodType>(lineSchema: Line): ListSchema<Line> {
+  return createListSchema(lineSchema, 1, LIMITS.linesPerRecord);
 }
 
 export function createUniqueItemLinesSchema<Line extends z.ZodType<{ itemId: string }>>(
   lineSchema: Line
-): z.ZodArray<Line> {
+): ListSchema<Line> {
   return createLinesSchema(lineSchema).refine(
     (lines) => new Set(lines.map((line) => line.itemId)).size === lines.length,
     'Each itemId may appear only once'

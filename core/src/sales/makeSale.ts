@@ -8,6 +8,7 @@ import { defineRecord, requireOutlet } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import {
   createLinesSchema,
+  createListSchema,
   createTextSchema,
   idSchema,
   moneySchema,
@@ -37,7 +38,7 @@ export const makeSale = defineRecord({
     outletId: idSchema,
     mode: z.literal('retail'),
     lines: createLinesSchema(lineSchema),
-    payments: z.array(paymentSchema).max(LIMITS.paymentsPerSale),
+    payments: createListSchema(paymentSchema, 0, LIMITS.paymentsPerSale),
     receiptNumber: createTextSchema(LIMITS.receiptNumberLength).nullable().default(null),
     cashTendered: moneySchema.nullable().default(null),
   }),

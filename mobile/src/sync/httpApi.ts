@@ -16,10 +16,12 @@ const errorBodySchema = z.object({
 
 /** Trusts only the API's own error body, so that a proxy's 401 signs nobody out. */
 function toApiError(error: unknown): ApiError {
-  const body = errorBodySchema.safeParse(axios.isAxiosError(error) && error.response?.data);
-  return body.success
-    ? new ApiError(body.data.code, body.data.message)
-    : new ApiError('unreachable', String(error));
+  const response = axios.isAxiosError(error) ? error.response : undefined;
+  const body = errorBodySchema.safeParse(response?.data);
+  if (body.success) return new ApiError(body.data.code, body.data.message);
+  // A reverse proxy may have a lower body limit than the API.
+  const isTooLarge = response?.status === API_ERROR_STATUSES.payload_too_large;
+  return new ApiError(isTooLarge ? 'payload_too_large' : 'unreachable', String(error));
 }
 
 export function createHttpApi(serverUrl: string, { token, bakeryId }: Credentials): Api {

@@ -2,6 +2,7 @@
 // between any two of them neither loses nor doubles a record.
 import type { RowChange } from '@loafbook/core/books/tables';
 import { toInstant } from '@loafbook/core/calendar';
+import { checkDataLength } from '@loafbook/core/records/dataLength';
 import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RefusalReason } from '@loafbook/core/records/refusal';
 import type { RecordType } from '@loafbook/core/records/registry';
@@ -179,6 +180,8 @@ export class Replica {
       const isRepeat = savedFingerprint === calculateFingerprint(record);
       return isRepeat ? { ok: true, id } : { ok: false, reason: { code: 'id_conflict', id } };
     }
+    const lengthRefusal = checkDataLength(JSON.stringify(record.data));
+    if (lengthRefusal) return { ok: false, reason: lengthRefusal };
     // Only the till may go beyond what the device's own books allow, and only while offline.
     const isLate = record.offline === true && record.type === 'sale.make';
     const result = this.books.checkRecord(record, isLate);

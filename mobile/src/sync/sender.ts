@@ -2,7 +2,7 @@
 import { toInstant } from '@loafbook/core/calendar';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 
-import type { SyncTransport } from './api';
+import { ApiError, type SyncTransport } from './api';
 import type { Replica } from './replica';
 import type { RetryTask } from './retryLoop';
 
@@ -22,6 +22,12 @@ export function selectBatch(records: readonly RecordEnvelope[]): RecordEnvelope[
   return batch;
 }
 
+/** Sending the same body again would fail in the same way. */
+function isBodyRefused(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  return error.code === 'invalid_request' || error.code === 'payload_too_large';
+}
+
 export class Sender implements RetryTask {
   /** In memory only: after a restart the records are sent again and the server deduplicates. */
   private sentRecords = new WeakSet<RecordEnvelope>();
@@ -39,11 +45,11 @@ export class Sender implements RetryTask {
     );
     if (records.length === 0) return false;
 
-    const sentAt = toInstant(this.getTime());
-    const { results } = await this.transport.pushRecords({ sentAt, records }, signal);
-    for (const { id, code } of results) {
-      // The id belongs to another record, so no acknowledgement will come for this one.
-      if (id && code === 'id_conflict') await this.replica.quarantineRecord(id);
+    try {
+      await this.pushRecords(records, signal);
+    } catch (error) {
+      if (!isBodyRefused(error)) throw error;
+      await this.pushIndividually(records, signal);
     }
     for (const record of records) sentRecords.add(record);
     return true;
@@ -51,5 +57,28 @@ export class Sender implements RetryTask {
 
   markAllUnsent(): void {
     this.sentRecords = new WeakSet();
+  }
+
+  private async pushRecords(records: RecordEnvelope[], signal: AbortSignal): Promise<void> {
+    const sentAt = toInstant(this.getTime());
+    const { results } = await this.transport.pushRecords({ sentAt, records }, signal);
+    for (const { id, code } of results) {
+      // The id belongs to another record, so no acknowledgement will come for this one.
+      if (id && code === 'id_conflict') await this.replica.quarantineRecord(id);
+    }
+  }
+
+  /** Quarantines each record that is refused even alone, so that it cannot block the queue. */
+  private async pushIndividually(records: RecordEnvelope[], signal: AbortSignal): Promise<void> {
+    for (const record of records) {
+      try {
+        await this.pushRecords([record], signal);
+      } catch (error) {
+        if (!isBodyRefused(error)) throw error;
+        // If an empty push is refused too, the record is not the cause and stays queued.
+        await this.pushRecords([], signal);
+        await this.replica.quarantineRecord(record.id);
+      }
+    }
   }
 }

@@ -1,13 +1,12 @@
 // Turns one element of a push, which may be any JSON value, into values that are safe to store.
 import { toCanonicalJson } from '@loafbook/core/canonicalJson';
+import { checkDataLength } from '@loafbook/core/records/dataLength';
 import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RefusalReason } from '@loafbook/core/records/refusal';
 import { describeSchemaError, idSchema, nameSchema } from '@loafbook/core/schemas';
 
 import { hashText } from '../hashText';
 
-/** Twice the size of the largest valid `data`. */
-const MAX_DATA_JSON_LENGTH = 64_000;
 const TRUNCATED_DATA_LENGTH = 1000;
 
 export type IncomingRecord = {
@@ -24,13 +23,6 @@ export type IncomingRecord = {
   | { envelope?: RecordEnvelope; refusal: RefusalReason }
 );
 
-/** Oversized data becomes a JSON string of its first characters, so the result always parses. */
-function serializeData(data: unknown): string {
-  const json = toCanonicalJson(data) ?? 'null';
-  if (json.length <= MAX_DATA_JSON_LENGTH) return json;
-  return JSON.stringify(json.slice(0, TRUNCATED_DATA_LENGTH));
-}
-
 export function parseIncomingRecord(input: unknown): IncomingRecord {
   const {
     id,
@@ -40,15 +32,19 @@ export function parseIncomingRecord(input: unknown): IncomingRecord {
     data,
     override = null,
   } = (input ?? {}) as Record<string, unknown>;
+  const dataJson = toCanonicalJson(data) ?? 'null';
+  const lengthRefusal = checkDataLength(dataJson);
   const fields = {
     sentId: typeof id === 'string' ? id : null,
     id: idSchema.safeParse(id).data ?? null,
     type: nameSchema.safeParse(type).data ?? 'unknown',
     // `offline` and `seen` are left out, because a device may update them between attempts.
     contentHash: hashText(toCanonicalJson({ type, at, deviceId, data, override }) ?? ''),
-    dataJson: serializeData(data),
+    // Oversized data becomes a JSON string of its first characters, so the result always parses.
+    dataJson: lengthRefusal ? JSON.stringify(dataJson.slice(0, TRUNCATED_DATA_LENGTH)) : dataJson,
   };
   const result = recordEnvelopeSchema.safeParse(input);
+  if (lengthRefusal) return { ...fields, envelope: result.data, refusal: lengthRefusal };
   if (result.success) return { ...fields, envelope: result.data };
   const problem = describeSchemaError(result.error);
   return { ...fields, refusal: { code: 'invalid_record', problem } };
