@@ -20,14 +20,15 @@ export function createSpawnOptions(databaseUrl: string, mailCatcher: MailCatcher
   return { cwd: SERVER_DIRECTORY, env: { ...process.env, ...settings, ...overrides } };
 }
 
-/** Requires `npm run build -w server`. */
+/** The default `nodeArguments` require `npm run build -w server`. */
 export async function startServerProcess(
   databaseUrl: string,
   mailCatcher: MailCatcher,
-  overrides = {}
+  overrides = {},
+  nodeArguments = ['dist/main.js']
 ) {
   const options = createSpawnOptions(databaseUrl, mailCatcher, overrides);
-  const child = spawn(process.execPath, ['dist/main.js'], options);
+  const child = spawn(process.execPath, nodeArguments, options);
   const exit = once(child, 'exit');
   const logLines: string[] = [];
   const log = createInterface(child.stdout).on('line', (line) => logLines.push(line));
