@@ -18,8 +18,10 @@ import production from './en/production.json';
 import recipes from './en/recipes.json';
 import refusals from './en/refusals.json';
 import sales from './en/sales.json';
+import settings from './en/settings.json';
 import stock from './en/stock.json';
 import sync from './en/sync.json';
+import team from './en/team.json';
 
 const translation = {
   account,
@@ -35,8 +37,10 @@ const translation = {
   recipes,
   refusals,
   sales,
+  settings,
   stock,
   sync,
+  team,
 };
 
 declare module 'i18next' {

@@ -2,6 +2,7 @@
 import type { Books } from '@loafbook/core/books/books';
 import { createStore } from 'zustand';
 
+import type { Api } from '@/sync/api';
 import type { SyncIdentity } from '@/sync/environment';
 import type { Revisions } from '@/sync/localBooks';
 import type { SyncEngine } from '@/sync/syncEngine';
@@ -10,7 +11,7 @@ import type { PersistedValues } from './persistedValues';
 
 export interface Workspace {
   identity: SyncIdentity;
-  engine: SyncEngine;
+  engine: SyncEngine<Api>;
   memberValues: PersistedValues;
   books: Books;
   revisions: Revisions;

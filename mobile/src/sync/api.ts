@@ -1,14 +1,18 @@
 // The server's API as the app sees it. Every call rejects with an ApiError.
 import type { ApiErrorCode } from '@loafbook/core/sync/apiErrors';
+import type { Access } from '@loafbook/core/permissions';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { PullQuery, PullResponse, PushResponse } from '@loafbook/core/sync/protocol';
 import type {
   createBakeryRequestSchema,
   CreateBakeryResponse,
+  CreateInviteResponse,
   Membership,
+  OpenInvite,
   redeemInviteRequestSchema,
   RedeemInviteResponse,
   SignInResponse,
+  SyncTime,
 } from '@loafbook/core/team/accounts';
 import type { z } from 'zod';
 
@@ -42,6 +46,11 @@ export interface Api extends SyncTransport {
   verifySignInCode(email: string, code: string): Promise<SignInResponse>;
   revokeToken(): Promise<void>;
   listMemberships(): Promise<{ memberships: Membership[] }>;
+  listSyncTimes(): Promise<{ syncTimes: SyncTime[] }>;
+  listInvites(): Promise<{ invites: OpenInvite[] }>;
+  createInvite(access: Access): Promise<CreateInviteResponse>;
+  mailInvite(code: string, email: string): Promise<void>;
+  revokeInvite(inviteId: string): Promise<void>;
   createBakery(request: CreateBakeryRequest): Promise<CreateBakeryResponse>;
   redeemInvite(request: RedeemInviteRequest): Promise<RedeemInviteResponse>;
 }

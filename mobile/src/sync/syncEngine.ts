@@ -37,7 +37,12 @@ export interface SubmitOptions extends Pick<RecordEnvelope, 'override' | 'approv
   id?: string;
 }
 
-export interface SyncEngine extends Pick<StoreApi<SyncState>, 'getState' | 'subscribe'> {
+export interface SyncEngine<Transport = SyncTransport> extends Pick<
+  StoreApi<SyncState>,
+  'getState' | 'subscribe'
+> {
+  /** The member's connection to the server, which requests outside sync share. */
+  readonly transport: Transport;
   /** Checks and durably queues a record, without waiting for the network. Requires a `view`. */
   submitRecord<Type extends RecordType>(
     type: Type,
@@ -61,11 +66,11 @@ export function getFailureCode(error: unknown): FailureCode {
 }
 
 /** Loads the member's queue and cache, then syncs in the background until stopped. */
-export async function startSyncEngine(
+export async function startSyncEngine<Transport extends SyncTransport>(
   environment: SyncEnvironment,
   identity: SyncIdentity,
-  transport: SyncTransport
-): Promise<SyncEngine> {
+  transport: Transport
+): Promise<SyncEngine<Transport>> {
   const { getState, setState, subscribe } = createStore(() => INITIAL_SYNC_STATE);
   const replica = await Replica.open(environment, identity, setState);
 
@@ -122,6 +127,7 @@ export async function startSyncEngine(
   for (const loop of loops) loop.requestRun();
 
   return {
+    transport,
     getState,
     subscribe,
     async submitRecord(type, data, { id = environment.createId(), ...options } = {}) {

@@ -1,8 +1,9 @@
 // This device's preferences, the member's account, and sign-out.
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBakery, useMember } from '@/state/books';
+import { useBakery, useMember, usePermission } from '@/state/books';
 import { setPreferences, usePreferences } from '@/state/preferences';
 import { signOut, useSession } from '@/state/session';
 import { usePendingRecords } from '@/state/syncStatus';
@@ -14,10 +15,10 @@ import {
   SectionLabel,
   Segments,
   Sheet,
-  StatusBadge,
   Toggle,
 } from '@/ui';
 
+import { joinDetails } from '../shared/names';
 import { MembershipList } from './MembershipList';
 
 const APPEARANCES = [
@@ -29,6 +30,7 @@ const TOGGLE_NAMES = ['largeTouch', 'reducedMotion', 'haptics'] as const;
 
 export function SettingsSheet(): ReactElement {
   const { t } = useTranslation();
+  const canManageBakery = usePermission('manageBakery');
   const preferences = usePreferences();
   const member = useMember();
   const bakery = useBakery();
@@ -52,6 +54,24 @@ export function SettingsSheet(): ReactElement {
 
   return (
     <Sheet title={t('account.settings.title')} overline={bakery.name}>
+      <ListCard>
+        <ListRow
+          icon="user"
+          title={member.name}
+          subtitle={joinDetails(t(`account.roles.${member.role}`), member.email)}
+          hasChevron
+          onPress={() => router.navigate('/settings/name')}
+        />
+        {canManageBakery && (
+          <ListRow
+            icon="home"
+            title={t('settings.bakery.title')}
+            subtitle={t('settings.bakery.summary')}
+            hasChevron
+            onPress={() => router.navigate('/settings/bakery')}
+          />
+        )}
+      </ListCard>
       <SectionLabel>{t('account.settings.appearance')}</SectionLabel>
       <Segments
         label={t('account.settings.appearance')}
@@ -80,15 +100,6 @@ export function SettingsSheet(): ReactElement {
         </>
       )}
       <SectionLabel>{t('account.settings.account')}</SectionLabel>
-      <ListCard>
-        <ListRow
-          title={member.name}
-          subtitle={member.email}
-          trailing={
-            <StatusBadge status="info" icon="user" label={t(`account.roles.${member.role}`)} />
-          }
-        />
-      </ListCard>
       <Button
         label={t('account.signOut.action')}
         icon="log-out"

@@ -17,6 +17,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   production: { icon: 'layers', permission: 'runProduction' },
   till: { icon: 'shopping-bag', permission: 'sellAtCounter' },
   expenses: { icon: 'credit-card', permission: 'readFinance' },
+  team: { icon: 'users', permission: 'manageTeam' },
   offline: { icon: 'cloud-off' },
 };
 

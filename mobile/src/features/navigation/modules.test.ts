@@ -14,7 +14,7 @@ test.each([
 test('modules that exceed five tabs move under More', () => {
   const { tabs, overflow } = splitModules('owner');
   expect(tabs.map(({ name }) => name)).toEqual(['index', 'stock', 'bake', 'till', 'more']);
-  expect(overflow.map(({ name }) => name)).toEqual(['recipes', 'expenses', 'help']);
+  expect(overflow.map(({ name }) => name)).toEqual(['recipes', 'expenses', 'team', 'help']);
 });
 
 test('a role whose modules fit the tab bar has no More tab', () => {

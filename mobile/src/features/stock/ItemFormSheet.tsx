@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { pickChangedFields } from '../shared/pickChangedFields';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { getBooks, useBooks, useFormatMoney, useMember } from '@/state/books';
 import { Button, closeSheet, FormTextField, Notice, Sheet, showToast } from '@/ui';
@@ -20,7 +21,6 @@ import {
   createBlankValues,
   createItemSchema,
   getDraftUnits,
-  pickChangedFields,
   type ItemFields,
   type ItemValues,
 } from './itemForm';

@@ -146,9 +146,3 @@ export function createItemSchema(member: Member): z.ZodType<ItemFields, ItemValu
     return fields;
   });
 }
-
-export function pickChangedFields(original: Item, fields: ItemFields): Partial<ItemFields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== original[name as keyof ItemFields])
-  );
-}

@@ -4,6 +4,7 @@ import production from './production.json';
 import recipes from './recipes.json';
 import start from './start.json';
 import stock from './stock.json';
+import team from './team.json';
 import till from './till.json';
 
 export const helpPages = {
@@ -13,5 +14,6 @@ export const helpPages = {
   recipes,
   start,
   stock,
+  team,
   till,
 };

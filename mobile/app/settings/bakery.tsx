@@ -1,0 +1,1 @@
+export { BakerySheet as default } from '@/features/settings/BakerySheet';

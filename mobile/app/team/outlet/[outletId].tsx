@@ -1,0 +1,1 @@
+export { EditOutletSheet as default } from '@/features/team/EditOutletSheet';

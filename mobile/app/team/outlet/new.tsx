@@ -1,0 +1,1 @@
+export { OutletForm as default } from '@/features/team/OutletForm';
