@@ -11,7 +11,6 @@ import { z } from 'zod';
 import { i18next } from '@/i18n';
 import { useFormatMoney, useToday } from '@/state/books';
 import {
-  Button,
   closeSheet,
   Field,
   FormPickerField,
@@ -24,6 +23,7 @@ import {
 
 import { allowBlank, createMoneyField, createTextField } from '../shared/fieldSchemas';
 import { FormMoneyField } from '../shared/FormMoneyField';
+import { SubmitFooter } from '../shared/SubmitFooter';
 import { useRecordSubmission } from '../shared/useRecordSubmission';
 
 const expenseFormSchema = z.object({
@@ -56,14 +56,12 @@ export function ExpenseSheet(): ReactElement {
       title={t('finance.addExpense')}
       isDirty={form.formState.isDirty}
       footer={
-        <>
-          {errorMessage ? <Notice status="error" message={errorMessage} /> : null}
-          <Button
-            label={t('finance.form.save')}
-            isLoading={form.formState.isSubmitting}
-            onPress={saveExpense}
-          />
-        </>
+        <SubmitFooter
+          errorMessage={errorMessage}
+          label={t('finance.form.save')}
+          isLoading={form.formState.isSubmitting}
+          onPress={saveExpense}
+        />
       }
     >
       <FormMoneyField form={form} name="amount" label={t('finance.form.amount')} />
