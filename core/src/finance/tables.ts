@@ -72,6 +72,8 @@ export interface ProductTotal extends Total, Measures<'productTotal'> {
   itemId: string;
 }
 
+export const DAILY_TOTAL_RETENTION_DAYS = 62;
+
 const isVisible = allowPermission('readFinance');
 
 const expense: TableDefinition<Expense> = {
@@ -89,7 +91,7 @@ const loss: TableDefinition<Loss> = {
 // Totals have no row cap, because part of a day would add up to a wrong figure.
 const dailyTotal: TableDefinition<DailyTotal> = {
   isAppendOnly: false,
-  retention: { type: 'recent', field: 'day', days: 62 },
+  retention: { type: 'recent', field: 'day', days: DAILY_TOTAL_RETENTION_DAYS },
   isVisible,
 };
 

@@ -2,8 +2,11 @@ import { DoughBakery } from '../../../test/support/doughBakery';
 import { TestBakery } from '../../../test/support/testBakery';
 import { getSetupProgress, SETUP_STEPS } from './setupProgress';
 
+const FIRST_DAY = '2026-03-02';
+const DAY_AFTER_RETENTION = '2026-05-04';
+
 function listCompletedSteps({ books }: TestBakery) {
-  return SETUP_STEPS.filter((step) => getSetupProgress(books)![step]);
+  return SETUP_STEPS.filter((step) => getSetupProgress(books, FIRST_DAY)![step]);
 }
 
 test('a new bakery has completed no step', () => {
@@ -28,5 +31,20 @@ test('the first sale ends setup', () => {
   const bakery = new DoughBakery();
   bakery.packRun(bakery.startRunAtPackaging(), 45, 20);
   bakery.submitRecord('sale.make', bakery.buildSale(bakery.loafId, 1));
-  expect(getSetupProgress(bakery.books)).toBeNull();
+  expect(getSetupProgress(bakery.books, FIRST_DAY)).toBeNull();
+});
+
+test('setup does not return when the last daily total is evicted', () => {
+  const bakery = new DoughBakery();
+  const { books } = bakery;
+  bakery.packRun(bakery.startRunAtPackaging(), 45, 20);
+  bakery.submitRecord('sale.make', bakery.buildSale(bakery.loafId, 1));
+  for (const total of books.listRows('dailyTotal')) books.removeRow('dailyTotal', total.id);
+  expect(getSetupProgress(books, DAY_AFTER_RETENTION)).toBeNull();
+});
+
+test('an old bakery that never stocked a product is still in setup', () => {
+  const bakery = new TestBakery();
+  bakery.addMaterial();
+  expect(getSetupProgress(bakery.books, DAY_AFTER_RETENTION)).toMatchObject({ ingredient: true });
 });

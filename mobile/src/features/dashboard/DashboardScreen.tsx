@@ -29,7 +29,7 @@ export function DashboardScreen(): ReactElement {
   const bakery = useBakery();
   const today = useToday();
   const summary = useBooks(buildDaySummary, today);
-  const setupProgress = useBooks(getSetupProgress);
+  const setupProgress = useBooks(getSetupProgress, today);
   const scopeName = useOutlets().length > 1 ? t('dashboard.allOutlets') : bakery.name;
 
   return (
