@@ -14,8 +14,11 @@ interface AmountRowProps {
 export function AmountRow({ label, amount, size = 'small' }: AmountRowProps): ReactElement {
   const formatMoney = useFormatMoney();
   return (
-    <Row accessible justify="space-between">
-      <Text variant={size === 'small' ? 'body' : 'rowTitle'}>{label}</Text>
+    // A small figure wraps beneath its label, because shrinking it would make it illegible.
+    <Row accessible wrap={size === 'small'} justify="flex-end" gap="xxs">
+      <Text variant={size === 'small' ? 'body' : 'rowTitle'} style={{ flexGrow: 1 }}>
+        {label}
+      </Text>
       <Figure size={size}>{formatMoney(amount)}</Figure>
     </Row>
   );

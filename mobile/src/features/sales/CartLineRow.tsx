@@ -10,18 +10,22 @@ import { useTranslation } from 'react-i18next';
 import { useBooks, useFormatMoney } from '@/state/books';
 import { setCartUnits } from '@/state/cart';
 import { describeReason } from '@/state/records';
-import { Column, Figure, Row, StatusBadge, Stepper, Text } from '@/ui';
+import { Column, createThemedStyles, Figure, Row, StatusBadge, Stepper, Text } from '@/ui';
+
+/** With less width than this for the name and amount, the stepper wraps beneath them. */
+const MIN_DETAILS_WIDTH = 112;
 
 export const CartLineRow = memo(function CartLineRow({
   outletId,
   ...line
 }: PricedCartLine & { outletId: string }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const formatMoney = useFormatMoney();
   const stock = useBooks(getOutletStock, line.itemId, outletId);
   return (
-    <Row>
-      <Column flex={1} gap="none">
+    <Row wrap justify="flex-end" gap="xs">
+      <Column gap="none" style={styles.details}>
         <Text variant="rowTitle">{line.name}</Text>
         {line.refusal && line.units > 0 ? (
           <Text variant="captionBold" color="red">
@@ -45,3 +49,7 @@ export const CartLineRow = memo(function CartLineRow({
     </Row>
   );
 });
+
+const useStyles = createThemedStyles(({ scale }) => ({
+  details: { flexGrow: 1, flexBasis: MIN_DETAILS_WIDTH * scale },
+}));

@@ -8,6 +8,9 @@ import { Text } from '../text/Text';
 import { Column } from './Column';
 import { Row } from './Row';
 
+/** A longer title, such as an item's name, is set smaller so that it is not truncated. */
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 export interface HeaderContent {
   title: string;
   overline?: string;
@@ -38,7 +41,11 @@ export function Header({
             {overline}
           </Text>
         ) : null}
-        <Text role="heading" variant={titleVariant} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : titleVariant}
+          numberOfLines={4}
+        >
           {title}
         </Text>
       </Column>

@@ -2,10 +2,12 @@
 import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import type { TextColor, TextVariant } from '@/theme';
+import { fonts, type TextColor, type TextVariant } from '@/theme';
 
 import { createThemedStyles } from '../theme/styles';
-import { useTextColors } from '../theme/themeContext';
+import { useTextColors, useTheme } from '../theme/themeContext';
+
+const COMBINING_MARK = /[\u0300-\u036f]/;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,13 +25,30 @@ export function Text({
 }: TextProps): ReactElement {
   const styles = useStyles();
   const textColors = useTextColors();
+  const { typography } = useTheme();
+  const { children } = textProps;
+  // The title typeface draws a combining tone mark, as in the Yoruba "ẹ̀", over the next letter.
+  const needsTextFont =
+    typography[variant].fontFamily === fonts.title &&
+    typeof children === 'string' &&
+    COMBINING_MARK.test(children);
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...textProps}
-      style={[styles.base, styles[variant], { color: textColors[color], textAlign: align }, style]}
+      style={[
+        styles.base,
+        styles[variant],
+        needsTextFont && styles.textFont,
+        { color: textColors[color], textAlign: align },
+        style,
+      ]}
     />
   );
 }
 
-const useStyles = createThemedStyles((theme) => ({ base: { flexShrink: 1 }, ...theme.typography }));
+const useStyles = createThemedStyles((theme) => ({
+  base: { flexShrink: 1 },
+  textFont: { fontFamily: fonts.extraBold },
+  ...theme.typography,
+}));
