@@ -13,3 +13,10 @@ jest.mock(
 );
 // The root layout loads the icon font before anything renders.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+// React Native's mock of View lacks the DOM methods that real host components have.
+require('react-native').View.prototype.getBoundingClientRect = () => ({
+  x: 0,
+  y: 0,
+  width: 0,
+  height: 0,
+});

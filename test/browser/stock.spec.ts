@@ -170,3 +170,11 @@ test('a product needs only a name and a price', async ({ bakery, openAsRole }) =
     .poll(() => getServerItems(bakery.owner))
     .toMatchObject([{ id, name: 'Bun', retailPrice: fromNaira(200), factor: fromUnits(1) }]);
 });
+
+test('receiving from an item sheet focuses the quantity', async ({ bakery, openAsRole }) => {
+  const itemId = await addMaterial(bakery.owner);
+  const page = await openAsRole('storekeeper', { path: `/stock/item/${itemId}` });
+  await pressButton(page, 'Receive stock');
+
+  await expect(page.getByLabel('Quantity')).toBeFocused();
+});

@@ -5,7 +5,6 @@ export { FlatPressable } from './buttons/FlatPressable';
 export { IconButton } from './buttons/IconButton';
 export { RaisedPressable } from './buttons/RaisedPressable';
 export { type SegmentOption, Segments } from './buttons/Segments';
-export { SingleTapButton } from './buttons/SingleTapButton';
 export { Card } from './cards/Card';
 export { EmptyState } from './cards/EmptyState';
 export { FactTile } from './cards/FactTile';

@@ -15,7 +15,6 @@ import { Column, IconButton, Screen } from '@/ui';
 import type { BoardColumn } from './board/boardProps';
 import { EmptyBoard } from './board/EmptyBoard';
 import { PhoneBoard } from './board/PhoneBoard';
-import { useDoubleTapGuard } from './board/useDoubleTapGuard';
 import { WideBoard } from './board/WideBoard';
 
 function selectColumns(books: Books, now: Instant): BoardColumn[] {
@@ -28,7 +27,6 @@ export function BakeScreen(): ReactElement {
   const now = useNow();
   const columns = useBooks(selectColumns, now);
   const runCount = useBooks(listRunsInProgress).length;
-  const { pointerEvents, suspendInput } = useDoubleTapGuard();
   const isEmpty = columns.every(({ runs }) => runs.length === 0);
   const Board = isWide ? WideBoard : PhoneBoard;
   return (
@@ -52,8 +50,8 @@ export function BakeScreen(): ReactElement {
       {isEmpty ? (
         <EmptyBoard />
       ) : (
-        <Column flex={1} gap="sm" style={{ pointerEvents }}>
-          <Board columns={columns} now={now} onAdvanced={suspendInput} />
+        <Column flex={1} gap="sm">
+          <Board columns={columns} now={now} />
         </Column>
       )}
     </Screen>

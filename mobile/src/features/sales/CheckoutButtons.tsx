@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePricedCart } from '@/state/cart';
-import { Row, SingleTapButton } from '@/ui';
+import { Button, Row } from '@/ui';
 
 import { useFinishSale } from './useFinishSale';
 
@@ -14,14 +14,14 @@ export function CheckoutButtons({ onSold }: { onSold?: () => void }): ReactEleme
   const finishSale = useFinishSale(onSold);
   return (
     <Row>
-      <SingleTapButton
+      <Button
         label={t('sales.cart.exactCash')}
         variant="secondary"
         flex={1}
         isDisabled={unitCount === 0}
         onPress={() => finishSale({ payments: [{ method: 'cash', amount: total }] })}
       />
-      <SingleTapButton
+      <Button
         label={t('sales.pay.title')}
         variant="dark"
         flex={1}

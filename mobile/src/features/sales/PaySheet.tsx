@@ -8,15 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatMoney } from '@/state/books';
 import { useCart, usePricedCart } from '@/state/cart';
 import { describeReason } from '@/state/records';
-import {
-  Column,
-  FormTextField,
-  LeadCard,
-  ListCard,
-  Sheet,
-  SingleTapButton,
-  StatusBadge,
-} from '@/ui';
+import { Column, FormTextField, LeadCard, ListCard, Sheet, Button, StatusBadge } from '@/ui';
 
 import { CashTenderFields } from './CashTenderFields';
 import { EmptyCartSheet } from './EmptyCartSheet';
@@ -72,7 +64,7 @@ export function PaySheet(): ReactElement {
               />
             )}
           </Column>
-          <SingleTapButton
+          <Button
             label={t('sales.pay.finish')}
             isDisabled={paid !== total}
             onPress={form.handleSubmit(submitCheckout)}

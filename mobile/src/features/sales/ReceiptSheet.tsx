@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks } from '@/state/books';
-import { Notice, Sheet, SingleTapButton } from '@/ui';
+import { Button, Notice, Sheet } from '@/ui';
 
 import { ReceiptPaper } from './ReceiptPaper';
 import { returnToTill } from './returnToTill';
@@ -17,7 +17,7 @@ export function ReceiptSheet(): ReactElement {
   return (
     <Sheet
       title={t('sales.receipt.title')}
-      footer={<SingleTapButton label={t('sales.receipt.nextSale')} onPress={returnToTill} />}
+      footer={<Button label={t('sales.receipt.nextSale')} onPress={returnToTill} />}
     >
       {receipt ? (
         <ReceiptPaper receipt={receipt} />

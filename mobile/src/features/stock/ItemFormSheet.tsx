@@ -13,7 +13,7 @@ import { getBooks, useBooks, useFormatMoney, useMember } from '@/state/books';
 import { Button, closeSheet, FormTextField, Notice, Sheet, showToast } from '@/ui';
 
 import { confirmCosts } from './confirmCosts';
-import { FormQuantityField } from './FormQuantityField';
+import { FormQuantityField } from '@/features/shared/FormQuantityField';
 import { ItemCategoryField } from './ItemCategoryField';
 import { ItemCostField } from './ItemCostField';
 import {

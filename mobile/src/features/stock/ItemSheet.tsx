@@ -24,7 +24,7 @@ import {
 } from '@/ui';
 
 import { ItemDetails } from './ItemDetails';
-import { MissingItemSheet } from './MissingItemSheet';
+import { UnavailableSheet } from '@/features/shared/UnavailableSheet';
 import { MovementRow } from './MovementRow';
 import { useStockSummary } from './useStockSummary';
 
@@ -38,7 +38,9 @@ export function ItemSheet(): ReactElement {
   const outlets = useOutlets();
   const summary = useStockSummary(itemId);
   const movements = useBooks(listMovements, itemId).slice(0, RECENT_MOVEMENT_COUNT);
-  if (!summary) return <MissingItemSheet />;
+  if (!summary) {
+    return <UnavailableSheet title={t('stock.item.title')} message={t('stock.item.missing')} />;
+  }
 
   const { item } = summary;
   const valueText = item.unitCost

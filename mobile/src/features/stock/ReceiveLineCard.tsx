@@ -10,7 +10,7 @@ import { Card, Column, IconButton, Row, Text } from '@/ui';
 
 import { describeConversion } from './describeConversion';
 import { formatInlineName } from './formatInlineName';
-import { FormQuantityField } from './FormQuantityField';
+import { FormQuantityField } from '@/features/shared/FormQuantityField';
 import { calculateTotal, type ReceiptLine, type ReceiveForm } from './receiveForm';
 
 interface ReceiveLineCardProps {
@@ -61,6 +61,7 @@ export function ReceiveLineCard({
         unitName={`lines.${index}.unit`}
         nextName={`lines.${index}.cost`}
         units={item}
+        autoFocus
         label={t('stock.fields.quantity', { name: formatInlineName(item.name) })}
       />
       <FormMoneyField

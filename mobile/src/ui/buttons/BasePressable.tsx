@@ -1,15 +1,19 @@
-// What every pressable shares: the button role, a haptic and the disabled state.
-import type { ReactElement, Ref } from 'react';
+// What every pressable shares: a role, a haptic, the disabled state and the double tap guard.
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
 
 import type { HapticName } from '@/device/haptics';
 
 import { useHaptics } from '../theme/themeContext';
+import { blockDoubleTap } from './DoubleTapGuard';
+import { useSpaceKey } from './useSpaceKey';
 
 export interface BasePressableProps extends Omit<PressableProps, 'onPress' | 'disabled'> {
   haptic: HapticName;
   onPress: () => void;
   isDisabled?: boolean;
+  /** The second tap of a double tap reaches neither this control nor whatever replaces it. */
+  isSingleTap?: boolean;
   ref?: Ref<View>;
 }
 
@@ -17,16 +21,30 @@ export function BasePressable({
   haptic,
   onPress,
   isDisabled,
+  isSingleTap,
+  role = 'button',
+  ref,
   ...pressableProps
 }: BasePressableProps): ReactElement {
   const playHaptic = useHaptics();
+  const viewRef = useRef<View>(null);
+  useImperativeHandle(ref, () => viewRef.current as View, []);
 
   function handlePress(): void {
+    if (isSingleTap && viewRef.current) blockDoubleTap(viewRef.current.getBoundingClientRect());
     playHaptic(haptic);
     onPress();
   }
 
+  const spaceKeyProps = useSpaceKey(role !== 'button' && !isDisabled, handlePress);
   return (
-    <Pressable role="button" {...pressableProps} disabled={isDisabled} onPress={handlePress} />
+    <Pressable
+      {...pressableProps}
+      {...spaceKeyProps}
+      ref={viewRef}
+      role={role}
+      disabled={isDisabled}
+      onPress={handlePress}
+    />
   );
 }

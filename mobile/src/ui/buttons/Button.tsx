@@ -50,6 +50,7 @@ export function Button({
     <RaisedPressable
       aria-label={label}
       aria-busy={isLoading}
+      isSingleTap
       {...pressableProps}
       isDisabled={isDisabled || isLoading}
       surface={surface}

@@ -14,6 +14,7 @@ export function CornerButton({ label, onPress }: Action): ReactElement {
   return (
     <RaisedPressable
       aria-label={label}
+      isSingleTap
       onPress={onPress}
       surface="yellow"
       radius="pill"

@@ -15,6 +15,8 @@ interface IconButtonProps extends Action {
   shape?: 'square' | 'circle';
   badgeCount?: number;
   isDisabled?: boolean;
+  /** Pass false for a button that is meant to be tapped in quick succession. */
+  isSingleTap?: boolean;
 }
 
 export function IconButton({
@@ -29,6 +31,7 @@ export function IconButton({
   const isCircle = shape === 'circle';
   return (
     <RaisedPressable
+      isSingleTap
       {...pressableProps}
       aria-label={badgeCount > 0 ? t('common.labelWithCount', { label, count: badgeCount }) : label}
       radius={isCircle ? 'pill' : 'button'}

@@ -28,6 +28,7 @@ export function Card({
   if (onPress) {
     return (
       <RaisedPressable
+        isSingleTap
         {...surfaceProps}
         onPress={onPress}
         style={style}

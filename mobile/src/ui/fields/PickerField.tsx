@@ -50,6 +50,7 @@ export function PickerField<Value extends string>({
       <FlatPressable
         ref={ref}
         role="combobox"
+        isSingleTap
         aria-label={fieldProps.label}
         aria-expanded={isOpen}
         aria-valuetext={selectedOption?.label}

@@ -69,6 +69,7 @@ export function Stepper({
       <Row gap="none">
         <IconButton
           shape="circle"
+          isSingleTap={false}
           icon="minus"
           label={t('common.stepper.decrease', { label })}
           isDisabled={value <= min}
@@ -91,6 +92,7 @@ export function Stepper({
         </Row>
         <IconButton
           shape="circle"
+          isSingleTap={false}
           icon="plus"
           label={t('common.stepper.increase', { label })}
           isDisabled={value >= max}

@@ -78,7 +78,13 @@ export function ListRow({
   return (
     <Row>
       <Column flex={1}>
-        {onPress ? <FlatPressable onPress={onPress}>{content}</FlatPressable> : content}
+        {onPress ? (
+          <FlatPressable isSingleTap onPress={onPress}>
+            {content}
+          </FlatPressable>
+        ) : (
+          content
+        )}
       </Column>
       {trailing ? <Row style={styles.trailing}>{trailing}</Row> : null}
     </Row>

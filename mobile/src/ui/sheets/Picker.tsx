@@ -120,6 +120,7 @@ export function Picker<Value extends string>({
           renderRow={(option) => (
             <FlatPressable
               role="option"
+              isSingleTap
               aria-selected={option.value === value}
               onPress={() => selectOption(option)}
             >

@@ -12,7 +12,7 @@ import { Column, Notice, SectionLabel, Segments, useBodyPadding } from '@/ui';
 import type { BoardProps } from './boardProps';
 import { RunCard } from './RunCard';
 
-export function PhoneBoard({ columns, now, onAdvanced }: BoardProps): ReactElement {
+export function PhoneBoard({ columns, now }: BoardProps): ReactElement {
   const { t } = useTranslation();
   const padding = useBodyPadding();
   const params = useLocalSearchParams<{ stage?: string; runId?: string }>();
@@ -27,7 +27,6 @@ export function PhoneBoard({ columns, now, onAdvanced }: BoardProps): ReactEleme
 
   function followRun(runId: string, nextStage: BoardStage): void {
     router.setParams({ stage: nextStage, runId });
-    onAdvanced();
   }
 
   return (
@@ -60,7 +59,7 @@ export function PhoneBoard({ columns, now, onAdvanced }: BoardProps): ReactEleme
           latestFinishedRun && (
             <Column>
               <SectionLabel>{t('production.justFinished')}</SectionLabel>
-              <RunCard run={latestFinishedRun} stage="ready" now={now} onAdvanced={onAdvanced} />
+              <RunCard run={latestFinishedRun} stage="ready" now={now} />
             </Column>
           )
         }

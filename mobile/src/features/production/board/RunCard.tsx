@@ -21,7 +21,7 @@ interface RunCardProps {
   stage: BoardStage;
   now: Instant;
   isLead?: boolean;
-  onAdvanced: (stage: BoardStage) => void;
+  onAdvanced?: (stage: BoardStage) => void;
 }
 
 export function RunCard({ run, stage, now, isLead, onAdvanced }: RunCardProps): ReactElement {

@@ -11,7 +11,7 @@ import { RunCard } from './RunCard';
 
 const MIN_COLUMN_WIDTH = 220;
 
-export function WideBoard({ columns, now, onAdvanced }: BoardProps): ReactElement {
+export function WideBoard({ columns, now }: BoardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -29,9 +29,7 @@ export function WideBoard({ columns, now, onAdvanced }: BoardProps): ReactElemen
           </Text>
           <FlatList
             data={runs}
-            renderItem={({ item }) => (
-              <RunCard run={item} stage={stage} now={now} onAdvanced={onAdvanced} />
-            )}
+            renderItem={({ item }) => <RunCard run={item} stage={stage} now={now} />}
             ListEmptyComponent={
               <Text color="secondary">{t(`production.stages.${stage}.empty`)}</Text>
             }

@@ -10,5 +10,4 @@ export interface BoardColumn {
 export interface BoardProps {
   columns: BoardColumn[];
   now: Instant;
-  onAdvanced: () => void;
 }

@@ -17,7 +17,7 @@ export interface RunAction extends Action {
  */
 export function useRunAction(
   run: ProductionRun,
-  onAdvanced: (stage: BoardStage) => void
+  onAdvanced?: (stage: BoardStage) => void
 ): RunAction | null {
   const { t } = useTranslation();
   const { submit } = useRecordSubmission('run.advance');
@@ -34,7 +34,7 @@ export function useRunAction(
     ...t(`production.actions.${nextStage}`, { returnObjects: true }),
     async onPress() {
       const result = await submit({ runId: run.id, to: nextStage });
-      if (result.ok) onAdvanced(nextStage);
+      if (result.ok) onAdvanced?.(nextStage);
       else showToast(result.message, { status: 'error' });
     },
   };

@@ -1,14 +1,15 @@
 // The quantity and unit of one ingredient or packaging line.
 import type { Books } from '@loafbook/core/books/books';
 import type { Money } from '@loafbook/core/money';
-import { type EntryUnitKind, getEntryUnit, listEntryUnits } from '@loafbook/core/stock/entryUnits';
+import type { EntryUnitKind } from '@loafbook/core/stock/entryUnits';
 import type { Item } from '@loafbook/core/stock/tables';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormQuantityField } from '@/features/shared/FormQuantityField';
 import { useBooks } from '@/state/books';
-import { Column, FormTextField, Row, Segments, Text, useTheme } from '@/ui';
+import { Text } from '@/ui';
 
 import { useCostFormat } from '../useCostFormat';
 import { EditorRow, type RowBinding } from './EditorRow';
@@ -31,41 +32,26 @@ function selectLineCost(
 export function LineFields({ form, index, item, onRemove }: LineFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatLineCost } = useCostFormat();
-  const { sizes } = useTheme();
   const { control } = form;
   const quantity = useWatch({ control, name: `lines.${index}.quantity` });
-  const { field: unitField } = useController({ control, name: `lines.${index}.unit` });
-  const cost = useBooks(selectLineCost, item, quantity, unitField.value);
-  // Smallest first, so that a long purchase unit cannot push the default unit out of view.
-  const unitOptions = listEntryUnits(item)
-    .map(({ kind, name }) => ({ value: kind, label: name }))
-    .reverse();
+  const unit = useWatch({ control, name: `lines.${index}.unit` });
+  const cost = useBooks(selectLineCost, item, quantity, unit);
   return (
     <EditorRow
       name={item.name}
       costLabel={cost !== undefined && <Text variant="figureSmall">{formatLineCost(cost)}</Text>}
       onRemove={onRemove}
     >
-      <Row gap="xs" align="flex-start">
-        <FormTextField
-          form={form}
-          name={`lines.${index}.quantity`}
-          label={t('recipes.editor.quantity', { name: item.name })}
-          isLabelHidden
-          placeholder="0"
-          keypad="decimal"
-          flex={2}
-        />
-        <Column flex={3} justify="center" style={{ minHeight: sizes.field }}>
-          <Segments
-            label={t('recipes.editor.unit', { name: item.name })}
-            options={unitOptions}
-            value={getEntryUnit(item, unitField.value).kind}
-            onChange={unitField.onChange}
-            isEdgeToEdge={false}
-          />
-        </Column>
-      </Row>
+      <FormQuantityField
+        form={form}
+        name={`lines.${index}.quantity`}
+        unitName={`lines.${index}.unit`}
+        units={item}
+        label={t('recipes.editor.quantity', { name: item.name })}
+        unitLabel={t('recipes.editor.unit', { name: item.name })}
+        placeholder="0"
+        isInline
+      />
     </EditorRow>
   );
 }

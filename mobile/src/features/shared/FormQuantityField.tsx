@@ -5,7 +5,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Column, FormTextField, Segments } from '@/ui';
+import { Column, FormTextField, Row, Segments, useTheme } from '@/ui';
 
 type FormQuantityFieldProps<Values extends FieldValues, Output> = ComponentProps<
   typeof FormTextField<Values, Output>
@@ -13,14 +13,21 @@ type FormQuantityFieldProps<Values extends FieldValues, Output> = ComponentProps
   units: ItemUnits;
   /** The form field that holds the chosen `EntryUnitKind`. */
   unitName: FieldPath<Values>;
+  /** The accessible name of the unit choice. */
+  unitLabel?: string;
+  /** Hides the label and puts the units beside the input. */
+  isInline?: boolean;
 };
 
 export function FormQuantityField<Values extends FieldValues, Output>({
   units,
   unitName,
+  unitLabel,
+  isInline,
   ...fieldProps
 }: FormQuantityFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
+  const { sizes } = useTheme();
   const { value, onChange } = useController({
     control: fieldProps.form.control,
     name: unitName,
@@ -30,18 +37,31 @@ export function FormQuantityField<Values extends FieldValues, Output>({
     value: kind,
     label: pluralizeNoun(name),
   }));
+  const unitSegments = (
+    <Segments
+      label={unitLabel ?? t('stock.fields.unit')}
+      // Inline, the smallest is first, so that a long purchase unit cannot push it out of view.
+      options={isInline ? [...options].reverse() : options}
+      value={selectedUnit.kind}
+      onChange={onChange}
+      isEdgeToEdge={false}
+    />
+  );
+
+  if (isInline) {
+    return (
+      <Row gap="xs" align="flex-start">
+        <FormTextField keypad="decimal" isLabelHidden flex={2} {...fieldProps} />
+        <Column flex={3} justify="center" style={{ minHeight: sizes.field }}>
+          {unitSegments}
+        </Column>
+      </Row>
+    );
+  }
   return (
     <Column gap="xs">
       <FormTextField keypad="decimal" suffix={pluralizeNoun(selectedUnit.name)} {...fieldProps} />
-      {options.length > 1 && (
-        <Segments
-          label={t('stock.fields.unit')}
-          options={options}
-          value={selectedUnit.kind}
-          onChange={onChange}
-          isEdgeToEdge={false}
-        />
-      )}
+      {options.length > 1 && unitSegments}
     </Column>
   );
 }
