@@ -17,11 +17,17 @@ export function addToCart(page: Page, productName: string, units: number) {
   return getTile(page, productName).click({ clickCount: units });
 }
 
-/** Taps one point twice, far enough apart for the screen to change in between. */
+/** Taps one point twice, a frame apart. The page sends the second tap, so load cannot delay it. */
 export async function doubleTap(locator: Locator) {
-  const { mouse } = locator.page();
+  const secondTap = await locator.page().evaluateHandle(() => ({
+    completion: new Promise<MouseEvent>((resolve) => {
+      addEventListener('click', resolve, { capture: true, once: true });
+    }).then(async ({ clientX, clientY }) => {
+      await new Promise(requestAnimationFrame);
+      const event = new MouseEvent('click', { bubbles: true, clientX, clientY });
+      document.elementFromPoint(clientX, clientY)!.dispatchEvent(event);
+    }),
+  }));
   await locator.click();
-  await locator.page().evaluate(() => new Promise(requestAnimationFrame));
-  await mouse.down({ clickCount: 2 });
-  await mouse.up({ clickCount: 2 });
+  await secondTap.evaluate(({ completion }) => completion);
 }

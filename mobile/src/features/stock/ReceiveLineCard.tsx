@@ -61,7 +61,6 @@ export function ReceiveLineCard({
         unitName={`lines.${index}.unit`}
         nextName={`lines.${index}.cost`}
         units={item}
-        autoFocus
         label={t('stock.fields.quantity', { name: formatInlineName(item.name) })}
       />
       <FormMoneyField

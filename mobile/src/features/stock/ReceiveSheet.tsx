@@ -7,7 +7,7 @@ import { formatExactQuantity } from '@loafbook/core/stock/entryUnits';
 import { listStockSummaries, type StockSummary } from '@loafbook/core/stock/summaries';
 import { isProduct } from '@loafbook/core/stock/tables';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Controller, useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -63,10 +63,11 @@ export function ReceiveSheet(): ReactElement {
       summaries.find((summary) => summary.itemId === itemId)?.item
     ),
   });
-  const { control } = form;
+  const { control, setFocus } = form;
   const { isDirty, isSubmitting, dirtyFields } = form.formState;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const parsedLines = useWatch({ control, name: 'lines' }).map(parseLine);
+  const focusFirstQuantity = useCallback(() => setFocus('lines.0.quantity'), [setFocus]);
 
   function addLine(chosenItemId: string): void {
     const item = requireRow(getBooks(), 'item', chosenItemId);
@@ -109,6 +110,7 @@ export function ReceiveSheet(): ReactElement {
       title={t('stock.receive.title')}
       overline={outlet?.name}
       isDirty={isDirty}
+      onShow={focusFirstQuantity}
       footer={
         <>
           {errorMessage ? <Notice status="error" message={errorMessage} /> : null}

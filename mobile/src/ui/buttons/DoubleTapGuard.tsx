@@ -1,5 +1,5 @@
 // An invisible view that briefly absorbs touches in one area of the window. Mounted once.
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { type LayoutRectangle, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -9,17 +9,21 @@ const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 const useGuardStore = create<{ area: LayoutRectangle | null }>(() => ({ area: null }));
 
-let releaseTimer: ReturnType<typeof setTimeout> | undefined;
-
 /** `area` is in window coordinates. */
 export function blockDoubleTap(area: LayoutRectangle): void {
-  clearTimeout(releaseTimer);
   useGuardStore.setState({ area });
-  releaseTimer = setTimeout(() => useGuardStore.setState({ area: null }), DOUBLE_TAP_TIMEOUT_MS);
 }
 
 export function DoubleTapGuard(): ReactElement | null {
   const area = useGuardStore((state) => state.area);
+
+  // The timeout starts after the render that the tap caused, so a slow render does not use it up.
+  useEffect(() => {
+    if (!area) return undefined;
+    const timer = setTimeout(() => useGuardStore.setState({ area: null }), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [area]);
+
   if (!area) return null;
   const { x: left, y: top, width, height } = area;
   return (

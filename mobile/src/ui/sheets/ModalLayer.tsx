@@ -4,6 +4,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 
 export interface ModalLayerProps {
   label: string;
+  onShow?: () => void;
   /** False while another layer covers this one. */
   isActive?: boolean;
   onRequestClose: () => void;
@@ -12,10 +13,15 @@ export interface ModalLayerProps {
 
 export function ModalLayer({
   label,
+  onShow,
   isActive = true,
   onRequestClose,
   children,
 }: ModalLayerProps): ReactElement {
+  useEffect(() => {
+    onShow?.();
+  }, [onShow]);
+
   const handleBackPress = useEffectEvent(() => {
     if (isActive) onRequestClose();
     return isActive;

@@ -13,9 +13,11 @@ import { useHistoryGuard } from './useHistoryGuard';
 interface SheetProps extends SheetContent {
   /** Guards the close button, backdrop, swipe, Escape and back. `closeSheet` never asks. */
   isDirty?: boolean;
+  /** Called once the sheet's fields can take focus. It must be memoised. */
+  onShow?: () => void;
 }
 
-export function Sheet({ isDirty = false, ...content }: SheetProps): ReactElement {
+export function Sheet({ isDirty = false, onShow, ...content }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -42,6 +44,7 @@ export function Sheet({ isDirty = false, ...content }: SheetProps): ReactElement
   return (
     <ModalLayer
       label={content.title}
+      onShow={onShow}
       isActive={isFocused && !isPickerVisible && !isConfirming}
       onRequestClose={requestClose}
     >
