@@ -9,6 +9,7 @@ import { useBakery, useFormatMoney } from '@/state/books';
 import { borderWidths, layout, spacing } from '@/theme';
 import { Column, createThemedStyles, Drawing, Surface, Text } from '@/ui';
 
+import { joinDetails } from '../shared/names';
 import { AmountRow } from './AmountRow';
 import { DashedRule } from './DashedRule';
 import type { Receipt } from './selectReceipt';
@@ -22,6 +23,7 @@ export function ReceiptPaper({ receipt }: { receipt: Receipt }): ReactElement {
   const bakery = useBakery();
   const formatMoney = useFormatMoney();
   const { sale, outletName, sellerName, lines, payments, change } = receipt;
+  const contactDetails = joinDetails(bakery.address, bakery.phone);
   const details = [
     sale.receiptNumber && t('sales.receipt.number', { number: sale.receiptNumber }),
     t('dates.dayAndTime', {
@@ -38,6 +40,11 @@ export function ReceiptPaper({ receipt }: { receipt: Receipt }): ReactElement {
           <Text variant="cardTitle" align="center">
             {bakery.name}
           </Text>
+          {contactDetails ? (
+            <Text variant="caption" color="secondary" align="center">
+              {contactDetails}
+            </Text>
+          ) : null}
           <Text variant="bodyBold" align="center">
             {outletName}
           </Text>
