@@ -16,7 +16,10 @@ export class MemoryAccountStore implements AccountStore {
   private readonly syncTimesByBakeryId = new Map<string, Map<string, SyncTime>>();
   private readonly countersByKey = new Map<string, { count: number; expiresAt: Instant }>();
   private readonly codesByEmail = new Map<string, SignInCode>();
-  private readonly sessionsByTokenHash = new Map<string, { userId: string; expiresAt: Instant }>();
+  private readonly sessionsByTokenHash = new Map<
+    string,
+    { userId: string; expiresAt: Instant; isPushOnly: boolean }
+  >();
 
   constructor(
     private readonly invitesById: Map<string, Invite>,
@@ -59,7 +62,7 @@ export class MemoryAccountStore implements AccountStore {
   }
 
   async insertSession(tokenHash: string, userId: string, expiresAt: Instant) {
-    this.sessionsByTokenHash.set(tokenHash, { userId, expiresAt });
+    this.sessionsByTokenHash.set(tokenHash, { userId, expiresAt, isPushOnly: false });
   }
 
   async findSession(tokenHash: string) {
@@ -73,6 +76,11 @@ export class MemoryAccountStore implements AccountStore {
   async extendSession(tokenHash: string, expiresAt: Instant) {
     const session = this.sessionsByTokenHash.get(tokenHash);
     if (session) session.expiresAt = expiresAt;
+  }
+
+  async restrictSession(tokenHash: string) {
+    const session = this.sessionsByTokenHash.get(tokenHash);
+    if (session) session.isPushOnly = true;
   }
 
   async deleteSession(tokenHash: string) {

@@ -24,6 +24,8 @@ const codeSchema = nameSchema.transform(normalizeCode);
 
 export const signInRequestSchema = z.object({ email: emailSchema, code: codeSchema.optional() });
 
+export const signOutRequestSchema = z.object({ pushOnly: z.boolean().default(false) });
+
 /** `memberName` defaults to the local part of the account's email address. */
 export const createBakeryRequestSchema = z.object({
   name: nameSchema,

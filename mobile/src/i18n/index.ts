@@ -13,6 +13,7 @@ import finance from './en/finance.json';
 import forms from './en/forms.json';
 import help from './en/help.json';
 import { helpPages } from './en/helpPages';
+import lock from './en/lock.json';
 import navigation from './en/navigation.json';
 import production from './en/production.json';
 import recipes from './en/recipes.json';
@@ -32,6 +33,7 @@ const translation = {
   forms,
   help,
   helpPages,
+  lock,
   navigation,
   production,
   recipes,

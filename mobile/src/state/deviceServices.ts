@@ -1,4 +1,5 @@
 import { createConnectivity } from '@/device/connectivity';
+import { hashText } from '@/device/hashText';
 import { createId } from '@/device/ids';
 import { secrets } from '@/device/secrets';
 import { openStorage } from '@/device/storage';
@@ -14,6 +15,7 @@ export function createDeviceServices(serverUrl: string): SessionServices {
     secrets,
     requestTabLock,
     createId,
+    hashText,
     connectivity: createConnectivity(serverUrl),
     createApi: (credentials) => createHttpApi(serverUrl, credentials),
     getTime: () => Date.now(),

@@ -7,5 +7,6 @@ import type { SyncEnvironment } from '@/sync/environment';
 export interface SessionServices extends SyncEnvironment {
   secrets: SecretStore;
   requestTabLock: RequestTabLock;
+  hashText: (text: string) => Promise<string>;
   createApi: (credentials: Credentials) => Api;
 }

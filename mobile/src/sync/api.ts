@@ -45,6 +45,9 @@ export interface Api extends SyncTransport {
   requestSignInCode(email: string): Promise<void>;
   verifySignInCode(email: string, code: string): Promise<SignInResponse>;
   revokeToken(): Promise<void>;
+  /** Leaves the token valid for pushes alone. */
+  restrictToken(): Promise<void>;
+  setPin(pin: string): Promise<void>;
   listMemberships(): Promise<{ memberships: Membership[] }>;
   listSyncTimes(): Promise<{ syncTimes: SyncTime[] }>;
   listInvites(): Promise<{ invites: OpenInvite[] }>;

@@ -50,6 +50,8 @@ export function createHttpApi(serverUrl: string, { token, bakeryId }: Credential
     requestSignInCode: (email) => postJson('/auth/sign-in', { email }),
     verifySignInCode: (email, code) => postJson('/auth/sign-in', { email, code }),
     revokeToken: () => postJson('/auth/sign-out', {}),
+    restrictToken: () => postJson('/auth/sign-out', { pushOnly: true }),
+    setPin: (pin) => postJson('/auth/pin', { pin }),
     listMemberships: () => sendRequest({ url: '/memberships' }),
     listSyncTimes: () => sendRequest({ url: '/members/sync-times' }),
     listInvites: () => sendRequest({ url: '/invites' }),

@@ -12,7 +12,7 @@ const LONG_POLL_SECONDS = 55;
 export const MAX_BACKLOG = 2000;
 
 export interface PullListener {
-  onPageSaved(): void;
+  onPageSaved(isCaughtUp: boolean): void;
   onSnapshotProgress(rowCount: number): void;
   onSnapshotSaved(): void;
 }
@@ -48,7 +48,7 @@ export class Puller implements RetryTask {
     } else {
       await this.replica.savePage(toPage(response));
       this.isCaughtUp = !response.more;
-      this.listener.onPageSaved();
+      this.listener.onPageSaved(this.isCaughtUp);
     }
     return true;
   }

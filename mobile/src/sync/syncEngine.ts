@@ -16,6 +16,8 @@ export type FailureCode = ApiFailureCode | 'storage_failed';
 export interface SyncState extends ReplicaState {
   /** False from a failed request or a lost network until the next successful request. */
   isOnline: boolean;
+  /** Whether the latest saved page was the last one that the server had. */
+  isCaughtUp: boolean;
   /** Why the latest push or pull failed. Null once a later pull has succeeded. */
   failure: FailureCode | null;
   /** How many rows of the latest snapshot have arrived. */
@@ -28,6 +30,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   quarantinedCount: 0,
   clockOffsetMs: 0,
   isOnline: true,
+  isCaughtUp: false,
   failure: null,
   snapshotRowCount: 0,
 };
@@ -109,9 +112,10 @@ export async function startSyncEngine<Transport extends SyncTransport>(
   const sender = new Sender(replica, observedTransport, environment.getTime);
   const sendLoop = new RetryLoop(environment, sender, handleError);
   const puller = new Puller(replica, observedTransport, {
-    onPageSaved: () => setState({ failure: null }),
+    onPageSaved: (isCaughtUp) => setState({ isCaughtUp, failure: null }),
     onSnapshotProgress: (snapshotRowCount) => setState({ snapshotRowCount, failure: null }),
     onSnapshotSaved() {
+      setState({ isCaughtUp: true });
       // A server restored from a backup may have lost records that it had accepted.
       sender.markAllUnsent();
       sendLoop.requestRun();

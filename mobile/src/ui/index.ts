@@ -26,6 +26,7 @@ export { Field } from './fields/Field';
 export { FormPickerField } from './fields/FormPickerField';
 export { FormTextField } from './fields/FormTextField';
 export { PickerField } from './fields/PickerField';
+export { PinPad } from './fields/PinPad';
 export { SearchField } from './fields/SearchField';
 export { Stepper } from './fields/Stepper';
 export { TextField, type TextFieldProps } from './fields/TextField';

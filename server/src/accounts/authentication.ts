@@ -14,8 +14,15 @@ export function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
-export function authenticateAccount(services: Services, request: FastifyRequest): Promise<Session> {
-  return requireSession(services, getBearerToken(request));
+export async function authenticateAccount(
+  services: Services,
+  request: FastifyRequest
+): Promise<Session> {
+  const session = await requireSession(services, getBearerToken(request));
+  if (session.isPushOnly && request.routeOptions.url !== '/sync/push') {
+    throw new ApiError('invalid_token', 'The bearer token is signed out and can only push');
+  }
+  return session;
 }
 
 /** Routes take their bakery id from this function alone, which keeps bakeries isolated. */

@@ -4,6 +4,7 @@ import {
   createInviteRequestSchema,
   redeemInviteRequestSchema,
   signInRequestSchema,
+  signOutRequestSchema,
 } from '@loafbook/core/team/accounts';
 import type { FastifyInstance } from 'fastify';
 
@@ -13,7 +14,7 @@ import { authenticateAccount, authorizeMember, getBearerToken } from './authenti
 import { createBakery } from './createBakery';
 import { createInvite, redeemInvite } from './invites';
 import { listMemberships } from './memberships';
-import { revokeSession } from './sessions';
+import { restrictSession, revokeSession } from './sessions';
 import { sendSignInCode, signInWithCode } from './signIn';
 
 /** High, because a factory's Wi-Fi or a mobile carrier's NAT puts many users on one address. */
@@ -30,7 +31,9 @@ export function registerAccountRoutes(app: FastifyInstance, services: Services):
   });
 
   app.post('/auth/sign-out', async (request, reply) => {
-    await revokeSession(services, getBearerToken(request));
+    const { pushOnly } = parseRequest(signOutRequestSchema, request.body ?? {});
+    const endSession = pushOnly ? restrictSession : revokeSession;
+    await endSession(services, getBearerToken(request));
     return reply.status(204).send();
   });
 

@@ -39,6 +39,11 @@ export async function requireSession(services: Services, token: string): Promise
   return session;
 }
 
+/** Irreversible. The token stays the same, so the request is safe to repeat. */
+export function restrictSession({ store }: Services, token: string): Promise<void> {
+  return store.accounts.restrictSession(hashText(token));
+}
+
 export function revokeSession({ store }: Services, token: string): Promise<void> {
   return store.accounts.deleteSession(hashText(token));
 }

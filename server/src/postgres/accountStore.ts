@@ -18,7 +18,7 @@ function buildSessionQuery({ member, bakery }: Tables): string {
         'head', ${HEAD_EXPRESSION})), '[]')
       FROM member JOIN bakery USING (bakery_id) JOIN bakery_head USING (bakery_id)
       WHERE member.user_id = account.id
-    ) AS "memberContexts"
+    ) AS "memberContexts", session.is_push_only AS "isPushOnly"
     FROM session JOIN account ON account.id = session.user_id
     WHERE session.token_hash = $1`;
 }
@@ -99,6 +99,11 @@ export function createAccountStore(database: Queryable, tables: Tables): Account
     async extendSession(tokenHash, expiresAt) {
       const text = 'UPDATE session SET expires_at = $2 WHERE token_hash = $1';
       await database.query(text, [tokenHash, expiresAt]);
+    },
+
+    async restrictSession(tokenHash) {
+      const text = 'UPDATE session SET is_push_only = true WHERE token_hash = $1';
+      await database.query(text, [tokenHash]);
     },
 
     async deleteSession(tokenHash) {

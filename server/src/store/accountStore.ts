@@ -18,6 +18,8 @@ export interface MemberContext {
 
 export interface Session extends Account {
   expiresAt: Instant;
+  /** True after a sign-out that left records to send. */
+  isPushOnly: boolean;
   /** Includes deactivated members. */
   memberContexts: MemberContext[];
 }
@@ -56,6 +58,8 @@ export interface AccountStore {
   insertSession(tokenHash: string, userId: string, expiresAt: Instant): Promise<void>;
   findSession(tokenHash: string): Promise<Session | undefined>;
   extendSession(tokenHash: string, expiresAt: Instant): Promise<void>;
+  /** Sets `isPushOnly`. Does nothing if the session does not exist. */
+  restrictSession(tokenHash: string): Promise<void>;
   deleteSession(tokenHash: string): Promise<void>;
 
   /** Replaces the member's earlier time. */

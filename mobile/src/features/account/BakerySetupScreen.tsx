@@ -16,7 +16,8 @@ type SetupMode = (typeof SETUP_MODES)[number];
 
 export function BakerySetupScreen(): ReactElement {
   const { t } = useTranslation();
-  const { email, memberships, notice } = useSession();
+  const { activePerson, notice } = useSession();
+  const { email, memberships = [] } = activePerson ?? {};
   const hasMemberships = memberships.length > 0;
   const [mode, setMode] = useState<SetupMode | null>(hasMemberships ? null : 'create');
 

@@ -24,6 +24,7 @@ export function SessionGate({ children }: PropsWithChildren): ReactNode {
       return <BakerySetupScreen />;
     case 'firstSync':
       return <FirstSyncScreen />;
+    case 'needsPin':
     case 'starting':
       return (
         <AccountPage>

@@ -34,7 +34,7 @@ export function SettingsSheet(): ReactElement {
   const preferences = usePreferences();
   const member = useMember();
   const bakery = useBakery();
-  const otherMemberships = useSession().memberships.filter(
+  const otherMemberships = (useSession().activePerson?.memberships ?? []).filter(
     ({ bakeryId }) => bakeryId !== bakery.id
   );
   const pendingCount = usePendingRecords().length;

@@ -31,6 +31,7 @@ CREATE TABLE sign_in_code (
 CREATE TABLE session (
   token_hash text PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES account,
+  is_push_only boolean NOT NULL DEFAULT false,
   expires_at timestamptz NOT NULL
 );
 

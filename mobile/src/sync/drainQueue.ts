@@ -1,0 +1,30 @@
+import { toInstant } from '@loafbook/core/calendar';
+
+import type { SyncTransport } from './api';
+import type { SyncEnvironment, SyncIdentity } from './environment';
+import { clearCache, loadQueue } from './memberStorage';
+import { selectBatch } from './sender';
+
+/**
+ * Sends the queue of a member who can no longer pull. The push response dequeues each record, which
+ * is safe only without a cache: a later snapshot then contains the record's rows.
+ */
+export async function drainQueue(
+  environment: SyncEnvironment,
+  { memberId }: SyncIdentity,
+  transport: SyncTransport,
+  signal: AbortSignal
+): Promise<void> {
+  await clearCache(environment, memberId);
+  const queue = await loadQueue(environment, memberId);
+  while (queue.listRecords().length > 0 && !signal.aborted) {
+    const records = selectBatch(queue.listRecords());
+    const sentAt = toInstant(environment.getTime());
+    const { results } = await transport.pushRecords({ sentAt, records }, signal);
+    for (const { id, code } of results) {
+      if (id && code === 'id_conflict') await queue.quarantineRecord(id);
+    }
+    queue.acknowledgeRecords(new Set(records.map(({ id }) => id)));
+    await queue.flush();
+  }
+}
