@@ -4,7 +4,7 @@ import { getRowKey } from '../books/revisions';
 import type { MemberContext } from '../store/accountStore';
 import type { BakeryReader } from '../store/bakeryStore';
 import { isSamePosition, type LogEntry, type LogPosition } from '../store/changeLog';
-import { TARGET_PAGE_BYTES, toAcknowledgement, toVisibleChanges, type Page } from './page';
+import { toAcknowledgement, toVisibleChanges, type Page, type PageLimits } from './page';
 
 /** A device applies a page atomically, so it needs only the last image of each row. */
 function mergeChanges(entries: readonly LogEntry[]): RowChange[] {
@@ -22,13 +22,14 @@ function mergeChanges(entries: readonly LogEntry[]): RowChange[] {
 export async function readLogPage(
   reader: BakeryReader,
   context: MemberContext,
-  position: LogPosition
+  position: LogPosition,
+  limits: PageLimits
 ): Promise<Page | undefined> {
   const head = context.head.position;
   if (isSamePosition(position, head)) return { changes: [], position, more: false, snapshot: null };
 
   // The member's role is known only as of `head`, so the page stops there.
-  const entries = await reader.readLog(position.sequence, head.sequence, TARGET_PAGE_BYTES);
+  const entries = await reader.readLog(position.sequence, head.sequence, limits.targetBytes);
   const lastEntry = entries.at(-1);
   if (!lastEntry || !isSamePosition(position, entries[0]?.from)) return undefined;
 

@@ -7,8 +7,19 @@ import type { MemberContext } from '../store/accountStore';
 import type { RecordReceipt } from '../store/changeLog';
 import type { Cursor } from './cursor';
 
-/** A page ends once its JSON passes this size, so that it can arrive over a slow connection. */
-export const TARGET_PAGE_BYTES = 256 * 1024;
+export interface PageLimits {
+  /** A page ends once its JSON passes this size, so that it can arrive over a slow connection. */
+  targetBytes: number;
+  /** A snapshot page consists of whole chunks, and each chunk is one read. */
+  rowsPerChunk: number;
+  acknowledgementsPerChunk: number;
+}
+
+export const DEFAULT_PAGE_LIMITS: PageLimits = {
+  targetBytes: 256 * 1024,
+  rowsPerChunk: 200,
+  acknowledgementsPerChunk: 1000,
+};
 
 /** Core's rows omit `bakeryId`. The API includes it in the rows of these kinds. */
 const KINDS_WITH_BAKERY_ID = new Set([

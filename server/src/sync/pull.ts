@@ -5,7 +5,7 @@ import type { Services } from '../services';
 import type { MemberContext } from '../store/accountStore';
 import { calculateViewHash, decodeCursor, encodeCursor } from './cursor';
 import { readLogPage } from './logPage';
-import type { Page } from './page';
+import { DEFAULT_PAGE_LIMITS, type Page, type PageLimits } from './page';
 import { readSnapshotPage, startSnapshot } from './snapshot';
 
 function toResponse({ member, head }: MemberContext, { changes, ...state }: Page): PullResponse {
@@ -19,7 +19,8 @@ function toResponse({ member, head }: MemberContext, { changes, ...state }: Page
 async function readResponse(
   { store, clock }: Services,
   context: MemberContext,
-  { since = '', oldestQueuedId }: PullQuery
+  { since = '', oldestQueuedId }: PullQuery,
+  limits: PageLimits
 ): Promise<{ response: PullResponse; isIdle: boolean }> {
   const { member, bakery, head } = context;
   const reader = store.bakeries.getReader(bakery.id);
@@ -27,8 +28,8 @@ async function readResponse(
 
   if (cursor?.viewHash === calculateViewHash(member)) {
     const page = cursor.snapshot
-      ? await readSnapshotPage(reader, context, cursor.position, cursor.snapshot)
-      : await readLogPage(reader, context, cursor.position);
+      ? await readSnapshotPage(reader, context, cursor.position, cursor.snapshot, limits)
+      : await readLogPage(reader, context, cursor.position, limits);
     if (page) {
       const isIdle = page.changes.length === 0 && !page.more && !cursor.more;
       return { response: toResponse(context, page), isIdle };
@@ -36,7 +37,7 @@ async function readResponse(
   }
 
   const progress = startSnapshot(bakery, toInstant(clock.now()), oldestQueuedId);
-  const firstPage = await readSnapshotPage(reader, context, head.position, progress);
+  const firstPage = await readSnapshotPage(reader, context, head.position, progress, limits);
   return { response: { ...toResponse(context, firstPage), reset: true }, isIdle: false };
 }
 
@@ -49,16 +50,17 @@ export async function pullChanges(
   services: Services,
   authenticate: () => Promise<MemberContext>,
   query: PullQuery,
-  signal: AbortSignal
+  signal: AbortSignal,
+  limits: PageLimits = DEFAULT_PAGE_LIMITS
 ): Promise<PullResponse> {
   const context = await authenticate();
-  let result = await readResponse(services, context, query);
+  let result = await readResponse(services, context, query, limits);
 
   while (query.wait && result.isIdle && !signal.aborted) {
     // Subscribing before the read ensures that no commit falls between the two.
     const nextCommit = services.store.bakeries.waitForCommit(context.bakery.id, signal);
     const since = result.response.cursor;
-    result = await readResponse(services, await authenticate(), { ...query, since });
+    result = await readResponse(services, await authenticate(), { ...query, since }, limits);
     if (result.isIdle) await nextCommit;
   }
   return { ...result.response, serverTime: toInstant(services.clock.now()) };

@@ -7,10 +7,8 @@ import type { Bakery } from '@loafbook/core/team/tables';
 import type { MemberContext } from '../store/accountStore';
 import type { BakeryReader } from '../store/bakeryStore';
 import { isSamePosition, type LogPosition } from '../store/changeLog';
-import { TARGET_PAGE_BYTES, toAcknowledgement, type Page } from './page';
+import { toAcknowledgement, type Page, type PageLimits } from './page';
 import { listSnapshotScans, readScanChunk, type ScanProgress } from './snapshotScan';
-
-const ACKNOWLEDGEMENTS_PER_CHUNK = 1000;
 
 export interface SnapshotProgress {
   /** The bakery's day at the first page. Retention counts back from it. */
@@ -39,18 +37,19 @@ async function readAcknowledgementChunk(
   reader: BakeryReader,
   memberId: string,
   pin: LogPosition,
-  progress: SnapshotProgress
+  progress: SnapshotProgress,
+  limits: PageLimits
 ): Promise<Chunk> {
   if (!progress.nextRecordId) return { changes: [], nextProgress: null };
   const receipts = await reader.listReceipts({
     memberId,
     firstRecordId: progress.nextRecordId,
     lastSequence: pin.sequence,
-    limit: ACKNOWLEDGEMENTS_PER_CHUNK + 1,
+    limit: limits.acknowledgementsPerChunk + 1,
   });
-  const nextReceipt = receipts[ACKNOWLEDGEMENTS_PER_CHUNK];
+  const nextReceipt = receipts[limits.acknowledgementsPerChunk];
   return {
-    changes: receipts.slice(0, ACKNOWLEDGEMENTS_PER_CHUNK).map(toAcknowledgement),
+    changes: receipts.slice(0, limits.acknowledgementsPerChunk).map(toAcknowledgement),
     nextProgress: nextReceipt ? { ...progress, nextRecordId: nextReceipt.id } : null,
   };
 }
@@ -60,12 +59,19 @@ async function readChunk(
   reader: BakeryReader,
   context: MemberContext,
   pin: LogPosition,
-  progress: SnapshotProgress
+  progress: SnapshotProgress,
+  limits: PageLimits
 ): Promise<Chunk> {
   const scan = listSnapshotScans(progress.today)[progress.scanIndex];
-  if (!scan) return readAcknowledgementChunk(reader, context.member.id, pin, progress);
+  if (!scan) return readAcknowledgementChunk(reader, context.member.id, pin, progress, limits);
 
-  const chunk = await readScanChunk(reader, context, scan, progress.scanProgress);
+  const chunk = await readScanChunk(
+    reader,
+    context,
+    scan,
+    limits.rowsPerChunk,
+    progress.scanProgress
+  );
   const scanIndex = chunk.nextProgress ? progress.scanIndex : progress.scanIndex + 1;
   const nextProgress = { ...progress, scanIndex, scanProgress: chunk.nextProgress };
   return { changes: chunk.changes, nextProgress };
@@ -75,13 +81,14 @@ export async function readSnapshotPage(
   reader: BakeryReader,
   context: MemberContext,
   pin: LogPosition,
-  initialProgress: SnapshotProgress
+  initialProgress: SnapshotProgress,
+  limits: PageLimits
 ): Promise<Page> {
   let changes: PullChange[] = [];
   let byteCount = 0;
   let progress: SnapshotProgress | null = initialProgress;
-  while (progress && byteCount < TARGET_PAGE_BYTES) {
-    const chunk = await readChunk(reader, context, pin, progress);
+  while (progress && byteCount < limits.targetBytes) {
+    const chunk = await readChunk(reader, context, pin, progress, limits);
     changes = changes.concat(chunk.changes);
     byteCount += JSON.stringify(chunk.changes).length;
     progress = chunk.nextProgress;

@@ -6,7 +6,6 @@ import type { MemberContext } from '../store/accountStore';
 import type { BakeryReader, ScanKey, ScanRange } from '../store/bakeryStore';
 import { toVisibleChanges } from './page';
 
-const ROWS_PER_CHUNK = 200;
 /** Bounds the scan for a member who may see few or none of a capped table's rows. */
 const MAX_SCANNED_PER_VISIBLE_ROW = 12;
 
@@ -69,13 +68,14 @@ export async function readScanChunk(
   reader: BakeryReader,
   context: MemberContext,
   { kind, range, maxRows = Infinity }: SnapshotScan,
+  rowsPerChunk: number,
   progress: ScanProgress = { scannedCount: 0, visibleCount: 0 }
 ): Promise<{ changes: RowChange[]; nextProgress?: ScanProgress }> {
   const rows = await reader.scanRows({
     kind,
     range,
     before: progress.before,
-    limit: ROWS_PER_CHUNK,
+    limit: rowsPerChunk,
   });
   const scanned = rows.map((row) => ({ kind, id: row.id, row }) as RowChange);
   const visible = toVisibleChanges(context, scanned).slice(0, maxRows - progress.visibleCount);
@@ -85,7 +85,7 @@ export async function readScanChunk(
   const visibleCount = progress.visibleCount + visible.length;
   const isAtLimit =
     visibleCount >= maxRows || scannedCount >= maxRows * MAX_SCANNED_PER_VISIBLE_ROW;
-  const lastRowOfFullChunk = rows[ROWS_PER_CHUNK - 1];
+  const lastRowOfFullChunk = rows[rowsPerChunk - 1];
   if (isAtLimit || !lastRowOfFullChunk) return { changes };
   const before = getScanKey(range, lastRowOfFullChunk);
   return { changes, nextProgress: { before, scannedCount, visibleCount } };
