@@ -1,0 +1,19 @@
+// One action per record type. A type without an action fails the type check.
+import type { Actions } from './action';
+import { financeActions } from './finance';
+import { productionActions } from './production';
+import { recipeActions } from './recipes';
+import { reviewActions } from './review';
+import { salesActions } from './sales';
+import { stockActions } from './stock';
+import { teamActions } from './team';
+
+export const ACTIONS: Actions = {
+  ...teamActions,
+  ...reviewActions,
+  ...stockActions,
+  ...recipeActions,
+  ...productionActions,
+  ...salesActions,
+  ...financeActions,
+};

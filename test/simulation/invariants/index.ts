@@ -1,0 +1,41 @@
+import type { SimulatedBakery } from '../simulatedBakery';
+import { checkDevicesMatchServer } from './devices';
+import { checkExpensesMatchRecords, checkTotalsMatchLedger } from './finance';
+import { checkMovementsMatchRuns } from './production';
+import {
+  checkNoErrors,
+  checkQueuesAreEmpty,
+  checkRecordsArriveOnce,
+  checkRejectionsAreListed,
+} from './records';
+import {
+  checkMovementsMatchSales,
+  checkPaymentsMatchSales,
+  checkReceiptNumbersHaveNoGaps,
+  checkSalesMatchRecords,
+} from './sales';
+import { checkDeviceStock, checkReceiptsMatchRecords, checkServerStock } from './stock';
+
+/** Throws if it is violated. */
+export type Invariant = (bakery: SimulatedBakery) => void | Promise<void>;
+
+/** These hold after every step. */
+export const STEP_INVARIANTS: Invariant[] = [checkNoErrors, checkDeviceStock];
+
+/** These hold once the faults have stopped and sync has finished. */
+export const FINAL_INVARIANTS: Invariant[] = [
+  checkNoErrors,
+  checkQueuesAreEmpty,
+  checkRecordsArriveOnce,
+  checkRejectionsAreListed,
+  checkDevicesMatchServer,
+  checkServerStock,
+  checkReceiptsMatchRecords,
+  checkMovementsMatchRuns,
+  checkSalesMatchRecords,
+  checkPaymentsMatchSales,
+  checkMovementsMatchSales,
+  checkReceiptNumbersHaveNoGaps,
+  checkExpensesMatchRecords,
+  checkTotalsMatchLedger,
+];

@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+
+import { sumBy } from '@loafbook/core/arithmetic';
+import { groupBy } from '@loafbook/core/collections';
+
+import type { SimulatedBakery } from '../simulatedBakery';
+import { listAppliedRecords } from './appliedRecords';
+import { sumByKey } from './sumByKey';
+
+function getTotalsBySale({ stored }: SimulatedBakery) {
+  return sumByKey(stored.books.listRows('sale').map(({ id, total }) => [id, total]));
+}
+
+export function checkSalesMatchRecords(bakery: SimulatedBakery) {
+  const expectedTotals = sumByKey(
+    listAppliedRecords(bakery, 'sale.make').map(({ id, data }) => [
+      id,
+      sumBy(data.lines, (line) => line.units * line.unitPrice),
+    ])
+  );
+  assert.deepEqual(getTotalsBySale(bakery), expectedTotals);
+}
+
+export function checkPaymentsMatchSales(bakery: SimulatedBakery) {
+  const payments = bakery.stored.books.listRows('payment');
+  const paidBySale = sumByKey(
+    payments.flatMap(({ saleId, amount }) => (saleId ? [[saleId, amount]] : []))
+  );
+  assert.deepEqual(paidBySale, getTotalsBySale(bakery));
+}
+
+export function checkMovementsMatchSales({ stored: { books } }: SimulatedBakery) {
+  assert.deepEqual(
+    sumByKey(books.findRows('movement', 'type', 'sale').map(({ refId, qty }) => [refId, -qty])),
+    sumByKey(books.listRows('saleLine').map(({ saleId, qty }) => [saleId, qty]))
+  );
+}
+
+export function checkReceiptNumbersHaveNoGaps({ stored }: SimulatedBakery) {
+  const sales = stored.records.findRows('type', 'sale.make');
+  for (const records of groupBy(sales, (record) => record.deviceId).values()) {
+    const counters = records.map(({ dataJson }) =>
+      Number(JSON.parse(dataJson).receiptNumber.split('-')[1])
+    );
+    assert.deepEqual(
+      counters,
+      records.map((_, index) => index + 1)
+    );
+  }
+}

@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict';
+
+import type { Books } from '@loafbook/core/books/books';
+import { hasPermission } from '@loafbook/core/permissions';
+import { getStockLevelId } from '@loafbook/core/stock/levels';
+
+import type { SimulatedBakery } from '../simulatedBakery';
+import { listAppliedRecords } from './appliedRecords';
+import { sumByKey } from './sumByKey';
+
+function compareLevelsWithMovements(books: Books) {
+  const sumRows = (kind: 'stockLevel' | 'movement') =>
+    sumByKey(
+      books.listRows(kind).map((row) => [getStockLevelId(row.itemId, row.outletId), row.qty])
+    );
+  assert.deepEqual(sumRows('stockLevel'), sumRows('movement'));
+}
+
+export function checkServerStock({ stored }: SimulatedBakery) {
+  compareLevelsWithMovements(stored.books);
+}
+
+/** A record that is both confirmed and replayed adds to a level twice, but has one movement. */
+export function checkDeviceStock({ devices }: SimulatedBakery) {
+  for (const device of devices) {
+    const view = device.getView();
+    if (view && hasPermission(view.member, 'readFinance')) compareLevelsWithMovements(view.books);
+  }
+}
+
+export function checkReceiptsMatchRecords(bakery: SimulatedBakery) {
+  const movements = bakery.stored.books.findRows('movement', 'type', 'receive');
+  const lines = listAppliedRecords(bakery, 'stock.receive').flatMap(({ data }) => data.lines);
+  assert.deepEqual(
+    sumByKey(movements.map(({ itemId, qty }) => [itemId, qty])),
+    sumByKey(lines.map(({ itemId, qty }) => [itemId, qty]))
+  );
+}

@@ -1,0 +1,106 @@
+// Sets up one bakery with three outlets, five members on a device each, and some stock.
+import { DEFAULT_TIME_ZONE, toInstant } from '@loafbook/core/calendar';
+import type { Access } from '@loafbook/core/permissions';
+import type { Bakery, Member, Outlet } from '@loafbook/core/team/tables';
+import { createSession } from '@loafbook/server/accounts/sessions';
+import { CommitBuilder } from '@loafbook/server/books/commitBuilder';
+import { INITIAL_POSITION } from '@loafbook/server/store/changeLog';
+
+import { fromBags, fromNaira, fromUnits } from '../support/testBakery';
+import { buildNewMaterial, buildNewProduct } from './actions/stock';
+import type { Runtime } from './runtime';
+import { SimulatedDevice } from './simulatedDevice';
+import { SimulatedNetwork } from './simulatedNetwork';
+import { SimulatedServer } from './simulatedServer';
+
+export type SimulatedBakery = Awaited<ReturnType<typeof createSimulatedBakery>>;
+
+/** Bypasses the account routes, whose ids do not come from the seed. */
+async function insertBakery(
+  runtime: Runtime,
+  { store }: SimulatedServer,
+  outlets: Outlet[],
+  members: Member[]
+) {
+  const createdAt = toInstant(runtime.scheduler.now());
+  const bakery: Bakery = {
+    id: runtime.createId(),
+    name: 'Bakery',
+    address: null,
+    phone: null,
+    currency: 'NGN',
+    timeZone: DEFAULT_TIME_ZONE,
+    createdAt,
+  };
+  const builder = new CommitBuilder(INITIAL_POSITION, createdAt);
+  builder.addChanges([
+    { kind: 'bakery', id: bakery.id, row: bakery },
+    ...outlets.map((row) => ({ kind: 'outlet' as const, id: row.id, row })),
+    ...members.map((row) => ({ kind: 'member' as const, id: row.id, row })),
+  ]);
+  await store.bakeries.insertBakery(bakery.id, runtime.createId(), builder.buildCommit());
+  return bakery.id;
+}
+
+function submitOpeningRecords(runtime: Runtime, owner: SimulatedDevice, outlets: Outlet[]) {
+  const material = buildNewMaterial(runtime);
+  const product = buildNewProduct(runtime);
+  owner.submitRecord('item.save', material);
+  owner.submitRecord('item.save', product);
+  owner.submitRecord('recipe.save', {
+    recipeId: runtime.createId(),
+    name: 'Dough',
+    batchLabel: '1 mix',
+    lines: [{ itemId: material.itemId, qty: fromBags(1) }],
+    outputs: [{ itemId: product.itemId, expectedUnits: 20 }],
+  });
+  const lines = [
+    { itemId: material.itemId, qty: fromBags(3), costPerPurchaseUnit: fromNaira(60_000) },
+    { itemId: product.itemId, qty: fromUnits(12), costPerPurchaseUnit: fromNaira(600) },
+  ];
+  for (const { id: outletId } of outlets) {
+    owner.submitRecord('stock.receive', { outletId, opening: true, lines });
+  }
+}
+
+export async function createSimulatedBakery(runtime: Runtime) {
+  const { createId, scheduler } = runtime;
+  const createOutlet = (kind: Outlet['kind']): Outlet => ({ id: createId(), name: kind, kind });
+  const [firstShop, secondShop] = [createOutlet('shop'), createOutlet('shop')];
+  const outlets = [createOutlet('store'), firstShop, secondShop];
+  const accesses: Access[] = [
+    { role: 'owner', outletId: null },
+    { role: 'manager', outletId: null },
+    { role: runtime.random.pickone(['storekeeper', 'production']), outletId: null },
+    { role: 'cashier', outletId: firstShop.id },
+    { role: 'cashier', outletId: runtime.random.pickone([firstShop, secondShop]).id },
+  ];
+  const members = accesses.map((access, index) => {
+    const account = { userId: createId(), email: `member${index}@example.com` };
+    return { id: createId(), name: access.role, active: true, ...account, ...access };
+  });
+
+  const server = new SimulatedServer(runtime);
+  const bakeryId = await insertBakery(runtime, server, outlets, members);
+  const devices: SimulatedDevice[] = [];
+  for (const { id: memberId, userId, email } of members) {
+    server.store.accounts.insertAccount({ userId, email });
+    const network = new SimulatedNetwork(
+      runtime,
+      server,
+      await createSession(server.services, userId)
+    );
+    const identity = { bakeryId, memberId, deviceId: `device-${devices.length}` };
+    devices.push(new SimulatedDevice(runtime, identity, network));
+  }
+
+  const founderDevice = devices[0]!;
+  founderDevice.restartProcess();
+  await scheduler.advanceTime(10_000);
+  submitOpeningRecords(runtime, founderDevice, outlets);
+  for (const device of devices.slice(1)) device.restartProcess();
+  await scheduler.advanceTime(5000);
+
+  const stored = server.store.bakeries.getReader(bakeryId);
+  return { id: bakeryId, runtime, server, stored, devices, founderDevice };
+}
