@@ -14,6 +14,7 @@ import type { Runtime } from './runtime';
 
 const PROCESS_COUNT = 2;
 const MAX_STORE_LATENCY_MS = 200;
+const SMALL_PAGE_PERCENT = 35;
 const SMALL_PAGE_LIMITS: PageLimits = {
   targetBytes: 2500,
   rowsPerChunk: 4,
@@ -42,7 +43,9 @@ export class SimulatedServer {
       { length: PROCESS_COUNT },
       () => new PushQueue(new PushWriter(this.services, runtime.reportError))
     );
-    this.pageLimits = runtime.random.pickone([SMALL_PAGE_LIMITS, DEFAULT_PAGE_LIMITS]);
+    this.pageLimits = runtime.pickBoolean(SMALL_PAGE_PERCENT)
+      ? SMALL_PAGE_LIMITS
+      : DEFAULT_PAGE_LIMITS;
     this.injectTransactionFaults();
   }
 

@@ -3,10 +3,15 @@ import { OUTLET_KINDS } from '@loafbook/core/team/tables';
 
 import { pickOutletId, type Actions } from './action';
 
+const TIME_ZONES = ['Africa/Lagos', 'America/Los_Angeles', 'Asia/Kathmandu'];
+
 export const teamActions = {
   'bakery.update': {
-    weight: 1,
-    buildData: ({ runtime: { random } }) => ({ name: random.word() }),
+    weight: 2,
+    buildData: ({ runtime: { random } }) => ({
+      name: random.word(),
+      timeZone: random.pickone(TIME_ZONES),
+    }),
   },
 
   'outlet.save': {
