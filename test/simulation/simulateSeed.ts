@@ -1,6 +1,9 @@
 // One simulation: random work under faults, then recovery, then the invariants.
 import { hasPermission } from '@loafbook/core/permissions';
+import { signApproval } from '@loafbook/core/records/approval';
 import { RECORD_DEFINITIONS, RECORD_TYPES, type RecordType } from '@loafbook/core/records/registry';
+
+import type { SubmitOptions } from '@/sync/syncEngine';
 
 import { ACTIONS } from './actions';
 import type { ActionContext } from './actions/action';
@@ -15,6 +18,8 @@ const STEP_COUNT = 30;
 const LONG_STEP_COUNT = 300;
 const LONG_SIMULATION_PERCENT = 2;
 const FAULT_STEP_PERCENT = 22;
+const OVERRIDE_PERCENT = 8;
+const DOUBLE_SUBMISSION_PERCENT = 5;
 /** Longer than the engine's longest backoff delay, so a round without changes is the last. */
 const RECOVERY_ROUND_MS = 35_000;
 const MAX_RECOVERY_ROUNDS = 30;
@@ -32,7 +37,8 @@ function pickRecord(context: ActionContext, types: RecordType[]) {
   );
 }
 
-function submitRandomRecord(device: SimulatedDevice, { runtime, founderDevice }: SimulatedBakery) {
+function submitRandomRecord(device: SimulatedDevice, bakery: SimulatedBakery) {
+  const { runtime, founderDevice, approvalKey } = bakery;
   const view = device.getView();
   if (!view) return;
   const types = RECORD_TYPES.filter((type) =>
@@ -42,12 +48,17 @@ function submitRandomRecord(device: SimulatedDevice, { runtime, founderDevice }:
     { ...view, runtime, founderId: founderDevice.identity.memberId },
     types
   );
-  const options = {
-    id: runtime.createId(),
-    override: runtime.pickBoolean(5) ? 'Urgent' : undefined,
-  };
+  const options: SubmitOptions & { id: string } = { id: runtime.createId() };
+  if (runtime.pickBoolean(OVERRIDE_PERCENT)) {
+    const content = { id: options.id, type, data, override: 'Urgent' };
+    options.override = content.override;
+    if (!hasPermission(view.member, 'supervise')) {
+      options.approval = signApproval(approvalKey, view.member.id, content);
+    }
+  }
   device.submitRecord(type, data, options);
-  if (runtime.drawFault('doubleSubmission', 5)) device.submitRecord(type, data, options);
+  if (runtime.drawFault('doubleSubmission', DOUBLE_SUBMISSION_PERCENT))
+    device.submitRecord(type, data, options);
 }
 
 function injectRandomFault(device: SimulatedDevice, bakery: SimulatedBakery) {

@@ -1,6 +1,7 @@
 // Sets up one bakery with three outlets, five members on a device each, and some stock.
-import { DEFAULT_TIME_ZONE, toInstant } from '@loafbook/core/calendar';
+import { DAY_MS, DEFAULT_TIME_ZONE, toInstant } from '@loafbook/core/calendar';
 import type { Access } from '@loafbook/core/permissions';
+import { deriveApprovalKey } from '@loafbook/core/records/approval';
 import type { Bakery, Member, Outlet } from '@loafbook/core/team/tables';
 import { createSession } from '@loafbook/server/accounts/sessions';
 import { CommitBuilder } from '@loafbook/server/books/commitBuilder';
@@ -12,6 +13,9 @@ import type { Runtime } from './runtime';
 import { SimulatedDevice } from './simulatedDevice';
 import { SimulatedNetwork } from './simulatedNetwork';
 import { SimulatedServer } from './simulatedServer';
+
+/** Short enough for the Manager's key to expire in a long outage. */
+const APPROVAL_KEY_LIFETIME_MS = 5 * DAY_MS;
 
 export type SimulatedBakery = Awaited<ReturnType<typeof createSimulatedBakery>>;
 
@@ -101,6 +105,10 @@ export async function createSimulatedBakery(runtime: Runtime) {
   for (const device of devices.slice(1)) device.restartProcess();
   await scheduler.advanceTime(5000);
 
+  const approvalKey = deriveApprovalKey(members[1]!.userId, createId());
+  const expiresAt = toInstant(scheduler.now() + APPROVAL_KEY_LIFETIME_MS);
+  await server.store.approvals.saveKey({ ...approvalKey, expiresAt });
+
   const stored = server.store.bakeries.getReader(bakeryId);
-  return { id: bakeryId, runtime, server, stored, devices, founderDevice };
+  return { id: bakeryId, runtime, server, stored, devices, founderDevice, approvalKey };
 }

@@ -1,11 +1,11 @@
 // The real push and pull logic over the in-memory store, without HTTP, as two server processes.
-import { pushRequestSchema, type PullQuery } from '@loafbook/core/sync/protocol';
-import { authenticateMember } from '@loafbook/server/accounts/authentication';
+import type { PullQuery } from '@loafbook/core/sync/protocol';
+import { authenticateMember, authenticateSender } from '@loafbook/server/accounts/authentication';
 import type { Services } from '@loafbook/server/services';
 import { StoreUnavailableError } from '@loafbook/server/store/store';
-import { parseIncomingRecord } from '@loafbook/server/sync/incomingRecord';
 import { DEFAULT_PAGE_LIMITS, type PageLimits } from '@loafbook/server/sync/page';
 import { pullChanges } from '@loafbook/server/sync/pull';
+import { pushRecords } from '@loafbook/server/sync/push';
 import { PushQueue } from '@loafbook/server/sync/pushQueue';
 import { PushWriter } from '@loafbook/server/sync/pushWriter';
 
@@ -49,17 +49,14 @@ export class SimulatedServer {
     this.injectTransactionFaults();
   }
 
-  async handlePush(token: string, body: unknown) {
-    const receivedAt = this.services.clock.now();
-    const { bakery, member } = await this.authenticate(token);
-    const { sentAt, records } = pushRequestSchema.parse(body);
-    const results = await this.runtime.random.pickone(this.pushQueues).enqueuePush(bakery.id, {
-      memberId: member.id,
-      sentAt: Date.parse(sentAt),
-      receivedAt,
-      records: records.map(parseIncomingRecord),
-    });
-    return { results };
+  handlePush(token: string, body: unknown) {
+    const queue = this.runtime.random.pickone(this.pushQueues);
+    return pushRecords(
+      this.services,
+      queue,
+      () => this.authenticateToken(token, authenticateSender),
+      body
+    );
   }
 
   async handlePull(token: string, query: PullQuery) {
@@ -67,7 +64,7 @@ export class SimulatedServer {
     const waitMs = (query.wait ?? 0) * 1000;
     const cancelTimer =
       waitMs > 0 ? this.runtime.scheduler.startTimer(() => poll.abort(), waitMs) : undefined;
-    const authenticate = () => this.authenticate(token);
+    const authenticate = () => this.authenticateToken(token, authenticateMember);
     const response = await pullChanges(
       this.services,
       authenticate,
@@ -81,8 +78,8 @@ export class SimulatedServer {
   }
 
   /** The latency lets other requests commit between reading the member and using them. */
-  private async authenticate(token: string) {
-    const context = await authenticateMember(this.services, createRequest(token));
+  private async authenticateToken(token: string, authenticate: typeof authenticateMember) {
+    const context = await authenticate(this.services, createRequest(token));
     await this.waitForStore();
     return context;
   }

@@ -1,18 +1,14 @@
 import { idSchema } from '@loafbook/core/schemas';
-import {
-  pushRequestSchema,
-  type PullResponse,
-  type PushResponse,
-} from '@loafbook/core/sync/protocol';
+import type { PullResponse } from '@loafbook/core/sync/protocol';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import { authenticateMember, authenticateSender } from '../accounts/authentication';
-import { verifyApprovals } from '../approvals/verifyApprovals';
 import { parseRequest } from '../http/apiError';
 import type { Services } from '../services';
-import { parseIncomingRecord } from './incomingRecord';
+import type { MemberContext } from '../store/accountStore';
 import { pullChanges } from './pull';
+import { pushRecords } from './push';
 import { PushQueue } from './pushQueue';
 import { PushWriter } from './pushWriter';
 import { SyncTimeRecorder } from './syncTimeRecorder';
@@ -37,17 +33,12 @@ function registerPushRoute(
   const queue = new PushQueue(writer);
 
   app.post('/sync/push', { bodyLimit: PUSH_BODY_LIMIT_BYTES }, async (request) => {
-    const receivedAt = services.clock.now();
-    const { bakery, member } = await authenticateSender(services, request);
-    const { sentAt, records } = parseRequest(pushRequestSchema, request.body);
-    const results = await queue.enqueuePush(bakery.id, {
-      memberId: member.id,
-      sentAt: Date.parse(sentAt),
-      receivedAt,
-      records: await verifyApprovals(services, member.id, records.map(parseIncomingRecord)),
-    });
-    await syncTimes.recordSync({ bakery, member });
-    return { results } satisfies PushResponse;
+    const authenticate = async (): Promise<MemberContext> => {
+      const context = await authenticateSender(services, request);
+      await syncTimes.recordSync(context);
+      return context;
+    };
+    return pushRecords(services, queue, authenticate, request.body);
   });
 }
 

@@ -1,0 +1,27 @@
+import { pushRequestSchema, type PushResponse } from '@loafbook/core/sync/protocol';
+
+import { verifyApprovals } from '../approvals/verifyApprovals';
+import { parseRequest } from '../http/apiError';
+import type { Services } from '../services';
+import type { MemberContext } from '../store/accountStore';
+import { parseIncomingRecord } from './incomingRecord';
+import type { PushQueue } from './pushQueue';
+
+/** Resolves once the records of `body` are committed. */
+export async function pushRecords(
+  services: Services,
+  queue: PushQueue,
+  authenticate: () => Promise<MemberContext>,
+  body: unknown
+): Promise<PushResponse> {
+  const receivedAt = services.clock.now();
+  const { bakery, member } = await authenticate();
+  const { sentAt, records } = parseRequest(pushRequestSchema, body);
+  const results = await queue.enqueuePush(bakery.id, {
+    memberId: member.id,
+    sentAt: Date.parse(sentAt),
+    receivedAt,
+    records: await verifyApprovals(services, member.id, records.map(parseIncomingRecord)),
+  });
+  return { results };
+}
