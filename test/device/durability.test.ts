@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@loafbook/core/calendar';
+
 import { MAX_JOURNAL_PAGES } from '@/sync/rowCache';
 
 import { ReplicaFixture } from './replicaFixture';
@@ -92,4 +94,16 @@ describe('stored data', () => {
 
     expect(fixture.state.view).toBe(view);
   });
+});
+
+test('a clock correction before the first snapshot keeps the queue and reports no error', async () => {
+  const fixture = await ReplicaFixture.create();
+  await fixture.submitSale(1);
+  fixture.getStoredValues('cache').clear();
+  await fixture.restart();
+  const now = Date.now();
+
+  await fixture.replica.updateClock({ startedAt: now, finishedAt: now, serverTime: now + HOUR_MS });
+
+  expect(fixture.state.pendingRecords).toHaveLength(1);
 });

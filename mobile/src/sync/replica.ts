@@ -211,6 +211,8 @@ export class Replica {
   }
 
   private applyDeferredChanges(): void {
+    // Before the first snapshot there are no rows to replay the queue on.
+    if (this.seenCursor === undefined) return;
     this.books.addConfirmedChanges(this.deferred.changes, this.queue.listRecords());
     this.deferred = { changes: [], recordCount: 0 };
   }
