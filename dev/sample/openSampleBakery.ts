@@ -18,6 +18,7 @@ import { getStaffEmail, STAFF_NAMES } from './staff';
 export type StaffClients = Partial<Record<Role, MemberClient>>;
 
 const BAKERY_NAME = 'Sunrise Bakery';
+const OWNER_PIN = '2580';
 const STAFF_OUTLETS: Partial<Record<Role, OutletKey>> = { storekeeper: 'store', cashier: 'shop' };
 
 function getStaffProfile(role: Role): { email: string; memberName: string } {
@@ -41,7 +42,9 @@ async function signInMember(
 
 async function createSampleBakery(server: ApiServer): Promise<MemberClient> {
   const names = { name: BAKERY_NAME, outletName: OUTLET_NAMES.store };
-  return (await createBakery(server, { ...getStaffProfile('owner'), ...names })).owner;
+  const { owner } = await createBakery(server, { ...getStaffProfile('owner'), ...names });
+  await owner.post('/auth/pin', { pin: OWNER_PIN });
+  return owner;
 }
 
 async function prepareOutlets(owner: MemberClient, books: Books): Promise<OutletIds> {

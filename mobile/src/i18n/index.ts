@@ -15,6 +15,7 @@ import help from './en/help.json';
 import { helpPages } from './en/helpPages';
 import lock from './en/lock.json';
 import navigation from './en/navigation.json';
+import override from './en/override.json';
 import production from './en/production.json';
 import recipes from './en/recipes.json';
 import refusals from './en/refusals.json';
@@ -35,6 +36,7 @@ const translation = {
   helpPages,
   lock,
   navigation,
+  override,
   production,
   recipes,
   refusals,

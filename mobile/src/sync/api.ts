@@ -1,6 +1,7 @@
 // The server's API as the app sees it. Every call rejects with an ApiError.
 import type { ApiErrorCode } from '@loafbook/core/sync/apiErrors';
 import type { Access } from '@loafbook/core/permissions';
+import type { Approval, ApprovalRequest } from '@loafbook/core/records/approval';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { PullQuery, PullResponse, PushResponse } from '@loafbook/core/sync/protocol';
 import type {
@@ -42,6 +43,7 @@ export interface SyncTransport {
 }
 
 export interface Api extends SyncTransport {
+  createApproval(request: ApprovalRequest): Promise<Approval>;
   requestSignInCode(email: string): Promise<void>;
   verifySignInCode(email: string, code: string): Promise<SignInResponse>;
   revokeToken(): Promise<void>;

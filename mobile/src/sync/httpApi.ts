@@ -8,6 +8,8 @@ import { ApiError, type Api, type Credentials } from './api';
 const REQUEST_TIMEOUT_MS = 30_000;
 /** Allows for a full snapshot page on a 2G connection. */
 const PULL_TIMEOUT_MS = 60_000;
+/** Short, because a buyer is waiting and the device may be able to check the PIN itself. */
+const APPROVAL_TIMEOUT_MS = 8000;
 
 const errorBodySchema = z.object({
   code: z.enum(Object.keys(API_ERROR_STATUSES) as ApiErrorCode[]),
@@ -47,6 +49,8 @@ export function createHttpApi(serverUrl: string, { token, bakeryId }: Credential
   }
 
   return {
+    createApproval: (data) =>
+      sendRequest({ method: 'POST', url: '/approvals', data, timeout: APPROVAL_TIMEOUT_MS }),
     requestSignInCode: (email) => postJson('/auth/sign-in', { email }),
     verifySignInCode: (email, code) => postJson('/auth/sign-in', { email, code }),
     revokeToken: () => postJson('/auth/sign-out', {}),

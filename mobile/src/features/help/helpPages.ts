@@ -18,6 +18,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   till: { icon: 'shopping-bag', permission: 'sellAtCounter' },
   expenses: { icon: 'credit-card', permission: 'readFinance' },
   team: { icon: 'users', permission: 'manageTeam' },
+  override: { icon: 'key' },
   offline: { icon: 'cloud-off' },
 };
 

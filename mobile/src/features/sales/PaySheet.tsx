@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatMoney } from '@/state/books';
 import { useCart, usePricedCart } from '@/state/cart';
 import { describeReason } from '@/state/records';
-import { Column, FormTextField, LeadCard, ListCard, Sheet, Button, StatusBadge } from '@/ui';
+import { Column, LeadCard, ListCard, Sheet, Button, StatusBadge } from '@/ui';
 
 import { CashTenderFields } from './CashTenderFields';
 import { EmptyCartSheet } from './EmptyCartSheet';
@@ -16,15 +16,13 @@ import { createPayFormValues, payFormSchema, readPayments, TILL_METHODS } from '
 import { PaymentMethodRow } from './PaymentMethodRow';
 import { returnToTill } from './returnToTill';
 import { SaleFailureNotice } from './SaleFailureNotice';
-import { useCanOverride } from './useCanOverride';
-import { type Checkout, useFinishSale } from './useFinishSale';
+import { useFinishSale } from './useFinishSale';
 
 export function PaySheet(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { unitCount, total } = usePricedCart();
   const hasFailed = useCart((cart) => cart.failure !== null);
-  const canOverride = useCanOverride();
   const finishSale = useFinishSale(returnToTill);
   const [wasOpenedEmpty] = useState(unitCount === 0);
   const form = useForm({
@@ -39,14 +37,6 @@ export function PaySheet(): ReactElement {
       ? form.formState.errors.cashTendered?.message
       : describeReason({ code: 'payments_mismatch', total, paid });
 
-  async function submitCheckout(checkout: Checkout): Promise<void> {
-    // Tried even without a reason, because stock may have arrived since the refusal.
-    await finishSale(checkout);
-    if (canOverride && !checkout.override) {
-      form.setError('overrideReason', { message: t('forms.required') }, { shouldFocus: true });
-    }
-  }
-
   if (wasOpenedEmpty) return <EmptyCartSheet title={t('sales.pay.title')} />;
   return (
     <Sheet
@@ -54,7 +44,7 @@ export function PaySheet(): ReactElement {
       isDirty={form.formState.isDirty}
       footer={
         <>
-          <SaleFailureNotice hasOverrideLink={false} />
+          <SaleFailureNotice />
           <Column role="status" aria-live="polite" align="center">
             {errorMessage && <StatusBadge status="error" label={errorMessage} />}
             {!errorMessage && !hasFailed && (
@@ -67,20 +57,12 @@ export function PaySheet(): ReactElement {
           <Button
             label={t('sales.pay.finish')}
             isDisabled={paid !== total}
-            onPress={form.handleSubmit(submitCheckout)}
+            onPress={form.handleSubmit(finishSale)}
           />
         </>
       }
     >
       <LeadCard color="yellow" overline={t('sales.pay.toPay')} figure={formatMoney(total)} />
-      {canOverride && (
-        <FormTextField
-          form={form}
-          name="overrideReason"
-          label={t('sales.override.reason')}
-          hint={t('sales.override.hint')}
-        />
-      )}
       <ListCard>
         {TILL_METHODS.map((method) => (
           <PaymentMethodRow

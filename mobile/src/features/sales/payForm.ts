@@ -1,5 +1,4 @@
 // The pay sheet's form: the text of its fields, and how that becomes payments.
-import { LIMITS } from '@loafbook/core/limits';
 import { formatAmount, parseMoney, ZERO_MONEY, type Money } from '@loafbook/core/money';
 import { sumPayments } from '@loafbook/core/sales/amounts';
 import type { UseFormReturn } from 'react-hook-form';
@@ -8,7 +7,6 @@ import { z } from 'zod';
 import {
   allowBlank,
   createMoneyField,
-  createTextField,
   type FieldSchema,
   parseDependentField,
 } from '@/features/shared/fieldSchemas';
@@ -39,9 +37,8 @@ export const payFormSchema = z
     amounts: z.record(z.enum(TILL_METHODS), amountField),
     /** Blank means the exact amount. */
     cashTendered: z.string(),
-    overrideReason: allowBlank(createTextField(LIMITS.noteLength)),
   })
-  .transform(({ amounts, cashTendered, overrideReason }, context): Checkout => {
+  .transform(({ amounts, cashTendered }, context): Checkout => {
     const payments = TILL_METHODS.flatMap((method) => {
       const amount = amounts[method];
       return amount ? [{ method, amount }] : [];
@@ -53,7 +50,6 @@ export const payFormSchema = z
         cashDue > 0
           ? parseDependentField(createTenderField(cashDue), cashTendered, context, ['cashTendered'])
           : null,
-      override: overrideReason ?? undefined,
     };
   });
 
@@ -64,7 +60,6 @@ export function createPayFormValues(total: Money): PayFormValues {
   return {
     amounts: { cash: formatAmount(total), transfer: '', card: '' },
     cashTendered: '',
-    overrideReason: '',
   };
 }
 

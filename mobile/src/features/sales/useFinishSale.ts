@@ -1,32 +1,29 @@
 import type { RecordData } from '@loafbook/core/records/registry';
 import { priceCart } from '@loafbook/core/sales/cart';
 
+import { submitWithOverride } from '@/features/override/submitWithOverride';
 import { getBooks } from '@/state/books';
 import { type Cart, getCart, setCartFailure, startNextCart } from '@/state/cart';
 import { useWorkingOutlet } from '@/state/outlets';
-import { submitRecord } from '@/state/records';
 import type { SubmitOutcome } from '@/sync/replica';
 import { useHaptics } from '@/ui';
 
-export interface Checkout extends Pick<RecordData<'sale.make'>, 'payments' | 'cashTendered'> {
-  /** A Manager's reason for selling beyond stock. */
-  override?: string;
-}
+export type Checkout = Pick<RecordData<'sale.make'>, 'payments' | 'cashTendered'>;
 
 async function submitCart(
   cart: Cart,
   outletId: string,
-  { override, ...payment }: Checkout
+  checkout: Checkout
 ): Promise<SubmitOutcome> {
   const pricedLines = priceCart(getBooks(), cart.lines).lines.filter((line) => line.units > 0);
   const refusal = pricedLines.find((line) => line.refusal)?.refusal;
   if (refusal) return { ok: false, reason: refusal };
 
   const lines = pricedLines.map(({ itemId, units, unitPrice }) => ({ itemId, units, unitPrice }));
-  return submitRecord(
+  return submitWithOverride(
     'sale.make',
-    { outletId, mode: 'retail', lines, ...payment },
-    { id: cart.saleId, override }
+    { outletId, mode: 'retail', lines, ...checkout },
+    { id: cart.saleId }
   );
 }
 

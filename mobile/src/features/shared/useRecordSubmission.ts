@@ -2,12 +2,12 @@ import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 import { useState } from 'react';
 
 import { createId } from '@/device/ids';
-import { submitRecord, type SubmitResult } from '@/state/records';
-import type { SubmitOptions } from '@/sync/syncEngine';
+import { submitWithOverride } from '@/features/override/submitWithOverride';
+import type { SubmitResult } from '@/state/records';
 import { useHaptics } from '@/ui';
 
 export interface RecordSubmission<Type extends RecordType> {
-  submit: (data: RecordData<Type>, options?: Omit<SubmitOptions, 'id'>) => Promise<SubmitResult>;
+  submit: (data: RecordData<Type>) => Promise<SubmitResult>;
   /** Why the last attempt failed, worded for the user. */
   errorMessage: string | null;
 }
@@ -20,8 +20,8 @@ export function useRecordSubmission<Type extends RecordType>(type: Type): Record
 
   return {
     errorMessage,
-    async submit(data, options) {
-      const result = await submitRecord(type, data, { ...options, id });
+    async submit(data) {
+      const result = await submitWithOverride(type, data, { id });
       setErrorMessage(result.ok ? null : result.message);
       playHaptic(result.ok ? 'success' : 'error');
       return result;

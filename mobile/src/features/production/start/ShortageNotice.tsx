@@ -6,12 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/ui';
 
-interface ShortageNoticeProps {
-  shortages: Requirement[];
-  canOverride: boolean;
-}
-
-export function ShortageNotice({ shortages, canOverride }: ShortageNoticeProps): ReactElement {
+export function ShortageNotice({ shortages }: { shortages: Requirement[] }): ReactElement {
   const { t } = useTranslation();
   const sentences = shortages.map(({ item, shortfall }) =>
     t('production.start.shortage', {
@@ -23,7 +18,7 @@ export function ShortageNotice({ shortages, canOverride }: ShortageNoticeProps):
     <Notice
       status="error"
       title={sentences.join(' ')}
-      message={t(canOverride ? 'production.start.managerAdvice' : 'production.start.staffAdvice')}
+      message={t('production.start.shortageAdvice')}
     />
   );
 }

@@ -1,27 +1,20 @@
-// Starts a run. Short stock blocks it unless a Manager gives a reason.
-import { zodResolver } from '@hookform/resolvers/zod';
+// Starts a run. Short stock blocks it unless a Manager overrides it.
 import { requireRow } from '@loafbook/core/books/books';
-import { LIMITS } from '@loafbook/core/limits';
 import { findLatestRun, planRun } from '@loafbook/core/production/runPlan';
 import type { Recipe } from '@loafbook/core/recipes/tables';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { getBooks, useBooks, usePermission } from '@/state/books';
-import { Button, FormTextField, ListCard, Notice, SectionLabel, Sheet } from '@/ui';
+import { getBooks, useBooks } from '@/state/books';
+import { Button, ListCard, Notice, SectionLabel, Sheet } from '@/ui';
 
-import { createTextField } from '@/features/shared/fieldSchemas';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { WorkingOutletField } from '@/features/shared/WorkingOutletField';
 import { BatchCard } from './BatchCard';
 import { RecipeSelector } from './RecipeSelector';
 import { RequirementRow } from './RequirementRow';
 import { ShortageNotice } from './ShortageNotice';
-
-const overrideSchema = z.object({ reason: createTextField(LIMITS.noteLength) });
 
 interface StartRunFormProps {
   recipes: Recipe[];
@@ -41,12 +34,7 @@ export function StartRunForm({
   initialBatches,
 }: StartRunFormProps): ReactElement {
   const { t } = useTranslation();
-  const canOverride = usePermission('supervise');
   const { submit, errorMessage } = useRecordSubmission('run.start');
-  const overrideForm = useForm({
-    resolver: zodResolver(overrideSchema),
-    defaultValues: { reason: '' },
-  });
   const [recipeId, setRecipeId] = useState(initialRecipeId);
   const [batches, setBatches] = useState(() => initialBatches ?? getDefaultBatches(recipeId));
   const recipe = useBooks(requireRow<'recipe'>, 'recipe', recipeId);
@@ -54,7 +42,6 @@ export function StartRunForm({
   const shortages = requirements.filter(({ shortfall }) => shortfall > 0);
   const isShort = shortages.length > 0;
   const isTooSmall = outputs.some(({ expectedUnits }) => expectedUnits === 0);
-  const isOverriding = isShort && canOverride;
 
   function changeRecipe(nextRecipeId: string): void {
     if (nextRecipeId === recipeId) return;
@@ -62,9 +49,9 @@ export function StartRunForm({
     setBatches(getDefaultBatches(nextRecipeId));
   }
 
-  async function startRun(override?: string): Promise<void> {
+  async function startRun(): Promise<void> {
     const run = { recipeId, recipeVersionId: recipe.versionId, outletId, batches };
-    const result = await submit(run, { override });
+    const result = await submit(run);
     if (!result.ok) return;
     router.dismissTo({ pathname: '/bake', params: { stage: 'mixing', runId: result.id } });
   }
@@ -72,39 +59,22 @@ export function StartRunForm({
   return (
     <Sheet
       title={t('production.startRun')}
-      isDirty={overrideForm.formState.isDirty}
       footer={
         <>
           {errorMessage && <Notice status="error" message={errorMessage} />}
-          {isOverriding ? (
-            <Button
-              label={t('production.start.override')}
-              variant="danger"
-              isDisabled={isTooSmall}
-              onPress={overrideForm.handleSubmit(({ reason }) => startRun(reason))}
-            />
-          ) : (
-            <Button
-              label={t('production.start.confirm')}
-              isDisabled={isShort || isTooSmall}
-              onPress={() => startRun()}
-            />
-          )}
+          <Button
+            label={t(isShort ? 'production.start.override' : 'production.start.confirm')}
+            variant={isShort ? 'danger' : 'primary'}
+            isDisabled={isTooSmall}
+            onPress={startRun}
+          />
         </>
       }
     >
       <RecipeSelector recipes={recipes} value={recipeId} onChange={changeRecipe} />
       <BatchCard recipe={recipe} outputs={outputs} batches={batches} onChange={setBatches} />
       {isTooSmall && <Notice status="warning" message={t('production.start.tooSmall')} />}
-      {isShort && <ShortageNotice shortages={shortages} canOverride={canOverride} />}
-      {isOverriding && (
-        <FormTextField
-          form={overrideForm}
-          name="reason"
-          label={t('production.start.reason')}
-          hint={t('production.start.reasonHint')}
-        />
-      )}
+      {isShort && <ShortageNotice shortages={shortages} />}
       <WorkingOutletField />
       <SectionLabel>{t('production.start.requirements')}</SectionLabel>
       <ListCard aria-label={t('production.start.requirements')}>

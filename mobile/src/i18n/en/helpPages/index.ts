@@ -1,5 +1,6 @@
 import expenses from './expenses.json';
 import offline from './offline.json';
+import override from './override.json';
 import production from './production.json';
 import recipes from './recipes.json';
 import start from './start.json';
@@ -10,6 +11,7 @@ import till from './till.json';
 export const helpPages = {
   expenses,
   offline,
+  override,
   production,
   recipes,
   start,

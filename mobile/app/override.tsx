@@ -1,0 +1,1 @@
+export { OverrideSheet as default } from '@/features/override/OverrideSheet';
