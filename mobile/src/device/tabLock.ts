@@ -2,6 +2,6 @@
 import type { RequestTabLock } from './tabLock.types';
 
 export const requestTabLock: RequestTabLock = (onChange) => {
-  onChange(true);
+  void onChange(true);
   return { takeOver: () => onChange(true) };
 };

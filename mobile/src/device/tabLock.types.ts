@@ -4,5 +4,8 @@ export interface TabLock {
   takeOver(): void;
 }
 
-/** Calls `onChange` with the initial state, then whenever this tab gains or loses the lock. */
-export type RequestTabLock = (onChange: (isHeld: boolean) => void) => TabLock;
+/**
+ * Calls `onChange` with the initial state, then whenever this tab gains or loses the lock. After a
+ * loss, `onChange` must resolve once this tab has stopped writing: the next holder waits for that.
+ */
+export type RequestTabLock = (onChange: (isHeld: boolean) => Promise<void>) => TabLock;

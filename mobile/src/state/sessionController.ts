@@ -54,7 +54,7 @@ export class SessionController {
       if (!this.tabLock) {
         this.tabLock = this.services.requestTabLock((isHeld) => {
           this.isTabActive = isHeld;
-          void this.restoreSession();
+          return this.restoreSession();
         });
       } else if (this.isTabActive) {
         await session.restore();
