@@ -2,9 +2,12 @@
 import type { Books } from '@loafbook/core/books/books';
 import type { Day, Instant } from '@loafbook/core/calendar';
 import type { Role } from '@loafbook/core/permissions';
+import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 
 import type { OutletIds } from './outlets';
+
+export type RecordOptions = Partial<Pick<RecordEnvelope, 'id' | 'offline' | 'override'>>;
 
 export interface TaskContext {
   /** Includes every earlier simulated record, and all changes made in the app. */
@@ -17,7 +20,7 @@ export interface TaskContext {
     role: Role,
     type: Type,
     data: RecordData<Type>,
-    id?: string
+    options?: RecordOptions
   ): void;
 }
 

@@ -1,9 +1,12 @@
 // Creates the sample bakery, or continues its trade from the last simulated record.
 import { DAY_MS, toInstant } from '@loafbook/core/calendar';
+import { convertUnitsToQuantity } from '@loafbook/core/quantity';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 
 import type { ApiServer } from '../api/accounts';
 import { runQuery } from '../database';
+import { convertNairaToMoney } from './catalogue/amounts';
+import { SUPPLIES } from './catalogue/supplies';
 import { SAMPLE_DEVICE_ID } from './ids';
 import { openSampleBakery, type StaffClients } from './openSampleBakery';
 import { simulateTrade, type SampleRecord, type SimulationResult } from './simulateTrade';
@@ -37,7 +40,18 @@ async function pushRecords(clients: StaffClients, records: SampleRecord[]): Prom
   }
 }
 
-/** Simulates at most the last `historyMs`. Throws if the server rejects a record. */
+/** Gives Review one refused record: a delivery entered by the driver, whose role forbids it. */
+async function pushForbiddenReceipt({ driver }: StaffClients, outletId: string): Promise<void> {
+  const { id: itemId, size, cost } = SUPPLIES.flour;
+  const line = {
+    itemId,
+    qty: convertUnitsToQuantity(size),
+    costPerPurchaseUnit: convertNairaToMoney(cost),
+  };
+  await driver?.pushRecords([driver.createRecord('stock.receive', { outletId, lines: [line] })]);
+}
+
+/** Simulates at most the last `historyMs`. Throws if the server rejects a simulated record. */
 export async function seedSampleBakery(
   server: ApiServer,
   databaseUrl: string,
@@ -50,6 +64,7 @@ export async function seedSampleBakery(
   const startTime = Math.max(now - historyMs, progress?.lastRecordAt.getTime() ?? 0);
   const result = simulateTrade(sample, toInstant(startTime), toInstant(now));
   await pushRecords(clients, result.records);
+  if (!progress) await pushForbiddenReceipt(clients, sample.outletIds.store);
   await Promise.all(Object.values(clients).map((client) => client.post('/auth/sign-out')));
   return result;
 }

@@ -66,18 +66,18 @@ function executeTask(sample: SampleBakery, task: TimedTask, result: SimulationRe
   const { key, at } = task;
   let recordCount = 0;
 
-  const submitRecord: TaskContext['submitRecord'] = (role, type, data, explicitId) => {
+  const submitRecord: TaskContext['submitRecord'] = (role, type, data, options) => {
     const author = members[role];
     if (!author) return;
     recordCount += 1;
-    const id = explicitId ?? getSampleId('record', `${key}:${recordCount}`);
-    const record = { id, deviceId: SAMPLE_DEVICE_ID, type, at, data };
+    const id = getSampleId('record', `${key}:${recordCount}`);
+    const record = { id, deviceId: SAMPLE_DEVICE_ID, type, at, data, ...options };
     const outcome = applyRecord(books, record, {
       bakeryId: bakery.id,
       author,
       at,
       sequence: result.records.length + 1,
-      isLate: () => false,
+      isLate: () => record.offline ?? false,
       hasFullBooks: false,
     });
     if (outcome.ok) {

@@ -1,15 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { inviteMember } from '../../dev/api/accounts';
 import { createStockedBakery } from '../support/stockedBakery';
 import { blockSync, expect, goOffline, goOnline, test, unblockSync } from './support';
-import { addToCart, getButton, getCartBar, getTile } from './support/till';
-
-async function sellLoaves(page: Page, units: number) {
-  await addToCart(page, 'Loaf', units);
-  await getButton(page, 'Exact cash').click();
-  await expect(getCartBar(page)).toContainText('Sold');
-}
+import { getTile, sellLoaves } from './support/till';
 
 test('two offline sales reach a second device once, with correct stock', async ({
   openAsMember,

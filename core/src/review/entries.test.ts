@@ -23,6 +23,13 @@ test("a flagged entry has its record's data", () => {
   expect(JSON.parse(findReviewEntry(bakery.books, saleId)!.dataJson!)).toMatchObject(oversale);
 });
 
+test("a checked entry keeps its record's data", () => {
+  const saleId = bakery.submitRecord('sale.make', oversale, { isLate: true });
+  const { flags, dataJson } = findReviewEntry(bakery.books, saleId)!;
+  bakery.submitRecord('review.settle', { flagIds: flags.map(({ id }) => id) });
+  expect(findReviewEntry(bakery.books, saleId)).toMatchObject({ status: 'checked', dataJson });
+});
+
 test('open entries are newest first, with held records last', () => {
   bakery.submitRecord('sale.make', oversale, { isLate: true });
   addRejection(bakery, 'stock.adjust', {}, { reason: FORBIDDEN });

@@ -18,7 +18,7 @@ export function flagRecord(context: RuleContext, reason: FlagReason, key = ''): 
 }
 
 /** Stores `data` with the current record's first flag, since a flag can outlive the record's rows. */
-export function attachDataToFlags({ books }: RuleContext, data: unknown): void {
-  const [firstFlag] = books.listWrittenRows('reviewFlag');
+export function attachDataToFlags({ books, recordId }: RuleContext, data: unknown): void {
+  const firstFlag = books.listWrittenRows('reviewFlag').find((flag) => flag.recordId === recordId);
   if (firstFlag) books.putRow('reviewFlag', { ...firstFlag, dataJson: JSON.stringify(data) });
 }

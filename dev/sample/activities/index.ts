@@ -4,10 +4,12 @@ import { planExpenses } from './expenses';
 import { planProduction } from './production';
 import { planPurchases } from './purchases';
 import { planRetailSales } from './retailSales';
+import { planReview } from './review';
 
 export const ACTIVITIES: Record<string, Activity> = {
   purchases: planPurchases,
   production: planProduction,
   retailSales: planRetailSales,
   expenses: planExpenses,
+  review: planReview,
 };

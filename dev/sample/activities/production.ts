@@ -56,7 +56,7 @@ function startRun(context: TaskContext, scheduledRun: ScheduledRun): void {
     outletId: context.outletIds[scheduledRun.outlet],
     batches: chooseBatchCount(context, scheduledRun),
   };
-  context.submitRecord('production', 'run.start', data, getSampleRunId(context.at));
+  context.submitRecord('production', 'run.start', data, { id: getSampleRunId(context.at) });
 }
 
 export function planProduction(_day: Day, random: Chance.Chance): Task[] {

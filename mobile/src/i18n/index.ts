@@ -19,6 +19,7 @@ import override from './en/override.json';
 import production from './en/production.json';
 import recipes from './en/recipes.json';
 import refusals from './en/refusals.json';
+import review from './en/review.json';
 import sales from './en/sales.json';
 import settings from './en/settings.json';
 import stock from './en/stock.json';
@@ -40,6 +41,7 @@ const translation = {
   production,
   recipes,
   refusals,
+  review,
   sales,
   settings,
   stock,

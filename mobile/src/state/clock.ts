@@ -1,5 +1,6 @@
 // The time that screens show.
 import { MINUTE_MS, type Instant } from '@loafbook/core/calendar';
+import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import { useEffect, useState } from 'react';
 
 import { getWorkspace, workspaceStore } from './workspace';
@@ -8,7 +9,12 @@ const REFRESH_INTERVAL_MS = MINUTE_MS / 2;
 
 /** Returns the current time, corrected for a wrong device clock. Use it instead of `Date.now`. */
 export function getCurrentTime(): Instant {
-  return getWorkspace().engine.getServerTime();
+  return getWorkspace().engine.clock.getTime();
+}
+
+/** A queued record's `at` is by the device's clock. Times in rows are already corrected. */
+export function getQueuedRecordTime(record: RecordEnvelope): Instant {
+  return getWorkspace().engine.clock.correctTime(record.at);
 }
 
 /** The workspace changes with the clock offset, because the queue is then replayed. */

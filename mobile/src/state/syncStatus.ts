@@ -2,6 +2,7 @@
 import type { Books } from '@loafbook/core/books/books';
 import { sortBy } from '@loafbook/core/collections';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
+import { isOpen } from '@loafbook/core/review/entries';
 import type { Rejection } from '@loafbook/core/review/tables';
 import { createStore, useStore } from 'zustand';
 
@@ -15,18 +16,20 @@ export const syncStore = createStore(() => INITIAL_SYNC_STATE);
 export interface SyncStatus {
   isOnline: boolean;
   pendingCount: number;
-  /** The member's unsettled rejections, plus `quarantinedCount`. */
+  /** The length of `useFailedRecords`, plus `quarantinedCount`. */
   failedCount: number;
   /** Records that are kept on the device but can never be sent, such as damaged ones. */
   quarantinedCount: number;
   /** True while pulled changes cannot be saved, which usually means that the device is full. */
   isStorageFailing: boolean;
+  /** Positive when the device's clock is behind the server's, and 0 while it is right. */
+  clockOffsetMs: number;
 }
 
 function selectOwnRejections(books: Books): Rejection[] {
   const rejections = books.findRows('rejection', 'userId', selectMember(books).userId);
   return sortBy(
-    rejections.filter((rejection) => rejection.settledAt === null),
+    rejections.filter((rejection) => isOpen(rejection) && !rejection.dismissedByAuthor),
     (rejection) => rejection.createdAt
   );
 }
@@ -41,7 +44,7 @@ export function usePendingRecords(): readonly RecordEnvelope[] {
   return useStore(syncStore, (state) => state.pendingRecords);
 }
 
-/** Lists the member's records that the server rejected and nobody has settled, oldest first. */
+/** Lists the member's rejected records that are neither settled nor cleared, oldest first. */
 export function useFailedRecords(): Rejection[] {
   return useBooks(selectOwnRejections);
 }
@@ -54,5 +57,6 @@ export function useSyncStatus(): SyncStatus {
     failedCount: useFailedRecords().length + quarantinedCount,
     quarantinedCount,
     isStorageFailing: useStore(syncStore, (state) => state.failure === 'storage_failed'),
+    clockOffsetMs: useStore(syncStore, (state) => state.clockOffsetMs),
   };
 }

@@ -1,5 +1,4 @@
 // Syncs one member's replica with the server. Instances share nothing, so a device may run several.
-import type { Instant } from '@loafbook/core/calendar';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -10,6 +9,7 @@ import { Puller } from './puller';
 import { Replica, type ReplicaState, type SubmitOutcome } from './replica';
 import { RetryLoop } from './retryLoop';
 import { Sender } from './sender';
+import type { ServerClock } from './serverClock';
 
 export type FailureCode = ApiFailureCode | 'storage_failed';
 
@@ -54,8 +54,7 @@ export interface SyncEngine<Transport = SyncTransport> extends Pick<
   ): Promise<SubmitOutcome>;
   /** Whether the record is queued or was recently acknowledged. */
   isRecordSaved(recordId: string): boolean;
-  /** The device's time, corrected by the last known offset from the server's. */
-  getServerTime(): Instant;
+  clock: Pick<ServerClock, 'getTime' | 'correctTime'>;
   retryNow(): void;
   /** Resolves once the engine can no longer write to storage. */
   stop(): Promise<void>;
@@ -141,7 +140,7 @@ export async function startSyncEngine<Transport extends SyncTransport>(
       return outcome;
     },
     isRecordSaved: (recordId) => replica.isRecordSaved(recordId),
-    getServerTime: () => replica.clock.getTime(),
+    clock: replica.clock,
     retryNow,
     stop() {
       unsubscribeFromConnectivity();

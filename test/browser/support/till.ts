@@ -1,5 +1,5 @@
 // Locators and steps for the till.
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
@@ -15,6 +15,12 @@ export function getCartBar(page: Page) {
 
 export function addToCart(page: Page, productName: string, units: number) {
   return getTile(page, productName).click({ clickCount: units });
+}
+
+export async function sellLoaves(page: Page, units: number) {
+  await addToCart(page, 'Loaf', units);
+  await getButton(page, 'Exact cash').click();
+  await expect(getCartBar(page)).toContainText('Sold');
 }
 
 /** Taps one point twice, a frame apart. The page sends the second tap, so load cannot delay it. */

@@ -10,6 +10,7 @@ import { useBakery, useBooks, useFormatMoney, useToday } from '@/state/books';
 import { useOutlets } from '@/state/outlets';
 import { FactTile, Row, Screen } from '@/ui';
 
+import { ReviewLink } from '../review/ReviewLink';
 import { joinDetails } from '../shared/names';
 import { BestSellerList } from './BestSellerList';
 import { NextStepCard } from './NextStepCard';
@@ -60,6 +61,7 @@ export function DashboardScreen(): ReactElement {
         ))}
       </Row>
       <OperationTiles />
+      <ReviewLink />
       {setupProgress && <SetupChecklist progress={setupProgress} />}
       {summary.sales.products.length > 0 && <BestSellerList products={summary.sales.products} />}
     </Screen>

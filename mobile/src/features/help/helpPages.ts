@@ -17,6 +17,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   production: { icon: 'layers', permission: 'runProduction' },
   till: { icon: 'shopping-bag', permission: 'sellAtCounter' },
   expenses: { icon: 'credit-card', permission: 'readFinance' },
+  review: { icon: 'check-square', permission: 'supervise' },
   team: { icon: 'users', permission: 'manageTeam' },
   override: { icon: 'key' },
   offline: { icon: 'cloud-off' },

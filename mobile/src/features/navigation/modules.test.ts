@@ -14,7 +14,13 @@ test.each([
 test('modules that exceed five tabs move under More', () => {
   const { tabs, overflow } = splitModules('owner');
   expect(tabs.map(({ name }) => name)).toEqual(['index', 'stock', 'bake', 'till', 'more']);
-  expect(overflow.map(({ name }) => name)).toEqual(['recipes', 'expenses', 'team', 'help']);
+  expect(overflow.map(({ name }) => name)).toEqual([
+    'recipes',
+    'expenses',
+    'review',
+    'team',
+    'help',
+  ]);
 });
 
 test('a role whose modules fit the tab bar has no More tab', () => {

@@ -27,6 +27,7 @@ const MODULES: AppModule[] = [
   { name: 'till', href: '/till', icon: 'shopping-bag', permission: 'sellAtCounter' },
   { name: 'recipes', href: '/recipes', icon: 'book-open', permission: 'readRecipes' },
   { name: 'expenses', href: '/expenses', icon: 'credit-card', permission: 'readFinance' },
+  { name: 'review', href: '/review', icon: 'check-square', permission: 'supervise' },
   { name: 'team', href: '/team', icon: 'users', permission: 'manageTeam' },
   HELP_MODULE,
 ];

@@ -1,5 +1,4 @@
 // The member's rejected records, then those that are waiting to be sent.
-import type { Rejection } from '@loafbook/core/review/tables';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,23 +6,18 @@ import { retryNow } from '@/state/session';
 import { useFailedRecords, usePendingRecords, useSyncStatus } from '@/state/syncStatus';
 import { Button, EmptyState, Notice, Sheet, showToast, VirtualList } from '@/ui';
 
-import { type QueueEntry, QueueRow } from './QueueRow';
+import { ClockNotice } from './ClockNotice';
+import { PendingRow } from './PendingRow';
+import { RejectionRow } from './RejectionRow';
 import { useSyncSummary } from './useSyncSummary';
-
-function toQueueEntry({ id, recordType, dataJson, createdAt, reason }: Rejection): QueueEntry {
-  return { id, type: recordType, data: JSON.parse(dataJson), at: createdAt, reason };
-}
 
 export function QueueSheet(): ReactElement {
   const { t } = useTranslation();
   const { message, status } = useSyncSummary();
-  const { quarantinedCount } = useSyncStatus();
+  const { quarantinedCount, clockOffsetMs } = useSyncStatus();
   const rejections = useFailedRecords();
   const pendingRecords = usePendingRecords();
-  const entries = useMemo<QueueEntry[]>(
-    () => [...rejections.map(toQueueEntry), ...pendingRecords],
-    [rejections, pendingRecords]
-  );
+  const entries = useMemo(() => [...rejections, ...pendingRecords], [rejections, pendingRecords]);
   const isSynced = status === 'success';
 
   function sendQueue(): void {
@@ -44,11 +38,14 @@ export function QueueSheet(): ReactElement {
       <VirtualList
         items={entries}
         getKey={(entry) => entry.id}
-        renderRow={(entry) => <QueueRow entry={entry} />}
+        renderRow={(entry) =>
+          'reason' in entry ? <RejectionRow rejection={entry} /> : <PendingRow record={entry} />
+        }
         header={
           !isSynced && (
             <>
-              <Notice status={status} message={message} />
+              {status !== 'warning' && <Notice status={status} message={message} />}
+              {clockOffsetMs !== 0 && <ClockNotice offsetMs={clockOffsetMs} />}
               {quarantinedCount > 0 && (
                 <Notice
                   status="warning"

@@ -7,8 +7,13 @@ import { StatusCapsule } from '@/ui';
 import { useSyncSummary } from './useSyncSummary';
 
 export function SyncCapsule(): ReactElement {
-  const { message, ...appearance } = useSyncSummary();
+  const { message, shortMessage, ...appearance } = useSyncSummary();
   return (
-    <StatusCapsule {...appearance} label={message} onPress={() => router.navigate('/queue')} />
+    <StatusCapsule
+      {...appearance}
+      label={shortMessage}
+      aria-label={message}
+      onPress={() => router.navigate('/queue')}
+    />
   );
 }

@@ -8,6 +8,7 @@ const IDLE = {
   failedCount: 0,
   quarantinedCount: 0,
   isStorageFailing: false,
+  clockOffsetMs: 0,
 };
 const SENDING = { ...IDLE, pendingCount: 1 };
 const OFFLINE = { ...IDLE, isOnline: false };

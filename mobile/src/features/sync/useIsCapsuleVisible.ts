@@ -1,4 +1,4 @@
-// The capsule moves the screen beneath it, so it appears and disappears as rarely as it can.
+// Keeps the capsule from flickering with every sale.
 import { useEffect, useState } from 'react';
 
 import type { SyncStatus } from '@/state/syncStatus';
@@ -9,7 +9,11 @@ export const SHOW_DELAY_MS = 3000;
 export const HIDE_DELAY_MS = 10_000;
 
 export function useIsCapsuleVisible(status: SyncStatus): boolean {
-  const hasProblem = !status.isOnline || status.failedCount > 0 || status.isStorageFailing;
+  const hasProblem =
+    !status.isOnline ||
+    status.failedCount > 0 ||
+    status.isStorageFailing ||
+    status.clockOffsetMs !== 0;
   const isActive = hasProblem || status.pendingCount > 0;
   const [isVisible, setIsVisible] = useState(hasProblem);
   if (hasProblem && !isVisible) setIsVisible(true);

@@ -4,28 +4,41 @@ import { useTranslation } from 'react-i18next';
 import { usePendingRecords, useSyncStatus } from '@/state/syncStatus';
 import type { IconName, Status } from '@/ui';
 
+import { joinDetails } from '../shared/names';
+
 export interface SyncSummary {
   message: string;
+  /** Fits one line of a small phone, with the most urgent part first. */
+  shortMessage: string;
   status: Status;
   icon?: IconName;
 }
 
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation();
-  const { isOnline, pendingCount, failedCount, isStorageFailing } = useSyncStatus();
+  const { isOnline, pendingCount, failedCount, isStorageFailing, clockOffsetMs } = useSyncStatus();
   const isOnlySales = usePendingRecords().every((record) => record.type === 'sale.make');
   const records = t(isOnlySales ? 'sync.saleCount' : 'sync.recordCount', { count: pendingCount });
-  const message = [
-    !isOnline && t('sync.offline'),
-    !isOnline && pendingCount === 0 && t('sync.keepWorking'),
-    pendingCount > 0 && t(isOnline ? 'sync.sending' : 'sync.sendsLater', { records }),
-    failedCount > 0 && t('sync.failed', { count: failedCount }),
-    isStorageFailing && t('sync.storageFailing'),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const hasPending = pendingCount > 0;
+  const isClockWrong = clockOffsetMs !== 0;
 
-  if (!message) return { message: t('sync.allSent'), status: 'success' };
-  if (failedCount > 0 || isStorageFailing) return { message, status: 'error' };
-  return { message, status: 'info', icon: isOnline ? 'upload-cloud' : 'cloud-off' };
+  function listParts(length: 'long' | 'short'): string[] {
+    return [
+      isStorageFailing && t(`sync.${length}.storageFailing`),
+      failedCount > 0 && t(`sync.${length}.failed`, { count: failedCount }),
+      !isOnline && !hasPending && t(`sync.${length}.offline`),
+      hasPending && t(`sync.${length}.${isOnline ? 'sending' : 'sendsLater'}`, { records }),
+      isClockWrong && t(`sync.${length}.wrongClock`),
+    ].filter((part) => part !== false);
+  }
+
+  const sentences = listParts('long');
+  const message = sentences.join(' ') || t('sync.allSent');
+  const shortMessage = sentences.length > 1 ? joinDetails(...listParts('short')) : message;
+  const messages = { message, shortMessage };
+
+  if (sentences.length === 0) return { ...messages, status: 'success' };
+  if (failedCount > 0 || isStorageFailing) return { ...messages, status: 'error' };
+  if (isClockWrong) return { ...messages, status: 'warning', icon: 'clock' };
+  return { ...messages, status: 'info', icon: isOnline ? 'upload-cloud' : 'cloud-off' };
 }

@@ -79,11 +79,18 @@ export function Screen({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
   page: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   main: { flex: 1 },
   constrained: { maxWidth: layout.contentMaxWidth },
-  banner: { paddingTop: spacing.sm, paddingHorizontal: layout.gutter },
+  // The height is reserved, so that a banner never moves content under a finger. Its touch target
+  // overlaps the header's top padding.
+  banner: {
+    height: sizes.target,
+    marginBottom: -spacing.md,
+    paddingHorizontal: layout.gutter,
+    zIndex: 1,
+  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: layout.gutter,

@@ -3,6 +3,7 @@ import offline from './offline.json';
 import override from './override.json';
 import production from './production.json';
 import recipes from './recipes.json';
+import review from './review.json';
 import start from './start.json';
 import stock from './stock.json';
 import team from './team.json';
@@ -14,6 +15,7 @@ export const helpPages = {
   override,
   production,
   recipes,
+  review,
   start,
   stock,
   team,

@@ -1,0 +1,1 @@
+export { ReviewEntrySheet as default } from '@/features/review/ReviewEntrySheet';

@@ -1,0 +1,82 @@
+// Words why a record is in Review, for the Manager who reads it.
+import type { Books } from '@loafbook/core/books/books';
+import { formatMoney } from '@loafbook/core/money';
+import type { ReviewEntry } from '@loafbook/core/review/entries';
+import type { FlagReason, Rejection } from '@loafbook/core/review/tables';
+
+import { i18next } from '@/i18n';
+import { selectBakery } from '@/state/books';
+import { getRefusalMessage } from '@/state/failureMessages';
+
+import { formatItemQuantity, getRowName, getUserName } from '../shared/names';
+import { describeUnits } from '../sync/recordDetails/lines';
+
+const { t } = i18next;
+
+type FlagReasons = { [Reason in FlagReason as Reason['code']]: Reason };
+type FlagCode = keyof FlagReasons;
+
+function describeShortStock(
+  { code, itemId, outletId, qty }: FlagReasons['shortfall' | 'oversold'],
+  books: Books
+): string {
+  return t(`review.flags.${code}`, {
+    item: getRowName(books, 'item', itemId),
+    outlet: getRowName(books, 'outlet', outletId),
+    quantity: formatItemQuantity(books, itemId, qty),
+  });
+}
+
+const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Books) => string } = {
+  override: ({ reason, approvedBy }, books) =>
+    t('review.flags.override', { name: getUserName(books, approvedBy), reason }),
+  former_access: ({ role, outletId }, books) =>
+    t('review.flags.former_access', {
+      role: t(`account.roles.${role}`),
+      outlet: outletId ? getRowName(books, 'outlet', outletId) : t('review.flags.anyOutlet'),
+    }),
+  shortfall: describeShortStock,
+  oversold: describeShortStock,
+  unlisted_price: ({ itemId, unitPrice }, books) =>
+    t('review.flags.unlisted_price', {
+      item: getRowName(books, 'item', itemId),
+      price: formatMoney(unitPrice, selectBakery(books).currency),
+    }),
+  conflicting_pack: ({ outputs }, books) =>
+    t('review.flags.conflicting_pack', { counts: describeUnits(books, outputs) }),
+};
+
+function describeFlag<Code extends FlagCode>(
+  books: Books,
+  code: Code,
+  reason: FlagReasons[Code]
+): string {
+  // A newer server may send a code that this version lacks.
+  return code in FLAG_WORDING ? FLAG_WORDING[code](reason, books) : t('review.flags.unknown');
+}
+
+/** The usual wording of a refusal about access speaks to the record's author. */
+function describeRejection(books: Books, { reason, userId }: Rejection): string {
+  const name = getUserName(books, userId);
+  switch (reason.code) {
+    case 'member_deactivated':
+      return t('review.refusals.member_deactivated', { name });
+    case 'forbidden':
+      return t('review.refusals.forbidden', { name, role: t(`account.roles.${reason.role}`) });
+    case 'wrong_outlet':
+      return t('review.refusals.wrong_outlet', {
+        name,
+        outlet: getRowName(books, 'outlet', reason.outletId),
+      });
+    default:
+      return t('review.refusals.other', {
+        name,
+        message: getRefusalMessage(reason, books, selectBakery(books).currency),
+      });
+  }
+}
+
+export function describeReasons(books: Books, { rejection, flags }: ReviewEntry): string[] {
+  const flagReasons = flags.map(({ reason }) => describeFlag(books, reason.code, reason));
+  return rejection ? [describeRejection(books, rejection), ...flagReasons] : flagReasons;
+}

@@ -1,0 +1,25 @@
+// Lines that the records of several modules have.
+import type { Books } from '@loafbook/core/books/books';
+import { formatDecimal } from '@loafbook/core/decimal';
+
+import { i18next } from '@/i18n';
+
+import { getRowName } from '../../shared/names';
+import type { RecordLine } from './types';
+
+/** "3 × Loaf, 2 × Bun". */
+export function describeUnits(books: Books, lines: { itemId: string; units: number }[]): string {
+  return lines
+    .map(({ itemId, units }) => `${formatDecimal(units)} × ${getRowName(books, 'item', itemId)}`)
+    .join(', ');
+}
+
+export function createOutletLine(books: Books, outletId: string | null | undefined): RecordLine {
+  const detail = outletId && getRowName(books, 'outlet', outletId);
+  return { label: i18next.t('sync.fields.outlet'), detail };
+}
+
+/** Drops the lines of optional fields that the record leaves out. */
+export function omitEmptyLines(lines: RecordLine[]): RecordLine[] {
+  return lines.filter(({ detail, amount }) => detail || typeof amount === 'number');
+}

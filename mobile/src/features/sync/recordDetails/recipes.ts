@@ -1,0 +1,21 @@
+import { i18next } from '@/i18n';
+
+import { formatItemQuantity, getRowName } from '../../shared/names';
+import { describeUnits } from './lines';
+import type { DetailBuilders } from './types';
+
+export const recipeDetails = {
+  'recipe.save': ({ name, lines, outputs }, books) => {
+    const products = outputs.map(({ itemId, expectedUnits }) => ({ itemId, units: expectedUnits }));
+    return {
+      subtitle: name,
+      lines: [
+        ...lines.map(({ itemId, qty }) => ({
+          label: getRowName(books, 'item', itemId),
+          detail: formatItemQuantity(books, itemId, qty),
+        })),
+        { label: i18next.t('sync.fields.outputs'), detail: describeUnits(books, products) },
+      ],
+    };
+  },
+} satisfies Partial<DetailBuilders>;

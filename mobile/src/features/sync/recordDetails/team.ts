@@ -1,0 +1,22 @@
+import { i18next } from '@/i18n';
+
+import { getRowName, joinDetails } from '../../shared/names';
+import type { DetailBuilders } from './types';
+
+const { t } = i18next;
+
+export const teamDetails = {
+  'outlet.save': ({ name }) => ({ subtitle: name }),
+  'bakery.update': ({ name, address, phone, currency, timeZone }) => ({
+    subtitle: joinDetails(name, address, phone, currency, timeZone),
+  }),
+  'member.update': ({ memberId, role, outletId, active }, books) => ({
+    subtitle: joinDetails(
+      getRowName(books, 'member', memberId),
+      role && t(`account.roles.${role}`),
+      outletId && getRowName(books, 'outlet', outletId),
+      active !== undefined && t(active ? 'sync.fields.reactivation' : 'sync.fields.deactivation')
+    ),
+  }),
+  'member.rename': ({ name }) => ({ subtitle: name }),
+} satisfies Partial<DetailBuilders>;
