@@ -89,7 +89,7 @@ test.describe('a run beyond stock', () => {
   test.beforeEach(({ bakery }) => saveDoughRecipe(bakery));
 
   test('starts with the PIN of the chosen Manager', async ({ bakery, openAsRole, server }) => {
-    await inviteMember(server, bakery.owner, 'manager');
+    await inviteMember(server, bakery.owner, 'manager', { memberName: 'Bisi' });
     await bakery.owner.post('/auth/pin', { pin: PIN });
     const page = await openAsRole('production', { path, viewport: WIDE_VIEWPORT });
     await expect(page.getByText('Flour is 25 kg short.')).toBeVisible();
