@@ -1,13 +1,14 @@
-// The root layout: fonts, theme, the session gate and the hosts for toasts and confirmations.
+// The root layout: fonts, theme, the device lock and the session gate.
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { DeviceLock } from '@/features/account/lock/DeviceLock';
 import { SessionGate } from '@/features/account/SessionGate';
 import { RootStack } from '@/features/navigation/RootStack';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { usePreferences } from '@/state/preferences';
-import { ConfirmHost, ThemeProvider, ToastHost } from '@/ui';
+import { ThemeProvider } from '@/ui';
 
 export { CrashScreen as ErrorBoundary } from '@/ui';
 
@@ -28,11 +29,11 @@ export default function RootLayout(): ReactElement | null {
   return (
     <GestureHandlerRootView>
       <ThemeProvider preferences={preferences}>
-        <SessionGate>
-          <RootStack />
-        </SessionGate>
-        <ConfirmHost />
-        <ToastHost />
+        <DeviceLock>
+          <SessionGate>
+            <RootStack />
+          </SessionGate>
+        </DeviceLock>
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -130,6 +130,18 @@ export function describeSignIn(getServer: GetServer) {
     await expect(second.client.get('/memberships')).resolves.toEqual({ memberships: [] });
   });
 
+  it('lets a token do nothing but push after a push-only sign-out', async () => {
+    const { owner, outletId } = await createBakery(getServer());
+    await owner.post('/auth/sign-out', { pushOnly: true });
+    const record = owner.createRecord('outlet.save', { outletId, name: 'Shop', kind: 'store' });
+
+    expect(await owner.pushRecords([record])).toMatchObject([{ status: 'accepted' }]);
+    for (const path of ['/sync', '/memberships', '/reports/stock']) {
+      await expect(owner.get(path)).rejects.toMatchObject(INVALID_TOKEN);
+    }
+    await expect(owner.post('/auth/pin', { pin: '1357' })).rejects.toMatchObject(INVALID_TOKEN);
+  });
+
   it('expires a token thirty days after its last use', async () => {
     const [used, unused] = [await signIn(getServer()), await signIn(getServer())];
     getServer().clock.advanceTime(20 * DAY_MS);

@@ -1,12 +1,11 @@
 // The session against the real server and PostgreSQL.
-import { hashText } from '@loafbook/server/hashText';
 import { z } from 'zod';
 
 import { getBooks, selectMember } from '@/state/books';
 import { defineMemberValue, getMemberValue, updateMemberValue } from '@/state/memberValues';
 import { submitRecord } from '@/state/records';
 import * as session from '@/state/session';
-import { sessionStore, type SessionStatus } from '@/state/sessionStore';
+import { sessionStore } from '@/state/sessionStore';
 import { syncStore } from '@/state/syncStatus';
 
 import { createBakery, generateEmail, inviteMember, signIn } from '../../dev/api/accounts';
@@ -15,54 +14,17 @@ import { updateMember } from '../support/stockedBakery';
 import { fromNaira } from '../support/testBakery';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { createServerBakery, type ServerBakery } from './serverBakery';
-import { TestEnvironment } from './testEnvironment';
+import { getStatus, TestApp, waitForStatus } from './testApp';
 import { TestNetwork, waitUntil } from './testNetwork';
 
 const NEW_BAKERY = { name: 'Corner Loaf', outletName: 'Kitchen' };
 
 let server: TestServer;
 let bakery: ServerBakery;
-let environment: TestEnvironment;
-let network: TestNetwork;
-let setTabActive: (isActive: boolean) => void;
+let app: TestApp;
 
-const getStatus = () => sessionStore.getState().status;
-const waitForStatus = (status: SessionStatus) => waitUntil(() => getStatus() === status);
-const getStoredToken = () =>
-  JSON.parse([...environment.storage.getNamespace('secrets').values()][0] ?? '{}').token;
+const getStoredToken = () => app.listStoredTokens()[0];
 const submitSale = (units: number) => submitRecord('sale.make', bakery.buildSale(units));
-
-async function launchApp() {
-  session.startSession({
-    ...environment,
-    secrets: environment.storage.secrets,
-    hashText: async (text) => hashText(text),
-    createApi: network.createApi,
-    requestTabLock(onChange) {
-      setTabActive = onChange;
-      onChange(true);
-      return { takeOver: () => onChange(true) };
-    },
-  });
-  await waitUntil(() => getStatus() !== 'starting');
-}
-
-/** Losing the tab lock stops the engine, as closing the app does. */
-async function deactivateTab() {
-  setTabActive(false);
-  await waitForStatus('otherTabActive');
-}
-
-async function relaunchApp() {
-  await deactivateTab();
-  await launchApp();
-}
-
-async function signInAs(email: string, expectedStatus: SessionStatus = 'ready') {
-  await session.requestSignInCode(email);
-  await session.verifySignInCode(email, server.mailCatcher.findSignInCode(email)!);
-  await waitForStatus(expectedStatus);
-}
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -70,11 +32,10 @@ beforeAll(async () => {
 afterAll(() => server.close());
 beforeEach(async () => {
   bakery = await createServerBakery(server);
-  environment = new TestEnvironment();
-  network = new TestNetwork(server.url);
-  await launchApp();
+  app = new TestApp(server);
+  await app.launch();
 });
-afterEach(deactivateTab);
+afterEach(() => app.deactivateTab());
 
 test('a wrong sign-in code is explained', async () => {
   const result = await session.verifySignInCode(generateEmail(), '000000');
@@ -85,7 +46,7 @@ test('a wrong sign-in code is explained', async () => {
 test('an account in two bakeries chooses one', async () => {
   const { email } = bakery.owner.identity;
   const { bakeryId, memberId } = await createBakery(server, { email });
-  await signInAs(email, 'needsBakery');
+  await app.signIn(email, 'needsBakery');
 
   await session.chooseBakery(bakeryId);
   await waitForStatus('ready');
@@ -94,13 +55,13 @@ test('an account in two bakeries chooses one', async () => {
 });
 
 test('a storage failure at launch can be retried', async () => {
-  await deactivateTab();
-  environment = new TestEnvironment();
-  environment.storage.failAfterWrites(0);
-  await launchApp();
+  await app.deactivateTab();
+  app = new TestApp(server);
+  app.storage.failAfterWrites(0);
+  await app.launch();
   expect(getStatus()).toBe('storageFailed');
 
-  environment.storage.allowWrites();
+  app.storage.allowWrites();
   session.retryNow();
   await waitForStatus('signedOut');
 });
@@ -110,14 +71,14 @@ describe.each([
   ['after a lost response', true],
 ])('a new account, %s', (_description, isResponseLost) => {
   let email: string;
-  beforeEach(() => signInAs((email = generateEmail()), 'needsBakery'));
+  beforeEach(() => app.signIn((email = generateEmail()), 'needsBakery'));
 
   async function runAction(
     method: 'createBakery' | 'redeemInvite',
     action: () => Promise<unknown>
   ) {
     if (isResponseLost) {
-      network.loseNextResponseOf = method;
+      app.network.loseNextResponseOf = method;
       expect(await action()).toMatchObject({ code: 'unreachable' });
     }
     expect(await action()).toEqual({ ok: true });
@@ -143,20 +104,21 @@ describe('a cashier with four unsent sales worth ₦9,000', () => {
 
   beforeEach(async () => {
     cashier = (await inviteMember(server, bakery.owner, 'cashier')).identity;
-    await signInAs(cashier.email);
-    network.isReachable = false;
+    await app.signIn(cashier.email);
+    app.network.isReachable = false;
     for (const units of [1, 2, 3, 3]) await submitSale(units);
   });
 
-  async function expectSalesToArriveAfterSignIn() {
-    await signInAs(cashier.email);
-    await waitUntil(() => syncStore.getState().pendingRecords.length === 0);
+  const getQueueLength = () =>
+    sessionStore.getState().backgroundQueues[cashier.memberId]?.recordCount;
+
+  async function expectSalesOnServer() {
     const sales = (await bakery.fetchBooks()).findRows('sale', 'userId', cashier.userId);
     expect(sales.reduce((sum, sale) => sum + sale.total, 0)).toBe(fromNaira(9000));
   }
 
   test('reopens the app from the cache while the server is unreachable', async () => {
-    await relaunchApp();
+    await app.relaunch();
     await waitUntil(() => !syncStore.getState().isOnline);
 
     expect(getStatus()).toBe('ready');
@@ -166,22 +128,34 @@ describe('a cashier with four unsent sales worth ₦9,000', () => {
 
   test('returns to sign-in on a refused token and then sends them', async () => {
     await new TestNetwork(server.url).createApi({ token: getStoredToken() }).revokeToken();
-    network.isReachable = true;
+    app.network.isReachable = true;
     await waitForStatus('signedOut');
     expect(sessionStore.getState().notice).toContain('Sign in again');
 
-    await relaunchApp();
-    await expectSalesToArriveAfterSignIn();
+    await app.relaunch();
+    await waitUntil(() => getQueueLength() === 4);
+    await app.signIn(cashier.email);
+    await waitUntil(() => syncStore.getState().pendingRecords.length === 0);
+    await expectSalesOnServer();
+  });
+
+  test('sends them after an offline sign-out and a relaunch, then forgets the token', async () => {
+    await session.signOut();
+    await app.relaunch();
+    app.network.isReachable = true;
+    await waitUntil(() => getStoredToken() === undefined && getQueueLength() === 0);
+
+    await expectSalesOnServer();
   });
 
   test('keeps them apart from the next member to sign in', async () => {
     await session.signOut();
-    network.isReachable = true;
-    await signInAs(bakery.owner.identity.email);
+    app.network.isReachable = true;
+    await app.signIn(bakery.owner.identity.email);
     expect(syncStore.getState().pendingRecords).toEqual([]);
 
-    await session.signOut();
-    await expectSalesToArriveAfterSignIn();
+    await waitUntil(() => getQueueLength() === 0);
+    await expectSalesOnServer();
   });
 });
 
@@ -190,7 +164,7 @@ describe('a signed-in manager', () => {
 
   beforeEach(async () => {
     manager = await inviteMember(server, bakery.owner, 'manager');
-    await signInAs(manager.identity.email);
+    await app.signIn(manager.identity.email);
   });
 
   test('loses the ingredients on becoming a cashier', async () => {
@@ -205,12 +179,12 @@ describe('a signed-in manager', () => {
     await waitForStatus('needsBakery');
 
     expect(sessionStore.getState().notice).toContain('no longer have access');
-    expect(environment.storage.getNamespace(`cache-${manager.identity.memberId}`).size).toBe(0);
+    expect(app.storage.getNamespace(`cache-${manager.identity.memberId}`).size).toBe(0);
   });
 });
 
 describe('a signed-in owner', () => {
-  beforeEach(() => signInAs(bakery.owner.identity.email));
+  beforeEach(() => app.signIn(bakery.owner.identity.email));
 
   test('gets a refusal in words', async () => {
     expect(await submitSale(51)).toMatchObject({
@@ -219,7 +193,7 @@ describe('a signed-in owner', () => {
   });
 
   test('revokes the token by signing out', async () => {
-    const api = network.createApi({ token: getStoredToken() });
+    const api = app.network.createApi({ token: getStoredToken() });
     await session.signOut();
 
     await waitUntil(() => getStoredToken() === undefined);
@@ -234,9 +208,7 @@ describe('a signed-in owner', () => {
   test('leaves no cached rows in storage after signing out', async () => {
     await session.signOut();
 
-    expect(environment.storage.getNamespace(`cache-${bakery.owner.identity.memberId}`).size).toBe(
-      0
-    );
+    expect(app.storage.getNamespace(`cache-${bakery.owner.identity.memberId}`).size).toBe(0);
   });
 
   test('can still be read by unmounting screens after signing out', async () => {
@@ -246,7 +218,7 @@ describe('a signed-in owner', () => {
   });
 
   test('saves records only in the active tab', async () => {
-    await deactivateTab();
+    await app.deactivateTab();
     expect(await submitSale(1)).toMatchObject({ ok: false });
 
     session.takeOverTab();
@@ -257,14 +229,14 @@ describe('a signed-in owner', () => {
   test('keeps a member value across a relaunch', async () => {
     const countValue = defineMemberValue('count', z.number(), 0);
     updateMemberValue(countValue, (count) => count + 2);
-    await relaunchApp();
+    await app.relaunch();
 
     expect(getMemberValue(countValue)).toBe(2);
   });
 
   test('gets the default for a member value whose schema has changed', async () => {
     updateMemberValue(defineMemberValue('note', z.number(), 0), () => 2);
-    await relaunchApp();
+    await app.relaunch();
 
     expect(getMemberValue(defineMemberValue('note', z.string(), 'none'))).toBe('none');
   });

@@ -1,9 +1,7 @@
-import { toInstant } from '@loafbook/core/calendar';
-
 import type { SyncTransport } from './api';
 import type { SyncEnvironment, SyncIdentity } from './environment';
 import { clearCache, loadQueue } from './memberStorage';
-import { selectBatch } from './sender';
+import { selectBatch, Sender } from './sender';
 
 /**
  * Sends the queue of a member who can no longer pull. The push response dequeues each record, which
@@ -17,13 +15,14 @@ export async function drainQueue(
 ): Promise<void> {
   await clearCache(environment, memberId);
   const queue = await loadQueue(environment, memberId);
+  const source = {
+    listPendingRecords: () => queue.listRecords(),
+    quarantineRecord: (recordId: string) => queue.quarantineRecord(recordId),
+  };
+  const sender = new Sender(source, transport, environment.getTime);
   while (queue.listRecords().length > 0 && !signal.aborted) {
     const records = selectBatch(queue.listRecords());
-    const sentAt = toInstant(environment.getTime());
-    const { results } = await transport.pushRecords({ sentAt, records }, signal);
-    for (const { id, code } of results) {
-      if (id && code === 'id_conflict') await queue.quarantineRecord(id);
-    }
+    await sender.runAttempt(signal);
     queue.acknowledgeRecords(new Set(records.map(({ id }) => id)));
     await queue.flush();
   }

@@ -12,12 +12,12 @@ import { Mutex } from 'async-mutex';
 
 import type { SyncEnvironment, SyncIdentity } from './environment';
 import { LocalBooks, type BooksView } from './localBooks';
+import { loadQueue, openCache } from './memberStorage';
 import type { Page } from './page';
 import { advanceReceiptSeries, formatReceiptNumber, type ReceiptSeries } from './receiptSeries';
-import { calculateFingerprint, RecordQueue } from './recordQueue';
-import { RowCache } from './rowCache';
+import { calculateFingerprint, type RecordQueue } from './recordQueue';
+import type { RowCache } from './rowCache';
 import { ServerClock } from './serverClock';
-import { openStoredValues } from './storedValues';
 
 /** A queue up to this length is replayed after every page. */
 const SHORT_QUEUE_LENGTH = 50;
@@ -72,13 +72,9 @@ export class Replica {
     identity: SyncIdentity,
     onChange: (state: ReplicaState) => void
   ): Promise<Replica> {
-    const [queueValues, cacheValues] = await Promise.all([
-      openStoredValues(environment, `queue-${identity.memberId}`),
-      openStoredValues(environment, `cache-${identity.memberId}`),
-    ]);
-    const cache = new RowCache(cacheValues, environment.createId);
+    const cache = await openCache(environment, identity.memberId);
     const [queue, content, clock] = await Promise.all([
-      RecordQueue.load(queueValues, environment.createId),
+      loadQueue(environment, identity.memberId),
       cache.load(),
       ServerClock.load(environment),
     ]);
@@ -166,11 +162,6 @@ export class Replica {
   async close(): Promise<void> {
     await this.booksMutex.runExclusive(() => (this.isClosed = true));
     await this.cacheMutex.waitForUnlock();
-  }
-
-  /** Removes the cached rows of a closed replica. The queue stays. */
-  clearCache(): Promise<void> {
-    return this.cache.clear();
   }
 
   private async saveRecord(record: RecordEnvelope, series: ReceiptSeries): Promise<SubmitOutcome> {

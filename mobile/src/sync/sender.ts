@@ -33,7 +33,7 @@ export class Sender implements RetryTask {
   private sentRecords = new WeakSet<RecordEnvelope>();
 
   constructor(
-    private readonly replica: Replica,
+    private readonly replica: Pick<Replica, 'listPendingRecords' | 'quarantineRecord'>,
     private readonly transport: SyncTransport,
     private readonly getTime: () => number
   ) {}

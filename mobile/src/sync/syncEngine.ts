@@ -58,8 +58,6 @@ export interface SyncEngine<Transport = SyncTransport> extends Pick<
   retryNow(): void;
   /** Resolves once the engine can no longer write to storage. */
   stop(): Promise<void>;
-  /** Removes the cached rows of a stopped engine. The queue stays. */
-  clearCache(): Promise<void>;
 }
 
 /** Storage is the only I/O besides the API, so it accounts for every other error. */
@@ -147,6 +145,5 @@ export async function startSyncEngine<Transport extends SyncTransport>(
       for (const loop of loops) loop.stop();
       return replica.close();
     },
-    clearCache: () => replica.clearCache(),
   };
 }

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormTextField, Row } from '@/ui';
+import { Button, FormTextField, Notice, Row } from '@/ui';
 
 import { PageHeading } from './PageHeading';
 import type { SignIn } from './useSignIn';
@@ -33,6 +33,9 @@ export function CodeForm({ signIn }: { signIn: SignIn }): ReactElement {
         title={t('account.code.title')}
         message={t('account.code.message', { email, length: SIGN_IN_CODE_LENGTH })}
       />
+      {signIn.isCodeResent && pendingRequest !== 'requestCode' && (
+        <Notice status="success" message={t('account.code.resent')} />
+      )}
       <FormTextField
         form={form}
         name="code"

@@ -1,7 +1,7 @@
 // Creates a bakery and its first outlet, with the signed-in account as Owner.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createBakeryRequestSchema } from '@loafbook/core/team/accounts';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,13 +10,18 @@ import { Button, FormTextField, Notice } from '@/ui';
 
 import { getNameError } from './getNameError';
 
-export function CreateBakeryForm(): ReactElement {
+export function CreateBakeryForm({
+  onDirtyChange,
+}: {
+  onDirtyChange?: (isDirty: boolean) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(createBakeryRequestSchema, { error: getNameError }),
     defaultValues: { name: '', outletName: '', memberName: '' },
   });
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
   const submitForm = form.handleSubmit(async (request) => {
     const result = await createBakery(request);
     if (!result.ok) form.setError('root', { message: result.message });

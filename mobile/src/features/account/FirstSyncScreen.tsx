@@ -2,10 +2,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { retryNow, signOut, useSession } from '@/state/session';
-import { Button, EmptyState, Notice, Row, Spinner, Text } from '@/ui';
+import { retryNow, useSession } from '@/state/session';
+import { EmptyState, Notice, Row, Spinner, Text } from '@/ui';
 
 import { AccountPage } from './AccountPage';
+import { ExitButtons } from './ExitButtons';
 
 export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function FirstSyncScreen(): ReactElement {
           </Text>
         </Row>
       )}
-      <Button label={t('account.signOut.action')} variant="dashed" size="small" onPress={signOut} />
+      <ExitButtons />
     </AccountPage>
   );
 }

@@ -1,7 +1,7 @@
 // Joins a bakery with an invite code.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { redeemInviteRequestSchema } from '@loafbook/core/team/accounts';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,13 +10,18 @@ import { Button, FormTextField } from '@/ui';
 
 import { getNameError } from './getNameError';
 
-export function JoinBakeryForm(): ReactElement {
+export function JoinBakeryForm({
+  onDirtyChange,
+}: {
+  onDirtyChange?: (isDirty: boolean) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(redeemInviteRequestSchema, { error: getNameError }),
     defaultValues: { code: '', memberName: '' },
   });
-  const { isSubmitting } = form.formState;
+  const { isDirty, isSubmitting } = form.formState;
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
   const submitForm = form.handleSubmit(async (request) => {
     const result = await redeemInvite(request);
     if (!result.ok) form.setError('code', { message: result.message });

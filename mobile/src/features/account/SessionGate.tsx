@@ -9,15 +9,17 @@ import { EmptyState, Spinner } from '@/ui';
 import { AccountPage } from './AccountPage';
 import { BakerySetupScreen } from './BakerySetupScreen';
 import { FirstSyncScreen } from './FirstSyncScreen';
+import { MemberScope } from './MemberScope';
+import { RequiredPinScreen } from './pin/RequiredPinScreen';
 import { SignInScreen } from './SignInScreen';
 
 export function SessionGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
-  const { status } = useSession();
+  const { status, activePerson } = useSession();
 
   switch (status) {
     case 'ready':
-      return children;
+      return <MemberScope key={activePerson?.membership?.memberId}>{children}</MemberScope>;
     case 'signedOut':
       return <SignInScreen />;
     case 'needsBakery':
@@ -25,6 +27,7 @@ export function SessionGate({ children }: PropsWithChildren): ReactNode {
     case 'firstSync':
       return <FirstSyncScreen />;
     case 'needsPin':
+      return <RequiredPinScreen />;
     case 'starting':
       return (
         <AccountPage>

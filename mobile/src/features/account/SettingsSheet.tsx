@@ -5,21 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useBakery, useMember, usePermission } from '@/state/books';
 import { setPreferences, usePreferences } from '@/state/preferences';
-import { signOut, useSession } from '@/state/session';
-import { usePendingRecords } from '@/state/syncStatus';
-import {
-  Button,
-  ListCard,
-  ListRow,
-  requestConfirmation,
-  SectionLabel,
-  Segments,
-  Sheet,
-  Toggle,
-} from '@/ui';
+import { ListCard, ListRow, SectionLabel, Segments, Sheet, Toggle } from '@/ui';
 
 import { joinDetails } from '../shared/names';
-import { MembershipList } from './MembershipList';
+import { AccountSettings } from './AccountSettings';
 
 const APPEARANCES = [
   { value: 'light', icon: 'sun' },
@@ -34,23 +23,6 @@ export function SettingsSheet(): ReactElement {
   const preferences = usePreferences();
   const member = useMember();
   const bakery = useBakery();
-  const otherMemberships = (useSession().activePerson?.memberships ?? []).filter(
-    ({ bakeryId }) => bakeryId !== bakery.id
-  );
-  const pendingCount = usePendingRecords().length;
-
-  async function requestSignOut(): Promise<void> {
-    const isConfirmed =
-      pendingCount === 0 ||
-      (await requestConfirmation({
-        title: t('account.signOut.unsentTitle', { count: pendingCount }),
-        message: t('account.signOut.unsentMessage', { count: pendingCount }),
-        confirmLabel: t('account.signOut.confirm'),
-        cancelLabel: t('account.signOut.cancel'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) await signOut();
-  }
 
   return (
     <Sheet title={t('account.settings.title')} overline={bakery.name}>
@@ -93,19 +65,8 @@ export function SettingsSheet(): ReactElement {
           />
         ))}
       </ListCard>
-      {otherMemberships.length > 0 && (
-        <>
-          <SectionLabel>{t('account.settings.switchBakery')}</SectionLabel>
-          <MembershipList memberships={otherMemberships} />
-        </>
-      )}
       <SectionLabel>{t('account.settings.account')}</SectionLabel>
-      <Button
-        label={t('account.signOut.action')}
-        icon="log-out"
-        variant="secondary"
-        onPress={requestSignOut}
-      />
+      <AccountSettings />
     </Sheet>
   );
 }

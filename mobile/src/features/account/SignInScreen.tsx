@@ -4,18 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/state/session';
-import { Column, Drawing, LeadCard, Notice, Row, Text } from '@/ui';
+import { Button, Column, Drawing, LeadCard, Notice, Row, Text } from '@/ui';
 
 import { AccountPage } from './AccountPage';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
+import { UnsentNotice } from './UnsentNotice';
 import { useSignIn } from './useSignIn';
 
-export function SignInScreen(): ReactElement {
+interface SignInScreenProps {
+  initialEmail?: string;
+  onCancel?: () => void;
+}
+
+export function SignInScreen({ initialEmail = '', onCancel }: SignInScreenProps): ReactElement {
   const { t } = useTranslation();
   const { SignInOverlay } = useServices();
   const { notice } = useSession();
-  const signIn = useSignIn();
+  const signIn = useSignIn(initialEmail);
   const isCodeStep = signIn.step === 'code';
 
   return (
@@ -36,6 +42,11 @@ export function SignInScreen(): ReactElement {
         </LeadCard>
         {notice && !isCodeStep ? <Notice status="warning" message={notice} /> : null}
         {isCodeStep ? <CodeForm signIn={signIn} /> : <EmailForm signIn={signIn} />}
+        {onCancel ? (
+          <Button label={t('common.cancel')} variant="dashed" size="small" onPress={onCancel} />
+        ) : (
+          <UnsentNotice />
+        )}
       </AccountPage>
       {SignInOverlay && (
         <SignInOverlay

@@ -1,9 +1,7 @@
 // The state of the two sign-in steps.
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type ActionResult, requestSignInCode, verifySignInCode } from '@/state/session';
-import { showToast } from '@/ui';
 
 type SignInRequest = 'requestCode' | 'submitCode';
 
@@ -11,6 +9,7 @@ export interface SignIn {
   /** The address that the latest code was sent to. */
   email: string;
   step: 'email' | 'code';
+  isCodeResent: boolean;
   pendingRequest: SignInRequest | null;
   error: string | undefined;
   requestCode: (email: string) => Promise<void>;
@@ -19,9 +18,9 @@ export interface SignIn {
   clearError: () => void;
 }
 
-export function useSignIn(): SignIn {
-  const { t } = useTranslation();
-  const [email, setEmail] = useState('');
+export function useSignIn(initialEmail: string): SignIn {
+  const [isCodeResent, setIsCodeResent] = useState(false);
+  const [email, setEmail] = useState(initialEmail);
   const [step, setStep] = useState<SignIn['step']>('email');
   const [pendingRequest, setPendingRequest] = useState<SignInRequest | null>(null);
   const [error, setError] = useState<string>();
@@ -46,12 +45,13 @@ export function useSignIn(): SignIn {
   return {
     email,
     step,
+    isCodeResent,
     pendingRequest,
     error,
     clearError,
     async requestCode(address) {
       if (!(await runRequest('requestCode', () => requestSignInCode(address)))) return;
-      if (step === 'code') showToast(t('account.code.resent'));
+      setIsCodeResent(step === 'code');
       setEmail(address);
       setStep('code');
     },

@@ -20,6 +20,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   review: { icon: 'check-square', permission: 'supervise' },
   team: { icon: 'users', permission: 'manageTeam' },
   override: { icon: 'key' },
+  sharedPhone: { icon: 'lock' },
   offline: { icon: 'cloud-off' },
 };
 

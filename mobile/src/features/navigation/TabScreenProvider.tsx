@@ -1,9 +1,10 @@
-// Adds the settings button and the sync capsule to every tab's screen.
+// Adds the account buttons and the sync capsule to every tab's screen.
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 
 import { useSyncStatus } from '@/state/syncStatus';
 import { TabScreenContext } from '@/ui';
 
+import { SwitchPersonButton } from '../account/lock/SwitchPersonButton';
 import { SettingsButton } from '../account/SettingsButton';
 import { SyncCapsule } from '../sync/SyncCapsule';
 import { useIsCapsuleVisible } from '../sync/useIsCapsuleVisible';
@@ -11,7 +12,15 @@ import { useIsCapsuleVisible } from '../sync/useIsCapsuleVisible';
 export function TabScreenProvider({ children }: PropsWithChildren): ReactElement {
   const isCapsuleVisible = useIsCapsuleVisible(useSyncStatus());
   const slots = useMemo(
-    () => ({ actions: <SettingsButton />, banner: isCapsuleVisible && <SyncCapsule /> }),
+    () => ({
+      actions: (
+        <>
+          <SwitchPersonButton />
+          <SettingsButton />
+        </>
+      ),
+      banner: isCapsuleVisible && <SyncCapsule />,
+    }),
     [isCapsuleVisible]
   );
   return <TabScreenContext value={slots}>{children}</TabScreenContext>;

@@ -4,6 +4,7 @@ import override from './override.json';
 import production from './production.json';
 import recipes from './recipes.json';
 import review from './review.json';
+import sharedPhone from './sharedPhone.json';
 import start from './start.json';
 import stock from './stock.json';
 import team from './team.json';
@@ -16,6 +17,7 @@ export const helpPages = {
   production,
   recipes,
   review,
+  sharedPhone,
   start,
   stock,
   team,

@@ -1,0 +1,1 @@
+export { SwitchBakerySheet as default } from '@/features/account/SwitchBakerySheet';

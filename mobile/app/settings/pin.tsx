@@ -1,0 +1,1 @@
+export { PinSheet as default } from '@/features/account/pin/PinSheet';

@@ -1,0 +1,23 @@
+// A full-window layer that cannot be dismissed. What it covers stays mounted.
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ModalLayer } from '../sheets/ModalLayer';
+import { WindowOverlay } from './WindowOverlay';
+
+export interface WindowCoverProps {
+  label: string;
+  /** Must be opaque and fill the window. */
+  children: ReactNode;
+}
+
+export function WindowCover({ label, children }: WindowCoverProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <WindowOverlay>
+      <ModalLayer label={label} onRequestClose={Keyboard.dismiss}>
+        {children}
+      </ModalLayer>
+    </WindowOverlay>
+  );
+}
