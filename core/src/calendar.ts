@@ -43,6 +43,14 @@ export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
 }
 
+export function getLaterInstant(left: Instant, right: Instant): Instant {
+  return left > right ? left : right;
+}
+
+export function getUtcDate(instant: Instant): string {
+  return instant.slice(0, 10);
+}
+
 /** Returns a Date whose UTC fields show the local time in `timeZone`. */
 function shiftToZone(instant: Instant, timeZone: string): Date {
   const epochMs = Date.parse(instant);
@@ -63,6 +71,14 @@ export function getDayStart(day: Day, timeZone: string): Instant {
 
 export function addDays(day: Day, dayCount: number): Day {
   return toInstant(Date.parse(day) + dayCount * DAY_MS).slice(0, 10);
+}
+
+export function countDays({ from, to }: DayRange): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+}
+
+export function listDays(range: DayRange): Day[] {
+  return Array.from({ length: countDays(range) }, (_, index) => addDays(range.from, index));
 }
 
 export function isDayInRange(day: Day, range: DayRange): boolean {

@@ -27,6 +27,8 @@ export interface TableDefinition<Row> {
   /** A removal carries only an id, so by default it reaches everyone. */
   isRemovalVisible?(viewer: Member): boolean;
   getHiddenFields?(viewer: Member, row: Row): readonly RestrictedField<Row>[];
+  /** Adds fields whose value depends on the viewer. They are sent but never stored. */
+  personalizeRow?(viewer: Member, row: Row): Row;
 }
 
 export function allowEveryone(): boolean {

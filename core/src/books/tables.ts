@@ -1,4 +1,5 @@
 // The registry of row kinds.
+import { alertTables } from '../alerts/tables';
 import { financeTables } from '../finance/tables';
 import { productionTables } from '../production/tables';
 import { recipeTables } from '../recipes/tables';
@@ -16,6 +17,7 @@ const definitions = {
   ...salesTables,
   ...financeTables,
   ...reviewTables,
+  ...alertTables,
 };
 
 export type RowKind = keyof typeof definitions;

@@ -25,7 +25,7 @@ function listVisibleFields(role: Role, pattern: RegExp) {
 test.each([
   ['cashier', ['item', 'stockLevel', 'sale', 'saleLine', 'payment']],
   ['driver', ['item']],
-  ['storekeeper', ['item', 'costVersion', 'stockLevel', 'movement']],
+  ['storekeeper', ['item', 'costVersion', 'stockLevel', 'movement', 'stockTotal']],
 ] as const)('a %s receives only %p', (role, kinds) => {
   expect(listVisibleKinds(role)).toEqual(kinds);
 });

@@ -10,8 +10,8 @@ export function redactRow<Kind extends RowKind>(
   const table = TABLES[kind];
   if (!table.isVisible(viewer, row)) return null;
   const hiddenFields = table.getHiddenFields?.(viewer, row) ?? [];
-  if (hiddenFields.length === 0) return row;
-  const redactedRow = { ...row };
+  if (hiddenFields.length === 0 && !table.personalizeRow) return row;
+  const redactedRow = { ...(table.personalizeRow?.(viewer, row) ?? row) };
   for (const field of hiddenFields) delete redactedRow[field];
   return redactedRow;
 }

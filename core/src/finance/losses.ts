@@ -1,3 +1,4 @@
+import { requireRow } from '../books/books';
 import { deriveRowId } from '../ids';
 import { toMoney } from '../money';
 import type { RuleContext } from '../records/recordDefinition';
@@ -15,18 +16,21 @@ const LOSS_KIND_BY_MOVEMENT_TYPE: Partial<Record<MovementType, LossKind>> = {
 export function postLoss(
   context: RuleContext,
   key: string,
-  loss: Omit<Loss, 'id' | 'createdAt'>
+  loss: Omit<Loss, 'id' | 'createdAt'>,
+  createdAt = context.at
 ): void {
   if (loss.amount === 0) return;
   const id = deriveRowId(context.recordId, `loss:${key}`);
-  context.books.putRow('loss', { id, ...loss, createdAt: context.at });
+  context.books.putRow('loss', { id, ...loss, createdAt });
 }
 
 export function postMovementLoss(context: RuleContext, movement: StampedMovement): void {
   const kind = LOSS_KIND_BY_MOVEMENT_TYPE[movement.type];
   // A shortfall stands in for a receipt that nobody has entered yet, so it is no gain.
   if (!kind || movement.cause === 'shortfall') return;
-  const { outletId, itemId, refId, userId } = movement;
+  const { outletId, itemId, refId, reversesId, createdAt } = movement;
+  // A reversal clears the loss of the person who was charged with it.
+  const { userId } = reversesId ? requireRow(context.books, 'movement', reversesId) : movement;
   const amount = toMoney(-movement.value);
-  postLoss(context, movement.id, { kind, amount, outletId, itemId, refId, userId });
+  postLoss(context, movement.id, { kind, amount, outletId, itemId, refId, userId }, createdAt);
 }

@@ -1,6 +1,7 @@
 import { allowPermission, type TableDefinition } from '../books/tableDefinition';
 import type { Day, Instant } from '../calendar';
 import type { Money } from '../money';
+import { hasPermission } from '../permissions';
 
 export interface Expense {
   id: string;
@@ -46,6 +47,7 @@ export const TOTAL_MEASURES = {
   ],
   hourlyTotal: ['count', 'revenue'],
   productTotal: ['units', 'revenue', 'cogs'],
+  stockTotal: ['netQty', 'usedQty'],
 } as const;
 
 export type TotalKind = keyof typeof TOTAL_MEASURES;
@@ -73,6 +75,12 @@ export interface ProductTotal extends Total, Measures<'productTotal'> {
 }
 
 export const DAILY_TOTAL_RETENTION_DAYS = 62;
+
+/** Covers every movement except sales and returns, whose units `ProductTotal` already holds. */
+export interface StockTotal extends Total, Measures<'stockTotal'> {
+  itemId: string;
+  isProduct: boolean;
+}
 
 const isVisible = allowPermission('readFinance');
 
@@ -107,4 +115,10 @@ const productTotal: TableDefinition<ProductTotal> = {
   isVisible,
 };
 
-export const financeTables = { expense, loss, dailyTotal, hourlyTotal, productTotal };
+const stockTotal: TableDefinition<StockTotal> = {
+  isAppendOnly: false,
+  retention: { type: 'recent', field: 'day', days: 8 },
+  isVisible: (viewer, row) => hasPermission(viewer, row.isProduct ? 'readFinance' : 'manageStock'),
+};
+
+export const financeTables = { expense, loss, dailyTotal, hourlyTotal, productTotal, stockTotal };

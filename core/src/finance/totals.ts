@@ -62,9 +62,14 @@ const ACCUMULATORS: {
   },
 
   movement(books, movement, timeZone) {
-    if (movement.type !== 'receive' || movement.cause === 'opening') return;
-    const increments = { purchases: movement.value };
-    addToTotal(books, 'dailyTotal', getDayAndOutlet(movement, timeZone), increments);
+    const { type, itemId, isProduct, qty } = movement;
+    if (type === 'sale' || type === 'return') return;
+    const dimensions = getDayAndOutlet(movement, timeZone);
+    const usedQty = type === 'production_use' || type === 'issue' ? -qty : 0;
+    addToTotal(books, 'stockTotal', { ...dimensions, itemId, isProduct }, { netQty: qty, usedQty });
+    if (type === 'receive' && movement.cause !== 'opening') {
+      addToTotal(books, 'dailyTotal', dimensions, { purchases: movement.value });
+    }
   },
 
   expense(books, { date, outletId, amount }) {

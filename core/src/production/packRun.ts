@@ -8,7 +8,8 @@ import { Refusal } from '../records/refusal';
 import { flagRecord } from '../review/flagRecord';
 import { createUniqueItemLinesSchema, idSchema, unitsSchema } from '../schemas';
 import { addCostVersion } from '../stock/costs';
-import { postMovement, stampMovement } from '../stock/movements';
+import { depositStock, settleShortfall } from '../stock/deposits';
+import { stampMovement } from '../stock/movements';
 import { getFrozenUnitCost, listRunOutputs } from './outputs';
 import type { RunOutput } from './tables';
 import { calculateYieldLoss } from './yield';
@@ -16,6 +17,8 @@ import { calculateYieldLoss } from './yield';
 const schema = z.object({
   runId: idSchema,
   outputs: createUniqueItemLinesSchema(z.object({ itemId: idSchema, units: unitsSchema })),
+  /** Some of these units were already sold, on the strength of a shortfall adjustment. */
+  settlesShortfall: z.boolean().optional(),
 });
 
 /** Pairs every output of the run with its count. A missing or unknown product is refused. */
@@ -45,7 +48,7 @@ export const packRun = defineRecord({
     if (run.packedAt !== null) {
       if (!context.isLate('productionRun', runId)) throw new Refusal('already_packed', { runId });
       if (counts.some(({ output, units }) => output.actual !== units)) {
-        flagRecord(context, { code: 'conflicting_pack', ...pack });
+        flagRecord(context, { code: 'conflicting_pack', runId, outputs: pack.outputs });
       }
       return;
     }
@@ -55,7 +58,7 @@ export const packRun = defineRecord({
     for (const { output, units } of counts) {
       books.putRow('runOutput', { ...output, actual: units });
       if (units === 0) continue;
-      postMovement(context, {
+      const movement = depositStock(context, {
         key: output.productItemId,
         item: requireRow(books, 'item', output.productItemId),
         outletId: run.outletId,
@@ -63,6 +66,7 @@ export const packRun = defineRecord({
         type: 'production_output',
         refId: runId,
       });
+      if (pack.settlesShortfall) settleShortfall(context, movement);
     }
   },
 

@@ -1,6 +1,7 @@
 // Until its first packed run, a product costs what its recipe costs.
 import { requireRow, type Books } from '../books/books';
 import type { DraftBooks } from '../books/draftBooks';
+import { getLaterInstant } from '../calendar';
 import { sortBy } from '../collections';
 import type { RuleContext } from '../records/recordDefinition';
 import { addCostVersion } from '../stock/costs';
@@ -52,8 +53,7 @@ export function updateProductCosts(context: RuleContext): void {
     if (isSameUnitCost(unitCost, previousRecipeCost)) continue;
 
     // The figure comes from current prices, so even a late record supersedes the previous one.
-    const previousAt = product.costEffectiveAt ?? at;
-    const effectiveAt = previousAt > at ? previousAt : at;
+    const effectiveAt = getLaterInstant(product.costEffectiveAt ?? at, at);
     addCostVersion(context, productId, { unitCost, source: 'recipe', effectiveAt });
   }
 }

@@ -57,7 +57,8 @@ test.each([
     const books = hasFullBooks ? bakery.books : bakery.buildVisibleBooks(role);
     const result = applyRecord(books, record, { ...options, hasFullBooks });
     if (!result.ok) throw new Error(result.reason.code);
-    return redactChanges(author, result.changes);
+    // Totals belong to the cost step.
+    return redactChanges(author, result.changes).filter(({ kind }) => kind !== 'stockTotal');
   };
   expect(computeVisibleChanges(false)).toEqual(computeVisibleChanges(true));
 });

@@ -1,4 +1,5 @@
 // Turns a record into row changes. Devices and the server both call this function.
+import { raiseLowStockAlerts } from '../alerts/lowStock';
 import { UnsafeIntegerError } from '../arithmetic';
 import { requireRow, type Books } from '../books/books';
 import { DraftBooks } from '../books/draftBooks';
@@ -39,6 +40,7 @@ function applyCommonCosts(context: RuleContext): void {
   const { books, bakery } = context;
   for (const movement of stampRemainingMovements(context)) postMovementLoss(context, movement);
   updateProductCosts(context);
+  raiseLowStockAlerts(context);
   for (const kind of LEDGER_KINDS) {
     for (const row of books.listWrittenRows(kind)) {
       addLedgerRowToTotals(books, kind, row, bakery.timeZone);

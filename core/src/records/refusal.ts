@@ -37,6 +37,10 @@ export interface RefusalDetails {
   price_mismatch: { itemId: string; unitPrice: Money; listedPrice: Money | null };
   payments_mismatch: { total: Money; paid: Money };
   tender_too_low: { cashTendered: Money; cashDue: Money };
+  count_too_old: { maxDays: number };
+  already_decided: { requestId: string };
+  not_reversible: { movementId: string };
+  already_reversed: { movementId: string };
 }
 
 export type RefusalCode = keyof RefusalDetails;
@@ -60,7 +64,7 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   insufficient_stock: 'The outlet holds less than the required quantity',
   item_archived: 'The item is archived',
   recipe_unit_locked: 'recipeUnit cannot change once movements or recipes refer to the item',
-  category_locked: 'An item in use cannot change between material and finished product',
+  category_locked: 'An item cannot change between material and finished product',
   product_not_in_pieces: 'A finished item must have recipeUnit "piece"',
   not_a_product: 'The item must be in category "finished"',
   not_a_material: 'The item must be in category "raw" or "packaging"',
@@ -72,6 +76,10 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   price_mismatch: "unitPrice differs from the item's price",
   payments_mismatch: 'The payments do not add up to the total',
   tender_too_low: 'cashTendered is less than the cash payment',
+  count_too_old: 'Later movements span too many days to measure the count against',
+  already_decided: 'The adjustment request is not pending',
+  not_reversible: 'Only a receipt, issue, waste or adjustment that a person entered can be undone',
+  already_reversed: 'The movement already has a reversal',
 };
 
 /** Describes a refusal for API clients. The app words it for people from the code and details. */

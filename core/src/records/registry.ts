@@ -1,6 +1,7 @@
 // The registry of record types.
 import type { z } from 'zod';
 
+import { readAlerts } from '../alerts/readAlerts';
 import { addExpense } from '../finance/addExpense';
 import { advanceRun } from '../production/advanceRun';
 import { packRun } from '../production/packRun';
@@ -11,8 +12,15 @@ import { dismissRejection } from '../review/dismissRejection';
 import { settleFlags } from '../review/settleFlags';
 import { makeSale } from '../sales/makeSale';
 import { adjustStock } from '../stock/adjustStock';
+import { countStock } from '../stock/countStock';
+import { decideAdjustments } from '../stock/decideAdjustments';
+import { issueStock } from '../stock/issueStock';
 import { receiveStock } from '../stock/receiveStock';
+import { removeItem } from '../stock/removeItem';
+import { restoreItem } from '../stock/restoreItem';
 import { saveItem } from '../stock/saveItem';
+import { undoMovements } from '../stock/undoMovements';
+import { wasteStock } from '../stock/wasteStock';
 import { renameMember } from '../team/renameMember';
 import { saveOutlet } from '../team/saveOutlet';
 import { updateBakery } from '../team/updateBakery';
@@ -27,14 +35,22 @@ export const RECORD_DEFINITIONS = {
   'review.accept': acceptRejection,
   'review.dismiss': dismissRejection,
   'item.save': saveItem,
+  'item.remove': removeItem,
+  'item.restore': restoreItem,
   'stock.receive': receiveStock,
+  'stock.issue': issueStock,
+  'stock.waste': wasteStock,
   'stock.adjust': adjustStock,
+  'stock.count': countStock,
+  'stock.decide': decideAdjustments,
+  'stock.undo': undoMovements,
   'recipe.save': saveRecipe,
   'run.start': startRun,
   'run.advance': advanceRun,
   'run.pack': packRun,
   'sale.make': makeSale,
   'expense.add': addExpense,
+  'alert.read': readAlerts,
 };
 
 export type RecordType = keyof typeof RECORD_DEFINITIONS;

@@ -4,12 +4,14 @@ import type { Money } from '../money';
 import { hasPermission, type Role } from '../permissions';
 import type { Quantity } from '../quantity';
 import type { RefusalReason } from '../records/refusal';
+import type { MovementType } from '../stock/tables';
 
 /** Why an accepted record needs a Manager's attention. */
 export type FlagReason =
   | { code: 'override'; reason: string; approvedBy: string }
   | { code: 'former_access'; role: Role; outletId: string | null }
   | { code: 'shortfall'; itemId: string; outletId: string; qty: Quantity }
+  | { code: 'reversal'; movementType: MovementType; itemId: string; qty: Quantity }
   | { code: 'oversold'; itemId: string; outletId: string; qty: Quantity }
   | { code: 'unlisted_price'; itemId: string; unitPrice: Money }
   | { code: 'conflicting_pack'; runId: string; outputs: { itemId: string; units: number }[] };

@@ -1,11 +1,12 @@
 // Posting a movement is the only way that a stock level changes.
-import { requireRow, type WritableBooks } from '../books/books';
+import { requireRow, type Books, type WritableBooks } from '../books/books';
+import { getLaterInstant, getUtcDate } from '../calendar';
 import { deriveRowId } from '../ids';
 import { toQuantity, type Quantity } from '../quantity';
 import type { RuleContext } from '../records/recordDefinition';
 import { calculateValue, type UnitCost } from '../unitCost';
 import { getCostAt } from './costs';
-import { getOutletStock, getStockLevelId } from './levels';
+import { getStockLevelId } from './levels';
 import { isProduct, type Item, type Movement, type MovementType } from './tables';
 
 export interface StockLine {
@@ -16,48 +17,71 @@ export interface StockLine {
   qty: Quantity;
 }
 
+type OptionalField =
+  'cause' | 'refId' | 'reason' | 'supplier' | 'takenBy' | 'reversesId' | 'userId' | 'createdAt';
+
 export type NewMovement = StockLine & { type: MovementType } & Partial<
-    Pick<Movement, 'cause' | 'refId' | 'reason' | 'supplier'>
+    Pick<Movement, OptionalField>
   >;
 
 export type StampedMovement = Required<Movement>;
 
-export function getMovementId(recordId: string, key: string): string {
-  return deriveRowId(recordId, `movement:${key}`);
+/** A reversal's id derives from the original's, so a movement can have only one. */
+export function getReversalId(movementId: string): string {
+  return deriveRowId(movementId, 'reversal');
 }
 
-/** Adds `qty` to the item's stock level at the outlet and returns the new balance. */
+/** Adds `movement` to its stock level and returns the new balance. */
 export function addToStockLevel(
   books: WritableBooks,
-  movement: Pick<Movement, 'itemId' | 'outletId' | 'isProduct' | 'qty'>
+  movement: Pick<Movement, 'itemId' | 'outletId' | 'isProduct' | 'qty' | 'cause' | 'createdAt'>
 ): Quantity {
-  const { itemId, outletId } = movement;
-  const qty = toQuantity(getOutletStock(books, itemId, outletId) + movement.qty);
+  const { itemId, outletId, createdAt } = movement;
   const id = getStockLevelId(itemId, outletId);
-  books.putRow('stockLevel', { id, itemId, outletId, isProduct: movement.isProduct, qty });
+  const level = books.getRow('stockLevel', id) ?? {
+    qty: 0,
+    shortfallQty: 0,
+    lastMovedAt: createdAt,
+  };
+  const qty = toQuantity(level.qty + movement.qty);
+  books.putRow('stockLevel', {
+    id,
+    itemId,
+    outletId,
+    isProduct: movement.isProduct,
+    qty,
+    shortfallQty: toQuantity(
+      level.shortfallQty + (movement.cause === 'shortfall' ? movement.qty : 0)
+    ),
+    lastMovedAt: getLaterInstant(level.lastMovedAt, createdAt),
+  });
   return qty;
 }
 
-/** Posts a signed movement without checking availability. */
+/** Writes a signed movement with no checks. Rules call `depositStock` or `withdrawStock` instead. */
 export function postMovement(context: RuleContext, input: NewMovement): Movement {
-  const { books } = context;
+  const { books, recordId } = context;
+  const { reversesId = null, createdAt = context.at } = input;
   const change = {
     itemId: input.item.id,
     outletId: input.outletId,
     isProduct: isProduct(input.item),
     qty: input.qty,
+    cause: input.cause ?? null,
+    createdAt,
   };
   const movement: Movement = {
-    id: getMovementId(context.recordId, input.key),
+    id: reversesId ? getReversalId(reversesId) : deriveRowId(recordId, `movement:${input.key}`),
     ...change,
     type: input.type,
-    cause: input.cause ?? null,
     balanceAfter: addToStockLevel(books, change),
-    refId: input.refId ?? context.recordId,
+    refId: input.refId ?? recordId,
     reason: input.reason ?? null,
     supplier: input.supplier ?? null,
-    userId: context.author.userId,
-    createdAt: context.at,
+    takenBy: input.takenBy ?? null,
+    reversesId,
+    userId: input.userId ?? context.author.userId,
+    utcDate: getUtcDate(createdAt),
     sequence: context.sequence,
     ordinal: books.listWrittenRows('movement').length,
   };
@@ -79,12 +103,18 @@ function isStamped(movement: Movement): movement is StampedMovement {
   return movement.value !== undefined;
 }
 
-/** Stamps the record's unstamped movements with the cost in force, and returns all of them. */
+/** A reversal takes its original's cost, and any other movement the cost in force. */
+function getDefaultCost(books: Books, movement: Movement): UnitCost | null {
+  if (movement.reversesId)
+    return requireRow(books, 'movement', movement.reversesId).unitCost ?? null;
+  return getCostAt(books, requireRow(books, 'item', movement.itemId), movement.createdAt);
+}
+
+/** Stamps the record's unstamped movements, and returns all of them. */
 export function stampRemainingMovements(context: RuleContext): StampedMovement[] {
-  const { books, at } = context;
+  const { books } = context;
   return books.listWrittenRows('movement').map((movement) => {
     if (isStamped(movement)) return movement;
-    const item = requireRow(books, 'item', movement.itemId);
-    return stampMovement(context, movement, getCostAt(books, item, at));
+    return stampMovement(context, movement, getDefaultCost(books, movement));
   });
 }

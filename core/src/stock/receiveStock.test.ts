@@ -46,3 +46,14 @@ test('opening stock is not a purchase', () => {
   bakery.submitRecord('stock.receive', { outletId: bakery.outletId, opening: true, lines });
   expect(bakery.getProfit().purchases).toBe(0);
 });
+
+test('a supplier typed in another case is the same supplier', () => {
+  const lines = [{ itemId, qty: fromBags(1), costPerPurchaseUnit: fromNaira(60_000) }];
+  for (const supplier of ['City Mill', 'city  mill']) {
+    bakery.submitRecord('stock.receive', { outletId: bakery.outletId, supplier, lines });
+  }
+  expect(bakery.listRows('movement').map((row) => row.supplier)).toEqual([
+    'City Mill',
+    'City Mill',
+  ]);
+});

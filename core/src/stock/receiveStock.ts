@@ -11,7 +11,9 @@ import {
   positiveQuantitySchema,
 } from '../schemas';
 import { addCostVersion } from './costs';
-import { postMovement, stampMovement } from './movements';
+import { depositStock, settleShortfall } from './deposits';
+import { stampMovement } from './movements';
+import { saveSupplier } from './suppliers';
 
 const lineSchema = z.object({
   itemId: idSchema,
@@ -19,6 +21,8 @@ const lineSchema = z.object({
   costPerPurchaseUnit: moneySchema,
   /** The factor that the device showed. Defaults to the one in force at the record's time. */
   factor: positiveQuantitySchema.optional(),
+  /** Some of these goods were already used, on the strength of a shortfall adjustment. */
+  settlesShortfall: z.boolean().optional(),
 });
 
 export const receiveStock = defineRecord({
@@ -31,14 +35,15 @@ export const receiveStock = defineRecord({
   }),
 
   // The cost is part of this step because the author typed it and may see it.
-  checkAndMove(context, { outletId, supplier, opening, lines }) {
+  checkAndMove(context, { outletId, supplier: typedSupplier, opening, lines }) {
     const { books, at } = context;
     requireOutlet(context, outletId);
+    const supplier = typedSupplier ? saveSupplier(context, typedSupplier) : null;
     lines.forEach((line, index) => {
       const item = requireRow(books, 'item', line.itemId);
       const factor = line.factor ?? getFieldValueAt(books, item, 'factor', at);
       const unitCost = { amount: line.costPerPurchaseUnit, qty: factor };
-      const movement = postMovement(context, {
+      const movement = depositStock(context, {
         key: String(index),
         item,
         outletId,
@@ -48,7 +53,14 @@ export const receiveStock = defineRecord({
         supplier,
       });
       stampMovement(context, movement, unitCost);
-      addCostVersion(context, item.id, { unitCost, source: 'receipt', effectiveAt: at });
+      if (line.settlesShortfall) settleShortfall(context, movement);
+      if (supplier) books.putRow('item', { ...item, lastSupplier: supplier });
+      addCostVersion(
+        context,
+        item.id,
+        { unitCost, source: 'receipt', effectiveAt: at },
+        movement.id
+      );
     });
   },
 });

@@ -75,12 +75,12 @@ test('the recipe unit is fixed once the item has history', () => {
   expect(bakery.getRefusal('item.save', edit)?.code).toBe('recipe_unit_locked');
 });
 
-test("a recipe's product cannot become a material", () => {
+test('a product cannot become a material', () => {
   const edit = { itemId: bakery.loafId, category: 'raw' };
   expect(bakery.getRefusal('item.save', edit)?.code).toBe('category_locked');
 });
 
-test('an unused item can change its unit and category', () => {
-  const edit = { itemId: bakery.addMaterial(), category: 'finished', recipeUnit: 'piece' };
+test('an unused item can change its unit', () => {
+  const edit = { itemId: bakery.addMaterial(), recipeUnit: 'piece' };
   expect(bakery.getRefusal('item.save', edit)).toBeNull();
 });

@@ -43,6 +43,7 @@ function createItem(edit: ItemEdit): Item {
     ...parseOrRefuse(requiredFieldsSchema, edit),
     reorderLevel: ZERO_QUANTITY,
     photoUrl: null,
+    lastSupplier: null,
     archived: false,
     retailPrice: null,
     wholesalePrice: null,
@@ -63,7 +64,8 @@ function checkUnitAndCategory(books: Books, before: Item, after: Item): void {
   if (before.recipeUnit !== after.recipeUnit && isItemInUse(books, itemId)) {
     throw new Refusal('recipe_unit_locked', { itemId });
   }
-  if (isProduct(before) !== isProduct(after) && isItemInUse(books, itemId)) {
+  // Which devices hold an item and its costs depends on whether it is a product.
+  if (isProduct(before) !== isProduct(after)) {
     throw new Refusal('category_locked', { itemId });
   }
   if (isProduct(after) && after.recipeUnit !== 'piece') {

@@ -26,6 +26,7 @@ export interface Item extends ItemUnits {
   costPerPurchaseUnit?: Money | null;
   costSource?: CostSource | null;
   costEffectiveAt?: Instant | null;
+  lastSupplier?: string | null;
 }
 
 export interface CostVersion {
@@ -34,6 +35,8 @@ export interface CostVersion {
   isProduct: boolean;
   unitCost: UnitCost | null;
   source: CostSource;
+  /** Set on a version that only cancels another, when its receipt is undone. */
+  voidsId: string | null;
   effectiveAt: Instant;
   sequence: number;
   userId: string;
@@ -46,6 +49,21 @@ export interface StockLevel {
   outletId: string;
   isProduct: boolean;
   qty: Quantity;
+  /** The part of `qty` that shortfall adjustments added and no receipt or pack has settled. */
+  shortfallQty: Quantity;
+  lastMovedAt: Instant;
+}
+
+/** When an item was last counted at an outlet. Its `id` is that of the stock level. */
+export interface LastCount {
+  id: string;
+  countedAt: Instant;
+}
+
+/** Its `id` derives from the normalised name. */
+export interface Supplier {
+  id: string;
+  name: string;
 }
 
 export const MOVEMENT_TYPES = [
@@ -64,7 +82,7 @@ export const MOVEMENT_TYPES = [
 export type MovementType = (typeof MOVEMENT_TYPES)[number];
 
 /** Separates movements of one type that the books treat differently. */
-export type MovementCause = 'opening' | 'shortfall';
+export type MovementCause = 'opening' | 'shortfall' | 'count' | 'count_correction';
 
 export interface Movement {
   id: string;
@@ -83,20 +101,31 @@ export interface Movement {
   refId: string;
   reason: string | null;
   supplier: string | null;
+  /** Who took an issue. */
+  takenBy: string | null;
+  /** The movement that this one undoes. */
+  reversesId: string | null;
   userId: string;
   createdAt: Instant;
+  /** The UTC date of `createdAt`, by which a rule finds the movements of a period. */
+  utcDate: string;
   /** Posting order: the record's sequence, then the index within that record. */
   sequence: number;
   ordinal: number;
 }
 
-/** A storekeeper's adjustment. It moves no stock until a Manager approves it. */
+/** An adjustment, or one line of a count. It moves no stock until a Manager approves it. */
 export interface AdjustmentRequest {
   id: string;
   itemId: string;
   outletId: string;
+  /** The record that made it, which the lines of one count share. */
+  recordId: string;
+  /** The change in stock. For a count it follows movements that arrive late. */
   qty: Quantity;
-  reason: string;
+  /** Null unless it is a count. */
+  countedQty: Quantity | null;
+  reason: string | null;
   status: 'pending' | 'approved' | 'declined';
   userId: string;
   createdAt: Instant;
@@ -123,6 +152,7 @@ const item: TableDefinition<Item> = {
   getHiddenFields: (viewer, row) => [
     ...(canSeeCost(viewer, isProduct(row)) ? [] : COST_FIELDS),
     ...(hasPermission(viewer, 'sell') ? [] : PRICE_FIELDS),
+    ...(hasPermission(viewer, 'manageStock') ? [] : (['lastSupplier'] as const)),
   ],
 };
 
@@ -158,4 +188,21 @@ const adjustmentRequest: TableDefinition<AdjustmentRequest> = {
   isVisible: allowPermission('manageStock'),
 };
 
-export const stockTables = { item, costVersion, stockLevel, movement, adjustmentRequest };
+const storeMasterTable = {
+  isAppendOnly: false,
+  retention: { type: 'all' },
+  isVisible: allowPermission('manageStock'),
+} as const;
+
+const lastCount: TableDefinition<LastCount> = storeMasterTable;
+const supplier: TableDefinition<Supplier> = storeMasterTable;
+
+export const stockTables = {
+  item,
+  costVersion,
+  stockLevel,
+  movement,
+  adjustmentRequest,
+  lastCount,
+  supplier,
+};

@@ -3,6 +3,7 @@ import { toQuantity, type Quantity } from '../quantity';
 import { refuseUnlessOverridden } from '../records/override';
 import type { RuleContext } from '../records/recordDefinition';
 import { flagRecord } from '../review/flagRecord';
+import { correctLaterCount } from './counts';
 import { getOutletStock, getStockLevelId } from './levels';
 import { postMovement, type NewMovement, type StockLine } from './movements';
 import type { Movement } from './tables';
@@ -29,6 +30,7 @@ function postShortfall(context: RuleContext, line: StockLine, qty: Quantity): vo
 export function withdrawStock(context: RuleContext, withdrawal: NewMovement): Movement {
   const { key, item, outletId, qty: required } = withdrawal;
   const itemId = item.id;
+  correctLaterCount(context, { ...withdrawal, qty: toQuantity(-required) });
   const available = getOutletStock(context.books, itemId, outletId);
 
   if (available < required) {

@@ -20,6 +20,7 @@ CREATE TABLE item (
   cost_per_purchase_unit bigint CHECK (cost_per_purchase_unit >= 0),
   cost_source cost_source,
   cost_effective_at timestamptz,
+  last_supplier text,
   revision jsonb NOT NULL,
   PRIMARY KEY (bakery_id, id)
 );
@@ -31,6 +32,7 @@ CREATE TABLE cost_version (
   is_product boolean NOT NULL,
   unit_cost unit_cost,
   source cost_source NOT NULL,
+  voids_id uuid,
   effective_at timestamptz NOT NULL,
   sequence bigint NOT NULL,
   user_id uuid NOT NULL,
@@ -48,6 +50,8 @@ CREATE TABLE stock_level (
   outlet_id uuid NOT NULL,
   is_product boolean NOT NULL,
   qty bigint NOT NULL,
+  shortfall_qty bigint NOT NULL CHECK (shortfall_qty >= 0),
+  last_moved_at timestamptz NOT NULL,
   revision jsonb NOT NULL,
   PRIMARY KEY (bakery_id, id),
   FOREIGN KEY (bakery_id, item_id) REFERENCES item,
@@ -72,6 +76,9 @@ CREATE TABLE movement (
   ref_id uuid NOT NULL,
   reason text,
   supplier text,
+  taken_by text,
+  reverses_id uuid,
+  utc_date date NOT NULL,
   user_id uuid NOT NULL,
   created_at timestamptz NOT NULL,
   sequence bigint NOT NULL,
@@ -81,6 +88,7 @@ CREATE TABLE movement (
 );
 CREATE INDEX ON movement (bakery_id, created_at, id);
 CREATE INDEX ON movement (item_id, created_at);
+CREATE INDEX ON movement (bakery_id, utc_date);
 CALL make_append_only('movement');
 
 CREATE TABLE adjustment_request (
@@ -89,7 +97,9 @@ CREATE TABLE adjustment_request (
   item_id uuid NOT NULL,
   outlet_id uuid NOT NULL,
   qty bigint NOT NULL,
-  reason text NOT NULL,
+  record_id uuid NOT NULL,
+  counted_qty bigint CHECK (counted_qty >= 0),
+  reason text CHECK (reason IS NOT NULL OR counted_qty IS NOT NULL),
   status text NOT NULL CHECK (status IN ('pending', 'approved', 'declined')),
   user_id uuid NOT NULL,
   created_at timestamptz NOT NULL,
@@ -101,4 +111,49 @@ CREATE TABLE adjustment_request (
   FOREIGN KEY (bakery_id, outlet_id) REFERENCES outlet
 );
 CREATE INDEX ON adjustment_request (bakery_id, decided_at, id);
+CREATE INDEX ON adjustment_request (item_id);
+
+CREATE TABLE last_count (
+  bakery_id uuid NOT NULL REFERENCES bakery_head,
+  id text COLLATE "C" NOT NULL,
+  counted_at timestamptz NOT NULL,
+  revision jsonb NOT NULL,
+  PRIMARY KEY (bakery_id, id)
+);
+
+CREATE TABLE supplier (
+  bakery_id uuid NOT NULL REFERENCES bakery_head,
+  id uuid NOT NULL,
+  name text NOT NULL,
+  revision jsonb NOT NULL,
+  PRIMARY KEY (bakery_id, id)
+);
+
+CREATE TABLE stock_total (
+  bakery_id uuid NOT NULL REFERENCES bakery_head,
+  id text COLLATE "C" NOT NULL,
+  day date NOT NULL,
+  outlet_id uuid,
+  item_id uuid NOT NULL,
+  is_product boolean NOT NULL,
+  net_qty bigint NOT NULL,
+  used_qty bigint NOT NULL,
+  revision jsonb NOT NULL,
+  PRIMARY KEY (bakery_id, id)
+);
+CREATE INDEX ON stock_total (bakery_id, day, id);
+
+CREATE TABLE alert (
+  bakery_id uuid NOT NULL REFERENCES bakery_head,
+  id uuid NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('low_stock', 'margin_drop')),
+  item_id uuid NOT NULL,
+  message text NOT NULL,
+  details jsonb NOT NULL,
+  read_by jsonb NOT NULL,
+  created_at timestamptz NOT NULL,
+  revision jsonb NOT NULL,
+  PRIMARY KEY (bakery_id, id)
+);
+CREATE INDEX ON alert (bakery_id, created_at, id);
 `;
