@@ -59,6 +59,8 @@ export function getRefusalMessage(reason: SubmitFailure, books: Books, currency:
         item: getItemName(books, reason.itemId),
         batches: reason.batches,
       });
+    case 'count_too_old':
+      return t('refusals.count_too_old', { maxDays: reason.maxDays });
     case 'wrong_stage':
       return t(`refusals.wrong_stage.${reason.stage}`);
     case 'price_mismatch': {

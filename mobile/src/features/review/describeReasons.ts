@@ -1,6 +1,7 @@
 // Words why a record is in Review, for the Manager who reads it.
 import type { Books } from '@loafbook/core/books/books';
 import { formatMoney } from '@loafbook/core/money';
+import { toQuantity } from '@loafbook/core/quantity';
 import type { ReviewEntry } from '@loafbook/core/review/entries';
 import type { FlagReason, Rejection } from '@loafbook/core/review/tables';
 
@@ -9,6 +10,7 @@ import { selectBakery } from '@/state/books';
 import { getRefusalMessage } from '@/state/failureMessages';
 
 import { formatItemQuantity, getRowName, getUserName } from '../shared/names';
+import { getRecordTitle } from '../sync/describeRecord';
 import { describeUnits } from '../sync/recordDetails/lines';
 
 const { t } = i18next;
@@ -37,6 +39,12 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
     }),
   shortfall: describeShortStock,
   oversold: describeShortStock,
+  reversal: ({ movementType, itemId, qty }, books) =>
+    t('review.flags.reversal', {
+      entry: getRecordTitle(`stock.${movementType}`),
+      item: getRowName(books, 'item', itemId),
+      quantity: formatItemQuantity(books, itemId, toQuantity(Math.abs(qty))),
+    }),
   unlisted_price: ({ itemId, unitPrice }, books) =>
     t('review.flags.unlisted_price', {
       item: getRowName(books, 'item', itemId),

@@ -6,6 +6,7 @@ import { isRecordType, RECORD_DEFINITIONS, type RecordType } from '@loafbook/cor
 
 import { i18next } from '@/i18n';
 
+import { alertDetails } from './recordDetails/alerts';
 import { financeDetails } from './recordDetails/finance';
 import { productionDetails } from './recordDetails/production';
 import { recipeDetails } from './recordDetails/recipes';
@@ -20,6 +21,7 @@ export interface RecordDescription extends RecordDetails {
 }
 
 const DETAIL_BUILDERS: DetailBuilders = {
+  ...alertDetails,
   ...financeDetails,
   ...productionDetails,
   ...recipeDetails,

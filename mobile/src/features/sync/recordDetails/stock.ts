@@ -1,13 +1,13 @@
 import type { Books } from '@loafbook/core/books/books';
 import { sumMoney, type Money } from '@loafbook/core/money';
-import { formatQuantity, toQuantity } from '@loafbook/core/quantity';
+import { formatQuantity, toQuantity, type Quantity } from '@loafbook/core/quantity';
 import { calculateValue } from '@loafbook/core/unitCost';
 
 import { i18next } from '@/i18n';
 
 import { formatItemQuantity, getRowName, joinDetails } from '../../shared/names';
 import { createOutletLine, omitEmptyLines } from './lines';
-import type { DetailBuilders, ParsedData, RecordLine } from './types';
+import type { DetailBuilders, ParsedData, RecordDetails, RecordLine } from './types';
 
 const { t } = i18next;
 
@@ -37,9 +37,49 @@ function createReceivedLine(
 ): RecordLine & { amount: Money } {
   const unitQty = factor ?? books.getRow('item', itemId)?.factor;
   return {
+    ...createQuantityLine(books, { itemId, qty }),
+    amount: calculateValue(qty, unitQty ? { amount: costPerPurchaseUnit, qty: unitQty } : null),
+  };
+}
+
+function createQuantityLine(
+  books: Books,
+  { itemId, qty }: { itemId: string; qty: Quantity }
+): RecordLine {
+  return {
     label: getRowName(books, 'item', itemId),
     detail: formatItemQuantity(books, itemId, qty),
-    amount: calculateValue(qty, unitQty ? { amount: costPerPurchaseUnit, qty: unitQty } : null),
+  };
+}
+
+/** Skips the rows that this device does not hold. */
+function listQuantityLines(
+  books: Books,
+  kind: 'movement' | 'adjustmentRequest',
+  ids: string[]
+): RecordLine[] {
+  return ids
+    .flatMap((id) => books.getRow(kind, id) ?? [])
+    .map((row) => createQuantityLine(books, row));
+}
+
+function joinLabels(lines: RecordLine[]): string {
+  return lines.map((line) => line.label).join(', ');
+}
+
+function describeItem({ itemId }: { itemId: string }, books: Books): RecordDetails {
+  return { subtitle: getRowName(books, 'item', itemId) };
+}
+
+function describeWithdrawal(withdrawal: ParsedData<'stock.issue'>, books: Books): RecordDetails {
+  const quantityLine = createQuantityLine(books, withdrawal);
+  return {
+    subtitle: joinDetails(quantityLine.label, withdrawal.reason),
+    lines: omitEmptyLines([
+      quantityLine,
+      { label: t('sync.fields.takenBy'), detail: withdrawal.takenBy },
+      createOutletLine(books, withdrawal.outletId),
+    ]),
   };
 }
 
@@ -48,10 +88,12 @@ export const stockDetails = {
     subtitle: getRowName(books, 'item', edit.itemId) || edit.name,
     lines: listItemLines(books, edit),
   }),
+  'item.remove': describeItem,
+  'item.restore': describeItem,
   'stock.receive': ({ lines, supplier, outletId }, books) => {
     const receivedLines = lines.map((line) => createReceivedLine(books, line));
     return {
-      subtitle: receivedLines.map((line) => line.label).join(', '),
+      subtitle: joinLabels(receivedLines),
       amount: sumMoney(receivedLines, (line) => line.amount),
       lines: omitEmptyLines([
         ...receivedLines,
@@ -60,6 +102,8 @@ export const stockDetails = {
       ]),
     };
   },
+  'stock.issue': describeWithdrawal,
+  'stock.waste': describeWithdrawal,
   'stock.adjust': ({ itemId, qty, reason, outletId }, books) => ({
     subtitle: joinDetails(getRowName(books, 'item', itemId), reason),
     lines: [
@@ -70,4 +114,21 @@ export const stockDetails = {
       createOutletLine(books, outletId),
     ],
   }),
+  'stock.count': ({ lines, outletId }, books) => {
+    const countedLines = lines.map(({ itemId, countedQty }) =>
+      createQuantityLine(books, { itemId, qty: countedQty })
+    );
+    return {
+      subtitle: joinLabels(countedLines),
+      lines: [...countedLines, createOutletLine(books, outletId)],
+    };
+  },
+  'stock.decide': ({ requestIds, status }, books) => {
+    const lines = listQuantityLines(books, 'adjustmentRequest', requestIds);
+    return { subtitle: joinDetails(t(`sync.fields.${status}`), joinLabels(lines)), lines };
+  },
+  'stock.undo': ({ movementIds, reason }, books) => {
+    const lines = listQuantityLines(books, 'movement', movementIds);
+    return { subtitle: joinDetails(joinLabels(lines), reason), lines };
+  },
 } satisfies Partial<DetailBuilders>;

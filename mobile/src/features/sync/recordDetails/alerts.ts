@@ -1,0 +1,3 @@
+import type { DetailBuilders } from './types';
+
+export const alertDetails = { 'alert.read': () => ({}) } satisfies Partial<DetailBuilders>;
