@@ -90,6 +90,9 @@ const FORMAT_OPTIONS = { zone: 'utc', locale: 'en-US' };
 
 const DAY_FORMATS = {
   weekday: 'cccc',
+  shortWeekday: 'ccc',
+  dayOfMonth: 'd',
+  month: 'LLL yyyy',
   short: 'd LLL',
   withWeekday: 'ccc d LLL',
   withYear: 'd LLL yyyy',

@@ -1,5 +1,5 @@
 import { addDays, formatDay, formatTime, getLocalDay } from '@loafbook/core/calendar';
-import type { Day, Instant } from '@loafbook/core/calendar';
+import type { Day, DayRange, Instant } from '@loafbook/core/calendar';
 import { useTranslation } from 'react-i18next';
 
 import { useBakery, useToday } from '@/state/books';
@@ -9,6 +9,8 @@ export interface DateFormat {
   formatRelativeDay: (day: Day) => string;
   /** "Today, 5:10 am". */
   formatInstant: (instant: Instant) => string;
+  /** "2 Mar 2025" or "2 Mar 2025 to 9 Mar 2025". */
+  formatDayRange: (range: DayRange) => string;
 }
 
 export function useDateFormat(): DateFormat {
@@ -30,5 +32,11 @@ export function useDateFormat(): DateFormat {
     });
   }
 
-  return { formatRelativeDay, formatInstant };
+  function formatDayRange(range: DayRange): string {
+    const from = formatDay(range.from, 'withYear');
+    const to = formatDay(range.to, 'withYear');
+    return from === to ? from : t('dates.range.fromTo', { from, to });
+  }
+
+  return { formatDayRange, formatRelativeDay, formatInstant };
 }

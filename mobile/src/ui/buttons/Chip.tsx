@@ -33,7 +33,7 @@ export function Chip({
   return (
     <FlatPressable
       role={role}
-      aria-checked={isSelected}
+      aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={selectStyles(styles, 'chip', { segment: role === 'radio' })}
     >

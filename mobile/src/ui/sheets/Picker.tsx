@@ -1,7 +1,7 @@
 // A searchable, virtualised list of options that covers the sheet or screen beneath it.
-import { createContext, type ReactElement, use, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSearch } from '@/hooks/useSearch';
@@ -13,10 +13,7 @@ import { SearchField } from '../fields/SearchField';
 import { ListRow } from '../lists/ListRow';
 import { VirtualList } from '../lists/VirtualList';
 import { Icon } from '../text/Icon';
-import { SheetFrame } from './SheetFrame';
-
-/** Notifies the enclosing sheet, which leaves the accessibility tree while it is covered. */
-export const PickerVisibilityContext = createContext<((isVisible: boolean) => void) | null>(null);
+import { PickerModal } from './PickerModal';
 
 export interface PickerOption<Value = string> {
   value: Value;
@@ -61,12 +58,6 @@ export function Picker<Value extends string>({
     if (isShown && isWide) searchRef.current?.focus();
   }, [isShown, isWide]);
 
-  const setIsVisible = use(PickerVisibilityContext);
-  useEffect(() => {
-    setIsVisible?.(true);
-    return () => setIsVisible?.(false);
-  }, [setIsVisible]);
-
   function selectOption(option: PickerOption<Value>): void {
     onClose();
     onChange(option.value);
@@ -78,61 +69,52 @@ export function Picker<Value extends string>({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
+    <PickerModal
+      title={title}
+      isScrollable={false}
       onShow={() => setIsShown(true)}
-      onRequestClose={onClose}
+      onClose={onClose}
+      footer={
+        addAction && (
+          <Button variant="secondary" icon="plus" label={addAction.label} onPress={handleAdd} />
+        )
+      }
     >
-      <SheetFrame
-        title={title}
-        isScrollable={false}
-        onRequestClose={onClose}
-        footer={
-          addAction && (
-            <Button variant="secondary" icon="plus" label={addAction.label} onPress={handleAdd} />
-          )
+      <VirtualList
+        items={matches}
+        getKey={(option) => option.value}
+        header={
+          <SearchField
+            label={t('common.search.label')}
+            value={query}
+            onChangeText={setQuery}
+            ref={searchRef}
+          />
         }
-      >
-        <VirtualList
-          items={matches}
-          getKey={(option) => option.value}
-          header={
-            <SearchField
-              label={t('common.search.label')}
-              value={query}
-              onChangeText={setQuery}
-              ref={searchRef}
+        empty={
+          <Notice
+            message={
+              options.length > 0
+                ? t('common.picker.noMatches', { query })
+                : t('common.picker.empty')
+            }
+          />
+        }
+        renderRow={(option) => (
+          <FlatPressable
+            role="option"
+            isSingleTap
+            aria-selected={option.value === value}
+            onPress={() => selectOption(option)}
+          >
+            <ListRow
+              title={option.label}
+              subtitle={option.description}
+              trailing={option.value === value && <Icon name="check" color="teal" />}
             />
-          }
-          empty={
-            <Notice
-              message={
-                options.length > 0
-                  ? t('common.picker.noMatches', { query })
-                  : t('common.picker.empty')
-              }
-            />
-          }
-          renderRow={(option) => (
-            <FlatPressable
-              role="option"
-              isSingleTap
-              aria-selected={option.value === value}
-              onPress={() => selectOption(option)}
-            >
-              <ListRow
-                title={option.label}
-                subtitle={option.description}
-                trailing={option.value === value && <Icon name="check" color="teal" />}
-              />
-            </FlatPressable>
-          )}
-        />
-      </SheetFrame>
-    </Modal>
+          </FlatPressable>
+        )}
+      />
+    </PickerModal>
   );
 }

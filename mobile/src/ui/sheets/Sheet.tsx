@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { requestConfirmation, useConfirmStore } from '../feedback/confirmStore';
 import { closeSheet } from './closeSheet';
 import { ModalLayer } from './ModalLayer';
-import { PickerVisibilityContext } from './Picker';
+import { PickerVisibilityContext } from './PickerModal';
 import { type SheetContent, SheetFrame } from './SheetFrame';
 import { useHistoryGuard } from './useHistoryGuard';
 

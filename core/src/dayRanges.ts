@@ -1,0 +1,40 @@
+// Months, and the day ranges that date pickers offer.
+import { DateTime } from 'luxon';
+
+import { addDays, type Day, type DayRange } from './calendar';
+
+/** Returns the first day of the month that is `monthOffset` months after that of `day`. */
+export function getMonthStart(day: Day, monthOffset = 0): Day {
+  const month = DateTime.fromISO(day, { zone: 'utc' })
+    .startOf('month')
+    .plus({ months: monthOffset });
+  return month.toISODate() ?? day;
+}
+
+const PRESET_RANGES = {
+  today: (today) => ({ from: today, to: today }),
+  yesterday: (today) => ({ from: addDays(today, -1), to: addDays(today, -1) }),
+  last7Days: (today) => ({ from: addDays(today, -6), to: today }),
+  thisMonth: (today) => ({ from: getMonthStart(today), to: today }),
+  lastMonth: (today) => ({ from: getMonthStart(today, -1), to: addDays(getMonthStart(today), -1) }),
+} satisfies Record<string, (today: Day) => DayRange>;
+
+export type RangePreset = keyof typeof PRESET_RANGES;
+
+export const RANGE_PRESETS = Object.keys(PRESET_RANGES) as RangePreset[];
+
+export function getPresetRange(preset: RangePreset, today: Day): DayRange {
+  return PRESET_RANGES[preset](today);
+}
+
+export function findPreset(range: DayRange, today: Day): RangePreset | undefined {
+  return RANGE_PRESETS.find((preset) => {
+    const { from, to } = getPresetRange(preset, today);
+    return from === range.from && to === range.to;
+  });
+}
+
+/** Returns the range between two days given in either order. */
+export function createDayRange(day: Day, otherDay: Day): DayRange {
+  return day <= otherDay ? { from: day, to: otherDay } : { from: otherDay, to: day };
+}
