@@ -8,6 +8,7 @@ import { registerAccountRoutes } from './accounts/routes';
 import { registerTeamRoutes } from './accounts/teamRoutes';
 import { registerApprovalRoutes } from './approvals/routes';
 import { scheduleCleanup } from './cleanup';
+import { registerHistoryRoutes } from './history/routes';
 import { ApiError } from './http/apiError';
 import { handleError } from './http/handleError';
 import { registerWebApp } from './http/webApp';
@@ -84,6 +85,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     registerApprovalRoutes(api, services);
     registerSyncRoutes(api, services);
     registerReportRoutes(api, services);
+    registerHistoryRoutes(api, services);
     registerTeamRoutes(api, services);
   });
   scheduleCleanup(app, services);

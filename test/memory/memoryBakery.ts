@@ -9,6 +9,7 @@ import { TOTAL_MEASURES, type Measures, type TotalKind } from '@loafbook/core/fi
 import { getRowKey } from '@loafbook/server/books/revisions';
 import type {
   BakeryReader,
+  HistoryScan,
   ReceiptQuery,
   RowQuery,
   RowScan,
@@ -25,6 +26,8 @@ import {
 } from '@loafbook/server/store/changeLog';
 import { ConstraintViolationError } from '@loafbook/server/store/store';
 import { getScanKey } from '@loafbook/server/sync/snapshotScan';
+
+import { scanMemoryHistory } from './memoryHistoryScan';
 
 function isInRange(row: object, range: ScanRange) {
   if (range.type === 'all') return true;
@@ -103,6 +106,10 @@ export class MemoryBakery implements BakeryReader {
       .listRows(kind)
       .filter((row) => isInRange(row, range) && (!before || getKey(row) < formatScanKey(before)));
     return sortBy(rows, getKey).reverse().slice(0, limit);
+  }
+
+  async scanHistory(scan: HistoryScan) {
+    return scanMemoryHistory(this.books, scan);
   }
 
   async findOutcomes(recordIds: readonly string[]) {

@@ -21,6 +21,7 @@ export class MemoryTransaction implements BakeryTransaction {
   getHead: BakeryReader['getHead'] = () => this.getReader().getHead();
   loadRows: BakeryReader['loadRows'] = (queries) => this.getReader().loadRows(queries);
   scanRows: BakeryReader['scanRows'] = (scan) => this.getReader().scanRows(scan);
+  scanHistory: BakeryReader['scanHistory'] = (scan) => this.getReader().scanHistory(scan);
   findOutcomes: BakeryReader['findOutcomes'] = (ids) => this.getReader().findOutcomes(ids);
   listReceipts: BakeryReader['listReceipts'] = (query) => this.getReader().listReceipts(query);
   readLog: BakeryReader['readLog'] = (...args) => this.getReader().readLog(...args);

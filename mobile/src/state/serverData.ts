@@ -1,14 +1,18 @@
 // Data that the server holds outside the books, such as invites. It needs the network.
 import {
   QueryClient,
+  useInfiniteQuery,
   useMutation,
   useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type { Api, ApiError } from '@/sync/api';
 
+import { useMember } from './books';
 import { useIsOnline } from './syncStatus';
 import { getWorkspace } from './workspace';
 
@@ -34,6 +38,32 @@ export function useServerQuery<Data>(
       queryKey: [identity.memberId, name],
       queryFn: () => sendRequest(engine.transport),
       enabled: isOnline,
+    },
+    queryClient
+  );
+}
+
+/** Loads the first page while online and further pages on request. They last until unmount. */
+export function useServerPages<Page extends { nextCursor: string | null }>(
+  key: readonly unknown[],
+  sendRequest: (api: Api, cursor: string | undefined) => Promise<Page>,
+  isEnabled: boolean
+): UseInfiniteQueryResult<InfiniteData<Page>> {
+  const { identity, engine } = getWorkspace();
+  const { role, outletId } = useMember();
+  const isOnline = useIsOnline();
+  return useInfiniteQuery(
+    {
+      // The server redacts pages by role and outlet.
+      queryKey: [identity.memberId, role, outletId, ...key],
+      queryFn: ({ pageParam }) => sendRequest(engine.transport, pageParam),
+      initialPageParam: undefined as string | undefined,
+      getNextPageParam: (page: Page) => page.nextCursor,
+      enabled: isEnabled && isOnline,
+      // A refetch would download every loaded page again.
+      refetchInterval: false,
+      staleTime: Infinity,
+      gcTime: 0,
     },
     queryClient
   );

@@ -1,5 +1,7 @@
 // The server's API as the app sees it. Every call rejects with an ApiError.
 import type { ApiErrorCode } from '@loafbook/core/sync/apiErrors';
+import type { HistoryPage, HistoryQuery } from '@loafbook/core/history/entries';
+import type { HistoryKind } from '@loafbook/core/history/kinds';
 import type { Access } from '@loafbook/core/permissions';
 import type { Approval, ApprovalRequest } from '@loafbook/core/records/approval';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
@@ -50,6 +52,10 @@ export interface Api extends SyncTransport {
   /** Leaves the token valid for pushes alone. */
   restrictToken(): Promise<void>;
   setPin(pin: string): Promise<void>;
+  getHistory<Kind extends HistoryKind>(
+    kind: Kind,
+    query: HistoryQuery<Kind>
+  ): Promise<HistoryPage<Kind>>;
   listMemberships(): Promise<{ memberships: Membership[] }>;
   listSyncTimes(): Promise<{ syncTimes: SyncTime[] }>;
   listInvites(): Promise<{ invites: OpenInvite[] }>;

@@ -56,6 +56,7 @@ export function createHttpApi(serverUrl: string, { token, bakeryId }: Credential
     revokeToken: () => postJson('/auth/sign-out', {}),
     restrictToken: () => postJson('/auth/sign-out', { pushOnly: true }),
     setPin: (pin) => postJson('/auth/pin', { pin }),
+    getHistory: (kind, params) => sendRequest({ url: `/history/${kind}`, params }),
     listMemberships: () => sendRequest({ url: '/memberships' }),
     listSyncTimes: () => sendRequest({ url: '/members/sync-times' }),
     listInvites: () => sendRequest({ url: '/invites' }),

@@ -3,7 +3,14 @@ import type { DayRange } from '@loafbook/core/calendar';
 import { TOTAL_MEASURES, type Measures, type TotalKind } from '@loafbook/core/finance/tables';
 import { escapeIdentifier, escapeLiteral } from 'pg';
 
-import type { BakeryReader, ReceiptQuery, RowQuery, RowScan } from '../store/bakeryStore';
+import type {
+  BakeryReader,
+  HistoryScan,
+  HistoryScanResult,
+  ReceiptQuery,
+  RowQuery,
+  RowScan,
+} from '../store/bakeryStore';
 import type {
   BakeryHead,
   LogEntry,
@@ -12,6 +19,7 @@ import type {
   StoredChange,
 } from '../store/changeLog';
 import type { Queryable } from './database';
+import { scanHistory } from './historyScan';
 import { ParameterList } from './parameterList';
 import { formatInstant, toIdentifier, type Tables } from './rowTables';
 
@@ -94,6 +102,10 @@ export class PostgresBakeryReader implements BakeryReader {
       parameters.values
     );
     return results.map(({ row }) => row);
+  }
+
+  scanHistory(scan: HistoryScan): Promise<HistoryScanResult> {
+    return scanHistory(this.connection, this.tables, this.bakeryId, scan);
   }
 
   findOutcomes(recordIds: readonly string[]): Promise<RecordOutcome[]> {

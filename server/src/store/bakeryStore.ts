@@ -1,6 +1,9 @@
 import type { Row, RowKind } from '@loafbook/core/books/tables';
 import type { Day, DayRange } from '@loafbook/core/calendar';
 import type { Measures, TotalKind } from '@loafbook/core/finance/tables';
+import type { HistoryConditions } from '@loafbook/core/history/filter';
+import type { HistoryKind } from '@loafbook/core/history/kinds';
+import type { HistoryKey } from '@loafbook/core/history/order';
 
 import type {
   BakeryHead,
@@ -38,6 +41,21 @@ export interface RowScan<Kind extends RowKind = RowKind> {
   limit: number;
 }
 
+/** Examines the rows of `getIndexedConditions`, newest first, until either limit is reached. */
+export interface HistoryScan {
+  conditions: HistoryConditions;
+  before?: HistoryKey;
+  limit: number;
+  maxScannedRows: number;
+}
+
+export interface HistoryScanResult {
+  /** The matches, then the row at `maxScannedRows` if the scan reached it, matching or not. */
+  rows: Row<HistoryKind>[];
+  /** Whether a limit ended the scan, which then continues from the last of `rows`. */
+  isAtLimit: boolean;
+}
+
 /** Selects a member's records from `firstRecordId` to `lastSequence`, both inclusive. */
 export interface ReceiptQuery {
   memberId: string;
@@ -52,6 +70,8 @@ export interface BakeryReader {
   /** A row that matches several queries may be returned more than once. */
   loadRows(queries: readonly RowQuery[]): Promise<StoredChange[]>;
   scanRows<Kind extends RowKind>(scan: RowScan<Kind>): Promise<Row<Kind>[]>;
+  /** Call it within `readConsistently`. */
+  scanHistory(scan: HistoryScan): Promise<HistoryScanResult>;
   findOutcomes(recordIds: readonly string[]): Promise<RecordOutcome[]>;
   /** In sequence order. Empty if `firstRecordId` is unknown. */
   listReceipts(query: ReceiptQuery): Promise<RecordReceipt[]>;

@@ -1,6 +1,7 @@
 // Reads the rows that each table's `retention` puts in a snapshot, one chunk at a time.
 import { ROW_KINDS, TABLES, type RowChange, type RowKind } from '@loafbook/core/books/tables';
 import { addDays, type Day } from '@loafbook/core/calendar';
+import { listChildKinds } from '@loafbook/core/history/entries';
 
 import type { MemberContext } from '../store/accountStore';
 import type { BakeryReader, ScanKey, ScanRange } from '../store/bakeryStore';
@@ -40,7 +41,7 @@ export function listSnapshotScans(today: Day): SnapshotScan[] {
 }
 
 /** Returns `parents` followed by their visible descendants. */
-async function addDescendants(
+export async function addDescendants(
   reader: BakeryReader,
   context: MemberContext,
   parentKind: RowKind,
@@ -48,10 +49,8 @@ async function addDescendants(
 ): Promise<RowChange[]> {
   if (parents.length === 0) return [];
   const groups = [parents];
-  for (const kind of ROW_KINDS) {
-    const { retention } = TABLES[kind];
-    if (retention.type !== 'withParent' || retention.parentKind !== parentKind) continue;
-    const filter = { field: retention.parentIdField, values: parents.map(({ id }) => id) };
+  for (const { kind, parentIdField } of listChildKinds(parentKind)) {
+    const filter = { field: parentIdField, values: parents.map(({ id }) => id) };
     const children = toVisibleChanges(context, await reader.loadRows([{ kind, filter }]));
     groups.push(await addDescendants(reader, context, kind, children));
   }

@@ -6,6 +6,7 @@ import type { ModulePolicy, RecordPolicy, RoutePolicy, RowPolicy } from '../poli
 import { accountsPolicy } from './accounts';
 import { approvalsPolicy } from './approvals';
 import { financePolicy } from './finance';
+import { historyPolicy } from './history';
 import { productionPolicy } from './production';
 import { recipesPolicy } from './recipes';
 import { reviewPolicy } from './review';
@@ -24,6 +25,7 @@ export const MODULE_POLICIES = [
   productionPolicy,
   salesPolicy,
   financePolicy,
+  historyPolicy,
   reviewPolicy,
 ];
 

@@ -89,6 +89,7 @@ CREATE TABLE movement (
 CREATE INDEX ON movement (bakery_id, created_at, id);
 CREATE INDEX ON movement (item_id, created_at);
 CREATE INDEX ON movement (bakery_id, utc_date);
+CREATE INDEX ON movement (bakery_id, type, created_at);
 CALL make_append_only('movement');
 
 CREATE TABLE adjustment_request (

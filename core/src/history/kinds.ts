@@ -1,0 +1,56 @@
+// The row kinds whose whole history can be paged, with their order and filters.
+import { z } from 'zod';
+
+import type { StringField } from '../books/tableDefinition';
+import type { Row, RowKind } from '../books/tables';
+import type { Day } from '../calendar';
+import type { Permission } from '../permissions';
+import { idSchema } from '../schemas';
+import { MOVEMENT_TYPES } from '../stock/tables';
+
+interface HistoryDefinition<TextField extends string = string, Field = string> {
+  permission: Permission;
+  /** Rows are listed in descending order of this field. It needs an index and is never null. */
+  timeField: TextField;
+  timeType: 'instant' | 'day';
+  /** Integer fields that order rows of equal time. The id is always the last tie-breaker. */
+  tieBreakers?: readonly Field[];
+  /** The fields that can be filtered by equality, besides `id`. */
+  filters: { [Name in TextField]?: z.ZodType<string> };
+  /** The filter fields that have an index ending in `timeField`, most selective first. */
+  indexedFields?: readonly TextField[];
+}
+
+const definitions = {
+  movement: {
+    permission: 'manageStock',
+    timeField: 'createdAt',
+    timeType: 'instant',
+    tieBreakers: ['sequence', 'ordinal'],
+    filters: {
+      itemId: idSchema,
+      userId: idSchema,
+      outletId: idSchema,
+      type: z.enum(MOVEMENT_TYPES),
+    },
+    indexedFields: ['itemId', 'type'],
+  },
+  sale: {
+    permission: 'sell',
+    timeField: 'createdAt',
+    timeType: 'instant',
+    filters: { outletId: idSchema },
+  },
+  expense: { permission: 'readFinance', timeField: 'date', timeType: 'day', filters: {} },
+} satisfies { [Kind in RowKind]?: HistoryDefinition<StringField<Row<Kind>>, keyof Row<Kind>> };
+
+export type HistoryKind = keyof typeof definitions;
+
+export const HISTORIES: Record<HistoryKind, HistoryDefinition> = definitions;
+
+export const HISTORY_KINDS = Object.keys(HISTORIES) as HistoryKind[];
+
+/** `from` and `to` are inclusive days in the bakery's time zone. */
+export type HistoryFilter<Kind extends HistoryKind> = { from?: Day; to?: Day; id?: string } & {
+  [Field in keyof (typeof definitions)[Kind]['filters']]?: string;
+};

@@ -1,0 +1,13 @@
+import { MANAGERS, SELLERS, STORE_STAFF, type ModulePolicy, type RoutePolicy } from '../policy';
+
+function createRoutePolicy(kind: string, roles: RoutePolicy['roles']): RoutePolicy {
+  return { roles, sendRequest: ({ client }) => client.get(`/history/${kind}`, { limit: 500 }) };
+}
+
+export const historyPolicy: ModulePolicy = {
+  routes: {
+    'GET /history/movement': createRoutePolicy('movement', STORE_STAFF),
+    'GET /history/sale': createRoutePolicy('sale', SELLERS),
+    'GET /history/expense': createRoutePolicy('expense', MANAGERS),
+  },
+};
