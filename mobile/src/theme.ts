@@ -121,6 +121,23 @@ const darkColors: Colors = {
   redTint: '#3A1F1E',
 };
 
+/** PDFs are always light. Lengths are in points. */
+export const printTheme = {
+  fontFamily: 'NotoSans',
+  fontSizes: { title: 22, heading: 12, body: 9, footer: 8 },
+  colors: {
+    text: lightColors.text,
+    textSecondary: lightColors.textSecondary,
+    accent: lightColors.orangeText,
+    fill: lightColors.page,
+    line: lightColors.handle,
+  },
+  pageMargin: 44,
+  blockGap: 14,
+  cellPadding: { horizontal: 6, vertical: 4 },
+  lineWidths: { thin: 0.5, strong: 1 },
+};
+
 export type SpacingName = keyof typeof spacing;
 export type RadiusName = keyof typeof radii;
 export type ShadowName = keyof typeof shadows;

@@ -16,6 +16,7 @@ import { helpPages } from './en/helpPages';
 import lock from './en/lock.json';
 import navigation from './en/navigation.json';
 import override from './en/override.json';
+import pdf from './en/pdf.json';
 import production from './en/production.json';
 import recipes from './en/recipes.json';
 import refusals from './en/refusals.json';
@@ -38,6 +39,7 @@ const translation = {
   lock,
   navigation,
   override,
+  pdf,
   production,
   recipes,
   refusals,

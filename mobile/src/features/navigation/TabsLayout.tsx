@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMember } from '@/state/books';
 
+import { usePdfPreload } from '../shared/pdf/usePdfPreload';
 import { ModuleBar } from './ModuleBar';
 import { getHomeModule } from './modules';
 import { TabScene } from './TabScene';
@@ -13,6 +14,7 @@ import { TabScreenProvider } from './TabScreenProvider';
 export function TabsLayout(): ReactElement {
   const isWide = useIsWide();
   const homeModule = getHomeModule(useMember().role);
+  usePdfPreload();
   return (
     <TabScreenProvider>
       <Tabs
