@@ -29,6 +29,17 @@ export function sortBy<Element>(
   });
 }
 
+export function splitIntoChunks<Element>(
+  elements: readonly Element[],
+  chunkSize: number
+): Element[][] {
+  const chunks: Element[][] = [];
+  for (let offset = 0; offset < elements.length; offset += chunkSize) {
+    chunks.push(elements.slice(offset, offset + chunkSize));
+  }
+  return chunks;
+}
+
 /** Drops undefined values, so that spreading an edit leaves the other fields as they were. */
 export function omitUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
   const entries = Object.entries(fields).filter(([, value]) => value !== undefined);

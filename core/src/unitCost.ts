@@ -1,4 +1,5 @@
 import { scaleInteger } from './arithmetic';
+import { LIMITS } from './limits';
 import { toMoney, ZERO_MONEY, type Money } from './money';
 import type { Quantity } from './quantity';
 
@@ -11,6 +12,11 @@ export interface UnitCost {
 /** Values `qty` at `unitCost`. An unknown cost contributes nothing. */
 export function calculateValue(qty: Quantity, unitCost: UnitCost | null | undefined): Money {
   return unitCost ? toMoney(scaleInteger(qty, unitCost.amount, unitCost.qty)) : ZERO_MONEY;
+}
+
+/** A quantity and a cost may each be within its limit while their product overflows `calculateValue`. */
+export function exceedsMoneyLimit(qty: Quantity, unitCost: UnitCost): boolean {
+  return (Math.abs(qty) / unitCost.qty) * unitCost.amount > LIMITS.money;
 }
 
 export function isSameUnitCost(left?: UnitCost | null, right?: UnitCost | null): boolean {

@@ -2,6 +2,7 @@
 import type { Books } from '../books/books';
 import { groupBy, sortBy } from '../collections';
 import { isRecordType, RECORD_DEFINITIONS } from '../records/registry';
+import { listPendingGroups } from '../stock/differences';
 import { isHeld } from './heldRecords';
 import type { Rejection, ReviewFlag, ReviewRow } from './tables';
 
@@ -77,6 +78,11 @@ export function listReviewEntries(books: Books): Record<'open' | 'settled', Revi
     (entry) => entry.settledAt ?? ''
   );
   return { open: open.reverse(), settled: settled.reverse() };
+}
+
+/** Counts what awaits a Manager: open entries, and counts and adjustments to approve. */
+export function countOpenRecords(books: Books): number {
+  return listReviewEntries(books).open.length + listPendingGroups(books).length;
 }
 
 /** Lists a group for each member who has held records, or is deactivated and has refused ones. */

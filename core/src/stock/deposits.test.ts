@@ -2,6 +2,7 @@ import { DoughBakery } from '@loafbook/test/support/doughBakery';
 import { fromBags, fromNaira } from '@loafbook/test/support/testBakery';
 
 import { getUnsettledShortfall } from './deposits';
+import { getMovementId } from './movements';
 
 test.each([
   [3, 10, 9, 0],
@@ -22,3 +23,17 @@ test.each([
     expect(getUnsettledShortfall(bakery.books, itemId, outletId)).toBe(fromBags(unsettledBags));
   }
 );
+
+test('undoing a settling receipt restores the shortfall', () => {
+  const bakery = new DoughBakery();
+  const { flourId: itemId, outletId } = bakery;
+  bakery.startRun(3, { override: 'Delivery not entered' });
+  const line = { itemId, qty: fromBags(10), costPerPurchaseUnit: fromNaira(60_000) };
+  const recordId = bakery.submitRecord('stock.receive', {
+    outletId,
+    lines: [{ ...line, settlesShortfall: true }],
+  });
+  bakery.submitRecord('stock.undo', { movementIds: [getMovementId(recordId, '0')] });
+  expect(bakery.getStock(itemId)).toBe(0);
+  expect(getUnsettledShortfall(bakery.books, itemId, outletId)).toBe(fromBags(1));
+});

@@ -4,7 +4,7 @@ import { toQuantity, ZERO_QUANTITY, type Quantity } from '../quantity';
 import type { RuleContext } from '../records/recordDefinition';
 import { correctLaterCount } from './counts';
 import { getStockLevelId } from './levels';
-import { postMovement, type NewMovement } from './movements';
+import { getMovementId, postMovement, type NewMovement } from './movements';
 import type { Movement } from './tables';
 
 export function depositStock(context: RuleContext, deposit: NewMovement): Movement {
@@ -18,6 +18,10 @@ export function getUnsettledShortfall(books: Books, itemId: string, outletId: st
   );
 }
 
+function getSettlementKey(deposit: Movement): string {
+  return `settlement:${deposit.id}`;
+}
+
 /** Takes back as much of the item's shortfall adjustments as `deposit` covers. */
 export function settleShortfall(context: RuleContext, deposit: Movement): void {
   const { itemId, outletId, refId } = deposit;
@@ -25,12 +29,32 @@ export function settleShortfall(context: RuleContext, deposit: Movement): void {
   const settledQty = Math.min(shortfall, deposit.qty, deposit.balanceAfter);
   if (settledQty <= 0) return;
   postMovement(context, {
-    key: `settlement:${deposit.id}`,
+    key: getSettlementKey(deposit),
     item: requireRow(context.books, 'item', itemId),
     outletId,
     qty: toQuantity(-settledQty),
     type: 'adjust',
     cause: 'shortfall',
     refId,
+  });
+}
+
+/** Restores the shortfall that `receipt` settled, if it settled any. */
+export function reverseSettlement(context: RuleContext, receipt: Movement): void {
+  const { itemId, outletId, refId } = receipt;
+  const settlement = context.books.getRow(
+    'movement',
+    getMovementId(refId, getSettlementKey(receipt))
+  );
+  if (!settlement) return;
+  postMovement(context, {
+    key: settlement.id,
+    item: requireRow(context.books, 'item', itemId),
+    outletId,
+    qty: toQuantity(-settlement.qty),
+    type: 'adjust',
+    cause: 'shortfall',
+    refId,
+    reversesId: settlement.id,
   });
 }

@@ -1,6 +1,7 @@
 import { singularizeNoun, toQuantity, type ItemUnits } from '../quantity';
 import {
   findExactUnit,
+  findRemainderUnit,
   formatExactQuantity,
   formatUnitCount,
   getEntryUnit,
@@ -47,4 +48,13 @@ test.each([
   [-10_000, '−10 pieces'],
 ])('a movement of %d thousandths of an egg reads as %p', (thousandths, expected) => {
   expect(formatExactQuantity(toQuantity(thousandths), eggs)).toBe(expected);
+});
+
+test.each([
+  ['kg', flour],
+  ['g', { ...flour, factor: toQuantity(500_000) }],
+  ['piece', eggs],
+  [undefined, { ...eggs, factor: toQuantity(1000) }],
+])('the remainder of a purchase unit is typed in %s', (expected, units) => {
+  expect(findRemainderUnit(units, getEntryUnit(units, 'purchase'))?.name).toBe(expected);
 });

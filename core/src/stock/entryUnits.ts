@@ -43,6 +43,11 @@ export function getEntryUnit(units: ItemUnits, kind: EntryUnitKind): EntryUnit {
   return listEntryUnits(units).find((unit) => unit.kind === kind) ?? getPurchaseUnit(units);
 }
 
+/** Returns the unit for what is left over after whole `unit`s: kg for a bag, g for a 500 g pack. */
+export function findRemainderUnit(units: ItemUnits, unit: EntryUnit): EntryUnit | undefined {
+  return listEntryUnits(units).find(({ kind, size }) => kind !== 'purchase' && size < unit.size);
+}
+
 /** Returns the first unit in which `formatUnitCount` shows `qty` without rounding. */
 export function findExactUnit(units: ItemUnits, qty: Quantity): EntryUnit {
   const isExact = (unit: EntryUnit): boolean => (BigInt(qty) * 1000n) % BigInt(unit.size) === 0n;
@@ -58,4 +63,9 @@ export function formatUnitCount(qty: Quantity, unit: EntryUnit): string {
 export function formatExactQuantity(qty: Quantity, units: ItemUnits): string {
   const isExact = (BigInt(qty) * 100n) % BigInt(units.factor) === 0n;
   return isExact ? formatPurchaseQuantity(qty, units) : formatQuantity(qty, units.recipeUnit);
+}
+
+/** Like `formatExactQuantity`, with a plus sign on an increase. */
+export function formatQuantityChange(qty: Quantity, units: ItemUnits): string {
+  return `${qty > 0 ? '+' : ''}${formatExactQuantity(qty, units)}`;
 }

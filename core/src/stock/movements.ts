@@ -26,6 +26,10 @@ export type NewMovement = StockLine & { type: MovementType } & Partial<
 
 export type StampedMovement = Required<Movement>;
 
+export function getMovementId(recordId: string, key: string): string {
+  return deriveRowId(recordId, `movement:${key}`);
+}
+
 /** A reversal's id derives from the original's, so a movement can have only one. */
 export function getReversalId(movementId: string): string {
   return deriveRowId(movementId, 'reversal');
@@ -71,7 +75,7 @@ export function postMovement(context: RuleContext, input: NewMovement): Movement
     createdAt,
   };
   const movement: Movement = {
-    id: reversesId ? getReversalId(reversesId) : deriveRowId(recordId, `movement:${input.key}`),
+    id: reversesId ? getReversalId(reversesId) : getMovementId(recordId, input.key),
     ...change,
     type: input.type,
     balanceAfter: addToStockLevel(books, change),

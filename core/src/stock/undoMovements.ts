@@ -9,6 +9,7 @@ import { flagRecord } from '../review/flagRecord';
 import { createLinesSchema, idSchema, reasonSchema } from '../schemas';
 import { changeStock } from './adjustments';
 import { voidReceiptCost } from './costs';
+import { reverseSettlement } from './deposits';
 import { getReversalId } from './movements';
 import type { Movement, MovementType } from './tables';
 
@@ -34,6 +35,7 @@ function undoMovement(context: RuleContext, movementId: string, reason?: string 
     throw new Refusal('already_reversed', { movementId });
   }
 
+  if (type === 'receive') reverseSettlement(context, original);
   changeStock(context, {
     key: movementId,
     item: requireRow(books, 'item', itemId),

@@ -14,6 +14,7 @@ import forms from './en/forms.json';
 import help from './en/help.json';
 import { helpPages } from './en/helpPages';
 import lock from './en/lock.json';
+import movements from './en/movements.json';
 import navigation from './en/navigation.json';
 import override from './en/override.json';
 import pdf from './en/pdf.json';
@@ -37,6 +38,7 @@ const translation = {
   help,
   helpPages,
   lock,
+  movements,
   navigation,
   override,
   pdf,

@@ -13,6 +13,7 @@ type HelpPageName = keyof typeof helpPages;
 const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission }> = {
   start: { icon: 'flag', permission: 'readFinance' },
   stock: { icon: 'package', permission: 'manageStock' },
+  movements: { icon: 'clipboard', permission: 'manageStock' },
   recipes: { icon: 'book-open', permission: 'readRecipes' },
   production: { icon: 'layers', permission: 'runProduction' },
   till: { icon: 'shopping-bag', permission: 'sellAtCounter' },

@@ -1,6 +1,5 @@
 // The dashboard's link to Review, shown while any entry is open.
-import type { Books } from '@loafbook/core/books/books';
-import { listReviewEntries } from '@loafbook/core/review/entries';
+import { countOpenRecords } from '@loafbook/core/review/entries';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { useBooks } from '@/state/books';
 import { ListCard, ListRow } from '@/ui';
 
-function countOpenEntries(books: Books): number {
-  return listReviewEntries(books).open.length;
-}
-
 export function ReviewLink(): ReactElement | null {
   const { t } = useTranslation();
-  const count = useBooks(countOpenEntries);
+  const count = useBooks(countOpenRecords);
   if (count === 0) return null;
   return (
     <ListCard>

@@ -1,11 +1,13 @@
-// Refused, held, flagged and overridden records from every device, and those settled lately.
-import { listHeldGroups, listReviewEntries } from '@loafbook/core/review/entries';
+// Records from every device that await approval or need checking, and those settled lately.
+import { countOpenRecords, listHeldGroups, listReviewEntries } from '@loafbook/core/review/entries';
+import { listPendingGroups } from '@loafbook/core/stock/differences';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks } from '@/state/books';
 import { EmptyState, Screen, Segments, VirtualList } from '@/ui';
 
+import { ApprovalsSection } from '../stock/approvals/ApprovalsSection';
 import { CheckAllButton } from './CheckAllButton';
 import { HeldGroupCard } from './HeldGroupCard';
 import { ReviewRow } from './ReviewRow';
@@ -17,12 +19,15 @@ export function ReviewScreen(): ReactElement {
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('open');
   const entries = useBooks(listReviewEntries);
   const heldGroups = useBooks(listHeldGroups);
+  const pendingGroups = useBooks(listPendingGroups);
+  const openCount = useBooks(countOpenRecords);
   const isOpenList = listName === 'open';
+  const hasApprovals = isOpenList && pendingGroups.length > 0;
 
   return (
     <Screen
       title={t('review.title')}
-      overline={t('review.openCount', { count: entries.open.length })}
+      overline={t('review.openCount', { count: openCount })}
       isScrollable={false}
     >
       <VirtualList
@@ -40,16 +45,19 @@ export function ReviewScreen(): ReactElement {
               value={listName}
               onChange={setListName}
             />
+            {hasApprovals && <ApprovalsSection groups={pendingGroups} />}
             {isOpenList &&
               heldGroups.map((group) => <HeldGroupCard key={group.userId} group={group} />)}
           </>
         }
         footer={isOpenList && <CheckAllButton entries={entries.open} />}
         empty={
-          <EmptyState
-            title={t(`review.lists.${listName}.emptyTitle`)}
-            message={t(`review.lists.${listName}.emptyMessage`)}
-          />
+          !hasApprovals && (
+            <EmptyState
+              title={t(`review.lists.${listName}.emptyTitle`)}
+              message={t(`review.lists.${listName}.emptyMessage`)}
+            />
+          )
         }
       />
     </Screen>

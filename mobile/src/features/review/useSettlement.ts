@@ -1,4 +1,5 @@
 // Saves a Manager's decisions on one entry or many.
+import { splitIntoChunks } from '@loafbook/core/collections';
 import { LIMITS } from '@loafbook/core/limits';
 import type { RecordData } from '@loafbook/core/records/registry';
 import type { Rejection, ReviewFlag } from '@loafbook/core/review/tables';
@@ -52,11 +53,9 @@ export function useSettlement(): Settlement {
         rejections.map(({ id }) => ({ rejectionId: id }))
       ),
     settleFlags(flags) {
-      const flagIds = flags.map((flag) => flag.id);
-      const records: RecordData<'review.settle'>[] = [];
-      for (let offset = 0; offset < flagIds.length; offset += LIMITS.linesPerRecord) {
-        records.push({ flagIds: flagIds.slice(offset, offset + LIMITS.linesPerRecord) });
-      }
+      const records = splitIntoChunks(flags, LIMITS.linesPerRecord).map((chunk) => ({
+        flagIds: chunk.map((flag) => flag.id),
+      }));
       return submitInOrder('settle', records);
     },
   };

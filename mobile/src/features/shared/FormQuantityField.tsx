@@ -1,6 +1,6 @@
 // A form field for a quantity of an item, with a choice among the item's units.
 import { pluralizeNoun, type ItemUnits } from '@loafbook/core/quantity';
-import { getEntryUnit, listEntryUnits } from '@loafbook/core/stock/entryUnits';
+import { findRemainderUnit, getEntryUnit, listEntryUnits } from '@loafbook/core/stock/entryUnits';
 import type { ComponentProps, ReactElement } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,8 @@ type FormQuantityFieldProps<Values extends FieldValues, Output> = ComponentProps
   units: ItemUnits;
   /** The form field that holds the chosen `EntryUnitKind`. */
   unitName: FieldPath<Values>;
+  /** The form field for a second part in the next smaller unit. See `parseMixedQuantity`. */
+  remainderName?: FieldPath<Values>;
   /** The accessible name of the unit choice. */
   unitLabel?: string;
   /** Hides the label and puts the units beside the input. */
@@ -22,6 +24,7 @@ type FormQuantityFieldProps<Values extends FieldValues, Output> = ComponentProps
 export function FormQuantityField<Values extends FieldValues, Output>({
   units,
   unitName,
+  remainderName,
   unitLabel,
   isInline,
   ...fieldProps
@@ -33,6 +36,7 @@ export function FormQuantityField<Values extends FieldValues, Output>({
     name: unitName,
   }).field;
   const selectedUnit = getEntryUnit(units, value);
+  const remainderUnit = findRemainderUnit(units, selectedUnit);
   const options = listEntryUnits(units).map(({ kind, name }) => ({
     value: kind,
     label: pluralizeNoun(name),
@@ -60,7 +64,25 @@ export function FormQuantityField<Values extends FieldValues, Output>({
   }
   return (
     <Column gap="xs">
-      <FormTextField keypad="decimal" suffix={pluralizeNoun(selectedUnit.name)} {...fieldProps} />
+      <Row gap="xs" align="flex-start">
+        <FormTextField
+          keypad="decimal"
+          flex={2}
+          suffix={pluralizeNoun(selectedUnit.name)}
+          {...fieldProps}
+        />
+        {remainderName && remainderUnit && (
+          <FormTextField
+            keypad="decimal"
+            flex={1}
+            form={fieldProps.form}
+            name={remainderName}
+            nextName={fieldProps.nextName}
+            dependentName={fieldProps.name}
+            label={t('forms.remainderLabel', { unit: pluralizeNoun(remainderUnit.name) })}
+          />
+        )}
+      </Row>
       {options.length > 1 && unitSegments}
     </Column>
   );

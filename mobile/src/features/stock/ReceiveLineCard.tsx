@@ -5,13 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormMoneyField } from '@/features/shared/FormMoneyField';
+import { FormQuantityField } from '@/features/shared/FormQuantityField';
 import { useFormatMoney } from '@/state/books';
 import { Card, Column, IconButton, Row, Text } from '@/ui';
 
 import { describeConversion } from './describeConversion';
 import { formatInlineName } from './formatInlineName';
-import { FormQuantityField } from '@/features/shared/FormQuantityField';
 import { calculateTotal, type ReceiptLine, type ReceiveForm } from './receiveForm';
+import { ShortfallToggle } from './ShortfallToggle';
 
 interface ReceiveLineCardProps {
   form: ReceiveForm;
@@ -59,9 +60,11 @@ export function ReceiveLineCard({
         form={form}
         name={`lines.${index}.quantity`}
         unitName={`lines.${index}.unit`}
+        remainderName={`lines.${index}.remainder`}
         nextName={`lines.${index}.cost`}
         units={item}
-        label={t('stock.fields.quantity', { name: formatInlineName(item.name) })}
+        label={t('forms.quantityLabel')}
+        aria-label={t('stock.fields.quantity', { name: formatInlineName(item.name) })}
       />
       <FormMoneyField
         form={form}
@@ -70,6 +73,7 @@ export function ReceiveLineCard({
         hint={lineTotal}
         selectTextOnFocus
       />
+      <ShortfallToggle form={form} index={index} item={item} />
     </Card>
   );
 }

@@ -14,24 +14,12 @@ import { useTranslation } from 'react-i18next';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { WorkingOutletField } from '@/features/shared/WorkingOutletField';
 import { getBooks, useBooks, useFormatMoney } from '@/state/books';
-import { useWorkingOutlet } from '@/state/outlets';
-import {
-  Button,
-  closeSheet,
-  Figure,
-  FormTextField,
-  Notice,
-  Picker,
-  Row,
-  Sheet,
-  showToast,
-  Text,
-  Toggle,
-} from '@/ui';
+import { Button, closeSheet, Figure, Notice, Picker, Row, Sheet, Text, Toggle } from '@/ui';
 
 import { confirmCosts } from './confirmCosts';
 import { formatInlineName } from './formatInlineName';
 import { ItemChoiceList } from './ItemChoiceList';
+import { showUndoToast } from './movement/showUndoToast';
 import {
   calculateTotal,
   createLineValues,
@@ -42,6 +30,8 @@ import {
   type Receipt,
 } from './receiveForm';
 import { ReceiveLineCard } from './ReceiveLineCard';
+import { SupplierField } from './SupplierField';
+import { useStockOutlet } from './useStockOutlet';
 
 /** Products come last, because few of them are bought in. */
 function selectReceivableStock(books: Books): StockSummary[] {
@@ -53,7 +43,7 @@ export function ReceiveSheet(): ReactElement {
   const { t } = useTranslation();
   const { itemId } = useLocalSearchParams<{ itemId?: string }>();
   const formatMoney = useFormatMoney();
-  const outlet = useWorkingOutlet();
+  const outlet = useStockOutlet();
   const summaries = useBooks(selectReceivableStock);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { submit, errorMessage } = useRecordSubmission('stock.receive');
@@ -67,29 +57,33 @@ export function ReceiveSheet(): ReactElement {
   const { isDirty, isSubmitting, dirtyFields } = form.formState;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const parsedLines = useWatch({ control, name: 'lines' }).map(parseLine);
+  const isOpening = useWatch({ control, name: 'opening' });
   const focusFirstQuantity = useCallback(() => setFocus('lines.0.quantity'), [setFocus]);
 
   function addLine(chosenItemId: string): void {
     const item = requireRow(getBooks(), 'item', chosenItemId);
+    if (fields.length === 0 && !dirtyFields.supplier)
+      form.setValue('supplier', item.lastSupplier ?? '');
     append(createLineValues(item), { focusName: `lines.${fields.length}.quantity` });
   }
 
-  function describeReceipt({ lines }: Receipt): string {
+  function describeReceipt({ lines, supplier }: Receipt): string {
     const [line] = lines;
     if (!line || lines.length > 1) {
       return t('stock.receive.receivedItems', { value: formatMoney(calculateTotal(lines)) });
     }
-    return t('stock.receive.receivedItem', {
+    return t(supplier ? 'movements.receive.receivedFrom' : 'stock.receive.receivedItem', {
+      supplier,
       quantity: formatExactQuantity(line.qty, line.item),
       name: formatInlineName(line.item.name),
     });
   }
 
   async function saveReceipt(receipt: Receipt): Promise<void> {
-    if (!outlet || !(await confirmCosts(receipt.lines, formatMoney))) return;
-    const result = await submit(createReceiptRecord(receipt, outlet.id));
+    if (!(await confirmCosts(receipt.lines, formatMoney))) return;
+    const result = await submit(createReceiptRecord(getBooks(), receipt, outlet.id));
     if (!result.ok) return;
-    showToast(describeReceipt(receipt));
+    showUndoToast(describeReceipt(receipt), result.id);
     closeSheet();
   }
 
@@ -108,7 +102,7 @@ export function ReceiveSheet(): ReactElement {
   return (
     <Sheet
       title={t('stock.receive.title')}
-      overline={outlet?.name}
+      overline={outlet.name}
       isDirty={isDirty}
       onShow={focusFirstQuantity}
       footer={
@@ -146,13 +140,7 @@ export function ReceiveSheet(): ReactElement {
           onPress={() => setIsPickerOpen(true)}
         />
       )}
-      <FormTextField
-        form={form}
-        name="supplier"
-        keypad="name"
-        label={t('stock.fields.supplier')}
-        placeholder={t('stock.fields.optional')}
-      />
+      {!isOpening && <SupplierField form={form} />}
       <WorkingOutletField />
       <Controller
         control={control}

@@ -1,60 +1,65 @@
 // The receive form's values, and their conversion to a `stock.receive` record.
-import { LIMITS } from '@loafbook/core/limits';
+import type { Books } from '@loafbook/core/books/books';
 import { sumMoney, type Money } from '@loafbook/core/money';
 import type { Quantity } from '@loafbook/core/quantity';
 import type { RecordData } from '@loafbook/core/records/registry';
-import { ENTRY_UNIT_KINDS, getEntryUnit } from '@loafbook/core/stock/entryUnits';
+import { getUnsettledShortfall } from '@loafbook/core/stock/deposits';
 import type { Item } from '@loafbook/core/stock/tables';
-import { calculateValue, type UnitCost } from '@loafbook/core/unitCost';
+import { calculateValue, exceedsMoneyLimit, type UnitCost } from '@loafbook/core/unitCost';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
   allowBlank,
   createMoneyField,
-  createQuantityField,
   createTextField,
   formatMoneyField,
   parseDependentField,
 } from '@/features/shared/fieldSchemas';
+import {
+  BLANK_QUANTITY,
+  mixedQuantitySchema,
+  parseMixedQuantity,
+} from '@/features/shared/mixedQuantity';
 import { i18next } from '@/i18n';
 
 export interface ReceiptLine {
   item: Item;
   qty: Quantity;
   typedCost: UnitCost;
+  settlesShortfall: boolean;
 }
 
-const lineSchema = z
-  .object({
+const lineSchema = mixedQuantitySchema
+  .extend({
     /** The item as it was when the line was added, so that the factor shown is the factor sent. */
     item: z.custom<Item>(),
-    quantity: z.string(),
-    unit: z.enum(ENTRY_UNIT_KINDS),
     cost: z.string(),
+    settlesShortfall: z.boolean(),
   })
-  .transform(({ item, quantity, unit, cost }, context): ReceiptLine => {
-    const quantityField = createQuantityField(getEntryUnit(item, unit).size);
-    const qty = parseDependentField(quantityField, quantity, context, ['quantity']);
+  .transform(({ item, cost, settlesShortfall, ...quantityValues }, context): ReceiptLine => {
+    const qty = parseMixedQuantity(item, quantityValues, context);
     const amount = parseDependentField(createMoneyField({ allowZero: true }), cost, context, [
       'cost',
     ]);
-    // Each field may be within its limit while their product overflows `calculateValue`.
-    if ((qty / item.factor) * amount > LIMITS.money) {
+    const typedCost = { amount, qty: item.factor };
+    if (exceedsMoneyLimit(qty, typedCost)) {
       context.addIssue({
         code: 'custom',
         message: i18next.t('forms.quantity.tooLarge'),
         path: ['quantity'],
       });
     }
-    return { item, qty, typedCost: { amount, qty: item.factor } };
+    return { item, qty, typedCost, settlesShortfall };
   });
 
-export const receiveSchema = z.object({
-  lines: z.array(lineSchema),
-  supplier: allowBlank(createTextField()),
-  opening: z.boolean(),
-});
+export const receiveSchema = z
+  .object({
+    lines: z.array(lineSchema),
+    supplier: allowBlank(createTextField()),
+    opening: z.boolean(),
+  })
+  .transform((receipt) => (receipt.opening ? { ...receipt, supplier: null } : receipt));
 
 type LineValues = z.input<typeof lineSchema>;
 export type ReceiveValues = z.input<typeof receiveSchema>;
@@ -62,11 +67,20 @@ export type Receipt = z.output<typeof receiveSchema>;
 export type ReceiveForm = UseFormReturn<ReceiveValues, unknown, Receipt>;
 
 export function createLineValues(item: Item): LineValues {
-  return { item, quantity: '', unit: 'purchase', cost: formatMoneyField(item.costPerPurchaseUnit) };
+  return {
+    ...BLANK_QUANTITY,
+    item,
+    cost: formatMoneyField(item.costPerPurchaseUnit),
+    settlesShortfall: true,
+  };
 }
 
 export function createReceiveValues(item: Item | undefined): ReceiveValues {
-  return { lines: item ? [createLineValues(item)] : [], supplier: '', opening: false };
+  return {
+    lines: item ? [createLineValues(item)] : [],
+    supplier: item?.lastSupplier ?? '',
+    opening: false,
+  };
 }
 
 /** Returns undefined while the line is incomplete or invalid. */
@@ -79,17 +93,20 @@ export function calculateTotal(lines: ReceiptLine[]): Money {
 }
 
 export function createReceiptRecord(
+  books: Books,
   { lines, ...receipt }: Receipt,
   outletId: string
 ): RecordData<'stock.receive'> {
   return {
     ...receipt,
     outletId,
-    lines: lines.map(({ item, qty, typedCost }) => ({
+    lines: lines.map(({ item, qty, typedCost, settlesShortfall }) => ({
       itemId: item.id,
       qty,
       costPerPurchaseUnit: typedCost.amount,
       factor: item.factor,
+      // The server must not settle a shortfall that this device never showed.
+      settlesShortfall: settlesShortfall && getUnsettledShortfall(books, item.id, outletId) > 0,
     })),
   };
 }

@@ -16,12 +16,15 @@ interface FormTextFieldProps<Values extends FieldValues, Output>
     Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'ref'> {
   /** The field that the keyboard's next key focuses. */
   nextName?: FieldPath<Values>;
+  /** A field that is validated again whenever this one is. */
+  dependentName?: FieldPath<Values>;
 }
 
 export function FormTextField<Values extends FieldValues, Output>({
   form,
   name,
   nextName,
+  dependentName,
   error,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
@@ -36,6 +39,7 @@ export function FormTextField<Values extends FieldValues, Output>({
     <Controller
       control={form.control}
       name={name}
+      rules={{ deps: dependentName }}
       render={({ field, fieldState }) => (
         <TextField
           {...nextKeyProps}

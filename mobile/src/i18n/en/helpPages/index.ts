@@ -1,4 +1,5 @@
 import expenses from './expenses.json';
+import movements from './movements.json';
 import offline from './offline.json';
 import override from './override.json';
 import production from './production.json';
@@ -12,6 +13,7 @@ import till from './till.json';
 
 export const helpPages = {
   expenses,
+  movements,
   offline,
   override,
   production,

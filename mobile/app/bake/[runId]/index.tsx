@@ -1,0 +1,1 @@
+export { RunSheet as default } from '@/features/production/RunSheet';

@@ -1,0 +1,1 @@
+export { ApprovalSheet as default } from '@/features/stock/approvals/ApprovalSheet';

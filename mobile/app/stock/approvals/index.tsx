@@ -1,0 +1,1 @@
+export { ApprovalsSheet as default } from '@/features/stock/approvals/ApprovalsSheet';

@@ -1,0 +1,1 @@
+export { CountSheet as default } from '@/features/stock/count/CountSheet';

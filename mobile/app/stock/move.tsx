@@ -1,0 +1,1 @@
+export { MoveSheet as default } from '@/features/stock/move/MoveSheet';

@@ -1,0 +1,1 @@
+export { MovementSheet as default } from '@/features/stock/movement/MovementSheet';

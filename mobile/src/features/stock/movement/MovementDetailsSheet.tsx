@@ -1,0 +1,104 @@
+// What moved, who recorded it, when and why, and the means to undo it.
+import type { Books } from '@loafbook/core/books/books';
+import { toMoney } from '@loafbook/core/money';
+import { hasPermission } from '@loafbook/core/permissions';
+import { formatQuantityChange } from '@loafbook/core/stock/entryUnits';
+import { getReversalId } from '@loafbook/core/stock/movements';
+import type { Item, Movement } from '@loafbook/core/stock/tables';
+import { getUndoPermission, isReversible } from '@loafbook/core/stock/undoMovements';
+import { calculateValue } from '@loafbook/core/unitCost';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getUserName, joinDetails } from '@/features/shared/names';
+import { SubmitFooter } from '@/features/shared/SubmitFooter';
+import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
+import { selectMember, useBooks, useFormatMoney } from '@/state/books';
+import { useHistoryEntry } from '@/state/history';
+import { LeadCard, Notice, Sheet, showToast, Text } from '@/ui';
+
+import { MovementFacts } from './MovementFacts';
+import { MovementLinks } from './MovementLinks';
+
+type UndoStatus = 'available' | 'needsManager' | 'tooOld';
+
+function selectUndoStatus(books: Books, movement: Movement): UndoStatus {
+  // The rule runs on the device first, so it needs the original there.
+  if (!books.getRow('movement', movement.id)) return 'tooOld';
+  const member = selectMember(books);
+  return hasPermission(member, getUndoPermission(movement, member.userId))
+    ? 'available'
+    : 'needsManager';
+}
+
+interface MovementDetailsSheetProps {
+  movement: Movement;
+  item: Item;
+}
+
+export function MovementDetailsSheet({ movement, item }: MovementDetailsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const reversal = useHistoryEntry('movement', getReversalId(movement.id)).entry?.row;
+  const reverserName = useBooks(getUserName, reversal?.userId ?? '');
+  const undoStatus = useBooks(selectUndoStatus, movement);
+  const { submit, errorMessage } = useRecordSubmission('stock.undo');
+  const { type, cause, qty, unitCost, value = 0, reversesId } = movement;
+  const isUndoable = isReversible(movement) && !reversal;
+
+  async function undoMovement(): Promise<void> {
+    const result = await submit({ movementIds: [movement.id] });
+    if (result.ok) showToast(t('movements.undo.done'));
+  }
+
+  function describeValue(): string | undefined {
+    if (!unitCost) return undefined;
+    const cost = formatMoney(calculateValue(item.factor, unitCost));
+    return t('movements.detail.value', {
+      value: formatMoney(toMoney(Math.abs(value))),
+      cost: t('stock.costPerUnit', { cost, unit: item.purchaseUnit }),
+    });
+  }
+
+  return (
+    <Sheet
+      title={item.name}
+      overline={t('movements.detail.title')}
+      footer={
+        isUndoable &&
+        undoStatus === 'available' && (
+          <SubmitFooter
+            errorMessage={errorMessage}
+            variant="secondary"
+            icon="corner-up-left"
+            label={t('movements.undo.button')}
+            onPress={undoMovement}
+          />
+        )
+      }
+    >
+      <LeadCard
+        color={qty > 0 ? 'teal' : 'yellow'}
+        overline={joinDetails(
+          reversesId && t('movements.detail.correction'),
+          cause ? t(`stock.log.causes.${cause}`) : t(`stock.log.types.${type}`)
+        )}
+        figure={formatQuantityChange(qty, item)}
+        caption={describeValue()}
+      />
+      {reversal && (
+        <Notice
+          status="reversed"
+          message={t('movements.detail.reversed', { name: reverserName })}
+        />
+      )}
+      <MovementFacts movement={movement} item={item} />
+      <MovementLinks movement={movement} reversalId={reversal?.id} />
+      {isUndoable && (
+        <Text variant="caption" color="secondary">
+          {t(`movements.undo.hints.${undoStatus}`)}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+// One movement, from the device or else from the server.
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHistoryEntry } from '@/state/history';
+import { Notice, Sheet, Spinner } from '@/ui';
+
+import { useStockSummary } from '../useStockSummary';
+import { MovementDetailsSheet } from './MovementDetailsSheet';
+
+export function MovementSheet(): ReactElement {
+  const { t } = useTranslation();
+  const { movementId } = useLocalSearchParams<'/stock/movement/[movementId]'>();
+  const { entry, status, retry } = useHistoryEntry('movement', movementId);
+  const item = useStockSummary(entry?.row.itemId)?.item;
+  if (entry && item)
+    return <MovementDetailsSheet key={movementId} movement={entry.row} item={item} />;
+
+  return (
+    <Sheet title={t('movements.detail.title')}>
+      {status === 'loading' ? (
+        <Spinner />
+      ) : (
+        <Notice
+          status="warning"
+          message={t(`movements.detail.missing.${status}`)}
+          action={
+            status === 'failed' ? { label: t('common.crash.retry'), onPress: retry } : undefined
+          }
+        />
+      )}
+    </Sheet>
+  );
+}
