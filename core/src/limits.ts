@@ -4,8 +4,12 @@ export const LIMITS = {
   /** What a member may still send after each deactivation: records, and characters of `data`. */
   heldRecords: 2000,
   heldDataLength: 2_000_000,
-  /** Characters of JSON: about twice the largest `data` that the other limits allow. */
+  /** Characters of JSON: more than the largest `data` that the other limits allow. */
   recordDataLength: 64_000,
+  /** Characters of base64: a 45 kB JPEG. */
+  photoLength: 60_000,
+  /** In pixels. */
+  photoSide: 1024,
   linesPerRecord: 200,
   paymentsPerSale: 10,
   nameLength: 120,

@@ -12,6 +12,7 @@ import { registerHistoryRoutes } from './history/routes';
 import { ApiError } from './http/apiError';
 import { handleError } from './http/handleError';
 import { registerWebApp } from './http/webApp';
+import { registerPhotoRoutes } from './photos/routes';
 import { registerReportRoutes } from './reports/routes';
 import type { Services } from './services';
 import { registerSyncRoutes } from './sync/routes';
@@ -83,6 +84,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     });
     registerAccountRoutes(api, services);
     registerApprovalRoutes(api, services);
+    registerPhotoRoutes(api, services);
     registerSyncRoutes(api, services);
     registerReportRoutes(api, services);
     registerHistoryRoutes(api, services);

@@ -6,6 +6,7 @@ import { describeApprovals } from './approvals';
 import { describeBakeries } from './bakeries';
 import { describeChangedAccess } from './changedAccess';
 import { describeLateRecords } from './lateRecords';
+import { describePhotos } from './photos';
 import { describePull } from './pull';
 import { describePush } from './push';
 import { describeRejections } from './rejections';
@@ -37,6 +38,7 @@ export function describeApiContract(openStore: () => Promise<Store>) {
   describe('approvals', () => describeApprovals(getServer));
   describe('late records', () => describeLateRecords(getServer));
   describe('changed access', () => describeChangedAccess(getServer));
+  describe('photos', () => describePhotos(getServer));
   describe('pull', () => describePull(getServer));
   describe('snapshot', () => describeSnapshot(getServer));
   describe('reports', () => describeReports(getServer));

@@ -29,7 +29,7 @@ function listSearchedFields() {
 function listRetentionFields() {
   return ROW_KINDS.flatMap((kind) => {
     const { retention } = TABLES[kind];
-    if (retention.type === 'all') return [];
+    if (retention.type === 'all' || retention.type === 'none') return [];
     return { kind, field: retention.type === 'recent' ? retention.field : retention.parentIdField };
   });
 }

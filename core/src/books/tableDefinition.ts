@@ -15,6 +15,7 @@ export type RestrictedField<Row> = {
 /** Which rows a snapshot contains and a device keeps. */
 export type Retention<Field extends string = string> =
   | { type: 'all' }
+  | { type: 'none' }
   /** `field` is an Instant or a Day. A row whose `field` is null is still open and always kept. */
   | { type: 'recent'; field: Field; days: number; maxRows?: number }
   | { type: 'withParent'; parentKind: string; parentIdField: Field };

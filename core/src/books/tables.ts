@@ -1,6 +1,7 @@
 // The registry of row kinds.
 import { alertTables } from '../alerts/tables';
 import { financeTables } from '../finance/tables';
+import { photoTables } from '../photos/tables';
 import { productionTables } from '../production/tables';
 import { recipeTables } from '../recipes/tables';
 import { reviewTables } from '../review/tables';
@@ -12,6 +13,7 @@ import type { TableDefinition } from './tableDefinition';
 const definitions = {
   ...teamTables,
   ...stockTables,
+  ...photoTables,
   ...recipeTables,
   ...productionTables,
   ...salesTables,

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import { readAlerts } from '../alerts/readAlerts';
 import { addExpense } from '../finance/addExpense';
+import { setItemPhoto } from '../photos/setItemPhoto';
 import { advanceRun } from '../production/advanceRun';
 import { packRun } from '../production/packRun';
 import { startRun } from '../production/startRun';
@@ -37,6 +38,7 @@ export const RECORD_DEFINITIONS = {
   'item.save': saveItem,
   'item.remove': removeItem,
   'item.restore': restoreItem,
+  'item.setPhoto': setItemPhoto,
   'stock.receive': receiveStock,
   'stock.issue': issueStock,
   'stock.waste': wasteStock,

@@ -23,7 +23,11 @@ export const removeItem = defineRecord({
 
   checkAndMove({ books }, { itemId }) {
     const item = requireRow(books, 'item', itemId);
-    if (hasItemHistory(books, itemId)) books.putRow('item', { ...item, archived: true });
-    else books.removeRow('item', itemId);
+    if (hasItemHistory(books, itemId)) {
+      books.putRow('item', { ...item, archived: true });
+      return;
+    }
+    books.removeRow('item', itemId);
+    if (item.photoUrl) books.removeRow('photo', itemId);
   },
 });

@@ -18,6 +18,7 @@ import movements from './en/movements.json';
 import navigation from './en/navigation.json';
 import override from './en/override.json';
 import pdf from './en/pdf.json';
+import photos from './en/photos.json';
 import production from './en/production.json';
 import recipes from './en/recipes.json';
 import refusals from './en/refusals.json';
@@ -42,6 +43,7 @@ const translation = {
   navigation,
   override,
   pdf,
+  photos,
   production,
   recipes,
   refusals,

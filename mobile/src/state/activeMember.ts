@@ -2,6 +2,8 @@
 import type { Books } from '@loafbook/core/books/books';
 
 import type { SyncIdentity } from '@/sync/environment';
+import { openPhotoValues } from '@/sync/memberStorage';
+import { PhotoCache } from '@/sync/photoCache';
 import { openStoredValues } from '@/sync/storedValues';
 import { startSyncEngine, type SyncState } from '@/sync/syncEngine';
 
@@ -33,8 +35,10 @@ export async function startActiveMember(
   const { bakeryId, memberId } = identity;
   const storedValues = await openStoredValues(services, `values-${memberId}`);
   const memberValues = await PersistedValues.load(storedValues, services.reportError);
+  const photoValues = await openPhotoValues(services, memberId);
   const api = services.createApi({ token: account.token, bakeryId });
   const engine = await startSyncEngine(services, identity, api);
+  const photoCache = new PhotoCache(services, photoValues, engine);
 
   function publishState(state: SyncState, previous?: SyncState): void {
     const { view, failure } = state;
@@ -46,7 +50,7 @@ export async function startActiveMember(
         firstSyncError: failure && getFailureMessage(failure),
       });
     } else if (view !== previous?.view) {
-      workspaceStore.setState({ identity, engine, memberValues, ...view }, true);
+      workspaceStore.setState({ identity, engine, memberValues, photoCache, ...view }, true);
       if (!previous?.view) sessionStore.setState({ status: 'ready' });
       listener.onBooksChanged(account.id, view.books);
     }
@@ -62,7 +66,7 @@ export async function startActiveMember(
     retryNow: engine.retryNow,
     async stop() {
       unsubscribe();
-      await engine.stop();
+      await Promise.all([engine.stop(), photoCache.stop()]);
       syncStore.setState({ pendingRecords: [] });
     },
   };

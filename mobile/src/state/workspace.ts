@@ -5,6 +5,7 @@ import { createStore } from 'zustand';
 import type { Api } from '@/sync/api';
 import type { SyncIdentity } from '@/sync/environment';
 import type { Revisions } from '@/sync/localBooks';
+import type { PhotoCache } from '@/sync/photoCache';
 import type { SyncEngine } from '@/sync/syncEngine';
 
 import type { PersistedValues } from './persistedValues';
@@ -13,6 +14,7 @@ export interface Workspace {
   identity: SyncIdentity;
   engine: SyncEngine<Api>;
   memberValues: PersistedValues;
+  photoCache: PhotoCache;
   books: Books;
   revisions: Revisions;
 }

@@ -3,6 +3,7 @@ import type { ApiErrorCode } from '@loafbook/core/sync/apiErrors';
 import type { HistoryPage, HistoryQuery } from '@loafbook/core/history/entries';
 import type { HistoryKind } from '@loafbook/core/history/kinds';
 import type { Access } from '@loafbook/core/permissions';
+import type { PhotoResponse } from '@loafbook/core/photos/tables';
 import type { Approval, ApprovalRequest } from '@loafbook/core/records/approval';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { PullQuery, PullResponse, PushResponse } from '@loafbook/core/sync/protocol';
@@ -51,6 +52,7 @@ export interface Api extends SyncTransport {
   revokeToken(): Promise<void>;
   /** Leaves the token valid for pushes alone. */
   restrictToken(): Promise<void>;
+  getPhoto(photoUrl: string, signal: AbortSignal): Promise<PhotoResponse>;
   setPin(pin: string): Promise<void>;
   getHistory<Kind extends HistoryKind>(
     kind: Kind,

@@ -55,6 +55,7 @@ export function createHttpApi(serverUrl: string, { token, bakeryId }: Credential
     verifySignInCode: (email, code) => postJson('/auth/sign-in', { email, code }),
     revokeToken: () => postJson('/auth/sign-out', {}),
     restrictToken: () => postJson('/auth/sign-out', { pushOnly: true }),
+    getPhoto: (url, signal) => sendRequest({ url, signal }),
     setPin: (pin) => postJson('/auth/pin', { pin }),
     getHistory: (kind, params) => sendRequest({ url: `/history/${kind}`, params }),
     listMemberships: () => sendRequest({ url: '/memberships' }),

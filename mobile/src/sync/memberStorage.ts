@@ -1,8 +1,8 @@
-// Opens a member's stored queue and cache. Each may have only one user at a time.
+// Opens a member's stored queue, cache and photos. Each may have only one user at a time.
 import type { SyncEnvironment } from './environment';
 import { RecordQueue } from './recordQueue';
 import { RowCache } from './rowCache';
-import { openStoredValues } from './storedValues';
+import { openStoredValues, type StoredValues } from './storedValues';
 
 export async function loadQueue(
   environment: SyncEnvironment,
@@ -17,6 +17,15 @@ export async function openCache(environment: SyncEnvironment, memberId: string):
   return new RowCache(values, environment.createId);
 }
 
+export function openPhotoValues(
+  environment: SyncEnvironment,
+  memberId: string
+): Promise<StoredValues> {
+  return openStoredValues(environment, `photos-${memberId}`);
+}
+
 export async function clearCache(environment: SyncEnvironment, memberId: string): Promise<void> {
   await (await openCache(environment, memberId)).clear();
+  const photoValues = await openPhotoValues(environment, memberId);
+  await photoValues.removeValues(await photoValues.listKeys(''));
 }

@@ -21,7 +21,7 @@ function listFieldValues(
 
 function listExpiredRows(books: Books, kind: RowKind, now: Instant): { id: string }[] {
   const retention: Retention = TABLES[kind].retention;
-  if (retention.type === 'all') return [];
+  if (retention.type === 'all' || retention.type === 'none') return [];
   if (retention.type === 'withParent') {
     return listFieldValues(books, kind, retention.parentIdField).filter(
       ({ value }) => !books.getRow(retention.parentKind as RowKind, value)

@@ -25,6 +25,7 @@ export interface ScanProgress {
 export function listSnapshotScans(today: Day): SnapshotScan[] {
   return ROW_KINDS.flatMap((kind): SnapshotScan[] => {
     const { retention } = TABLES[kind];
+    if (retention.type === 'none') return [];
     if (retention.type === 'all') return [{ kind, range: { type: 'all' } }];
     if (retention.type === 'withParent') {
       // Rows that have a parent are sent with it, which leaves those whose parent id is null.

@@ -7,6 +7,7 @@ import { accountsPolicy } from './accounts';
 import { approvalsPolicy } from './approvals';
 import { financePolicy } from './finance';
 import { historyPolicy } from './history';
+import { photosPolicy } from './photos';
 import { productionPolicy } from './production';
 import { recipesPolicy } from './recipes';
 import { reviewPolicy } from './review';
@@ -21,6 +22,7 @@ export const MODULE_POLICIES = [
   teamPolicy,
   approvalsPolicy,
   stockPolicy,
+  photosPolicy,
   recipesPolicy,
   productionPolicy,
   salesPolicy,

@@ -1,6 +1,7 @@
 // One action per record type. A type without an action fails the type check.
 import type { Actions } from './action';
 import { financeActions } from './finance';
+import { photoActions } from './photos';
 import { productionActions } from './production';
 import { recipeActions } from './recipes';
 import { reviewActions } from './review';
@@ -12,6 +13,7 @@ export const ACTIONS: Actions = {
   ...teamActions,
   ...reviewActions,
   ...stockActions,
+  ...photoActions,
   ...recipeActions,
   ...productionActions,
   ...salesActions,

@@ -10,6 +10,7 @@ import type { SimulatedBakery } from '../simulatedBakery';
 /** No simulation reaches a table's `maxRows`. The margin of a day covers any time zone. */
 function isWithinRetention(books: Books, kind: RowKind, row: object, today: Day): boolean {
   const { retention } = TABLES[kind];
+  if (retention.type === 'none') return false;
   if (retention.type === 'all') return true;
   if (retention.type === 'recent') {
     const value = Reflect.get(row, retention.field);

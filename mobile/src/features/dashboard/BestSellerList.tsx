@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks, useFormatMoney } from '@/state/books';
-import { Drawing, ListCard, ListRow, SectionLabel } from '@/ui';
+import { ListCard, ListRow, SectionLabel } from '@/ui';
 
-import { selectItemDrawing } from '../shared/itemDrawing';
+import { ItemPicture } from '../shared/ItemPicture';
 
 const MAX_ROW_COUNT = 3;
 
@@ -36,7 +36,7 @@ export function BestSellerList({ products }: { products: ProductSales[] }): Reac
         {bestSellers.map(({ item, units, revenue }) => (
           <ListRow
             key={item.id}
-            leading={<Drawing name={selectItemDrawing(item)} size={44} />}
+            leading={<ItemPicture item={item} size={44} />}
             title={item.name}
             subtitle={t('dashboard.unitsSold', { units: formatDecimal(units) })}
             value={formatMoney(revenue)}

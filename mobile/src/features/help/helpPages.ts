@@ -17,6 +17,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   recipes: { icon: 'book-open', permission: 'readRecipes' },
   production: { icon: 'layers', permission: 'runProduction' },
   till: { icon: 'shopping-bag', permission: 'sellAtCounter' },
+  photos: { icon: 'camera', permission: 'manageStock' },
   expenses: { icon: 'credit-card', permission: 'readFinance' },
   review: { icon: 'check-square', permission: 'supervise' },
   team: { icon: 'users', permission: 'manageTeam' },

@@ -6,11 +6,13 @@ import { getOutletStock } from '@loafbook/core/stock/levels';
 import type { Item } from '@loafbook/core/stock/tables';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { selectItemDrawing } from '@/features/shared/itemDrawing';
+import { PhotoImage } from '@/features/shared/PhotoImage';
 import { useBooks, useFormatMoney } from '@/state/books';
 import { addToCart, getCart, useCartUnits } from '@/state/cart';
+import { usePhoto } from '@/state/photos';
 import { borderWidths, radii, spacing, type SurfaceName } from '@/theme';
 import {
   CountBadge,
@@ -50,6 +52,7 @@ export const ProductTile = memo(function ProductTile({
   const formatMoney = useFormatMoney();
   const units = useCartUnits(product.id);
   const stock = useBooks(getOutletStock, product.id, outletId);
+  const photo = usePhoto(product.photoUrl);
 
   const { name } = product;
   const drawing = selectItemDrawing(product);
@@ -83,6 +86,7 @@ export const ProductTile = memo(function ProductTile({
         style={styles.picture}
       >
         <Drawing name={drawing} size={drawingSize} />
+        {photo && <PhotoImage jpegBase64={photo} style={StyleSheet.absoluteFill} />}
         {units > 0 && <CountBadge count={units} variant="quantity" style={styles.badge} />}
       </Surface>
       <View style={styles.details}>
@@ -107,6 +111,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   inCart: { borderColor: isDark ? colors.yellow : colors.outline },
   picture: {
     alignItems: 'center',
+    overflow: 'hidden',
     paddingVertical: spacing.xxs,
     borderTopLeftRadius: radii.tile - borderWidths.strong,
     borderTopRightRadius: radii.tile - borderWidths.strong,

@@ -8,6 +8,7 @@ import { i18next } from '@/i18n';
 
 import { alertDetails } from './recordDetails/alerts';
 import { financeDetails } from './recordDetails/finance';
+import { photoDetails } from './recordDetails/photos';
 import { productionDetails } from './recordDetails/production';
 import { recipeDetails } from './recordDetails/recipes';
 import { reviewDetails } from './recordDetails/review';
@@ -23,6 +24,7 @@ export interface RecordDescription extends RecordDetails {
 const DETAIL_BUILDERS: DetailBuilders = {
   ...alertDetails,
   ...financeDetails,
+  ...photoDetails,
   ...productionDetails,
   ...recipeDetails,
   ...reviewDetails,

@@ -5,6 +5,7 @@ import { recipesAndProduction } from './0003-recipesAndProduction';
 import { salesAndFinance } from './0004-salesAndFinance';
 import { review } from './0005-review';
 import { approvals } from './0006-approvals';
+import { photos } from './0009-photos';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accountsAndSync': accountsAndSync,
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0004-salesAndFinance': salesAndFinance,
   '0005-review': review,
   '0006-approvals': approvals,
+  '0009-photos': photos,
 };

@@ -2,6 +2,7 @@ import expenses from './expenses.json';
 import movements from './movements.json';
 import offline from './offline.json';
 import override from './override.json';
+import photos from './photos.json';
 import production from './production.json';
 import recipes from './recipes.json';
 import review from './review.json';
@@ -16,6 +17,7 @@ export const helpPages = {
   movements,
   offline,
   override,
+  photos,
   production,
   recipes,
   review,
