@@ -6,15 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '@/features/shared/names';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMember } from '@/state/books';
-import { useWorkingOutlet } from '@/state/outlets';
+import { useOutlets, useWorkingOutlet } from '@/state/outlets';
 import { layout, spacing } from '@/theme';
 import { IconButton, Screen, SearchField } from '@/ui';
 
 import { CartBar } from './CartBar';
 import { CartPanel } from './CartPanel';
 import { NoProducts } from './NoProducts';
-import { OutletButton } from './OutletButton';
 import { ProductGrid } from './ProductGrid';
+import { TillOutletPicker } from './TillOutletPicker';
 import { useTillProducts } from './useTillProducts';
 
 export function TillScreen(): ReactElement {
@@ -22,6 +22,8 @@ export function TillScreen(): ReactElement {
   const isWide = useIsWide();
   const member = useMember();
   const outlet = useWorkingOutlet();
+  const canChangeOutlet = useOutlets().length > 1;
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const products = useTillProducts();
   // Null while the search field is collapsed, which happens only on phones.
   const [query, setQuery] = useState<string | null>(null);
@@ -40,17 +42,19 @@ export function TillScreen(): ReactElement {
       {...header}
       isFullWidth
       isScrollable={false}
+      titleAction={
+        canChangeOutlet
+          ? { label: t('sales.till.changeOutlet'), onPress: () => setIsPickerVisible(true) }
+          : undefined
+      }
       actions={
-        <>
-          <OutletButton />
-          {!isWide && (
-            <IconButton
-              icon={isSearching ? 'x' : 'search'}
-              label={t(isSearching ? 'sales.till.closeSearch' : 'sales.till.search')}
-              onPress={() => setQuery(isSearching ? null : '')}
-            />
-          )}
-        </>
+        !isWide && (
+          <IconButton
+            icon={isSearching ? 'x' : 'search'}
+            label={t(isSearching ? 'sales.till.closeSearch' : 'sales.till.search')}
+            onPress={() => setQuery(isSearching ? null : '')}
+          />
+        )
       }
       footer={!isWide && <CartBar />}
       aside={<CartPanel />}
@@ -66,6 +70,7 @@ export function TillScreen(): ReactElement {
         </View>
       )}
       <ProductGrid products={products} query={query ?? ''} outletId={outlet.id} />
+      {isPickerVisible && <TillOutletPicker onClose={() => setIsPickerVisible(false)} />}
     </Screen>
   );
 }

@@ -41,8 +41,8 @@ export function Toast({ message, status, onUndo }: ToastContent): ReactElement {
       <Animated.View pointerEvents="box-none" style={[styles.bounds, position]}>
         <Surface name={status === 'error' ? 'red' : 'bar'} style={styles.toast}>
           <Row role="alert" flex={1} style={styles.message}>
-            <Icon name={STATUS_STYLES[status].icon} color="yellow" />
-            <Text variant="bodyBold">{message}</Text>
+            <Icon name={STATUS_STYLES[status].icon} size="small" color="yellow" />
+            <Text variant="captionBold">{message}</Text>
           </Row>
           {onUndo && <Chip label={t('common.undo')} onPress={handleUndo} />}
         </Surface>
@@ -52,26 +52,26 @@ export function Toast({ message, status, onUndo }: ToastContent): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
+  // Two lines fit in the height that a Screen reserves above its header, clear of its buttons.
   container: {
     position: 'absolute',
     left: 0,
     right: 0,
     alignItems: 'center',
-    padding: spacing.sm,
+    justifyContent: 'center',
+    minHeight: sizes.target,
+    paddingHorizontal: spacing.sm,
     pointerEvents: 'box-none',
   },
   bounds: { width: '100%', maxWidth: layout.confirmMaxWidth },
   toast: {
-    minHeight: sizes.field,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.tile,
+    minHeight: sizes.target - spacing.xs,
+    borderRadius: radii.card,
     borderWidth: borderWidths.thin,
     borderColor: colors.controlEdge,
     pointerEvents: 'box-none',
   },
-  message: { pointerEvents: 'none' },
+  message: { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs, pointerEvents: 'none' },
 }));

@@ -1,11 +1,13 @@
 // The overline, title and action buttons at the top of a screen or sheet.
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { layout, spacing, type TextColor } from '@/theme';
 
+import type { Action } from '../buttons/Button';
+import { FlatPressable } from '../buttons/FlatPressable';
+import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
-import { Column } from './Column';
 import { Row } from './Row';
 
 /** A longer title, such as an item's name, is set smaller so that it is not truncated. */
@@ -15,6 +17,8 @@ export interface HeaderContent {
   title: string;
   overline?: string;
   overlineColor?: TextColor;
+  /** Makes the overline and title a button that opens a picker, where an icon button would not fit. */
+  titleAction?: Action;
   /** Icon buttons beside the title. */
   actions?: ReactNode;
 }
@@ -30,17 +34,18 @@ export function Header({
   titleVariant,
   overline,
   overlineColor = 'tertiary',
+  titleAction,
   actions,
   children,
 }: HeaderProps): ReactElement {
-  return (
-    <Row style={styles.header}>
-      <Column flex={1} gap="none">
-        {overline ? (
-          <Text variant="overline" color={overlineColor} numberOfLines={2}>
-            {overline}
-          </Text>
-        ) : null}
+  const titleBlock = (
+    <>
+      {overline ? (
+        <Text variant="overline" color={overlineColor} numberOfLines={2}>
+          {overline}
+        </Text>
+      ) : null}
+      <Row gap="xxs">
         <Text
           role="heading"
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : titleVariant}
@@ -48,7 +53,24 @@ export function Header({
         >
           {title}
         </Text>
-      </Column>
+        {titleAction && <Icon name="chevron-down" />}
+      </Row>
+    </>
+  );
+  return (
+    <Row style={styles.header}>
+      {titleAction ? (
+        <FlatPressable
+          role="button"
+          aria-label={[title, overline, titleAction.label].filter(Boolean).join(', ')}
+          onPress={titleAction.onPress}
+          style={styles.title}
+        >
+          {titleBlock}
+        </FlatPressable>
+      ) : (
+        <View style={styles.title}>{titleBlock}</View>
+      )}
       {actions}
       {children}
     </Row>
@@ -57,4 +79,5 @@ export function Header({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: layout.gutter, paddingVertical: spacing.sm },
+  title: { flex: 1 },
 });
