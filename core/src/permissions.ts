@@ -20,6 +20,8 @@ const PERMISSIONS = {
   editRecipes: ['owner'],
   /** Override a rule, approve other people's work and settle Review. */
   supervise: ['owner', 'manager'],
+  /** Settle the flags of a record that one made or approved. */
+  settleOwnFlags: ['owner'],
   /** Product costs, margins, expenses and reports: the full books. */
   readFinance: ['owner', 'manager'],
   addExpenses: ['owner', 'manager'],

@@ -4,6 +4,7 @@ import { inviteMember, type ApiServer } from '../../dev/api/accounts';
 import { createStockedBakery } from '../support/stockedBakery';
 import { fromNaira } from '../support/testBakery';
 import { expect, goOffline, goOnline, signInOnPage, test } from './support';
+import { saveDoughRecipe } from './support/doughRecords';
 import { addToCart, getButton, getCartBar } from './support/till';
 
 async function enterPin(page: Page, pin: string, label = 'Enter your PIN') {
@@ -73,6 +74,37 @@ test('two people sell offline on one phone, and each sale keeps its author', asy
     { userId: ngozi.identity.userId, total: fromNaira(2000) },
     { userId: tunde.identity.userId, total: fromNaira(3000) },
   ]);
+});
+
+test('a Manager on the same phone approves offline, and only someone else may settle it', async ({
+  bakery,
+  openAsMember,
+  server,
+}) => {
+  await saveDoughRecipe(bakery);
+  const manager = await inviteMember(server, bakery.owner, 'manager', { memberName: 'Bisi' });
+  const baker = await inviteMember(server, bakery.owner, 'production', { memberName: 'Tunde' });
+  const page = await openAsMember(manager);
+  await openSetting(page, 'Add a person');
+  await choosePin(page, '1357');
+  await signInWithNewPin(page, server, baker.identity.email, '2468');
+  await getButton(page, 'Start run').first().click();
+
+  await goOffline(page);
+  await page.getByRole('textbox').fill('2.5');
+  await getButton(page, 'Start anyway').click();
+  await page.getByRole('textbox', { name: 'Reason to go on' }).fill('Flour not entered');
+  await getButton(page, 'Enter PIN').click();
+  await enterPin(page, '1357', 'Bisi');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await switchPerson(page, 'Bisi', '1357');
+  await goOnline(page);
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Review' }).click();
+  await page.getByText('Bisi allowed this: “Flour not entered”').click();
+  await expect(page.getByRole('dialog')).toContainText(/Tunde.*Waiting for someone else/s);
+  await expect(getButton(page, 'Mark as checked')).toBeHidden();
 });
 
 test('an idle device locks, and unlocking restores a half-typed form', async ({ openAsRole }) => {

@@ -3,7 +3,9 @@ import type { Books } from '../books/books';
 import { groupBy, sortBy } from '../collections';
 import { isRecordType, RECORD_DEFINITIONS } from '../records/registry';
 import { listPendingGroups } from '../stock/differences';
+import type { Member } from '../team/tables';
 import { isHeld } from './heldRecords';
+import { canSettleFlags } from './settleFlags';
 import type { Rejection, ReviewFlag, ReviewRow } from './tables';
 
 export type ReviewStatus =
@@ -61,6 +63,10 @@ export function findReviewEntry(books: Books, recordId: string): ReviewEntry | u
   };
 }
 
+export function canSettleEntry(member: Member, { rejection, flags }: ReviewEntry): boolean {
+  return (rejection !== undefined && isOpen(rejection)) || canSettleFlags(member, flags);
+}
+
 /** Both lists are newest first. Held records come last, so that a long queue buries nothing. */
 export function listReviewEntries(books: Books): Record<'open' | 'settled', ReviewEntry[]> {
   const recordIds = new Set([
@@ -80,9 +86,14 @@ export function listReviewEntries(books: Books): Record<'open' | 'settled', Revi
   return { open: open.reverse(), settled: settled.reverse() };
 }
 
-/** Counts what awaits a Manager: open entries, and counts and adjustments to approve. */
-export function countOpenRecords(books: Books): number {
-  return listReviewEntries(books).open.length + listPendingGroups(books).length;
+/** The open entries that `member` may settle. */
+export function listSettleableEntries(books: Books, member: Member): ReviewEntry[] {
+  return listReviewEntries(books).open.filter((entry) => canSettleEntry(member, entry));
+}
+
+/** Counts what awaits `member`: entries to settle, and counts and adjustments to approve. */
+export function countOpenRecords(books: Books, member: Member): number {
+  return listSettleableEntries(books, member).length + listPendingGroups(books).length;
 }
 
 /** Lists a group for each member who has held records, or is deactivated and has refused ones. */

@@ -106,3 +106,36 @@ test('review.settle skips a flag that does not exist', () => {
   bakery.submitRecord('review.settle', { flagIds: [randomUUID(), flagId] });
   expect(bakery.getRow('reviewFlag', flagId).settledBy).toBe(bakery.getMember('owner').userId);
 });
+
+describe('review.settle', () => {
+  const listFlagIds = () => bakery.listRows('reviewFlag').map((flag) => flag.id);
+  const getManagerRefusal = (flagIds: string[]) =>
+    bakery.getRefusal('review.settle', { flagIds }, { role: 'manager' });
+
+  test("is refused for a Manager's own record", () => {
+    bakery.submitRecord('sale.make', sale, { role: 'manager', isLate: true });
+    expect(getManagerRefusal(listFlagIds())).toMatchObject({ permission: 'settleOwnFlags' });
+  });
+
+  test.each(['override', 'shortfall'])(
+    'is refused for the %s flag of a record that the Manager approved',
+    (code) => {
+      bakery.submitRecord('sale.make', sale, { role: 'manager', override: 'Tray not entered' });
+      const { userId } = bakery.getMember('cashier');
+      const flags = bakery.listRows('reviewFlag');
+      for (const flag of flags) bakery.books.putRow('reviewFlag', { ...flag, userId });
+      const flagId = flags.find((flag) => flag.reason.code === code)!.id;
+      expect(getManagerRefusal([flagId])).toMatchObject({ permission: 'settleOwnFlags' });
+    }
+  );
+
+  test("lets a Manager settle another member's record", () => {
+    bakery.submitRecord('sale.make', sale, { override: 'Tray not entered' });
+    expect(getManagerRefusal(listFlagIds())).toBeNull();
+  });
+
+  test('lets an Owner settle their own override', () => {
+    bakery.submitRecord('sale.make', sale, { override: 'Tray not entered' });
+    expect(bakery.getRefusal('review.settle', { flagIds: listFlagIds() })).toBeNull();
+  });
+});

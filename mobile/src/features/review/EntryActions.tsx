@@ -1,9 +1,15 @@
 // The buttons that settle one open entry.
-import { isOpen, isReapplicable, type ReviewEntry } from '@loafbook/core/review/entries';
+import {
+  canSettleEntry,
+  isOpen,
+  isReapplicable,
+  type ReviewEntry,
+} from '@loafbook/core/review/entries';
 import type { Rejection } from '@loafbook/core/review/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMember } from '@/state/books';
 import { Button, closeSheet, Notice, requestConfirmation, Row } from '@/ui';
 
 import { useSettlement } from './useSettlement';
@@ -15,7 +21,11 @@ function closeIfSaved(isSaved: boolean): void {
 export function EntryActions({ entry }: { entry: ReviewEntry }): ReactElement {
   const { t } = useTranslation();
   const { decideRejections, settleFlags, isSaving, errorMessage } = useSettlement();
+  const member = useMember();
   const { rejection, flags, status } = entry;
+  if (!canSettleEntry(member, entry)) {
+    return <Notice status="info" title={t('review.own.title')} message={t('review.own.message')} />;
+  }
 
   async function confirmDismissal(openRejection: Rejection): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -1,10 +1,10 @@
 // One entry of Review's list.
-import type { ReviewEntry } from '@loafbook/core/review/entries';
+import { canSettleEntry, isOpen, type ReviewEntry } from '@loafbook/core/review/entries';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBooks } from '@/state/books';
+import { useBooks, useMember } from '@/state/books';
 import { StatusBadge, Text } from '@/ui';
 
 import { getUserName, joinDetails } from '../shared/names';
@@ -21,6 +21,7 @@ export function ReviewRow({ entry }: { entry: ReviewEntry }): ReactElement {
   const description = useBooks(describeStoredRecord, entry);
   const authorName = useBooks(getUserName, entry.userId);
   const reasons = useBooks(describeReasons, entry);
+  const member = useMember();
   const { status, settledAt, settledBy } = entry;
   return (
     <RecordRow
@@ -35,6 +36,9 @@ export function ReviewRow({ entry }: { entry: ReviewEntry }): ReactElement {
         <Text variant="caption" numberOfLines={2}>
           {reasons.join(' ')}
         </Text>
+      )}
+      {isOpen(entry) && !canSettleEntry(member, entry) && (
+        <Text variant="captionBold">{t('review.own.title')}</Text>
       )}
     </RecordRow>
   );

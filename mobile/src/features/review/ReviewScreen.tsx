@@ -1,10 +1,15 @@
 // Records from every device that await approval or need checking, and those settled lately.
-import { countOpenRecords, listHeldGroups, listReviewEntries } from '@loafbook/core/review/entries';
+import {
+  countOpenRecords,
+  listHeldGroups,
+  listReviewEntries,
+  listSettleableEntries,
+} from '@loafbook/core/review/entries';
 import { listPendingGroups } from '@loafbook/core/stock/differences';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBooks } from '@/state/books';
+import { useBooks, useMember } from '@/state/books';
 import { EmptyState, Screen, Segments, VirtualList } from '@/ui';
 
 import { ApprovalsSection } from '../stock/approvals/ApprovalsSection';
@@ -18,9 +23,11 @@ export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('open');
   const entries = useBooks(listReviewEntries);
+  const member = useMember();
+  const settleableEntries = useBooks(listSettleableEntries, member);
   const heldGroups = useBooks(listHeldGroups);
   const pendingGroups = useBooks(listPendingGroups);
-  const openCount = useBooks(countOpenRecords);
+  const openCount = useBooks(countOpenRecords, member);
   const isOpenList = listName === 'open';
   const hasApprovals = isOpenList && pendingGroups.length > 0;
 
@@ -50,7 +57,7 @@ export function ReviewScreen(): ReactElement {
               heldGroups.map((group) => <HeldGroupCard key={group.userId} group={group} />)}
           </>
         }
-        footer={isOpenList && <CheckAllButton entries={entries.open} />}
+        footer={isOpenList && <CheckAllButton entries={settleableEntries} />}
         empty={
           !hasApprovals && (
             <EmptyState
