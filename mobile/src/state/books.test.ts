@@ -15,7 +15,8 @@ function openWorkspace() {
   books = new MemoryBooks();
   const bakery = { id: 'bakery', name: 'Bakery', timeZone: 'Africa/Lagos', createdAt: '' };
   books.putRow('bakery', { ...bakery, address: null, phone: null, currency: 'NGN' });
-  const workspace = { books, revisions: {}, engine: {}, identity: { bakeryId: bakery.id } };
+  const engine = { clock: { getTime: () => new Date().toISOString() } };
+  const workspace = { books, revisions: {}, engine, identity: { bakeryId: bakery.id } };
   workspaceStore.setState(workspace as unknown as Workspace, true);
 }
 
