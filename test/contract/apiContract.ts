@@ -10,6 +10,7 @@ import { describePhotos } from './photos';
 import { describePull } from './pull';
 import { describePush } from './push';
 import { describeRejections } from './rejections';
+import { describePastStock } from './pastStock';
 import { describeReports } from './reports';
 import { describeSignIn } from './signIn';
 import { describeSnapshot } from './snapshot';
@@ -42,4 +43,5 @@ export function describeApiContract(openStore: () => Promise<Store>) {
   describe('pull', () => describePull(getServer));
   describe('snapshot', () => describeSnapshot(getServer));
   describe('reports', () => describeReports(getServer));
+  describe('stock on a past day', () => describePastStock(getServer));
 }

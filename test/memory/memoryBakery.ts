@@ -6,6 +6,7 @@ import type { StringField } from '@loafbook/core/books/tableDefinition';
 import { isDayInRange, type DayRange, type Instant } from '@loafbook/core/calendar';
 import { groupBy, sortBy } from '@loafbook/core/collections';
 import { TOTAL_MEASURES, type Measures, type TotalKind } from '@loafbook/core/finance/tables';
+import type { DayEnd, StockHistory } from '@loafbook/core/stock/pastValuation';
 import { getRowKey } from '@loafbook/server/books/revisions';
 import type {
   BakeryReader,
@@ -135,6 +136,22 @@ export class MemoryBakery implements BakeryReader {
       totalBytes += byteCount;
     }
     return entries;
+  }
+
+  async readStockHistory({ day, at }: DayEnd): Promise<StockHistory> {
+    const totals = [...this.books.listRows('stockTotal'), ...this.books.listRows('productTotal')];
+    const isAfterDay = (instant: Instant | null) => instant === null || instant > at;
+    return {
+      laterTotals: totals
+        .filter((total) => total.day > day)
+        .map((total) => ({ netQty: 0, units: 0, ...total })),
+      costVersions: this.books.listRows('costVersion'),
+      unpackedRuns: this.books
+        .listRows('productionRun')
+        .filter(
+          (run) => run.startedAt <= at && isAfterDay(run.packedAt) && isAfterDay(run.finishedAt)
+        ),
+    };
   }
 
   async sumTotals<Kind extends TotalKind, Field extends keyof Row<Kind> & string>(

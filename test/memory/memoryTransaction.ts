@@ -25,6 +25,8 @@ export class MemoryTransaction implements BakeryTransaction {
   findOutcomes: BakeryReader['findOutcomes'] = (ids) => this.getReader().findOutcomes(ids);
   listReceipts: BakeryReader['listReceipts'] = (query) => this.getReader().listReceipts(query);
   readLog: BakeryReader['readLog'] = (...args) => this.getReader().readLog(...args);
+  readStockHistory: BakeryReader['readStockHistory'] = (dayEnd) =>
+    this.getReader().readStockHistory(dayEnd);
   sumTotals: BakeryReader['sumTotals'] = (...args) => this.getReader().sumTotals(...args);
 
   async writeCommit(commit: Commit) {

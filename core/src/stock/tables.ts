@@ -9,7 +9,8 @@ import type { UnitCost } from '../unitCost';
 export const ITEM_CATEGORIES = ['raw', 'packaging', 'finished'] as const;
 export type ItemCategory = (typeof ITEM_CATEGORIES)[number];
 
-export type CostSource = 'edit' | 'receipt' | 'recipe' | 'run';
+export const COST_SOURCES = ['edit', 'receipt', 'recipe', 'run'] as const;
+export type CostSource = (typeof COST_SOURCES)[number];
 
 export interface Item extends ItemUnits {
   id: string;

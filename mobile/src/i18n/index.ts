@@ -28,6 +28,7 @@ import settings from './en/settings.json';
 import stock from './en/stock.json';
 import sync from './en/sync.json';
 import team from './en/team.json';
+import valuation from './en/valuation.json';
 
 const translation = {
   account,
@@ -53,6 +54,7 @@ const translation = {
   stock,
   sync,
   team,
+  valuation,
 };
 
 declare module 'i18next' {

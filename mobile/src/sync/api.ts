@@ -1,4 +1,5 @@
 // The server's API as the app sees it. Every call rejects with an ApiError.
+import type { Day } from '@loafbook/core/calendar';
 import type { ApiErrorCode } from '@loafbook/core/sync/apiErrors';
 import type { HistoryPage, HistoryQuery } from '@loafbook/core/history/entries';
 import type { HistoryKind } from '@loafbook/core/history/kinds';
@@ -6,6 +7,7 @@ import type { Access } from '@loafbook/core/permissions';
 import type { PhotoResponse } from '@loafbook/core/photos/tables';
 import type { Approval, ApprovalRequest } from '@loafbook/core/records/approval';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
+import type { PastStockReport } from '@loafbook/core/stock/pastValuation';
 import type { PullQuery, PullResponse, PushResponse } from '@loafbook/core/sync/protocol';
 import type {
   createBakeryRequestSchema,
@@ -58,6 +60,7 @@ export interface Api extends SyncTransport {
     kind: Kind,
     query: HistoryQuery<Kind>
   ): Promise<HistoryPage<Kind>>;
+  getPastStockReport(day: Day): Promise<PastStockReport>;
   listMemberships(): Promise<{ memberships: Membership[] }>;
   listSyncTimes(): Promise<{ syncTimes: SyncTime[] }>;
   listInvites(): Promise<{ invites: OpenInvite[] }>;

@@ -58,6 +58,7 @@ export function createHttpApi(serverUrl: string, { token, bakeryId }: Credential
     getPhoto: (url, signal) => sendRequest({ url, signal }),
     setPin: (pin) => postJson('/auth/pin', { pin }),
     getHistory: (kind, params) => sendRequest({ url: `/history/${kind}`, params }),
+    getPastStockReport: (day) => sendRequest({ url: '/reports/stock', params: { day } }),
     listMemberships: () => sendRequest({ url: '/memberships' }),
     listSyncTimes: () => sendRequest({ url: '/members/sync-times' }),
     listInvites: () => sendRequest({ url: '/invites' }),

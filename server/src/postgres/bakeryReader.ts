@@ -1,6 +1,7 @@
 import type { Row, RowKind } from '@loafbook/core/books/tables';
 import type { DayRange } from '@loafbook/core/calendar';
 import { TOTAL_MEASURES, type Measures, type TotalKind } from '@loafbook/core/finance/tables';
+import type { DayEnd, StockHistory } from '@loafbook/core/stock/pastValuation';
 import { escapeIdentifier, escapeLiteral } from 'pg';
 
 import type {
@@ -22,6 +23,7 @@ import type { Queryable } from './database';
 import { scanHistory } from './historyScan';
 import { ParameterList } from './parameterList';
 import { formatInstant, toIdentifier, type Tables } from './rowTables';
+import { readStockHistory } from './stockHistory';
 
 const MAX_LOG_ENTRIES_PER_READ = 500;
 
@@ -143,6 +145,10 @@ export class PostgresBakeryReader implements BakeryReader {
       [this.bakeryId, fromSequence, toSequence, maxBytes]
     );
     return results.map(({ entryJson }) => JSON.parse(entryJson));
+  }
+
+  readStockHistory(dayEnd: DayEnd): Promise<StockHistory> {
+    return readStockHistory(this.connection, this.tables, this.bakeryId, dayEnd);
   }
 
   sumTotals<Kind extends TotalKind, Field extends keyof Row<Kind> & string>(

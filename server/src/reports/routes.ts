@@ -1,6 +1,7 @@
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import { buildSalesReport } from '@loafbook/core/finance/salesReport';
 import { daySchema } from '@loafbook/core/schemas';
+import { buildPastStockReport, getDayEnd } from '@loafbook/core/stock/pastValuation';
 import { buildStockReport } from '@loafbook/core/stock/valuation';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
@@ -15,9 +16,9 @@ const dayRangeSchema = z
   .object({ from: daySchema, to: daySchema })
   .refine(({ from, to }) => from <= to, '"from" must not be after "to"');
 
-const REPORTS: Record<string, (reader: BakeryReader, query: unknown) => Promise<object>> = {
-  stock: (reader) => queryBooks(reader, buildStockReport),
+const stockQuerySchema = z.object({ day: daySchema.optional() });
 
+const RANGE_REPORTS: Record<string, (reader: BakeryReader, query: unknown) => Promise<object>> = {
   async profit(reader, query) {
     const range = parseRequest(dayRangeSchema, query);
     return buildProfitReport(await reader.sumTotals('dailyTotal', range, 'outletId'));
@@ -34,7 +35,20 @@ const REPORTS: Record<string, (reader: BakeryReader, query: unknown) => Promise<
 };
 
 export function registerReportRoutes(app: FastifyInstance, services: Services): void {
-  for (const [name, buildReport] of Object.entries(REPORTS)) {
+  app.get('/reports/stock', async (request) => {
+    const { day } = parseRequest(stockQuerySchema, request.query);
+    // Storekeepers get no reports, but their devices cannot value materials on a past day alone.
+    const permission = day ? 'manageStock' : 'readFinance';
+    const { bakery, member } = await authorizeMember(services, request, permission);
+    return services.store.bakeries.readConsistently(bakery.id, async (reader) => {
+      if (!day) return queryBooks(reader, buildStockReport);
+      const dayEnd = getDayEnd(day, bakery.timeZone);
+      const history = await reader.readStockHistory(dayEnd);
+      return queryBooks(reader, (books) => buildPastStockReport(books, history, dayEnd.at, member));
+    });
+  });
+
+  for (const [name, buildReport] of Object.entries(RANGE_REPORTS)) {
     app.get(`/reports/${name}`, async (request) => {
       const { bakery } = await authorizeMember(services, request, 'readFinance');
       return services.store.bakeries.readConsistently(bakery.id, (reader) =>

@@ -4,6 +4,7 @@ import type { Measures, TotalKind } from '@loafbook/core/finance/tables';
 import type { HistoryConditions } from '@loafbook/core/history/filter';
 import type { HistoryKind } from '@loafbook/core/history/kinds';
 import type { HistoryKey } from '@loafbook/core/history/order';
+import type { DayEnd, StockHistory } from '@loafbook/core/stock/pastValuation';
 
 import type {
   BakeryHead,
@@ -80,6 +81,8 @@ export interface BakeryReader {
    * exists, and none after the one that takes their JSON size past `maxBytes`.
    */
   readLog(fromSequence: number, toSequence: number, maxBytes: number): Promise<LogEntry[]>;
+  /** Call it within `readConsistently`. */
+  readStockHistory(dayEnd: DayEnd): Promise<StockHistory>;
   /** Sums the measures over `range`, with one result per value of `groupField`. */
   sumTotals<Kind extends TotalKind, Field extends keyof Row<Kind> & string>(
     kind: Kind,

@@ -1,14 +1,15 @@
 // Renders a PDF with pdfmake, because a browser's print dialog gives the app no file.
 import type { Asset } from 'expo-asset';
-import type Pdfmake from 'pdfmake';
 
 import { printTheme } from '@/theme';
 
 import { buildDefinition } from './buildDefinition';
-import { loadPdfFonts } from './pdfFonts';
+import { loadPdfFonts, type PdfFonts } from './pdfFonts';
 import type { PreloadPdfRenderer, RenderPdf } from './pdfRenderer.types';
 
-let pdfmakePromise: Promise<typeof Pdfmake> | undefined;
+type RendererFiles = [chunk: typeof import('./requirePdfmake'), fonts: PdfFonts];
+
+let download: Promise<RendererFiles> | undefined;
 
 async function readBase64({ uri }: Asset): Promise<string> {
   const response = await fetch(uri, { priority: 'low' });
@@ -22,35 +23,30 @@ async function readBase64({ uri }: Asset): Promise<string> {
   });
 }
 
-async function loadPdfmake(): Promise<typeof Pdfmake> {
-  const [{ default: pdfmake }, { regular, bold }] = await Promise.all([
-    import('pdfmake'),
-    loadPdfFonts(readBase64),
-  ]);
-  pdfmake.addFontContainer({
-    vfs: { regular, bold },
-    fonts: { [printTheme.fontFamily]: { normal: 'regular', bold: 'bold' } },
-  });
-  return pdfmake;
-}
-
-/** Loads once. After a failure, the next call tries again. */
-function getPdfmake(): Promise<typeof Pdfmake> {
-  pdfmakePromise ??= loadPdfmake().catch((error: unknown) => {
-    pdfmakePromise = undefined;
-    throw error;
-  });
-  return pdfmakePromise;
+/** Downloads once. After a failure, the next call tries again. */
+function downloadRenderer(): Promise<RendererFiles> {
+  download ??= Promise.all([import('./requirePdfmake'), loadPdfFonts(readBase64)]).catch(
+    (error: unknown) => {
+      download = undefined;
+      throw error;
+    }
+  );
+  return download;
 }
 
 export const preloadPdfRenderer: PreloadPdfRenderer = () => {
   // Safari has no requestIdleCallback.
   const scheduleTask = window.requestIdleCallback ?? window.setTimeout;
   // A failure needs no report here, because renderPdf loads again and rejects.
-  scheduleTask(() => void getPdfmake().catch(() => {}));
+  scheduleTask(() => void downloadRenderer().catch(() => {}));
 };
 
 export const renderPdf: RenderPdf = async (document) => {
-  const pdfmake = await getPdfmake();
+  const [{ requirePdfmake }, { regular, bold }] = await downloadRenderer();
+  const pdfmake = requirePdfmake();
+  pdfmake.addFontContainer({
+    vfs: { regular, bold },
+    fonts: { [printTheme.fontFamily]: { normal: 'regular', bold: 'bold' } },
+  });
   return new Uint8Array(await pdfmake.createPdf(buildDefinition(document)).getBuffer());
 };

@@ -14,6 +14,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   start: { icon: 'flag', permission: 'readFinance' },
   stock: { icon: 'package', permission: 'manageStock' },
   movements: { icon: 'clipboard', permission: 'manageStock' },
+  valuation: { icon: 'file-text', permission: 'manageStock' },
   recipes: { icon: 'book-open', permission: 'readRecipes' },
   production: { icon: 'layers', permission: 'runProduction' },
   till: { icon: 'shopping-bag', permission: 'sellAtCounter' },

@@ -11,6 +11,7 @@ import start from './start.json';
 import stock from './stock.json';
 import team from './team.json';
 import till from './till.json';
+import valuation from './valuation.json';
 
 export const helpPages = {
   expenses,
@@ -26,4 +27,5 @@ export const helpPages = {
   stock,
   team,
   till,
+  valuation,
 };

@@ -1,0 +1,1 @@
+export { ValuationSheet as default } from '@/features/stock/valuation/ValuationSheet';

@@ -1,0 +1,58 @@
+// Reads what a past day's valuation needs, from totals and by index. It reads no movements.
+import type { ProductionRun } from '@loafbook/core/production/tables';
+import type { DayEnd, StockHistory } from '@loafbook/core/stock/pastValuation';
+import { COST_SOURCES, type CostVersion } from '@loafbook/core/stock/tables';
+
+import type { Queryable } from './database';
+import type { Tables } from './rowTables';
+
+const LATER_TOTALS_QUERY = `
+  SELECT item_id AS "itemId", outlet_id AS "outletId", sum(net_qty) AS "netQty", 0 AS units
+  FROM stock_total WHERE bakery_id = $1 AND day > $2 GROUP BY 1, 2
+  UNION ALL
+  SELECT item_id, outlet_id, 0, sum(units)
+  FROM product_total WHERE bakery_id = $1 AND day > $2 GROUP BY 1, 2`;
+
+/** A voiding version has the item, source and time of the version that it voids. */
+const VALID_VERSIONS_QUERY = `
+  SELECT version.id FROM cost_version AS version
+  WHERE version.bakery_id = $1 AND version.item_id = item.id AND version.source = sources.source
+    AND version.voids_id IS NULL
+    AND NOT EXISTS (
+      SELECT FROM cost_version AS voiding
+      WHERE (voiding.bakery_id, voiding.item_id, voiding.source, voiding.effective_at, voiding.voids_id)
+        = ($1, version.item_id, version.source, version.effective_at, version.id))`;
+
+/** For each item and source: the last version up to $2, and the first with a cost as a fallback. */
+const COST_VERSION_IDS_QUERY = `
+  SELECT candidates.id
+  FROM item, unnest($3::text[]) AS sources (source), LATERAL (
+    (${VALID_VERSIONS_QUERY} AND effective_at <= $2 ORDER BY effective_at DESC, sequence DESC LIMIT 1)
+    UNION ALL
+    (${VALID_VERSIONS_QUERY} AND version.unit_cost IS NOT NULL ORDER BY effective_at, sequence LIMIT 1)
+  ) AS candidates
+  WHERE item.bakery_id = $1`;
+
+export async function readStockHistory(
+  connection: Queryable,
+  tables: Tables,
+  bakeryId: string,
+  { day, at }: DayEnd
+): Promise<StockHistory> {
+  const costVersions = await connection.query<{ row: CostVersion }>(
+    `SELECT ${tables.costVersion.rowExpression} AS row FROM cost_version
+     WHERE bakery_id = $1 AND id = ANY (ARRAY(${COST_VERSION_IDS_QUERY}))`,
+    [bakeryId, at, COST_SOURCES]
+  );
+  const unpackedRuns = await connection.query<{ row: ProductionRun }>(
+    `SELECT ${tables.productionRun.rowExpression} AS row FROM production_run
+     WHERE bakery_id = $1 AND started_at <= $2
+       AND (finished_at IS NULL OR finished_at > $2) AND (packed_at IS NULL OR packed_at > $2)`,
+    [bakeryId, at]
+  );
+  return {
+    laterTotals: await connection.query(LATER_TOTALS_QUERY, [bakeryId, day]),
+    costVersions: costVersions.map(({ row }) => row),
+    unpackedRuns: unpackedRuns.map(({ row }) => row),
+  };
+}

@@ -1,0 +1,44 @@
+// Downloads a PDF from the app and reads its text.
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+import { getDocumentProxy } from 'unpdf';
+
+/** Resolves once the idle download of pdfmake and both fonts has finished. */
+export async function waitForPdfPreload(page: Page) {
+  await page.waitForFunction(() =>
+    [/pdfmake/i, /NotoSans_400/, /NotoSans_700/].every((pattern) =>
+      performance.getEntriesByType('resource').some(({ name }) => pattern.test(name))
+    )
+  );
+}
+
+/** Returns the file's text: all of it, and that of each font weight. */
+export async function downloadPdf(page: Page, buttonName = 'Export PDF') {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: buttonName }).click(),
+  ]);
+  const document = await getDocumentProxy(new Uint8Array(await readFile(await download.path())));
+  const spans: { text: string; isBold: boolean }[] = [];
+  for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
+    const pdfPage = await document.getPage(pageNumber);
+    // Reading the operators loads the page's fonts into commonObjs.
+    await pdfPage.getOperatorList();
+    for (const item of (await pdfPage.getTextContent()).items) {
+      if (!('str' in item) || !item.str.trim()) continue;
+      spans.push({
+        text: item.str,
+        isBold: pdfPage.commonObjs.get(item.fontName).name.endsWith('Bold'),
+      });
+    }
+  }
+  const joinSpans = (selectedSpans: typeof spans) =>
+    selectedSpans.map(({ text }) => text.trim()).join(' ');
+  return {
+    fileName: download.suggestedFilename(),
+    text: joinSpans(spans),
+    regularText: joinSpans(spans.filter(({ isBold }) => !isBold)),
+    boldText: joinSpans(spans.filter(({ isBold }) => isBold)),
+  };
+}
