@@ -1,9 +1,9 @@
 import { DoughBakery } from '@loafbook/test/support/doughBakery';
-import { fromBags } from '@loafbook/test/support/testBakery';
+import { fromBags, fromNaira } from '@loafbook/test/support/testBakery';
 
 import { MemoryBooks } from '../books/memoryBooks';
 import { addToStockLevel } from './movements';
-import { listStockSummaries } from './summaries';
+import { listStockSummaries, restrictToOutlet } from './summaries';
 import type { Item } from './tables';
 
 const bakery = new DoughBakery();
@@ -48,4 +48,13 @@ test('an archived item is listed only while it has stock', () => {
     { name: 'Sugar', archived: true }
   );
   expect(summaries.map(({ item }) => item.name)).toEqual(['Flour']);
+});
+
+test('an outlet has its own quantity and value', () => {
+  const [summary] = summarizeItems({ name: 'Flour', bagsPerOutlet: [5, -1] });
+  expect(restrictToOutlet(summary!, '0')).toMatchObject({
+    qty: fromBags(5),
+    value: fromNaira(300_000),
+    isNegative: false,
+  });
 });

@@ -1,7 +1,9 @@
 // What the stock list shows for each item.
 import type { Books } from '../books/books';
 import { sortBy } from '../collections';
+import { ZERO_QUANTITY } from '../quantity';
 import { normalizeName } from '../search';
+import { calculateValue } from '../unitCost';
 import { isLowStock } from './levels';
 import type { Item } from './tables';
 import { calculateItemValuation, type ItemValuation } from './valuation';
@@ -23,15 +25,37 @@ export function summarizeStock(books: Books, item: Item): StockSummary {
   };
 }
 
-/** Lists low and negative stock first, then by name. An archived item stays while it has stock. */
-export function listStockSummaries(books: Books): StockSummary[] {
-  const entries = books
-    .listRows('item')
-    .map((item) => ({ summary: summarizeStock(books, item), sortName: normalizeName(item.name) }))
-    .filter(({ summary }) => !summary.item.archived || summary.qty !== 0);
+/** `isLow` is unchanged, because a reorder level applies to the bakery's total. */
+export function restrictToOutlet(summary: StockSummary, outletId: string): StockSummary {
+  const qty = summary.outlets[outletId] ?? ZERO_QUANTITY;
+  return {
+    ...summary,
+    qty,
+    value: calculateValue(qty, summary.item.unitCost),
+    isNegative: qty < 0,
+  };
+}
+
+function summarizeItems(books: Books, items: Item[]): StockSummary[] {
+  const entries = items.map((item) => ({
+    summary: summarizeStock(books, item),
+    sortName: normalizeName(item.name),
+  }));
   return sortBy(
     entries,
     ({ summary }) => (summary.isLow || summary.isNegative ? 0 : 1),
     ({ sortName }) => sortName
   ).map(({ summary }) => summary);
+}
+
+/** Lists low and negative stock first, then by name. An archived item stays while it has stock. */
+export function listStockSummaries(books: Books): StockSummary[] {
+  return summarizeItems(books, books.listRows('item')).filter(
+    ({ item, qty }) => !item.archived || qty !== 0
+  );
+}
+
+export function listArchivedSummaries(books: Books): StockSummary[] {
+  const archivedItems = books.listRows('item').filter((item) => item.archived);
+  return summarizeItems(books, archivedItems);
 }
