@@ -1,1 +1,1 @@
-export { NewItemSheet as default } from '@/features/stock/NewItemSheet';
+export { NewItemSheet as default } from '@/features/stock/itemForm/NewItemSheet';

@@ -1,4 +1,4 @@
-// The total of the listed stock, and the button that receives more.
+// The total of the listed stock, and the buttons for the store's jobs.
 import { sumMoney } from '@loafbook/core/money';
 import { formatQuantity, sumQuantity } from '@loafbook/core/quantity';
 import type { StockSummary } from '@loafbook/core/stock/summaries';
@@ -8,7 +8,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatMoney, useMember } from '@/state/books';
-import { Button, LeadCard } from '@/ui';
+import { Button, LeadCard, Row } from '@/ui';
 
 export type StockView = ItemCategory | 'low';
 
@@ -44,13 +44,20 @@ export function StockLeadCard({ view, summaries }: StockLeadCardProps): ReactEle
 
   return (
     <LeadCard color="teal" {...getCardProps()}>
-      <Button
-        variant="dark"
-        size="small"
-        icon="download"
-        label={t('stock.receive.title')}
-        onPress={() => router.push('/stock/receive')}
-      />
+      <Row gap="xs" wrap>
+        <Button
+          variant="dark"
+          size="small"
+          label={t('stock.list.receive')}
+          onPress={() => router.push('/stock/receive')}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('stock.menu.title')}
+          onPress={() => router.push('/stock/menu')}
+        />
+      </Row>
     </LeadCard>
   );
 }

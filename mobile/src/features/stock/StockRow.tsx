@@ -1,4 +1,4 @@
-// One item in a list: its quantity on hand, its value and its warnings.
+// One item in a list: its quantity on hand, its value, the days it will last and its warnings.
 import { formatPurchaseQuantity } from '@loafbook/core/quantity';
 import type { StockSummary } from '@loafbook/core/stock/summaries';
 import { canSeeCost, isProduct } from '@loafbook/core/stock/tables';
@@ -8,36 +8,42 @@ import { useTranslation } from 'react-i18next';
 import { useFormatMoney, useMember } from '@/state/books';
 import { ListRow, Row, StatusBadge } from '@/ui';
 
+import { useDaysLeftText } from './useDaysLeftText';
+
 interface StockRowProps {
   summary: StockSummary;
+  /** The outlet that `summary` is restricted to, if any. */
+  outletId?: string;
   onPress: () => void;
 }
 
-export function StockRow({ summary, onPress }: StockRowProps): ReactElement {
+export function StockRow({ summary, outletId, onPress }: StockRowProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { item, qty, value, isLow, isNegative } = summary;
   const isCostVisible = canSeeCost(useMember(), isProduct(item));
+  const daysLeftText = useDaysLeftText(item.id, outletId);
   const cost = item.costPerPurchaseUnit ?? null;
-  const hasWarning = isLow || isNegative;
+  const hasBadge = isLow || isNegative || item.archived;
   const valueText = cost === null ? t('stock.noPrice') : formatMoney(value);
   const costText =
-    cost === null
+    cost === null || hasBadge
       ? undefined
       : t('stock.costPerUnit', { cost: formatMoney(cost), unit: item.purchaseUnit });
   return (
     <ListRow
       title={item.name}
-      subtitle={isCostVisible && !hasWarning ? costText : undefined}
+      subtitle={daysLeftText ?? (isCostVisible ? costText : undefined)}
       value={formatPurchaseQuantity(qty, item)}
       valueColor={qty < 0 ? 'red' : 'primary'}
       valueCaption={isCostVisible ? valueText : undefined}
       onPress={onPress}
     >
-      {hasWarning && (
+      {hasBadge && (
         <Row gap="xxs" wrap>
           {isLow && <StatusBadge status="error" label={t('stock.low')} />}
           {isNegative && <StatusBadge status="error" label={t('stock.negative')} />}
+          {item.archived && <StatusBadge status="info" label={t('stock.archive.badge')} />}
         </Row>
       )}
     </ListRow>

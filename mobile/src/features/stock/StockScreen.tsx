@@ -1,14 +1,23 @@
 // The Stock tab: items by category, or those running low, with a search across all of them.
-import { listStockSummaries } from '@loafbook/core/stock/summaries';
+import type { Books } from '@loafbook/core/books/books';
+import {
+  listStockSummaries,
+  restrictToOutlet,
+  type StockSummary,
+} from '@loafbook/core/stock/summaries';
 import { ITEM_CATEGORIES, type ItemCategory } from '@loafbook/core/stock/tables';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks } from '@/state/books';
+import { useOutlets } from '@/state/outlets';
 import {
+  Chip,
+  Column,
   IconButton,
   Notice,
+  Row,
   Screen,
   SearchField,
   Segments,
@@ -16,17 +25,26 @@ import {
   type SegmentOption,
 } from '@/ui';
 
+import { ArchivedItemsButton } from './ArchivedItemsButton';
 import { EmptyCategory } from './EmptyCategory';
+import { OutletFilterButton } from './OutletFilterButton';
 import { StockLeadCard, type StockView } from './StockLeadCard';
 import { StockRow } from './StockRow';
 import { useStockSearch } from './useStockSearch';
+
+function selectSummaries(books: Books, outletId: string | undefined): StockSummary[] {
+  const summaries = listStockSummaries(books);
+  return outletId ? summaries.map((summary) => restrictToOutlet(summary, outletId)) : summaries;
+}
 
 export function StockScreen(): ReactElement {
   const { t } = useTranslation();
   const { filter } = useLocalSearchParams<{ filter?: string }>();
   const [category, setCategory] = useState<ItemCategory>('raw');
   const [query, setQuery] = useState('');
-  const summaries = useBooks(listStockSummaries);
+  const [outletId, setOutletId] = useState<string>();
+  const outlet = useOutlets().find(({ id }) => id === outletId);
+  const summaries = useBooks(selectSummaries, outletId);
   const matches = useStockSearch(summaries, query);
 
   const view: StockView = filter === 'low' ? 'low' : category;
@@ -88,10 +106,12 @@ export function StockScreen(): ReactElement {
         renderRow={(summary) => (
           <StockRow
             summary={summary}
+            outletId={outletId}
             onPress={() => router.push(`/stock/item/${summary.itemId}`)}
           />
         )}
         empty={renderEmptyList()}
+        footer={<ArchivedItemsButton />}
         header={
           <>
             <Segments
@@ -105,7 +125,26 @@ export function StockScreen(): ReactElement {
               <StockLeadCard view={view} summaries={viewSummaries} />
             )}
             {summaries.length > 0 && (
-              <SearchField label={t('stock.list.search')} value={query} onChangeText={setQuery} />
+              <Row gap="xs">
+                <Column flex={1}>
+                  <SearchField
+                    label={t('stock.list.search')}
+                    value={query}
+                    onChangeText={setQuery}
+                  />
+                </Column>
+                <OutletFilterButton outletId={outletId} onChange={setOutletId} />
+              </Row>
+            )}
+            {outlet && (
+              <Row>
+                <Chip
+                  isSelected
+                  icon="x"
+                  label={t('stock.list.onlyOutlet', { name: outlet.name })}
+                  onPress={() => setOutletId(undefined)}
+                />
+              </Row>
             )}
           </>
         }

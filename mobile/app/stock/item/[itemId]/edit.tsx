@@ -1,1 +1,1 @@
-export { EditItemSheet as default } from '@/features/stock/EditItemSheet';
+export { EditItemSheet as default } from '@/features/stock/itemForm/EditItemSheet';

@@ -1,1 +1,1 @@
-export { ItemSheet as default } from '@/features/stock/ItemSheet';
+export { ItemSheet as default } from '@/features/stock/item/ItemSheet';

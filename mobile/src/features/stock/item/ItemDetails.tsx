@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatMoney, useMember, usePermission } from '@/state/books';
 import { ListCard, ListRow } from '@/ui';
 
-import { describeConversion } from './describeConversion';
+import { describeConversion } from '../describeConversion';
 
 export function ItemDetails({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation();

@@ -1,51 +1,45 @@
-// One item: its stock and value, its details and its recent movements.
-import { formatPurchaseQuantity, ZERO_QUANTITY } from '@loafbook/core/quantity';
-import { listMovements } from '@loafbook/core/stock/auditLog';
+// One item: its stock, details and history, and everything that can be done to it.
 import { formatExactQuantity } from '@loafbook/core/stock/entryUnits';
 import { canSeeCost, isProduct } from '@loafbook/core/stock/tables';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectItemDrawing } from '@/features/shared/itemDrawing';
-import { useBooks, useFormatMoney, useMember } from '@/state/books';
-import { useOutlets } from '@/state/outlets';
-import {
-  Button,
-  Drawing,
-  IconButton,
-  LeadCard,
-  ListCard,
-  ListRow,
-  Notice,
-  SectionLabel,
-  Sheet,
-  Text,
-} from '@/ui';
-
-import { ItemDetails } from './ItemDetails';
 import { UnavailableSheet } from '@/features/shared/UnavailableSheet';
-import { MovementRow } from './MovementRow';
-import { useStockSummary } from './useStockSummary';
+import { useMember, usePermission } from '@/state/books';
+import { Button, IconButton, Notice, SectionLabel, Sheet } from '@/ui';
 
-const RECENT_MOVEMENT_COUNT = 10;
+import { useStockSummary } from '../useStockSummary';
+import { ItemChanges } from './ItemChanges';
+import { ItemCostChart } from './ItemCostChart';
+import { ItemDetails } from './ItemDetails';
+import { ItemLeadCard } from './ItemLeadCard';
+import { ItemMovementButtons } from './ItemMovementButtons';
+import { ItemMovements } from './ItemMovements';
+import { ItemOutlets } from './ItemOutlets';
+import { ItemRecipes } from './ItemRecipes';
+import { removeItem, restoreItem } from './itemRemoval';
 
 export function ItemSheet(): ReactElement {
   const { t } = useTranslation();
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
   const member = useMember();
-  const formatMoney = useFormatMoney();
-  const outlets = useOutlets();
+  const canArchive = usePermission('supervise');
   const summary = useStockSummary(itemId);
-  const movements = useBooks(listMovements, itemId).slice(0, RECENT_MOVEMENT_COUNT);
   if (!summary) {
     return <UnavailableSheet title={t('stock.item.title')} message={t('stock.item.missing')} />;
   }
 
   const { item } = summary;
-  const valueText = item.unitCost
-    ? t('stock.item.worth', { value: formatMoney(summary.value) })
-    : t('stock.item.unknownValue');
+  const receiveButton = (
+    <Button
+      label={t('stock.list.receive')}
+      onPress={() => router.push({ pathname: '/stock/receive', params: { itemId } })}
+    />
+  );
+  const restoreButton = canArchive && (
+    <Button label={t('stock.archive.restore')} onPress={() => restoreItem(item)} />
+  );
   return (
     <Sheet
       title={item.name}
@@ -57,20 +51,12 @@ export function ItemSheet(): ReactElement {
           onPress={() => router.push(`/stock/item/${itemId}/edit`)}
         />
       }
-      footer={
-        <Button
-          label={t('stock.receive.title')}
-          onPress={() => router.push({ pathname: '/stock/receive', params: { itemId } })}
-        />
-      }
+      footer={item.archived ? restoreButton : receiveButton}
     >
-      <LeadCard
-        color={summary.isLow || summary.isNegative ? 'yellow' : 'teal'}
-        overline={t('stock.item.onHand')}
-        figure={formatPurchaseQuantity(summary.qty, item)}
-        caption={canSeeCost(member, isProduct(item)) ? valueText : undefined}
-        trailing={<Drawing name={selectItemDrawing(item)} size={72} />}
-      />
+      <ItemLeadCard summary={summary} />
+      {item.archived && (
+        <Notice title={t('stock.archive.badge')} message={t('stock.archive.notice')} />
+      )}
       {summary.isNegative && (
         <Notice
           status="error"
@@ -86,39 +72,22 @@ export function ItemSheet(): ReactElement {
           })}
         />
       )}
-
-      {outlets.length > 1 && (
-        <>
-          <SectionLabel>{t('stock.item.outlets')}</SectionLabel>
-          <ListCard aria-label={t('stock.item.outlets')}>
-            {outlets.map(({ id, name }) => {
-              const qty = summary.outlets[id] ?? ZERO_QUANTITY;
-              return (
-                <ListRow
-                  key={id}
-                  title={name}
-                  titleVariant="body"
-                  value={formatPurchaseQuantity(qty, item)}
-                  valueColor={qty < 0 ? 'red' : 'primary'}
-                />
-              );
-            })}
-          </ListCard>
-        </>
-      )}
-
+      {(!item.archived || summary.qty !== 0) && <ItemMovementButtons itemId={itemId} />}
+      <ItemOutlets summary={summary} />
       <SectionLabel>{t('stock.item.details')}</SectionLabel>
       <ItemDetails item={item} />
-
-      <SectionLabel>{t('stock.item.movements')}</SectionLabel>
-      {movements.length === 0 ? (
-        <Text color="secondary">{t('stock.item.noMovements')}</Text>
-      ) : (
-        <ListCard aria-label={t('stock.item.movements')}>
-          {movements.map((movement) => (
-            <MovementRow key={movement.id} movement={movement} isItemNameHidden />
-          ))}
-        </ListCard>
+      {canSeeCost(member, isProduct(item)) && <ItemCostChart item={item} />}
+      <ItemMovements itemId={itemId} />
+      <ItemRecipes item={item} />
+      <ItemChanges item={item} />
+      {canArchive && !item.archived && (
+        <Button
+          variant="danger"
+          size="small"
+          icon="trash-2"
+          label={t('stock.item.delete')}
+          onPress={() => removeItem(summary)}
+        />
       )}
     </Sheet>
   );

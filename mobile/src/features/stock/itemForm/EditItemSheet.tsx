@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { UnavailableSheet } from '@/features/shared/UnavailableSheet';
 
 import { ItemFormSheet } from './ItemFormSheet';
-import { useStockSummary } from './useStockSummary';
+import { useStockSummary } from '../useStockSummary';
 
 export function EditItemSheet(): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-// The item form's category. An item in use cannot change between material and product.
+// The item form's category. A saved item cannot change between material and product.
 import { isProduct, ITEM_CATEGORIES } from '@loafbook/core/stock/tables';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -11,14 +11,14 @@ import { LockedField } from './LockedField';
 
 interface ItemCategoryFieldProps {
   form: ItemForm;
-  isInUse: boolean;
+  isSaved: boolean;
 }
 
-export function ItemCategoryField({ form, isInUse }: ItemCategoryFieldProps): ReactElement {
+export function ItemCategoryField({ form, isSaved }: ItemCategoryFieldProps): ReactElement {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control: form.control, name: 'category' }).field;
   const label = t('stock.fields.category');
-  if (isInUse && isProduct({ category: value })) {
+  if (isSaved && isProduct({ category: value })) {
     return (
       <LockedField
         label={label}
@@ -27,7 +27,7 @@ export function ItemCategoryField({ form, isInUse }: ItemCategoryFieldProps): Re
       />
     );
   }
-  const options = ITEM_CATEGORIES.filter((category) => !isInUse || !isProduct({ category })).map(
+  const options = ITEM_CATEGORIES.filter((category) => !isSaved || !isProduct({ category })).map(
     (category) => ({ value: category, label: t(`stock.categories.${category}`) })
   );
   return (

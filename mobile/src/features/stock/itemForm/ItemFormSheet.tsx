@@ -7,13 +7,15 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { pickChangedFields } from '../shared/pickChangedFields';
+import { FormQuantityField } from '@/features/shared/FormQuantityField';
+import { pickChangedFields } from '@/features/shared/pickChangedFields';
+import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { getBooks, useBooks, useFormatMoney, useMember } from '@/state/books';
-import { Button, closeSheet, FormTextField, Notice, Sheet, showToast } from '@/ui';
+import { closeSheet, FormTextField, Sheet, showToast } from '@/ui';
 
-import { confirmCosts } from './confirmCosts';
-import { FormQuantityField } from '@/features/shared/FormQuantityField';
+import { confirmCosts } from '../confirmCosts';
+import { confirmName } from './confirmName';
 import { ItemCategoryField } from './ItemCategoryField';
 import { ItemCostField } from './ItemCostField';
 import {
@@ -26,6 +28,7 @@ import {
 } from './itemForm';
 import { ItemPriceFields } from './ItemPriceFields';
 import { ItemUnitFields } from './ItemUnitFields';
+import { StarterField } from './StarterField';
 
 interface ItemFormSheetProps {
   itemId: string;
@@ -58,6 +61,7 @@ export function ItemFormSheet({ itemId, presetValues }: ItemFormSheetProps): Rea
   async function saveItem(fields: ItemFields): Promise<void> {
     const changedFields = original ? pickChangedFields(original, fields) : fields;
     if (Object.keys(changedFields).length === 0) return closeSheet();
+    if (!(await confirmName(fields.name, original))) return;
     if (!(await confirmChangedCost(fields))) return;
     const result = await submit({ itemId, ...changedFields });
     if (!result.ok) return;
@@ -73,14 +77,12 @@ export function ItemFormSheet({ itemId, presetValues }: ItemFormSheetProps): Rea
       title={original ? t('stock.item.edit') : t(`stock.form.newTitle.${values.category}`)}
       isDirty={isDirty}
       footer={
-        <>
-          {errorMessage ? <Notice status="error" message={errorMessage} /> : null}
-          <Button
-            label={t('stock.form.save')}
-            isLoading={isSubmitting}
-            onPress={form.handleSubmit(saveItem)}
-          />
-        </>
+        <SubmitFooter
+          errorMessage={errorMessage}
+          label={t('stock.form.save')}
+          isLoading={isSubmitting}
+          onPress={form.handleSubmit(saveItem)}
+        />
       }
     >
       <FormTextField
@@ -90,7 +92,8 @@ export function ItemFormSheet({ itemId, presetValues }: ItemFormSheetProps): Rea
         label={t('stock.fields.name')}
         placeholder={t(`stock.form.namePlaceholder.${values.category}`)}
       />
-      <ItemCategoryField form={form} isInUse={isInUse} />
+      <ItemCategoryField form={form} isSaved={original !== undefined} />
+      {!original && <StarterField form={form} category={values.category} />}
       {isProduct(values) && <ItemPriceFields form={form} />}
       <ItemUnitFields form={form} values={values} itemId={itemId} isInUse={isInUse} />
       <ItemCostField form={form} values={values} original={original} />

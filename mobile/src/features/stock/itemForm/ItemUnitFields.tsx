@@ -12,10 +12,10 @@ import { useTranslation } from 'react-i18next';
 import { createQuantityField } from '@/features/shared/fieldSchemas';
 import { FormTextField, Notice, Toggle } from '@/ui';
 
-import { describeConversion } from './describeConversion';
+import { describeConversion } from '../describeConversion';
 import { getDraftUnits, needsPurchaseUnit, type ItemForm, type ItemValues } from './itemForm';
 import { RecipeUnitField } from './RecipeUnitField';
-import { useStockSummary } from './useStockSummary';
+import { useStockSummary } from '../useStockSummary';
 
 interface ItemUnitFieldsProps {
   form: ItemForm;

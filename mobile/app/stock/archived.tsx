@@ -1,0 +1,1 @@
+export { ArchivedItemsSheet as default } from '@/features/stock/ArchivedItemsSheet';

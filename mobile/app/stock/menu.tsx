@@ -1,0 +1,1 @@
+export { StockMenuSheet as default } from '@/features/stock/StockMenuSheet';
