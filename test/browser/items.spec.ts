@@ -79,7 +79,7 @@ test('the list shows the quantity and value at one outlet', async ({ bakery, ope
   const page = await openAsRole('storekeeper');
   const flourRow = page.getByRole('button', { name: /^Flour/ });
   await expect(flourRow).toContainText('3 bags₦180,000');
-  await page.getByRole('button', { name: 'Filter by outlet' }).click();
+  await page.getByRole('button', { name: 'Outlet' }).click();
   await page.getByRole('option', { name: 'Yaba shop' }).click();
 
   await expect(flourRow).toContainText('1 bag₦60,000');

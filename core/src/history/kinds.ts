@@ -35,6 +35,14 @@ const definitions = {
     },
     indexedFields: ['itemId', 'type'],
   },
+  costVersion: {
+    permission: 'manageStock',
+    timeField: 'effectiveAt',
+    timeType: 'instant',
+    tieBreakers: ['sequence'],
+    filters: { itemId: idSchema },
+    indexedFields: ['itemId'],
+  },
   sale: {
     permission: 'sell',
     timeField: 'createdAt',

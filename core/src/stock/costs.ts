@@ -18,7 +18,7 @@ export function hasCalculatedCost(item: Item): boolean {
 }
 
 /** Of two costs with the same time, the later one in `costs` wins. */
-function selectCost(costs: readonly DatedCost[]): DatedCost | undefined {
+export function selectCost(costs: readonly DatedCost[]): DatedCost | undefined {
   const sortedCosts = sortBy(costs, (cost) => cost.effectiveAt);
   const latestPerRank = SOURCES_BY_PRECEDENCE.map((sources) =>
     sortedCosts.findLast((cost) => sources.includes(cost.source))
@@ -26,11 +26,14 @@ function selectCost(costs: readonly DatedCost[]): DatedCost | undefined {
   return latestPerRank.find((cost) => cost?.unitCost);
 }
 
-/** Lists an item's cost versions, oldest first, without those of undone receipts. */
-export function listCostHistory(books: Books, itemId: string): CostVersion[] {
-  const versions = books.findRows('costVersion', 'itemId', itemId);
+/** Returns one item's `versions` oldest first, without those of undone receipts. */
+export function buildCostHistory(versions: readonly CostVersion[]): CostVersion[] {
   const voidedIds = new Set(versions.map((version) => version.voidsId));
   return sortVersions(versions.filter(({ id, voidsId }) => !voidsId && !voidedIds.has(id)));
+}
+
+export function listCostHistory(books: Books, itemId: string): CostVersion[] {
+  return buildCostHistory(books.findRows('costVersion', 'itemId', itemId));
 }
 
 /** Appends the item's current cost, because a device may have pruned the version behind it. */

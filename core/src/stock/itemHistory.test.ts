@@ -8,9 +8,17 @@ beforeEach(() => {
   bakery = new DoughBakery();
 });
 
+function listCosts(itemId: string) {
+  return listAppliedCosts(bakery.books.findRows('costVersion', 'itemId', itemId));
+}
+
+function listChanges(itemId: string) {
+  return listItemChanges(bakery.books, itemId, listCosts(itemId));
+}
+
 test('a receipt at a new cost is logged with the cost before it', () => {
   bakery.receiveStock(bakery.flourId, fromBags(1), fromNaira(66_000));
-  expect(listItemChanges(bakery.books, bakery.flourId)[0]).toMatchObject({
+  expect(listChanges(bakery.flourId)[0]).toMatchObject({
     field: 'cost',
     value: { unitCost: { amount: fromNaira(66_000) } },
     previousValue: { unitCost: { amount: fromNaira(60_000) } },
@@ -19,12 +27,12 @@ test('a receipt at a new cost is logged with the cost before it', () => {
 
 test('a receipt at the same cost is not a change', () => {
   bakery.receiveStock(bakery.flourId, fromBags(1), fromNaira(60_000));
-  expect(listItemChanges(bakery.books, bakery.flourId)).toHaveLength(1);
+  expect(listChanges(bakery.flourId)).toHaveLength(1);
 });
 
 test('a new price is logged with its author', () => {
   bakery.submitRecord('item.save', { itemId: bakery.bunId, retailPrice: fromNaira(250) });
-  expect(listItemChanges(bakery.books, bakery.bunId)[0]).toMatchObject({
+  expect(listChanges(bakery.bunId)[0]).toMatchObject({
     field: 'retailPrice',
     value: fromNaira(250),
     previousValue: fromNaira(200),
@@ -33,9 +41,9 @@ test('a new price is logged with its author', () => {
 });
 
 test('a new factor leaves earlier costs as they were', () => {
-  const earlierCosts = listAppliedCosts(bakery.books, bakery.flourId);
+  const earlierCosts = listCosts(bakery.flourId);
   bakery.submitRecord('item.save', { itemId: bakery.flourId, factor: fromBags(0.5) });
-  expect(listAppliedCosts(bakery.books, bakery.flourId)).toMatchObject([
+  expect(listCosts(bakery.flourId)).toMatchObject([
     ...earlierCosts,
     { unitCost: { amount: fromNaira(60_000), qty: fromBags(0.5) } },
   ]);
@@ -43,5 +51,5 @@ test('a new factor leaves earlier costs as they were', () => {
 
 test('a typed cost that a recipe outranks is left out', () => {
   bakery.submitRecord('item.save', { itemId: bakery.bunId, costPerPurchaseUnit: fromNaira(5) });
-  expect(listAppliedCosts(bakery.books, bakery.bunId).at(-1)?.source).toBe('recipe');
+  expect(listCosts(bakery.bunId).at(-1)?.source).toBe('recipe');
 });

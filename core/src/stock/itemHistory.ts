@@ -5,7 +5,7 @@ import type { Quantity } from '../quantity';
 import { sortVersions } from '../review/fieldVersions';
 import type { FieldVersion } from '../review/tables';
 import { isSameUnitCost, type UnitCost } from '../unitCost';
-import { getCostAt, listCostHistory } from './costs';
+import { buildCostHistory, selectCost } from './costs';
 import type { CostVersion, PRICE_FIELDS } from './tables';
 
 export type AppliedCost = CostVersion & { unitCost: UnitCost };
@@ -23,18 +23,15 @@ type FieldChange = Change<(typeof PRICE_FIELDS)[number], Money | null> | Change<
 export type ItemChange = FieldChange | Change<'cost', AppliedCost>;
 
 /** Lists the costs that came into force, oldest first. One that was outranked never did. */
-export function listAppliedCosts(books: Books, itemId: string): AppliedCost[] {
-  const item = books.getRow('item', itemId);
-  if (!item) return [];
-  return listCostHistory(books, itemId).filter(
-    (version): version is AppliedCost =>
-      version.unitCost !== null &&
-      isSameUnitCost(version.unitCost, getCostAt(books, item, version.effectiveAt))
+export function listAppliedCosts(costVersions: readonly CostVersion[]): AppliedCost[] {
+  return buildCostHistory(costVersions).filter(
+    (version, index, history): version is AppliedCost =>
+      selectCost(history.slice(0, index + 1)) === version
   );
 }
 
-function listCostChanges(books: Books, itemId: string): ItemChange[] {
-  return listAppliedCosts(books, itemId).flatMap((value, index, costs) => {
+function listCostChanges(costs: readonly AppliedCost[]): ItemChange[] {
+  return costs.flatMap((value, index) => {
     const previousValue = costs[index - 1] ?? null;
     if (isSameUnitCost(value.unitCost, previousValue?.unitCost)) return [];
     const { id, effectiveAt, sequence, userId } = value;
@@ -42,10 +39,14 @@ function listCostChanges(books: Books, itemId: string): ItemChange[] {
   });
 }
 
-/** Lists the changes newest first. */
-export function listItemChanges(books: Books, itemId: string): ItemChange[] {
+/** Lists the changes newest first. `costs` may reach further back than `books` does. */
+export function listItemChanges(
+  books: Books,
+  itemId: string,
+  costs: readonly AppliedCost[]
+): ItemChange[] {
   const fieldChanges = books
     .findRows('fieldVersion', 'subjectId', itemId)
     .filter(({ value, previousValue }) => value !== previousValue) as FieldChange[];
-  return sortVersions([...listCostChanges(books, itemId), ...fieldChanges]).reverse();
+  return sortVersions([...listCostChanges(costs), ...fieldChanges]).reverse();
 }

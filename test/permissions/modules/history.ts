@@ -7,6 +7,7 @@ function createRoutePolicy(kind: string, roles: RoutePolicy['roles']): RoutePoli
 export const historyPolicy: ModulePolicy = {
   routes: {
     'GET /history/movement': createRoutePolicy('movement', STORE_STAFF),
+    'GET /history/costVersion': createRoutePolicy('costVersion', STORE_STAFF),
     'GET /history/sale': createRoutePolicy('sale', SELLERS),
     'GET /history/expense': createRoutePolicy('expense', MANAGERS),
   },

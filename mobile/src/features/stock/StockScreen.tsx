@@ -11,9 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks } from '@/state/books';
-import { useOutlets } from '@/state/outlets';
 import {
-  Chip,
   Column,
   IconButton,
   Notice,
@@ -25,9 +23,10 @@ import {
   type SegmentOption,
 } from '@/ui';
 
+import { ApprovalsLink } from './approvals/ApprovalsLink';
 import { ArchivedItemsButton } from './ArchivedItemsButton';
 import { EmptyCategory } from './EmptyCategory';
-import { OutletFilterButton } from './OutletFilterButton';
+import { OutletFilter } from './OutletFilter';
 import { StockLeadCard, type StockView } from './StockLeadCard';
 import { StockRow } from './StockRow';
 import { useStockSearch } from './useStockSearch';
@@ -43,7 +42,6 @@ export function StockScreen(): ReactElement {
   const [category, setCategory] = useState<ItemCategory>('raw');
   const [query, setQuery] = useState('');
   const [outletId, setOutletId] = useState<string>();
-  const outlet = useOutlets().find(({ id }) => id === outletId);
   const summaries = useBooks(selectSummaries, outletId);
   const matches = useStockSearch(summaries, query);
 
@@ -124,6 +122,7 @@ export function StockScreen(): ReactElement {
             {!isSearching && viewSummaries.length > 0 && (
               <StockLeadCard view={view} summaries={viewSummaries} />
             )}
+            {!isSearching && <ApprovalsLink />}
             {summaries.length > 0 && (
               <Row gap="xs">
                 <Column flex={1}>
@@ -133,17 +132,7 @@ export function StockScreen(): ReactElement {
                     onChangeText={setQuery}
                   />
                 </Column>
-                <OutletFilterButton outletId={outletId} onChange={setOutletId} />
-              </Row>
-            )}
-            {outlet && (
-              <Row>
-                <Chip
-                  isSelected
-                  icon="x"
-                  label={t('stock.list.onlyOutlet', { name: outlet.name })}
-                  onPress={() => setOutletId(undefined)}
-                />
+                <OutletFilter outletId={outletId} onChange={setOutletId} />
               </Row>
             )}
           </>

@@ -40,6 +40,7 @@ CREATE TABLE cost_version (
   FOREIGN KEY (bakery_id) REFERENCES bakery_head
 );
 CREATE INDEX ON cost_version (item_id, source, effective_at, sequence);
+CREATE INDEX ON cost_version (item_id, effective_at);
 CREATE INDEX ON cost_version (bakery_id, effective_at, id);
 CALL make_append_only('cost_version');
 

@@ -1,6 +1,10 @@
 // The recent changes to an item's cost, prices and factor, with who made each and when.
 import type { Books } from '@loafbook/core/books/books';
-import { listItemChanges, type ItemChange } from '@loafbook/core/stock/itemHistory';
+import {
+  listItemChanges,
+  type AppliedCost,
+  type ItemChange,
+} from '@loafbook/core/stock/itemHistory';
 import type { Item } from '@loafbook/core/stock/tables';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,20 +18,37 @@ import { describeItemChange } from './describeItemChange';
 
 const PAGE_SIZE = 5;
 
-function selectChanges(books: Books, itemId: string): (ItemChange & { userName: string })[] {
-  return listItemChanges(books, itemId).map((change) => ({
+function selectChanges(
+  books: Books,
+  itemId: string,
+  costs: AppliedCost[]
+): (ItemChange & { userName: string })[] {
+  return listItemChanges(books, itemId, costs).map((change) => ({
     ...change,
     userName: getUserName(books, change.userId),
   }));
 }
 
-export function ItemChanges({ item }: { item: Item }): ReactElement | null {
+interface ItemChangesProps {
+  item: Item;
+  costs: AppliedCost[];
+  /** Set while the server may hold older costs. */
+  onLoadMore?: () => void;
+}
+
+export function ItemChanges({ item, costs, onLoadMore }: ItemChangesProps): ReactElement | null {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { formatInstant } = useDateFormat();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const changes = useBooks(selectChanges, item.id);
+  const changes = useBooks(selectChanges, item.id, costs);
   if (changes.length === 0) return null;
+
+  function showEarlierChanges(): void {
+    const nextCount = visibleCount + PAGE_SIZE;
+    setVisibleCount(nextCount);
+    if (nextCount > changes.length) onLoadMore?.();
+  }
 
   return (
     <>
@@ -42,12 +63,12 @@ export function ItemChanges({ item }: { item: Item }): ReactElement | null {
           />
         ))}
       </ListCard>
-      {changes.length > visibleCount && (
+      {(changes.length > visibleCount || onLoadMore) && (
         <Button
           variant="dashed"
           size="small"
           label={t('stock.changes.showEarlier')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          onPress={showEarlierChanges}
         />
       )}
     </>

@@ -1,7 +1,7 @@
-// An item's recent costs. All are per current purchase unit, so they compare across a new factor.
+// An item's costs over time. All are per current purchase unit, to compare across a new factor.
 import { formatDay, getLocalDay } from '@loafbook/core/calendar';
 import { toMoney } from '@loafbook/core/money';
-import { listAppliedCosts } from '@loafbook/core/stock/itemHistory';
+import type { AppliedCost } from '@loafbook/core/stock/itemHistory';
 import { isProduct, type Item } from '@loafbook/core/stock/tables';
 import { calculateValue } from '@loafbook/core/unitCost';
 import type { ReactElement } from 'react';
@@ -9,17 +9,27 @@ import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '@/features/shared/names';
 import { useDateFormat } from '@/features/shared/useDateFormat';
-import { useBakery, useBooks, useFormatMoney } from '@/state/books';
+import { useBakery, useFormatMoney } from '@/state/books';
 import { Card, LineChart, SectionLabel, Text } from '@/ui';
 
 import { describeConversion } from '../describeConversion';
 
-export function ItemCostChart({ item }: { item: Item }): ReactElement {
+interface ItemCostChartProps {
+  item: Item;
+  costs: AppliedCost[];
+  isServerUnreachable: boolean;
+}
+
+export function ItemCostChart({
+  item,
+  costs,
+  isServerUnreachable,
+}: ItemCostChartProps): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useBakery();
   const formatMoney = useFormatMoney();
   const { formatRelativeDay } = useDateFormat();
-  const points = useBooks(listAppliedCosts, item.id).map(({ effectiveAt, unitCost, source }) => {
+  const points = costs.map(({ effectiveAt, unitCost, source }) => {
     const day = getLocalDay(effectiveAt, timeZone);
     return {
       label: formatDay(day, 'short'),
@@ -44,6 +54,11 @@ export function ItemCostChart({ item }: { item: Item }): ReactElement {
         {points.length > 0 && (
           <Text variant="caption" color="secondary">
             {joinDetails(label, describeConversion(item))}
+          </Text>
+        )}
+        {isServerUnreachable && (
+          <Text variant="caption" color="secondary">
+            {t('stock.history.recentOnly')}
           </Text>
         )}
       </Card>

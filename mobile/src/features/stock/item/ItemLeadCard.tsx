@@ -5,9 +5,9 @@ import { canSeeCost, isProduct } from '@loafbook/core/stock/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectItemDrawing } from '@/features/shared/itemDrawing';
+import { ItemPicture } from '@/features/shared/ItemPicture';
 import { useFormatMoney, useMember } from '@/state/books';
-import { Drawing, LeadCard } from '@/ui';
+import { LeadCard } from '@/ui';
 
 import { useDaysLeftText } from '../useDaysLeftText';
 
@@ -26,7 +26,7 @@ export function ItemLeadCard({ summary }: { summary: StockSummary }): ReactEleme
       overline={t('stock.item.onHand')}
       figure={formatPurchaseQuantity(qty, item)}
       caption={[isCostVisible && valueText, daysLeftText].filter(Boolean).join('\n')}
-      trailing={<Drawing name={selectItemDrawing(item)} size={72} />}
+      trailing={<ItemPicture item={item} size={80} />}
     />
   );
 }

@@ -10,9 +10,8 @@ import { useMember, usePermission } from '@/state/books';
 import { Button, IconButton, Notice, SectionLabel, Sheet } from '@/ui';
 
 import { useStockSummary } from '../useStockSummary';
-import { ItemChanges } from './ItemChanges';
-import { ItemCostChart } from './ItemCostChart';
 import { ItemDetails } from './ItemDetails';
+import { ItemHistory } from './ItemHistory';
 import { ItemLeadCard } from './ItemLeadCard';
 import { ItemMovementButtons } from './ItemMovementButtons';
 import { ItemMovements } from './ItemMovements';
@@ -76,10 +75,9 @@ export function ItemSheet(): ReactElement {
       <ItemOutlets summary={summary} />
       <SectionLabel>{t('stock.item.details')}</SectionLabel>
       <ItemDetails item={item} />
-      {canSeeCost(member, isProduct(item)) && <ItemCostChart item={item} />}
+      {canSeeCost(member, isProduct(item)) && <ItemHistory item={item} />}
       <ItemMovements itemId={itemId} />
       <ItemRecipes item={item} />
-      <ItemChanges item={item} />
       {canArchive && !item.archived && (
         <Button
           variant="danger"

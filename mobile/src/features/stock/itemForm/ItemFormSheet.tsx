@@ -7,6 +7,8 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PhotoField } from '@/features/photos/PhotoField';
+import { savePhotoEdit, type PhotoEdit } from '@/features/photos/savePhotoEdit';
 import { FormQuantityField } from '@/features/shared/FormQuantityField';
 import { pickChangedFields } from '@/features/shared/pickChangedFields';
 import { SubmitFooter } from '@/features/shared/SubmitFooter';
@@ -41,6 +43,7 @@ export function ItemFormSheet({ itemId, presetValues }: ItemFormSheetProps): Rea
   const formatMoney = useFormatMoney();
   // Comparing with the live item would revert an edit that syncs while the form is open.
   const [original] = useState(() => getBooks().getRow('item', itemId));
+  const [photoEdit, setPhotoEdit] = useState<PhotoEdit>();
   const isInUse = useBooks(isItemInUse, itemId);
   const { submit, errorMessage } = useRecordSubmission('item.save');
   const form = useForm({
@@ -58,24 +61,35 @@ export function ItemFormSheet({ itemId, presetValues }: ItemFormSheetProps): Rea
     return confirmCosts([{ item, typedCost: { amount, qty: factor } }], formatMoney);
   }
 
-  async function saveItem(fields: ItemFields): Promise<void> {
+  /** Resolves to false if the user cancels or the record is refused. */
+  async function saveFields(fields: ItemFields): Promise<boolean> {
     const changedFields = original ? pickChangedFields(original, fields) : fields;
-    if (Object.keys(changedFields).length === 0) return closeSheet();
-    if (!(await confirmName(fields.name, original))) return;
-    if (!(await confirmChangedCost(fields))) return;
+    if (Object.keys(changedFields).length === 0) return true;
+    if (!(await confirmName(fields.name, original))) return false;
+    if (!(await confirmChangedCost(fields))) return false;
     const result = await submit({ itemId, ...changedFields });
-    if (!result.ok) return;
+    return result.ok;
+  }
+
+  async function saveItem(fields: ItemFields): Promise<void> {
+    if (!(await saveFields(fields))) return;
+    const { name } = fields;
     const category = t(`stock.categories.${fields.category}`);
-    showToast(
-      t(original ? 'stock.form.saved' : 'stock.form.added', { name: fields.name, category })
-    );
+    const photoFailure = await savePhotoEdit(itemId, photoEdit);
+    if (photoFailure) {
+      showToast(t('stock.form.savedWithoutPhoto', { name, reason: photoFailure }), {
+        status: 'warning',
+      });
+    } else {
+      showToast(t(original ? 'stock.form.saved' : 'stock.form.added', { name, category }));
+    }
     closeSheet();
   }
 
   return (
     <Sheet
       title={original ? t('stock.item.edit') : t(`stock.form.newTitle.${values.category}`)}
-      isDirty={isDirty}
+      isDirty={isDirty || photoEdit !== undefined}
       footer={
         <SubmitFooter
           errorMessage={errorMessage}
@@ -104,6 +118,11 @@ export function ItemFormSheet({ itemId, presetValues }: ItemFormSheetProps): Rea
         units={getDraftUnits(values)}
         label={t('stock.fields.reorderLevel')}
         hint={t('stock.form.reorderLevelHint')}
+      />
+      <PhotoField
+        item={{ ...values, photoUrl: original?.photoUrl }}
+        value={photoEdit}
+        onChange={setPhotoEdit}
       />
     </Sheet>
   );
