@@ -5,6 +5,7 @@ import { startServerOnStore, type TestServer } from '../support/testServer';
 import { describeApprovals } from './approvals';
 import { describeBakeries } from './bakeries';
 import { describeChangedAccess } from './changedAccess';
+import { describeHistory } from './history';
 import { describeLateRecords } from './lateRecords';
 import { describePhotos } from './photos';
 import { describePull } from './pull';
@@ -42,6 +43,7 @@ export function describeApiContract(openStore: () => Promise<Store>) {
   describe('photos', () => describePhotos(getServer));
   describe('pull', () => describePull(getServer));
   describe('snapshot', () => describeSnapshot(getServer));
+  describe('history', () => describeHistory(getServer));
   describe('reports', () => describeReports(getServer));
   describe('stock on a past day', () => describePastStock(getServer));
 }

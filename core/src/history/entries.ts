@@ -97,3 +97,10 @@ export function findRetentionBoundary(
   });
   return sortBy(candidates, ({ time }) => time).slice(-maxRows)[0];
 }
+
+export function isHeldByDevice(
+  { start }: HistoryConditions,
+  boundary?: RetentionBoundary
+): boolean {
+  return start !== undefined && boundary !== undefined && start > boundary.time;
+}

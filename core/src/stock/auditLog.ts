@@ -1,5 +1,6 @@
 import type { Books } from '../books/books';
 import { sortBy } from '../collections';
+import { getStockLevelId } from './levels';
 import type { Movement } from './tables';
 
 /**
@@ -12,4 +13,19 @@ export function listMovements(books: Books, itemId?: string): Movement[] {
     (movement) => -movement.sequence,
     (movement) => -movement.ordinal
   );
+}
+
+/**
+ * Given movements in descending time order, returns the ids of those posted after a newer one of
+ * the same item and outlet. Their `balanceAfter` does not follow from the row before them.
+ */
+export function findLateMovementIds(movements: readonly Movement[]): Set<string> {
+  const lateIds = new Set<string>();
+  const minSequences = new Map<string, number>();
+  for (const { id, itemId, outletId, sequence } of movements) {
+    const levelId = getStockLevelId(itemId, outletId);
+    if (sequence > (minSequences.get(levelId) ?? Infinity)) lateIds.add(id);
+    else minSequences.set(levelId, sequence);
+  }
+  return lateIds;
 }

@@ -1,1 +1,1 @@
-export { AuditLogSheet as default } from '@/features/stock/AuditLogSheet';
+export { AuditLogSheet as default } from '@/features/stock/log/AuditLogSheet';

@@ -6,6 +6,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import account from './en/account.json';
+import auditLog from './en/auditLog.json';
 import common from './en/common.json';
 import dashboard from './en/dashboard.json';
 import dates from './en/dates.json';
@@ -13,6 +14,7 @@ import finance from './en/finance.json';
 import forms from './en/forms.json';
 import help from './en/help.json';
 import { helpPages } from './en/helpPages';
+import history from './en/history.json';
 import lock from './en/lock.json';
 import movements from './en/movements.json';
 import navigation from './en/navigation.json';
@@ -32,6 +34,7 @@ import valuation from './en/valuation.json';
 
 const translation = {
   account,
+  auditLog,
   common,
   dashboard,
   dates,
@@ -39,6 +42,7 @@ const translation = {
   forms,
   help,
   helpPages,
+  history,
   lock,
   movements,
   navigation,

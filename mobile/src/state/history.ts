@@ -3,16 +3,17 @@ import type { Books } from '@loafbook/core/books/books';
 import {
   createEntry,
   findRetentionBoundary,
+  isHeldByDevice,
   listEntries,
   mergeEntries,
   type HistoryEntry,
   type RetentionBoundary,
 } from '@loafbook/core/history/entries';
-import { toConditions, type HistoryConditions } from '@loafbook/core/history/filter';
+import { toConditions } from '@loafbook/core/history/filter';
 import type { HistoryFilter, HistoryKind } from '@loafbook/core/history/kinds';
 import { getCursorAt, getCursorTime } from '@loafbook/core/history/order';
 import { idSchema } from '@loafbook/core/schemas';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getBooks, useBakery, useBooks, useToday } from './books';
@@ -40,13 +41,6 @@ export interface HistoryLookup<Kind extends HistoryKind> {
   /** `complete` without an `entry` means that the row does not exist for this member. */
   status: Exclude<HistoryStatus, 'partial'>;
   retry: () => void;
-}
-
-export function isHeldByDevice(
-  { start }: HistoryConditions,
-  boundary?: RetentionBoundary
-): boolean {
-  return start !== undefined && boundary !== undefined && start > boundary.time;
 }
 
 function selectEntry<Kind extends HistoryKind>(
@@ -108,12 +102,18 @@ export function useHistory<Kind extends HistoryKind>(
   }
   const status = getStatus();
 
+  // An empty page gives a list nothing to scroll to, so it would never ask for the next one.
+  const { fetchNextPage } = query;
+  useEffect(() => {
+    if (status === 'partial' && pages?.at(-1)?.entries.length === 0) void fetchNextPage();
+  }, [status, pages, fetchNextPage]);
+
   return {
     entries,
     status,
     completeAfter: nextCursor ? getCursorTime(nextCursor) : boundary?.time,
     loadMore() {
-      if (status === 'partial' || status === 'failed') void query.fetchNextPage();
+      if (status === 'partial' || status === 'failed') void fetchNextPage();
     },
   };
 }

@@ -16,6 +16,10 @@ import type { ServerClock } from './serverClock';
 /** Above any sequence from the server, so that queued records sort after confirmed ones. */
 const FIRST_PROVISIONAL_SEQUENCE = 2 ** 48;
 
+export function isQueuedSequence(sequence: number): boolean {
+  return sequence >= FIRST_PROVISIONAL_SEQUENCE;
+}
+
 /** The number for a row kind changes whenever a row of that kind may have changed. */
 export type Revisions = Readonly<Partial<Record<RowKind, number>>>;
 

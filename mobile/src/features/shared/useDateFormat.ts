@@ -11,6 +11,8 @@ export interface DateFormat {
   formatInstant: (instant: Instant) => string;
   /** "2 Mar 2025" or "2 Mar 2025 to 9 Mar 2025". */
   formatDayRange: (range: DayRange) => string;
+  /** "2 Mar 2025, 5:10 am". */
+  formatFullInstant: (instant: Instant) => string;
 }
 
 export function useDateFormat(): DateFormat {
@@ -25,9 +27,9 @@ export function useDateFormat(): DateFormat {
     return formatDay(day, isThisYear ? 'withWeekday' : 'withYear');
   }
 
-  function formatInstant(instant: Instant): string {
+  function formatDayAndTime(instant: Instant, formatDayPart: (day: Day) => string): string {
     return t('dates.dayAndTime', {
-      day: formatRelativeDay(getLocalDay(instant, timeZone)),
+      day: formatDayPart(getLocalDay(instant, timeZone)),
       time: formatTime(instant, timeZone),
     });
   }
@@ -38,5 +40,10 @@ export function useDateFormat(): DateFormat {
     return from === to ? from : t('dates.range.fromTo', { from, to });
   }
 
-  return { formatDayRange, formatRelativeDay, formatInstant };
+  return {
+    formatDayRange,
+    formatRelativeDay,
+    formatInstant: (instant) => formatDayAndTime(instant, formatRelativeDay),
+    formatFullInstant: (instant) => formatDayAndTime(instant, (day) => formatDay(day, 'withYear')),
+  };
 }

@@ -1,9 +1,9 @@
 // One read-only row of the audit log.
 import type { Books } from '@loafbook/core/books/books';
 import { formatPurchaseQuantity } from '@loafbook/core/quantity';
-import { formatExactQuantity } from '@loafbook/core/stock/entryUnits';
+import { formatQuantityChange } from '@loafbook/core/stock/entryUnits';
 import type { Item, Movement } from '@loafbook/core/stock/tables';
-import type { TFunction } from 'i18next';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +11,8 @@ import { getRowName, getUserName, joinDetails } from '@/features/shared/names';
 import { useDateFormat } from '@/features/shared/useDateFormat';
 import { useBooks } from '@/state/books';
 import { ListRow, StatusBadge, Text } from '@/ui';
+
+import { describeMovement, listMovementBadges } from './describeMovement';
 
 interface MovementDetails {
   item: Item | undefined;
@@ -28,18 +30,19 @@ function selectDetails(books: Books, movement: Movement): MovementDetails {
   };
 }
 
-function describeMovement({ type, cause, supplier }: Movement, t: TFunction): string {
-  if (cause) return t(`stock.log.causes.${cause}`);
-  return supplier ? t('stock.log.receivedFrom', { supplier }) : t(`stock.log.types.${type}`);
-}
-
 interface MovementRowProps {
   movement: Movement;
   /** For a list of one item's movements. */
   isItemNameHidden?: boolean;
+  /** See `findLateMovementIds`. */
+  isLate?: boolean;
 }
 
-export function MovementRow({ movement, isItemNameHidden }: MovementRowProps): ReactElement | null {
+export function MovementRow({
+  movement,
+  isItemNameHidden,
+  isLate = false,
+}: MovementRowProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatInstant } = useDateFormat();
   const { item, userName, outletName } = useBooks(selectDetails, movement);
@@ -52,7 +55,8 @@ export function MovementRow({ movement, isItemNameHidden }: MovementRowProps): R
       title={isItemNameHidden ? description : item.name}
       titleVariant={isItemNameHidden ? 'bodyBold' : 'rowTitle'}
       subtitle={joinDetails(!isItemNameHidden && description, reason, outletName)}
-      value={`${qty > 0 ? '+' : ''}${formatExactQuantity(qty, item)}`}
+      onPress={() => router.push(`/stock/movement/${movement.id}`)}
+      value={formatQuantityChange(qty, item)}
       valueColor={qty > 0 ? 'teal' : 'primary'}
       valueCaption={t('stock.log.balance', {
         quantity: formatPurchaseQuantity(balanceAfter, item),
@@ -61,7 +65,9 @@ export function MovementRow({ movement, isItemNameHidden }: MovementRowProps): R
       <Text variant="caption" color="tertiary">
         {joinDetails(userName, formatInstant(createdAt))}
       </Text>
-      {balanceAfter < 0 && <StatusBadge status="error" label={t('stock.negative')} />}
+      {listMovementBadges(movement, isLate, t).map((badge) => (
+        <StatusBadge key={badge.label} {...badge} />
+      ))}
     </ListRow>
   );
 }

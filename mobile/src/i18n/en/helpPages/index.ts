@@ -1,3 +1,4 @@
+import auditLog from './auditLog.json';
 import expenses from './expenses.json';
 import movements from './movements.json';
 import offline from './offline.json';
@@ -14,6 +15,7 @@ import till from './till.json';
 import valuation from './valuation.json';
 
 export const helpPages = {
+  auditLog,
   expenses,
   movements,
   offline,

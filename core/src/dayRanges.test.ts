@@ -1,0 +1,23 @@
+import { createDayRange, findPreset, getMonthStart, getPresetRange } from './dayRanges';
+
+test('a month offset crosses years', () => {
+  expect(getMonthStart('2025-01-31', -2)).toBe('2024-11-01');
+});
+
+test('last month includes a leap day', () => {
+  expect(getPresetRange('lastMonth', '2024-03-31')).toEqual({
+    from: '2024-02-01',
+    to: '2024-02-29',
+  });
+});
+
+test('the last 7 days include today', () => {
+  expect(findPreset({ from: '2024-02-25', to: '2024-03-02' }, '2024-03-02')).toBe('last7Days');
+});
+
+test('a range is the same whichever end is given first', () => {
+  expect(createDayRange('2024-03-09', '2024-03-02')).toEqual({
+    from: '2024-03-02',
+    to: '2024-03-09',
+  });
+});
