@@ -59,6 +59,11 @@ describe.each(['2026-03-02T00:05', '2026-05-16T06:55', '2026-08-09T13:30', '2026
       }
     });
 
+    test('leaves something awaiting approval', () => {
+      const statuses = bakery.listRows('adjustmentRequest').map((request) => request.status);
+      expect(new Set(statuses)).toEqual(new Set(['approved', 'pending']));
+    });
+
     test('leaves a few items low', () => {
       const lowItems = bakery.listRows('item').filter((item) => isLowStock(bakery.books, item));
       expect([2, 3, 4]).toContain(lowItems.length);

@@ -5,6 +5,7 @@ import { planProduction } from './production';
 import { planPurchases } from './purchases';
 import { planRetailSales } from './retailSales';
 import { planReview } from './review';
+import { planStorekeeping } from './storekeeping';
 
 export const ACTIVITIES: Record<string, Activity> = {
   purchases: planPurchases,
@@ -12,4 +13,5 @@ export const ACTIVITIES: Record<string, Activity> = {
   retailSales: planRetailSales,
   expenses: planExpenses,
   review: planReview,
+  storekeeping: planStorekeeping,
 };
