@@ -2,7 +2,6 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
-import { getDocumentProxy } from 'unpdf';
 
 /** Resolves once the idle download of pdfmake and both fonts has finished. */
 export async function waitForPdfPreload(page: Page) {
@@ -19,7 +18,9 @@ export async function downloadPdf(page: Page, buttonName = 'Export PDF') {
     page.waitForEvent('download'),
     page.getByRole('button', { name: buttonName }).click(),
   ]);
-  const document = await getDocumentProxy(new Uint8Array(await readFile(await download.path())));
+  // The legacy build is the one that runs on Node 20.
+  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const document = await getDocument(new Uint8Array(await readFile(await download.path()))).promise;
   const spans: { text: string; isBold: boolean }[] = [];
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
     const pdfPage = await document.getPage(pageNumber);
