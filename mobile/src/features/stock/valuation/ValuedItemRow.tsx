@@ -1,5 +1,5 @@
 // One item of the valuation: its cost, its quantity and their product.
-import { formatPurchaseQuantity } from '@loafbook/core/quantity';
+import { formatExactQuantity } from '@loafbook/core/stock/entryUnits';
 import type { ValuedItem } from '@loafbook/core/stock/valuationLines';
 import type { ReactElement } from 'react';
 
@@ -17,7 +17,7 @@ export function ValuedItemRow({ valuedItem }: { valuedItem: ValuedItem }): React
       subtitle={formatItemCost(item, formatMoney)}
       value={formatItemValue(valuedItem, formatMoney)}
       valueColor={qty < 0 ? 'red' : 'primary'}
-      valueCaption={formatPurchaseQuantity(qty, item)}
+      valueCaption={formatExactQuantity(qty, item)}
     />
   );
 }

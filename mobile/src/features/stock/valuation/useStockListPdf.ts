@@ -1,8 +1,8 @@
 // The stock list as a PDF: every item by category and name, with where it is and its warnings.
 import { sortBy } from '@loafbook/core/collections';
 import { sumMoney } from '@loafbook/core/money';
-import { formatPurchaseQuantity } from '@loafbook/core/quantity';
 import { normalizeName } from '@loafbook/core/search';
+import { formatExactQuantity } from '@loafbook/core/stock/entryUnits';
 import { listStockSummaries, type StockSummary } from '@loafbook/core/stock/summaries';
 import { canSeeCost, ITEM_CATEGORIES, type ItemCategory } from '@loafbook/core/stock/tables';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export function useStockListPdf(): BuildPdfContent {
     const entries = outlets.flatMap(({ id, name }) => {
       const qty = summary.outlets[id];
       if (!qty) return [];
-      const quantity = formatPurchaseQuantity(qty, summary.item);
+      const quantity = formatExactQuantity(qty, summary.item);
       return t('valuation.stockList.outletQuantity', { outlet: name, quantity });
     });
     return entries.join('\n');
@@ -53,14 +53,14 @@ export function useStockListPdf(): BuildPdfContent {
         header: t('valuation.columns.onHand'),
         flex: 3.5,
         align: 'right',
-        formatCell: ({ item, qty }) => formatPurchaseQuantity(qty, item),
+        formatCell: ({ item, qty }) => formatExactQuantity(qty, item),
       },
       {
         header: t('stock.fields.reorderLevel'),
         flex: 3.5,
         align: 'right',
         formatCell: ({ item }) =>
-          item.reorderLevel > 0 ? formatPurchaseQuantity(item.reorderLevel, item) : '',
+          item.reorderLevel > 0 ? formatExactQuantity(item.reorderLevel, item) : '',
       },
       {
         header: t('valuation.columns.status'),

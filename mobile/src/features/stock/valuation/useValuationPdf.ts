@@ -1,6 +1,6 @@
 // The valuation as a PDF: its totals, each outlet by category, and each category's items.
 import { formatDay, type Day } from '@loafbook/core/calendar';
-import { formatPurchaseQuantity } from '@loafbook/core/quantity';
+import { formatExactQuantity } from '@loafbook/core/stock/entryUnits';
 import { ITEM_CATEGORIES, type ItemCategory } from '@loafbook/core/stock/tables';
 import {
   countUnpricedItems,
@@ -70,7 +70,7 @@ export function useValuationPdf(
         .filter(({ item }) => item.category === category)
         .map((entry) => [
           formatItemName(entry.item),
-          formatPurchaseQuantity(entry.qty, entry.item),
+          formatExactQuantity(entry.qty, entry.item),
           formatItemCost(entry.item, formatMoney),
           formatItemValue(entry, formatMoney),
         ]),
