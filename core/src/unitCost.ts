@@ -19,7 +19,11 @@ export function exceedsMoneyLimit(qty: Quantity, unitCost: UnitCost): boolean {
   return (Math.abs(qty) / unitCost.qty) * unitCost.amount > LIMITS.money;
 }
 
+export function isHigherUnitCost(left: UnitCost, right: UnitCost): boolean {
+  return BigInt(left.amount) * BigInt(right.qty) > BigInt(right.amount) * BigInt(left.qty);
+}
+
 export function isSameUnitCost(left?: UnitCost | null, right?: UnitCost | null): boolean {
   if (!left || !right) return !left && !right;
-  return BigInt(left.amount) * BigInt(right.qty) === BigInt(right.amount) * BigInt(left.qty);
+  return !isHigherUnitCost(left, right) && !isHigherUnitCost(right, left);
 }

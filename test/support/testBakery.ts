@@ -5,7 +5,7 @@ import { requireRow } from '@loafbook/core/books/books';
 import { applyChanges, MemoryBooks } from '@loafbook/core/books/memoryBooks';
 import { ROW_KINDS, type RowChange, type RowKind } from '@loafbook/core/books/tables';
 import { redactChanges } from '@loafbook/core/books/visibility';
-import { DEFAULT_TIME_ZONE, MINUTE_MS, toInstant } from '@loafbook/core/calendar';
+import { MINUTE_MS, toInstant } from '@loafbook/core/calendar';
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import { toMoney } from '@loafbook/core/money';
 import { ROLES, type Role } from '@loafbook/core/permissions';
@@ -14,7 +14,7 @@ import { applyRecord } from '@loafbook/core/records/applyRecord';
 import { describeRefusal } from '@loafbook/core/records/refusal';
 import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 import { getTotalStock } from '@loafbook/core/stock/levels';
-import type { OutletKind } from '@loafbook/core/team/tables';
+import { DEFAULT_BAKERY_SETTINGS, type OutletKind } from '@loafbook/core/team/tables';
 
 export const fromNaira = (naira: number) => toMoney(Math.round(naira * 100));
 export const fromUnits = (recipeUnits: number) => toQuantity(Math.round(recipeUnits * 1000));
@@ -43,10 +43,7 @@ export class TestBakery {
     this.books.putRow('bakery', {
       id: this.id,
       name: 'Test bakery',
-      address: null,
-      phone: null,
-      currency: 'NGN',
-      timeZone: DEFAULT_TIME_ZONE,
+      ...DEFAULT_BAKERY_SETTINGS,
       createdAt: START_TIME,
     });
     for (const role of ROLES) {

@@ -1,10 +1,21 @@
-import type { TableDefinition } from '../books/tableDefinition';
+import { allowPermission, type TableDefinition } from '../books/tableDefinition';
 import type { Instant } from '../calendar';
+import type { Money } from '../money';
 import { hasPermission, type Permission } from '../permissions';
 import type { Quantity } from '../quantity';
+import type { Margin, MarginStatus } from '../recipes/margins';
 
 export interface AlertDetails {
   low_stock: { qty: Quantity; reorderLevel: Quantity };
+  margin_drop: {
+    /** Null for a product that is bought in. */
+    recipeId: string | null;
+    /** What rose, per purchase unit. Null if the recipe itself changed. */
+    cause: { itemId: string; costBefore: Money; costAfter: Money } | null;
+    priceField: 'retailPrice' | 'wholesalePrice';
+    before: Margin;
+    after: Margin;
+  };
 }
 
 export type AlertKind = keyof AlertDetails;
@@ -26,7 +37,16 @@ export type Alert = AlertContent & {
   createdAt: Instant;
 };
 
-const ALERT_PERMISSIONS: Record<AlertKind, Permission> = { low_stock: 'manageStock' };
+/** The worst status that a product has alerted for and not recovered from. Its `id` is the item's. */
+export interface MarginAlertState {
+  id: string;
+  status: MarginStatus;
+}
+
+const ALERT_PERMISSIONS: Record<AlertKind, Permission> = {
+  low_stock: 'manageStock',
+  margin_drop: 'readFinance',
+};
 
 const alert: TableDefinition<Alert> = {
   isAppendOnly: false,
@@ -35,4 +55,10 @@ const alert: TableDefinition<Alert> = {
   personalizeRow: (viewer, row) => ({ ...row, read: row.readBy.includes(viewer.userId) }),
 };
 
-export const alertTables = { alert };
+const marginAlertState: TableDefinition<MarginAlertState> = {
+  isAppendOnly: false,
+  retention: { type: 'all' },
+  isVisible: allowPermission('readFinance'),
+};
+
+export const alertTables = { alert, marginAlertState };

@@ -79,3 +79,8 @@ describe("a Manager's override of short stock", () => {
 test('a batch too small for one unit of an output is refused', () => {
   expect(() => bakery.startRun(0.02)).toThrow('batch_too_small');
 });
+
+test('a deactivated recipe cannot be started', () => {
+  bakery.submitRecord('recipe.setActive', { recipeId: bakery.recipeId, active: false });
+  expect(() => bakery.startRun()).toThrow('recipe_inactive');
+});

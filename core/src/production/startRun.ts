@@ -27,6 +27,9 @@ export const startRun = defineRecord({
     const { books, recordId: runId, at } = context;
     requireOutlet(context, outletId);
     const recipe = requireRow(books, 'recipe', recipeId);
+    if (!recipe.active && !context.isLate('recipe', recipeId)) {
+      throw new Refusal('recipe_inactive', { recipeId });
+    }
     const scaled = scaleRecipe(getRecipeContentAt(books, recipe, at, recipeVersionId), batches);
     const inputs = scaled.lines.filter((line) => line.qty > 0);
 

@@ -11,5 +11,5 @@ test.each([
   [111_000, -11, 'negative'],
 ])('100 units that cost ₦%d and sell at ₦1,000 earn %d percent: %s', (cost, percent, status) => {
   const unitCost = calculateOutputUnitCost(fromNaira(cost), 100);
-  expect(calculateMargin(fromNaira(1000), unitCost)).toEqual({ percent, status });
+  expect(calculateMargin(fromNaira(1000), unitCost, {})).toEqual({ percent, status });
 });

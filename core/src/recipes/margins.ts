@@ -1,6 +1,7 @@
 import { scaleInteger } from '../arithmetic';
 import type { Money } from '../money';
 import { ONE_RECIPE_UNIT } from '../quantity';
+import { DEFAULT_BAKERY_SETTINGS, type Bakery } from '../team/tables';
 import { calculateValue, type UnitCost } from '../unitCost';
 
 export type MarginStatus = 'healthy' | 'low' | 'negative';
@@ -11,8 +12,6 @@ export interface Margin {
   status: MarginStatus;
 }
 
-const MIN_HEALTHY_PERCENT = 15;
-
 /** Compares unrounded, so that 14.9% is low although it displays as 15%. */
 function isMarginBelow(price: Money, unitCost: UnitCost, percent: number): boolean {
   const revenue = BigInt(price) * BigInt(unitCost.qty);
@@ -20,13 +19,21 @@ function isMarginBelow(price: Money, unitCost: UnitCost, percent: number): boole
   return (revenue - cost) * 100n < revenue * BigInt(percent);
 }
 
-function getMarginStatus(price: Money, unitCost: UnitCost): MarginStatus {
+function getMarginStatus(price: Money, unitCost: UnitCost, minPercent: number): MarginStatus {
   if (isMarginBelow(price, unitCost, 0)) return 'negative';
-  return isMarginBelow(price, unitCost, MIN_HEALTHY_PERCENT) ? 'low' : 'healthy';
+  return isMarginBelow(price, unitCost, minPercent) ? 'low' : 'healthy';
 }
 
 /** Returns the margin on one unit sold at `price`, which must be positive. */
-export function calculateMargin(price: Money, unitCost: UnitCost): Margin {
+export function calculateMargin(
+  price: Money,
+  unitCost: UnitCost,
+  bakery: Pick<Bakery, 'minMarginPercent'>
+): Margin {
+  const { minMarginPercent = DEFAULT_BAKERY_SETTINGS.minMarginPercent } = bakery;
   const profit = price - calculateValue(ONE_RECIPE_UNIT, unitCost);
-  return { percent: scaleInteger(profit, 100, price), status: getMarginStatus(price, unitCost) };
+  return {
+    percent: scaleInteger(profit, 100, price),
+    status: getMarginStatus(price, unitCost, minMarginPercent),
+  };
 }

@@ -5,10 +5,20 @@ import { getLaterInstant } from '../calendar';
 import { sortBy } from '../collections';
 import type { RuleContext } from '../records/recordDefinition';
 import { addCostVersion } from '../stock/costs';
-import type { Item } from '../stock/tables';
+import { isProduct, type Item } from '../stock/tables';
 import { isSameUnitCost, type UnitCost } from '../unitCost';
 import { getRecipeContent, listRecipesWithItem } from './content';
 import { calculateRecipeCost, getProductUnitCost } from './costing';
+
+/** Costs one of a recipe's products at current prices. Null if an ingredient has no price. */
+export function calculateOutputCost(
+  books: Books,
+  recipeId: string,
+  productId: string
+): UnitCost | null {
+  const cost = calculateRecipeCost(books, getRecipeContent(books, recipeId));
+  return getProductUnitCost(cost, productId);
+}
 
 /** Uses the most recently saved active recipe. Null if there is none or its cost is unknown. */
 function calculateProductCost(books: Books, productId: string): UnitCost | null {
@@ -17,9 +27,7 @@ function calculateProductCost(books: Books, productId: string): UnitCost | null 
     ({ effectiveAt }) => effectiveAt,
     ({ id }) => id
   ).at(-1);
-  if (!recipe) return null;
-  const cost = calculateRecipeCost(books, getRecipeContent(books, recipe.id));
-  return getProductUnitCost(cost, productId);
+  return recipe ? calculateOutputCost(books, recipe.id, productId) : null;
 }
 
 function hasCostOrPriceChanged(before: Item | undefined, after: Item): boolean {
@@ -29,17 +37,21 @@ function hasCostOrPriceChanged(before: Item | undefined, after: Item): boolean {
   );
 }
 
-function listAffectedProductIds(books: DraftBooks): Set<string> {
-  const repricedRecipes = books
+/** Lists the products whose cost or margin the draft's writes may have changed. */
+export function listAffectedProductIds(books: DraftBooks): Set<string> {
+  const repricedItems = books
     .listWrittenRows('item')
-    .filter((item) => hasCostOrPriceChanged(books.base.getRow('item', item.id), item))
-    .flatMap((item) => listRecipesWithItem(books, item.id));
+    .filter((item) => hasCostOrPriceChanged(books.base.getRow('item', item.id), item));
+  const repricedRecipes = repricedItems.flatMap((item) => listRecipesWithItem(books, item.id));
   // The base's outputs include any product that this record removed from a recipe.
   const outputs = [...books.listWrittenRows('recipe'), ...repricedRecipes].flatMap(({ id }) => [
     ...books.base.findRows('recipeOutput', 'recipeId', id),
     ...books.findRows('recipeOutput', 'recipeId', id),
   ]);
-  return new Set(outputs.map((output) => output.productItemId));
+  return new Set([
+    ...outputs.map((output) => output.productItemId),
+    ...repricedItems.filter(isProduct).map((product) => product.id),
+  ]);
 }
 
 export function updateProductCosts(context: RuleContext): void {

@@ -1,5 +1,6 @@
 // Turns a record into row changes. Devices and the server both call this function.
 import { raiseLowStockAlerts } from '../alerts/lowStock';
+import { raiseMarginAlerts } from '../alerts/marginDrop';
 import { UnsafeIntegerError } from '../arithmetic';
 import { requireRow, type Books } from '../books/books';
 import { DraftBooks } from '../books/draftBooks';
@@ -41,6 +42,7 @@ function applyCommonCosts(context: RuleContext): void {
   for (const movement of stampRemainingMovements(context)) postMovementLoss(context, movement);
   updateProductCosts(context);
   raiseLowStockAlerts(context);
+  raiseMarginAlerts(context);
   for (const kind of LEDGER_KINDS) {
     for (const row of books.listWrittenRows(kind)) {
       addLedgerRowToTotals(books, kind, row, bakery.timeZone);

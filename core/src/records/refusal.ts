@@ -41,6 +41,8 @@ export interface RefusalDetails {
   already_decided: { requestId: string };
   not_reversible: { movementId: string };
   already_reversed: { movementId: string };
+  recipe_inactive: { recipeId: string };
+  cancel_needs_manager: { runId: string; stage: RunStage };
 }
 
 export type RefusalCode = keyof RefusalDetails;
@@ -80,6 +82,8 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   already_decided: 'The adjustment request is not pending',
   not_reversible: 'Only a receipt, issue, waste or adjustment that a person entered can be undone',
   already_reversed: 'The movement already has a reversal',
+  recipe_inactive: 'The recipe is deactivated',
+  cancel_needs_manager: 'Only a Manager can cancel a run after Mixing',
 };
 
 /** Describes a refusal for API clients. The app words it for people from the code and details. */

@@ -5,9 +5,13 @@ import { readAlerts } from '../alerts/readAlerts';
 import { addExpense } from '../finance/addExpense';
 import { setItemPhoto } from '../photos/setItemPhoto';
 import { advanceRun } from '../production/advanceRun';
+import { bakeRun } from '../production/bakeRun';
+import { cancelRun } from '../production/cancelRun';
+import { correctRun } from '../production/correctRun';
 import { packRun } from '../production/packRun';
 import { startRun } from '../production/startRun';
 import { saveRecipe } from '../recipes/saveRecipe';
+import { setRecipeActive } from '../recipes/setRecipeActive';
 import { acceptRejection } from '../review/acceptRejection';
 import { dismissRejection } from '../review/dismissRejection';
 import { settleFlags } from '../review/settleFlags';
@@ -47,9 +51,13 @@ export const RECORD_DEFINITIONS = {
   'stock.decide': decideAdjustments,
   'stock.undo': undoMovements,
   'recipe.save': saveRecipe,
+  'recipe.setActive': setRecipeActive,
   'run.start': startRun,
   'run.advance': advanceRun,
   'run.pack': packRun,
+  'run.cancel': cancelRun,
+  'run.correct': correctRun,
+  'run.bake': bakeRun,
   'sale.make': makeSale,
   'expense.add': addExpense,
   'alert.read': readAlerts,

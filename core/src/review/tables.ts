@@ -2,6 +2,7 @@ import { allowPermission, type TableDefinition } from '../books/tableDefinition'
 import type { Instant } from '../calendar';
 import type { Money } from '../money';
 import { hasPermission, type Role } from '../permissions';
+import type { RunStage } from '../production/tables';
 import type { Quantity } from '../quantity';
 import type { RefusalReason } from '../records/refusal';
 import type { MovementType } from '../stock/tables';
@@ -12,6 +13,8 @@ export type FlagReason =
   | { code: 'former_access'; role: Role; outletId: string | null }
   | { code: 'shortfall'; itemId: string; outletId: string; qty: Quantity }
   | { code: 'reversal'; movementType: MovementType; itemId: string; qty: Quantity }
+  | { code: 'run_cancelled'; runId: string; stage: RunStage; reason: string }
+  | { code: 'conflicting_cancel'; runId: string; reason: string }
   | { code: 'oversold'; itemId: string; outletId: string; qty: Quantity }
   | { code: 'unlisted_price'; itemId: string; unitPrice: Money }
   | { code: 'conflicting_pack'; runId: string; outputs: { itemId: string; units: number }[] };

@@ -107,10 +107,17 @@ function isStamped(movement: Movement): movement is StampedMovement {
   return movement.value !== undefined;
 }
 
-/** A reversal takes its original's cost, and any other movement the cost in force. */
-function getDefaultCost(books: Books, movement: Movement): UnitCost | null {
-  if (movement.reversesId)
-    return requireRow(books, 'movement', movement.reversesId).unitCost ?? null;
+/**
+ * Returns the cost of the movement `originalId`, or else the cost in force. A device that has pruned
+ * the original shows the latter until the server answers.
+ */
+export function getMovementCost(
+  books: Books,
+  movement: Movement,
+  originalId = movement.reversesId
+): UnitCost | null {
+  const original = originalId ? books.getRow('movement', originalId) : undefined;
+  if (original) return original.unitCost ?? null;
   return getCostAt(books, requireRow(books, 'item', movement.itemId), movement.createdAt);
 }
 
@@ -119,6 +126,6 @@ export function stampRemainingMovements(context: RuleContext): StampedMovement[]
   const { books } = context;
   return books.listWrittenRows('movement').map((movement) => {
     if (isStamped(movement)) return movement;
-    return stampMovement(context, movement, getDefaultCost(books, movement));
+    return stampMovement(context, movement, getMovementCost(books, movement));
   });
 }

@@ -83,7 +83,8 @@ export const MOVEMENT_TYPES = [
 export type MovementType = (typeof MOVEMENT_TYPES)[number];
 
 /** Separates movements of one type that the books treat differently. */
-export type MovementCause = 'opening' | 'shortfall' | 'count' | 'count_correction';
+export type MovementCause =
+  'opening' | 'shortfall' | 'count' | 'count_correction' | 'cancelled_run';
 
 export interface Movement {
   id: string;

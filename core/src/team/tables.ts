@@ -1,5 +1,5 @@
-import { allowEveryone, type TableDefinition } from '../books/tableDefinition';
-import type { Instant } from '../calendar';
+import { allowEveryone, restrictFields, type TableDefinition } from '../books/tableDefinition';
+import { DEFAULT_TIME_ZONE, type Instant } from '../calendar';
 import type { Currency } from '../money';
 import { hasPermission, type Access } from '../permissions';
 
@@ -10,8 +10,18 @@ export interface Bakery {
   phone: string | null;
   currency: Currency;
   timeZone: string;
+  /** A margin under this percentage raises an alert. */
+  minMarginPercent?: number;
   createdAt: Instant;
 }
+
+export const DEFAULT_BAKERY_SETTINGS = {
+  address: null,
+  phone: null,
+  currency: 'NGN',
+  timeZone: DEFAULT_TIME_ZONE,
+  minMarginPercent: 15,
+} satisfies Required<Omit<Bakery, 'id' | 'name' | 'createdAt'>>;
 
 export const OUTLET_KINDS = ['store', 'shop', 'van'] as const;
 export type OutletKind = (typeof OUTLET_KINDS)[number];
@@ -35,6 +45,7 @@ const bakery: TableDefinition<Bakery> = {
   isAppendOnly: false,
   retention: { type: 'all' },
   isVisible: allowEveryone,
+  getHiddenFields: restrictFields('readFinance', ['minMarginPercent']),
 };
 
 const outlet: TableDefinition<Outlet> = {

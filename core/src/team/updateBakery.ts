@@ -16,6 +16,7 @@ export const updateBakery = defineRecord({
       phone: phoneSchema.nullable(),
       currency: z.enum(CURRENCIES),
       timeZone: nameSchema.refine(isValidTimeZone, 'Must be an IANA zone such as Africa/Lagos'),
+      minMarginPercent: z.int().min(0).max(99),
     })
     .partial(),
 

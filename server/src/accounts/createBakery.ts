@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_TIME_ZONE, toInstant } from '@loafbook/core/calendar';
+import { toInstant } from '@loafbook/core/calendar';
 import type { createBakeryRequestSchema, CreateBakeryResponse } from '@loafbook/core/team/accounts';
-import type { Bakery, Outlet } from '@loafbook/core/team/tables';
+import { DEFAULT_BAKERY_SETTINGS, type Bakery, type Outlet } from '@loafbook/core/team/tables';
 import type { z } from 'zod';
 
 import { CommitBuilder } from '../books/commitBuilder';
@@ -20,10 +20,7 @@ export async function createBakery(
   const bakery: Bakery = {
     id: randomUUID(),
     name,
-    address: null,
-    phone: null,
-    currency: 'NGN',
-    timeZone: DEFAULT_TIME_ZONE,
+    ...DEFAULT_BAKERY_SETTINGS,
     createdAt,
   };
   const outlet: Outlet = { id: randomUUID(), name: outletName, kind: 'store' };

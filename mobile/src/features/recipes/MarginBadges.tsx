@@ -6,6 +6,7 @@ import type { UnitCost } from '@loafbook/core/unitCost';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBakery } from '@/state/books';
 import { Row, type Status, StatusBadge } from '@/ui';
 
 const BADGE_STATUSES: Record<MarginStatus, Status> = {
@@ -21,6 +22,7 @@ interface MarginBadgesProps {
 
 export function MarginBadges({ product, unitCost }: MarginBadgesProps): ReactElement {
   const { t } = useTranslation();
+  const bakery = useBakery();
   return (
     <Row gap="xxs" wrap>
       {!product.retailPrice && (
@@ -29,7 +31,7 @@ export function MarginBadges({ product, unitCost }: MarginBadgesProps): ReactEle
       {PRICE_FIELDS.map((priceField) => {
         const price = product[priceField];
         if (!price) return null;
-        const { percent, status } = calculateMargin(price, unitCost);
+        const { percent, status } = calculateMargin(price, unitCost, bakery);
         const label = t(`recipes.margin.${status}`, {
           priceName: t(`recipes.margin.${priceField}`),
           percent: formatDecimal(percent),

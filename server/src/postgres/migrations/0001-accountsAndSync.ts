@@ -57,6 +57,7 @@ CREATE TABLE bakery (
   phone text,
   currency text NOT NULL,
   time_zone text NOT NULL,
+  min_margin_percent smallint NOT NULL CHECK (min_margin_percent BETWEEN 0 AND 99),
   created_at timestamptz NOT NULL,
   revision jsonb NOT NULL,
   PRIMARY KEY (bakery_id, id)

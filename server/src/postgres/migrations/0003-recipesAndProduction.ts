@@ -92,4 +92,12 @@ CREATE TABLE run_output (
   FOREIGN KEY (bakery_id, product_item_id) REFERENCES item
 );
 CREATE INDEX ON run_output (run_id);
+
+CREATE TABLE margin_alert_state (
+  bakery_id uuid NOT NULL REFERENCES bakery_head,
+  id uuid NOT NULL,
+  status text NOT NULL CHECK (status IN ('healthy', 'low', 'negative')),
+  revision jsonb NOT NULL,
+  PRIMARY KEY (bakery_id, id)
+);
 `;

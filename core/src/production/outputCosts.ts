@@ -1,0 +1,30 @@
+import { requireRow } from '../books/books';
+import { postLoss } from '../finance/losses';
+import { toMoney } from '../money';
+import type { RuleContext } from '../records/recordDefinition';
+import { stampMovement } from '../stock/movements';
+import { getFrozenUnitCost } from './outputs';
+import { calculateYieldLoss } from './yield';
+
+/** Stamps the outputs that the record counted at their frozen cost, and books the yield loss. */
+export function applyOutputCosts(context: RuleContext): void {
+  const { books } = context;
+  for (const output of books.listWrittenRows('runOutput')) {
+    const { productItemId: itemId, runId: refId } = output;
+    const movement = books
+      .listWrittenRows('movement')
+      .find((row) => row.itemId === itemId && row.type === 'production_output');
+    if (movement) stampMovement(context, movement, getFrozenUnitCost(output));
+
+    const previous = books.base.getRow('runOutput', output.id);
+    const bookedLoss = previous && previous.actual !== null ? calculateYieldLoss(previous) : 0;
+    const amount = toMoney(calculateYieldLoss(output) - bookedLoss);
+    const { outletId, startedBy: userId, packedAt } = requireRow(books, 'productionRun', refId);
+    postLoss(
+      context,
+      itemId,
+      { kind: 'yield', amount, outletId, itemId, refId, userId },
+      packedAt ?? context.at
+    );
+  }
+}
