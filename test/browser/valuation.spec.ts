@@ -19,7 +19,7 @@ test('the valuation exports offline, with ₦ in regular and bold', async ({
   server,
   openAsMember,
 }) => {
-  const name = '<b>Ọ̀jị ɓ ɗ ƙ</b>';
+  const name = '<b>Ìyẹ̀fun ụtọ ị ṅ ɓ ɗ ƙ</b>';
   const { owner, loafId, getToday } = await createBakingBakery(server);
   await owner.saveRecord('item.save', { itemId: loafId, name });
   const page = await openAsMember(owner, { path: '/stock/valuation' });

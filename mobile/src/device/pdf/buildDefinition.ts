@@ -2,6 +2,7 @@
 import type {
   Content,
   CustomTableLayout,
+  Style,
   TableCell,
   TDocumentDefinitions,
 } from 'pdfmake/interfaces';
@@ -12,6 +13,10 @@ import { getColumnWidths, getContentWidth, getPageSize } from './pageLayout';
 import type { PdfBlock, PdfDocument, PdfFigures, PdfTable } from './pdfDocument';
 
 const { colors, fontFamily, fontSizes, pageMargin, blockGap, cellPadding, lineWidths } = printTheme;
+
+// The ccmp feature splits a letter such as ọ into two glyphs, which a PDF reader cannot search or
+// copy. pdfmake hands this object to fontkit, although its types allow only a list.
+const FONT_FEATURES = { ccmp: false } as unknown as Style['fontFeatures'];
 
 const STYLES = {
   bakeryName: { fontSize: fontSizes.heading, bold: true, color: colors.accent },
@@ -110,7 +115,12 @@ export function buildDefinition(document: PdfDocument): TDocumentDefinitions {
     info: { title, author: bakeryName },
     pageSize: getPageSize(document),
     pageMargins: pageMargin,
-    defaultStyle: { font: fontFamily, fontSize: fontSizes.body, color: colors.text },
+    defaultStyle: {
+      font: fontFamily,
+      fontFeatures: FONT_FEATURES,
+      fontSize: fontSizes.body,
+      color: colors.text,
+    },
     styles: STYLES,
     content: [
       { text: bakeryName, style: 'bakeryName' },
