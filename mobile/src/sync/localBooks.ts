@@ -5,6 +5,7 @@ import { applyChanges, MemoryBooks } from '@loafbook/core/books/memoryBooks';
 import { ROW_KINDS, type RowChange, type RowKind } from '@loafbook/core/books/tables';
 import { redactChanges } from '@loafbook/core/books/visibility';
 import type { Instant } from '@loafbook/core/calendar';
+import { includeEntries, type ReferencedEntries } from '@loafbook/core/history/referencedEntries';
 import { hasPermission } from '@loafbook/core/permissions';
 import { applyRecord, type ApplyResult } from '@loafbook/core/records/applyRecord';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
@@ -32,6 +33,8 @@ export class LocalBooks {
   private confirmed = new MemoryBooks();
   private draft = new DraftBooks(this.confirmed);
   private draftKinds = new Set<RowKind>();
+  /** By the id of the queued record that needs them for its replay. Not persisted. */
+  private referencedEntries = new Map<string, ReferencedEntries>();
   private nextSequence = FIRST_PROVISIONAL_SEQUENCE;
   private view: BooksView = { books: this.draft, revisions: {} };
 
@@ -47,9 +50,9 @@ export class LocalBooks {
   }
 
   /** Runs the rules without writing. The changes are those that the member's role may see. */
-  checkRecord(record: RecordEnvelope, isLate: boolean): ApplyResult {
+  checkRecord(record: RecordEnvelope, isLate: boolean, history?: ReferencedEntries): ApplyResult {
     const author = requireRow(this.draft, 'member', this.identity.memberId);
-    const result = applyRecord(this.draft, record, {
+    const result = applyRecord(includeEntries(this.draft, history), record, {
       bakeryId: this.identity.bakeryId,
       author,
       at: this.clock.correctTime(record.at),
@@ -61,7 +64,12 @@ export class LocalBooks {
   }
 
   /** Applies the result of `checkRecord`, once the record is in the queue. */
-  addQueuedChanges(changes: readonly RowChange[]): void {
+  addQueuedChanges(
+    recordId: string,
+    changes: readonly RowChange[],
+    history?: ReferencedEntries
+  ): void {
+    if (history) this.referencedEntries.set(recordId, history);
     this.writeToDraft(changes);
     this.updateView(changes.map((change) => change.kind));
   }
@@ -95,9 +103,13 @@ export class LocalBooks {
     this.draft = new DraftBooks(this.confirmed);
     this.draftKinds = new Set();
     this.nextSequence = FIRST_PROVISIONAL_SEQUENCE;
+    const previousEntries = this.referencedEntries;
+    this.referencedEntries = new Map();
     for (const record of queue) {
+      const history = previousEntries.get(record.id);
+      if (history) this.referencedEntries.set(record.id, history);
       try {
-        const result = this.checkRecord(record, true);
+        const result = this.checkRecord(record, true, history);
         if (result.ok) this.writeToDraft(result.changes);
       } catch (error) {
         // A defect in one rule must not keep the app from opening and sending its queue.

@@ -2,6 +2,7 @@
 // between any two of them neither loses nor doubles a record.
 import type { RowChange } from '@loafbook/core/books/tables';
 import { toInstant } from '@loafbook/core/calendar';
+import type { ReferencedEntries } from '@loafbook/core/history/referencedEntries';
 import { checkDataLength } from '@loafbook/core/records/dataLength';
 import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RefusalReason } from '@loafbook/core/records/refusal';
@@ -27,6 +28,7 @@ export interface Submission extends Pick<RecordEnvelope, 'override' | 'approval'
   type: RecordType;
   data: object;
   offline: boolean;
+  history?: ReferencedEntries;
 }
 
 export type SubmitFailure = RefusalReason | { code: 'storage_failed' } | { code: 'signed_out' };
@@ -97,7 +99,7 @@ export class Replica {
     return this.queue.findFingerprint(recordId) !== undefined;
   }
 
-  submitRecord(submission: Submission): Promise<SubmitOutcome> {
+  submitRecord({ history, ...submission }: Submission): Promise<SubmitOutcome> {
     return this.booksMutex.runExclusive(async (): Promise<SubmitOutcome> => {
       if (this.isClosed) return { ok: false, reason: { code: 'signed_out' } };
       let { data } = submission;
@@ -113,7 +115,7 @@ export class Replica {
         at: toInstant(this.environment.getTime()),
         seen: this.seenCursor,
       });
-      if (envelope.success) return this.saveRecord(envelope.data, receiptSeries);
+      if (envelope.success) return this.saveRecord(envelope.data, receiptSeries, history);
       const problem = describeSchemaError(envelope.error);
       return { ok: false, reason: { code: 'invalid_record', problem } };
     });
@@ -164,7 +166,11 @@ export class Replica {
     await this.cacheMutex.waitForUnlock();
   }
 
-  private async saveRecord(record: RecordEnvelope, series: ReceiptSeries): Promise<SubmitOutcome> {
+  private async saveRecord(
+    record: RecordEnvelope,
+    series: ReceiptSeries,
+    history?: ReferencedEntries
+  ): Promise<SubmitOutcome> {
     const { id } = record;
     const savedFingerprint = this.queue.findFingerprint(id);
     if (savedFingerprint !== undefined) {
@@ -175,7 +181,7 @@ export class Replica {
     if (lengthRefusal) return { ok: false, reason: lengthRefusal };
     // Only the till may go beyond what the device's own books allow, and only while offline.
     const isLate = record.offline === true && record.type === 'sale.make';
-    const result = this.books.checkRecord(record, isLate);
+    const result = this.books.checkRecord(record, isLate, history);
     if (!result.ok) return result;
     try {
       await this.queue.appendRecord(record, series);
@@ -183,7 +189,7 @@ export class Replica {
       this.environment.reportError(error);
       return { ok: false, reason: { code: 'storage_failed' } };
     }
-    this.books.addQueuedChanges(result.changes);
+    this.books.addQueuedChanges(id, result.changes, history);
     this.publishState();
     return { ok: true, id };
   }

@@ -1,4 +1,5 @@
 // Syncs one member's replica with the server. Instances share nothing, so a device may run several.
+import type { ReferencedEntries } from '@loafbook/core/history/referencedEntries';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -38,6 +39,8 @@ export const INITIAL_SYNC_STATE: SyncState = {
 export interface SubmitOptions extends Pick<RecordEnvelope, 'override' | 'approval'> {
   /** Create it with the form or cart. Submitting it twice with the same data saves one record. */
   id?: string;
+  /** Entries from the server's history that the record refers to. They are not stored or sent. */
+  history?: ReferencedEntries;
 }
 
 export interface SyncEngine<Transport = SyncTransport> extends Pick<

@@ -1,3 +1,4 @@
+import { includeEntries } from '@loafbook/core/history/referencedEntries';
 import { previewOverride } from '@loafbook/core/records/applyRecord';
 import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 
@@ -17,20 +18,20 @@ import { requestOverride } from './overrideRequest';
 export async function submitWithOverride<Type extends RecordType>(
   type: Type,
   data: RecordData<Type>,
-  { id = createId() }: Pick<SubmitOptions, 'id'> = {}
+  { id = createId(), history }: Pick<SubmitOptions, 'id' | 'history'> = {}
 ): Promise<SubmitResult> {
-  const result = await submitRecord(type, data, { id });
+  const result = await submitRecord(type, data, { id, history });
   if (result.ok) return result;
 
   const { books, identity } = getWorkspace();
   const record = { id, type, data };
   const refusals = previewOverride(
-    books,
+    includeEntries(books, history),
     { ...record, deviceId: identity.deviceId, at: getCurrentTime() },
     { bakeryId: identity.bakeryId, author: selectMember(books) }
   );
   if (!refusals.some(({ code }) => code === result.reason.code)) return result;
 
   const grant = await requestOverride({ record, refusals });
-  return grant ? submitRecord(type, data, { id, ...grant }) : result;
+  return grant ? submitRecord(type, data, { id, history, ...grant }) : result;
 }

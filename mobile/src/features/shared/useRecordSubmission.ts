@@ -4,10 +4,14 @@ import { useState } from 'react';
 import { createId } from '@/device/ids';
 import { submitWithOverride } from '@/features/override/submitWithOverride';
 import type { SubmitResult } from '@/state/records';
+import type { SubmitOptions } from '@/sync/syncEngine';
 import { useHaptics } from '@/ui';
 
 export interface RecordSubmission<Type extends RecordType> {
-  submit: (data: RecordData<Type>) => Promise<SubmitResult>;
+  submit: (
+    data: RecordData<Type>,
+    options?: Pick<SubmitOptions, 'history'>
+  ) => Promise<SubmitResult>;
   /** Why the last attempt failed, worded for the user. */
   errorMessage: string | null;
 }
@@ -20,8 +24,8 @@ export function useRecordSubmission<Type extends RecordType>(type: Type): Record
 
   return {
     errorMessage,
-    async submit(data) {
-      const result = await submitWithOverride(type, data, { id });
+    async submit(data, options) {
+      const result = await submitWithOverride(type, data, { ...options, id });
       setErrorMessage(result.ok ? null : result.message);
       playHaptic(result.ok ? 'success' : 'error');
       return result;

@@ -1,5 +1,6 @@
 // What moved, who recorded it, when and why, and the means to undo it.
 import type { Books } from '@loafbook/core/books/books';
+import type { HistoryEntry } from '@loafbook/core/history/entries';
 import { toMoney } from '@loafbook/core/money';
 import { hasPermission } from '@loafbook/core/permissions';
 import { formatQuantityChange } from '@loafbook/core/stock/entryUnits';
@@ -20,11 +21,9 @@ import { LeadCard, Notice, Sheet, showToast, Text } from '@/ui';
 import { MovementFacts } from './MovementFacts';
 import { MovementLinks } from './MovementLinks';
 
-type UndoStatus = 'available' | 'needsManager' | 'tooOld';
+type UndoStatus = 'available' | 'needsManager';
 
 function selectUndoStatus(books: Books, movement: Movement): UndoStatus {
-  // The rule runs on the device first, so it needs the original there.
-  if (!books.getRow('movement', movement.id)) return 'tooOld';
   const member = selectMember(books);
   return hasPermission(member, getUndoPermission(movement, member.userId))
     ? 'available'
@@ -32,11 +31,12 @@ function selectUndoStatus(books: Books, movement: Movement): UndoStatus {
 }
 
 interface MovementDetailsSheetProps {
-  movement: Movement;
+  entry: HistoryEntry<'movement'>;
   item: Item;
 }
 
-export function MovementDetailsSheet({ movement, item }: MovementDetailsSheetProps): ReactElement {
+export function MovementDetailsSheet({ entry, item }: MovementDetailsSheetProps): ReactElement {
+  const movement = entry.row;
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const reversal = useHistoryEntry('movement', getReversalId(movement.id)).entry?.row;
@@ -47,7 +47,7 @@ export function MovementDetailsSheet({ movement, item }: MovementDetailsSheetPro
   const isUndoable = isReversible(movement) && !reversal;
 
   async function undoMovement(): Promise<void> {
-    const result = await submit({ movementIds: [movement.id] });
+    const result = await submit({ movementIds: [movement.id] }, { history: { movement: [entry] } });
     if (result.ok) showToast(t('movements.undo.done'));
   }
 

@@ -14,8 +14,7 @@ export function MovementSheet(): ReactElement {
   const { movementId } = useLocalSearchParams<'/stock/movement/[movementId]'>();
   const { entry, status, retry } = useHistoryEntry('movement', movementId);
   const item = useStockSummary(entry?.row.itemId)?.item;
-  if (entry && item)
-    return <MovementDetailsSheet key={movementId} movement={entry.row} item={item} />;
+  if (entry && item) return <MovementDetailsSheet key={movementId} entry={entry} item={item} />;
 
   return (
     <Sheet title={t('movements.detail.title')}>
