@@ -42,7 +42,7 @@ export interface RefusalDetails {
   not_reversible: { movementId: string };
   already_reversed: { movementId: string };
   recipe_inactive: { recipeId: string };
-  cancel_needs_manager: { runId: string; stage: RunStage };
+  cancel_needs_manager: { runId: string; stage: Exclude<RunStage, 'cancelled'> };
 }
 
 export type RefusalCode = keyof RefusalDetails;

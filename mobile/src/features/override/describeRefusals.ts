@@ -7,6 +7,8 @@ import type { OverridableReason } from '@loafbook/core/records/override';
 import { i18next } from '@/i18n';
 import { selectBakery } from '@/state/books';
 
+import { getRunName } from '../sync/recordDetails/production';
+
 const { t } = i18next;
 
 interface RefusalSummary {
@@ -28,6 +30,12 @@ function summarizeRefusal(books: Books, reason: OverridableReason): RefusalSumma
         }),
       };
     }
+    case 'cancel_needs_manager':
+      return {
+        title: t('override.cancel_needs_manager.title', { name: getRunName(books, reason.runId) }),
+        figure: t(`production.stages.${reason.stage}.name`),
+        detail: t('override.cancel_needs_manager.detail'),
+      };
     case 'price_mismatch': {
       const { name } = requireRow(books, 'item', reason.itemId);
       const { currency } = selectBakery(books);

@@ -50,6 +50,9 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
       item: getRowName(books, 'item', itemId),
       price: formatMoney(unitPrice, selectBakery(books).currency),
     }),
+  run_cancelled: ({ stage, reason }) =>
+    t(`review.flags.run_cancelled.${stage === 'mixing' ? 'returned' : 'wasted'}`, { reason }),
+  conflicting_cancel: ({ reason }) => t('review.flags.conflicting_cancel', { reason }),
   conflicting_pack: ({ outputs }, books) =>
     t('review.flags.conflicting_pack', { counts: describeUnits(books, outputs) }),
 };

@@ -1,6 +1,6 @@
 import { i18next } from '@/i18n';
 
-import { formatItemQuantity, getRowName } from '../../shared/names';
+import { formatItemQuantity, getRowName, joinDetails } from '../../shared/names';
 import { describeUnits } from './lines';
 import type { DetailBuilders } from './types';
 
@@ -18,4 +18,10 @@ export const recipeDetails = {
       ],
     };
   },
+  'recipe.setActive': ({ recipeId, active }, books) => ({
+    subtitle: joinDetails(
+      getRowName(books, 'recipe', recipeId),
+      i18next.t(active ? 'sync.fields.reactivation' : 'sync.fields.deactivation')
+    ),
+  }),
 } satisfies Partial<DetailBuilders>;

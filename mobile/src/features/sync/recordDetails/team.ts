@@ -7,8 +7,15 @@ const { t } = i18next;
 
 export const teamDetails = {
   'outlet.save': ({ name }) => ({ subtitle: name }),
-  'bakery.update': ({ name, address, phone, currency, timeZone }) => ({
-    subtitle: joinDetails(name, address, phone, currency, timeZone),
+  'bakery.update': ({ name, address, phone, currency, timeZone, minMarginPercent: percent }) => ({
+    subtitle: joinDetails(
+      name,
+      address,
+      phone,
+      currency,
+      timeZone,
+      percent !== undefined && t('sync.fields.minMargin', { percent })
+    ),
   }),
   'member.update': ({ memberId, role, outletId, active }, books) => ({
     subtitle: joinDetails(
