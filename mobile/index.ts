@@ -1,12 +1,4 @@
 // Production entry: starts the app with the real services.
-import { Platform } from 'react-native';
-
-import { startApp } from './src/startApp';
-
-function getServerUrl(): string {
-  if (process.env.EXPO_PUBLIC_SERVER_URL) return process.env.EXPO_PUBLIC_SERVER_URL;
-  if (Platform.OS === 'web') return window.location.origin;
-  throw new Error('EXPO_PUBLIC_SERVER_URL must be set when building for Android or iOS.');
-}
+import { getServerUrl, startApp } from './src/startApp';
 
 startApp({ serverUrl: getServerUrl() });

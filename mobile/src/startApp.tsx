@@ -12,6 +12,7 @@ import { createDeviceServices } from './state/deviceServices';
 import { startSession } from './state/session';
 
 export type { Services, SignInOverlayProps } from './hooks/useServices';
+export { getServerUrl } from './serverUrl';
 
 const routeContext = require.context('../app');
 

@@ -21,6 +21,8 @@ export interface RowPolicy<Subject> {
   fields: string;
   /** Maps space-separated field names to the narrower audience that receives them. */
   restrictedFields?: Record<string, Audience<Subject>>;
+  /** The fields that are computed for each viewer and never stored. */
+  getViewerFields?(row: Subject, viewer: Actor): object;
 }
 
 export interface RecordPolicy<Data> {

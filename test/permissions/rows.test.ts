@@ -24,7 +24,7 @@ function isInAudience(viewer: Actor, audience: Audience<Row<RowKind>>, row: Row<
 
 /** Filters the stored rows of `kind` by row and by field, as the policy states. */
 function listExpectedRows(viewer: Actor, kind: RowKind) {
-  const { roles, fields, restrictedFields = {} } = ROW_POLICIES[kind];
+  const { roles, fields, restrictedFields = {}, getViewerFields } = ROW_POLICIES[kind];
   const rows = storedBooks.listRows(kind).filter((row) => isInAudience(viewer, roles, row));
   return rows.map((row) => {
     const grantedFields = Object.entries(restrictedFields)
@@ -32,7 +32,7 @@ function listExpectedRows(viewer: Actor, kind: RowKind) {
       .map(([names]) => names);
     const visibleFields = splitNames([fields, ...grantedFields]);
     const entries = Object.entries(row).filter(([field]) => visibleFields.includes(field));
-    return Object.fromEntries(entries) as { id: string };
+    return { ...Object.fromEntries(entries), ...getViewerFields?.(row, viewer) } as { id: string };
   });
 }
 

@@ -50,7 +50,8 @@ function submitOpeningRecords(runtime: Runtime, owner: SimulatedDevice, outlets:
   const material = buildNewMaterial(runtime);
   const product = buildNewProduct(runtime);
   owner.submitRecord('item.save', material);
-  owner.submitRecord('item.save', product);
+  // The reorder level equals the opening stock, so the first sale raises an alert.
+  owner.submitRecord('item.save', { ...product, reorderLevel: fromUnits(12 * outlets.length) });
   owner.submitRecord('recipe.save', {
     recipeId: runtime.createId(),
     name: 'Dough',

@@ -40,6 +40,7 @@ export interface RefusalDetails {
   count_too_old: { maxDays: number };
   already_decided: { requestId: string };
   not_reversible: { movementId: string };
+  already_counted: { itemId: string };
   already_reversed: { movementId: string };
   recipe_inactive: { recipeId: string };
   cancel_needs_manager: { runId: string; stage: Exclude<RunStage, 'cancelled'> };
@@ -81,6 +82,7 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   count_too_old: 'Later movements span too many days to measure the count against',
   already_decided: 'The adjustment request is not pending',
   not_reversible: 'Only a receipt, issue, waste or adjustment that a person entered can be undone',
+  already_counted: 'The item was counted after the movement',
   already_reversed: 'The movement already has a reversal',
   recipe_inactive: 'The recipe is deactivated',
   cancel_needs_manager: 'Only a Manager can cancel a run after Mixing',

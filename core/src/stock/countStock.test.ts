@@ -99,3 +99,51 @@ test.each([
 test('a count from months before the last movement is refused', () => {
   expect(() => countLoaves(8, { at: '2025-01-01T00:00:00.000Z' })).toThrow('count_too_old');
 });
+
+describe('with a late waste of 12 from a stock of 10', () => {
+  function wasteLoaves(at = bakery.advanceClock()) {
+    const waste = { outletId: bakery.outletId, itemId, qty: fromUnits(12), reason: 'Mould' };
+    bakery.submitRecord('stock.waste', waste, { at, isLate: true });
+  }
+
+  test('its shortfall corrects a later pending count', () => {
+    const at = bakery.advanceClock();
+    const requestId = countLoaves(0, { role: 'storekeeper' });
+    wasteLoaves(at);
+    decideRequest(requestId);
+    expect(getOutcome()).toEqual({ units: 0, lostUnits: 0 });
+  });
+
+  test('a settlement from before a count leaves the counted stock', () => {
+    wasteLoaves();
+    const at = bakery.advanceClock();
+    countLoaves(3);
+    const line = {
+      itemId,
+      qty: fromUnits(5),
+      costPerPurchaseUnit: fromNaira(600),
+      settlesShortfall: true,
+    };
+    bakery.submitRecord('stock.receive', { outletId: bakery.outletId, lines: [line] }, { at });
+    expect(getOutcome()).toEqual({ units: 3, lostUnits: 0 });
+  });
+});
+
+describe('undoing a receipt from before a count', () => {
+  function undoReceipt(options?: RecordOptions) {
+    const receipt = bakery.listRows('movement').find(({ type }) => type === 'receive')!;
+    bakery.submitRecord('stock.undo', { movementIds: [receipt.id] }, options);
+  }
+
+  test('is refused, because the count has corrected the stock', () => {
+    countLoaves(12);
+    expect(undoReceipt).toThrow('already_counted');
+  });
+
+  test('corrects the count if the undo was also made before it', () => {
+    const at = bakery.advanceClock();
+    countLoaves(0);
+    undoReceipt({ at, isLate: true });
+    expect(getOutcome().units).toBe(0);
+  });
+});

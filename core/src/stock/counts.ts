@@ -33,7 +33,7 @@ export function calculateStockAt(books: Books, { itemId, outletId, at }: StockMo
   return toQuantity(level.qty - sumQuantity(laterMovements, (movement) => movement.qty));
 }
 
-function findNextCount(
+export function findNextCount(
   books: Books,
   { itemId, outletId, at }: StockMoment
 ): AdjustmentRequest | undefined {

@@ -28,7 +28,7 @@ export function settleShortfall(context: RuleContext, deposit: Movement): void {
   const shortfall = getUnsettledShortfall(context.books, itemId, outletId);
   const settledQty = Math.min(shortfall, deposit.qty, deposit.balanceAfter);
   if (settledQty <= 0) return;
-  postMovement(context, {
+  const settlement: NewMovement = {
     key: getSettlementKey(deposit),
     item: requireRow(context.books, 'item', itemId),
     outletId,
@@ -36,7 +36,9 @@ export function settleShortfall(context: RuleContext, deposit: Movement): void {
     type: 'adjust',
     cause: 'shortfall',
     refId,
-  });
+  };
+  correctLaterCount(context, settlement);
+  postMovement(context, settlement);
 }
 
 /** Restores the shortfall that `receipt` settled, if it settled any. */
@@ -47,7 +49,7 @@ export function reverseSettlement(context: RuleContext, receipt: Movement): void
     getMovementId(refId, getSettlementKey(receipt))
   );
   if (!settlement) return;
-  postMovement(context, {
+  depositStock(context, {
     key: settlement.id,
     item: requireRow(context.books, 'item', itemId),
     outletId,

@@ -9,6 +9,7 @@ import { flagRecord } from '../review/flagRecord';
 import { createLinesSchema, idSchema, reasonSchema } from '../schemas';
 import { changeStock } from './adjustments';
 import { voidReceiptCost } from './costs';
+import { findNextCount } from './counts';
 import { reverseSettlement } from './deposits';
 import { getReversalId } from './movements';
 import type { Movement, MovementType } from './tables';
@@ -34,6 +35,9 @@ function undoMovement(context: RuleContext, movementId: string, reason?: string 
   if (books.getRow('movement', getReversalId(movementId))) {
     throw new Refusal('already_reversed', { movementId });
   }
+  // A count since the mistake has already corrected the stock, so a reversal would do it twice.
+  const count = findNextCount(books, { itemId, outletId, at: original.createdAt });
+  if (count && count.createdAt <= context.at) throw new Refusal('already_counted', { itemId });
 
   if (type === 'receive') reverseSettlement(context, original);
   changeStock(context, {

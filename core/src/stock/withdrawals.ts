@@ -4,13 +4,14 @@ import { refuseUnlessOverridden } from '../records/override';
 import type { RuleContext } from '../records/recordDefinition';
 import { flagRecord } from '../review/flagRecord';
 import { correctLaterCount } from './counts';
+import { depositStock } from './deposits';
 import { getOutletStock, getStockLevelId } from './levels';
 import { postMovement, type NewMovement, type StockLine } from './movements';
 import type { Movement } from './tables';
 
 function postShortfall(context: RuleContext, line: StockLine, qty: Quantity): void {
   const { key, item, outletId } = line;
-  postMovement(context, {
+  depositStock(context, {
     key: `shortfall:${key}`,
     item,
     outletId,

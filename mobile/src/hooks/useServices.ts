@@ -1,6 +1,8 @@
 // The services that the entry point injects through startApp.
 import { type ComponentType, createContext, use } from 'react';
 
+import type { PushGateway } from '@/sync/pushGateway';
+
 export interface SignInOverlayProps {
   /** The address that a code was requested for, or null before the request. */
   email: string | null;
@@ -12,6 +14,8 @@ export interface Services {
   serverUrl: string;
   /** Rendered over the sign-in screen. */
   SignInOverlay?: ComponentType<SignInOverlayProps>;
+  /** Without one, alerts show only inside the app. */
+  pushGateway?: PushGateway;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -6,6 +6,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import account from './en/account.json';
+import alerts from './en/alerts.json';
 import auditLog from './en/auditLog.json';
 import common from './en/common.json';
 import dashboard from './en/dashboard.json';
@@ -34,6 +35,7 @@ import valuation from './en/valuation.json';
 
 const translation = {
   account,
+  alerts,
   auditLog,
   common,
   dashboard,

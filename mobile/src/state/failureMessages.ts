@@ -49,6 +49,7 @@ export function getRefusalMessage(reason: SubmitFailure, books: Books, currency:
     case 'insufficient_stock':
       return describeShortStock(books, reason);
     case 'item_archived':
+    case 'already_counted':
     case 'recipe_unit_locked':
     case 'category_locked':
     case 'not_a_product':

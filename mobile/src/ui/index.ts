@@ -26,7 +26,7 @@ export { StatusBadge } from './feedback/StatusBadge';
 export { StatusCapsule } from './feedback/StatusCapsule';
 export type { Status } from './feedback/statusStyles';
 export { ToastHost } from './feedback/ToastHost';
-export { hideToast, showToast } from './feedback/toastStore';
+export { hideToast, queueToast, showToast } from './feedback/toastStore';
 export { Field } from './fields/Field';
 export { FormPickerField } from './fields/FormPickerField';
 export { FormTextField } from './fields/FormTextField';

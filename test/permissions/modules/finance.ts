@@ -1,7 +1,7 @@
 import { DEFAULT_TIME_ZONE, getLocalDay, toInstant } from '@loafbook/core/calendar';
 
 import { ALL_DAYS } from '../../support/stockedBakery';
-import { MANAGERS, type ModulePolicy } from '../policy';
+import { MANAGERS, STORE_STAFF, type ModulePolicy } from '../policy';
 
 const EXPENSE_AMOUNT = 3_517_919;
 const roles = MANAGERS;
@@ -17,6 +17,10 @@ export const financePolicy: ModulePolicy = {
     },
     hourlyTotal: { roles, fields: 'id day outletId hour count revenue' },
     productTotal: { roles, fields: 'id day outletId itemId units revenue cogs' },
+    stockTotal: {
+      roles: (row) => (row.isProduct ? MANAGERS : STORE_STAFF),
+      fields: 'id day outletId itemId isProduct netQty usedQty',
+    },
   },
   records: {
     'expense.add': {

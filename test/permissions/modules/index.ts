@@ -4,6 +4,7 @@ import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 
 import type { ModulePolicy, RecordPolicy, RoutePolicy, RowPolicy } from '../policy';
 import { accountsPolicy } from './accounts';
+import { alertsPolicy } from './alerts';
 import { approvalsPolicy } from './approvals';
 import { financePolicy } from './finance';
 import { historyPolicy } from './history';
@@ -29,6 +30,7 @@ export const MODULE_POLICIES = [
   financePolicy,
   historyPolicy,
   reviewPolicy,
+  alertsPolicy,
 ];
 
 function mergeSection(section: keyof ModulePolicy) {

@@ -1,7 +1,7 @@
 import type { Role } from '@loafbook/core/permissions';
 
 import { fromBags, fromUnits } from '../../support/testBakery';
-import { FLOUR_COST, FLOUR_NAME, LOAF_COST } from '../baseBakery';
+import { FLOUR_COST, FLOUR_NAME, LOAF_COST, type Actor, type BaseBakery } from '../baseBakery';
 import { ALL_ROLES, MANAGERS, OWNER, SELLERS, STORE_STAFF, type ModulePolicy } from '../policy';
 
 const SUPPLIER_NAME = 'Marker mills';
@@ -11,6 +11,17 @@ function getCostReaders(isProduct: boolean) {
   return isProduct ? MANAGERS : STORE_STAFF;
 }
 
+function buildWithdrawal({ outletId, loafId }: BaseBakery) {
+  return { outletId, itemId: loafId, qty: fromUnits(1), reason: 'Mould' };
+}
+
+async function buildUndo(bakery: BaseBakery, author: Actor) {
+  const { client } = STORE_STAFF.includes(author.role) ? author : bakery.actors.owner;
+  const recordId = await client.saveRecord('stock.waste', buildWithdrawal(bakery));
+  const { books } = await client.pullAll();
+  return { movementIds: books.findRows('movement', 'refId', recordId).map(({ id }) => id) };
+}
+
 export const stockPolicy: ModulePolicy = {
   rows: {
     item: {
@@ -18,23 +29,24 @@ export const stockPolicy: ModulePolicy = {
       fields: 'id name category recipeUnit purchaseUnit factor reorderLevel photoUrl archived',
       restrictedFields: {
         'retailPrice wholesalePrice': SELLERS,
+        lastSupplier: STORE_STAFF,
         'unitCost costPerPurchaseUnit costSource costEffectiveAt': (row) =>
           getCostReaders(row.category === 'finished'),
       },
     },
     costVersion: {
       roles: (row) => getCostReaders(row.isProduct),
-      fields: 'id itemId isProduct unitCost source effectiveAt sequence userId',
+      fields: 'id itemId isProduct unitCost source voidsId effectiveAt sequence userId',
     },
     stockLevel: {
       roles: (row, viewer) =>
         row.isProduct && row.outletId === viewer.outletId ? ALL_ROLES : INGREDIENT_READERS,
-      fields: 'id itemId outletId isProduct qty',
+      fields: 'id itemId outletId isProduct qty shortfallQty lastMovedAt',
     },
     movement: {
       roles: (row) => (row.type === 'production_output' ? MANAGERS : STORE_STAFF),
       fields: `id itemId outletId isProduct type cause qty balanceAfter refId reason supplier userId
-        createdAt sequence ordinal`,
+        takenBy reversesId createdAt utcDate sequence ordinal`,
       restrictedFields: {
         'unitCost value': (row, viewer) =>
           row.type === 'receive' && row.userId === viewer.userId
@@ -44,8 +56,11 @@ export const stockPolicy: ModulePolicy = {
     },
     adjustmentRequest: {
       roles: STORE_STAFF,
-      fields: 'id itemId outletId qty reason status userId createdAt decidedBy decidedAt',
+      fields:
+        'id itemId outletId recordId qty countedQty reason status userId createdAt decidedBy decidedAt',
     },
+    lastCount: { roles: STORE_STAFF, fields: 'id countedAt' },
+    supplier: { roles: STORE_STAFF, fields: 'id name' },
   },
   records: {
     'item.save': {
@@ -59,6 +74,8 @@ export const stockPolicy: ModulePolicy = {
         return { itemId, wholesalePrice: 85_000 };
       },
     },
+    'item.remove': { roles: MANAGERS, buildData: ({ flourId }) => ({ itemId: flourId }) },
+    'item.restore': { roles: MANAGERS, buildData: ({ flourId }) => ({ itemId: flourId }) },
     'stock.receive': {
       roles: STORE_STAFF,
       buildData: ({ outletId, flourId, loafId }) => ({
@@ -69,6 +86,28 @@ export const stockPolicy: ModulePolicy = {
           { itemId: loafId, qty: fromUnits(10), costPerPurchaseUnit: 55_000 },
         ],
       }),
+    },
+    'stock.issue': { roles: STORE_STAFF, buildData: buildWithdrawal },
+    'stock.waste': { roles: STORE_STAFF, buildData: buildWithdrawal },
+    'stock.undo': { roles: STORE_STAFF, buildData: buildUndo },
+    "stock.undo (the Owner's movement)": {
+      roles: MANAGERS,
+      buildData: (bakery) => buildUndo(bakery, bakery.actors.owner),
+    },
+    'stock.count': {
+      roles: STORE_STAFF,
+      buildData: ({ outletId, flourId }) => ({
+        outletId,
+        lines: [{ itemId: flourId, countedQty: fromBags(100) }],
+      }),
+    },
+    'stock.decide': {
+      roles: MANAGERS,
+      async buildData(bakery) {
+        const { client } = bakery.actors.storekeeper;
+        const requestId = await client.saveRecord('stock.adjust', buildWithdrawal(bakery));
+        return { requestIds: [requestId], status: 'approved' };
+      },
     },
     'stock.adjust': {
       roles: STORE_STAFF,

@@ -27,3 +27,9 @@ export function pickOutletId({ runtime, books, member }: ActionContext) {
   const outlets = books.listRows('outlet').filter(({ id }) => canAccessOutlet(member, id));
   return runtime.random.pickone(outlets).id;
 }
+
+/** Returns undefined instead of an empty list. */
+export function pickIds(runtime: Runtime, rows: { id: string }[]) {
+  const ids = runtime.pickSubset(rows).map(({ id }) => id);
+  return ids.length > 0 ? ids : undefined;
+}

@@ -1,5 +1,6 @@
 // One action per record type. A type without an action fails the type check.
 import type { Actions } from './action';
+import { alertActions } from './alerts';
 import { financeActions } from './finance';
 import { photoActions } from './photos';
 import { productionActions } from './production';
@@ -18,4 +19,5 @@ export const ACTIONS: Actions = {
   ...productionActions,
   ...salesActions,
   ...financeActions,
+  ...alertActions,
 };

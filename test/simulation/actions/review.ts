@@ -1,4 +1,4 @@
-import type { ActionContext, Actions } from './action';
+import { pickIds, type ActionContext, type Actions } from './action';
 
 function pickOpenRejection({ runtime, books }: ActionContext) {
   const rejection = runtime.pickElement(
@@ -11,10 +11,11 @@ export const reviewActions = {
   'review.settle': {
     weight: 2,
     buildData({ runtime, books }) {
-      const flags = runtime.pickSubset(
+      const flagIds = pickIds(
+        runtime,
         books.listRows('reviewFlag').filter((row) => !row.settledAt)
       );
-      return flags.length > 0 ? { flagIds: flags.map(({ id }) => id) } : undefined;
+      return flagIds && { flagIds };
     },
   },
   'review.accept': { weight: 10, buildData: pickOpenRejection },

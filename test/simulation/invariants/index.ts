@@ -14,7 +14,12 @@ import {
   checkReceiptNumbersHaveNoGaps,
   checkSalesMatchRecords,
 } from './sales';
-import { checkDeviceStock, checkReceiptsMatchRecords, checkServerStock } from './stock';
+import {
+  checkCountsMatchMovements,
+  checkDeviceStock,
+  checkReceiptsMatchRecords,
+  checkServerStock,
+} from './stock';
 
 /** Throws if it is violated. */
 export type Invariant = (bakery: SimulatedBakery) => void | Promise<void>;
@@ -31,6 +36,7 @@ export const FINAL_INVARIANTS: Invariant[] = [
   checkDevicesMatchServer,
   checkServerStock,
   checkReceiptsMatchRecords,
+  checkCountsMatchMovements,
   checkMovementsMatchRuns,
   checkSalesMatchRecords,
   checkPaymentsMatchSales,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 
 import type { Books } from '@loafbook/core/books/books';
 import { hasPermission } from '@loafbook/core/permissions';
+import { sumQuantity } from '@loafbook/core/quantity';
 import { getStockLevelId } from '@loafbook/core/stock/levels';
 
 import type { SimulatedBakery } from '../simulatedBakery';
@@ -29,10 +30,32 @@ export function checkDeviceStock({ devices }: SimulatedBakery) {
 }
 
 export function checkReceiptsMatchRecords(bakery: SimulatedBakery) {
-  const movements = bakery.stored.books.findRows('movement', 'type', 'receive');
+  const movements = bakery.stored.books
+    .findRows('movement', 'type', 'receive')
+    .filter(({ reversesId }) => !reversesId);
   const lines = listAppliedRecords(bakery, 'stock.receive').flatMap(({ data }) => data.lines);
   assert.deepEqual(
     sumByKey(movements.map(({ itemId, qty }) => [itemId, qty])),
     sumByKey(lines.map(({ itemId, qty }) => [itemId, qty]))
   );
+}
+
+/** In any order of arrival, the movements before a count plus its difference equal what was counted. */
+export function checkCountsMatchMovements({ stored: { books } }: SimulatedBakery) {
+  for (const count of books.listRows('adjustmentRequest')) {
+    if (count.countedQty === null || count.status === 'declined') continue;
+    const movements = books
+      .findRows('movement', 'itemId', count.itemId)
+      .filter((row) => row.outletId === count.outletId && row.createdAt <= count.createdAt);
+    const otherMovements = movements.filter(({ refId }) => refId !== count.recordId);
+    // A movement in the count's own millisecond is neither before nor after it.
+    if (otherMovements.some(({ createdAt }) => createdAt === count.createdAt)) continue;
+
+    assert.equal(sumQuantity(otherMovements, ({ qty }) => qty) + count.qty, count.countedQty);
+    if (count.status === 'approved')
+      assert.equal(
+        sumQuantity(movements, ({ qty }) => qty),
+        count.countedQty
+      );
+  }
 }

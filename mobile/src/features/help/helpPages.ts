@@ -15,6 +15,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   stock: { icon: 'package', permission: 'manageStock' },
   movements: { icon: 'clipboard', permission: 'manageStock' },
   valuation: { icon: 'file-text', permission: 'manageStock' },
+  alerts: { icon: 'bell', permission: 'manageStock' },
   auditLog: { icon: 'list', permission: 'manageStock' },
   recipes: { icon: 'book-open', permission: 'readRecipes' },
   production: { icon: 'layers', permission: 'runProduction' },

@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 
 import { PAGE_OPTIONS, SheetStack } from '@/ui';
 
+import { useAlertDelivery } from '../alerts/useAlertDelivery';
 import { RouteGuard } from './RouteGuard';
 
 export function RootStack(): ReactElement {
+  useAlertDelivery();
   return (
     <SheetStack
       screenLayout={({ route, children }) => (

@@ -1,4 +1,4 @@
-// Adds the account buttons and the sync capsule to every tab's screen.
+// Adds the header buttons and the sync capsule to every tab's screen.
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 
 import { useSyncStatus } from '@/state/syncStatus';
@@ -6,6 +6,7 @@ import { TabScreenContext } from '@/ui';
 
 import { SwitchPersonButton } from '../account/lock/SwitchPersonButton';
 import { SettingsButton } from '../account/SettingsButton';
+import { AlertsButton } from '../alerts/AlertsButton';
 import { SyncCapsule } from '../sync/SyncCapsule';
 import { useIsCapsuleVisible } from '../sync/useIsCapsuleVisible';
 
@@ -15,6 +16,7 @@ export function TabScreenProvider({ children }: PropsWithChildren): ReactElement
     () => ({
       actions: (
         <>
+          <AlertsButton />
           <SwitchPersonButton />
           <SettingsButton />
         </>

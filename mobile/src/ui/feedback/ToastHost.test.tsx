@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { ToastHost } from './ToastHost';
-import { hideToast, showToast } from './toastStore';
+import { hideToast, queueToast, showToast } from './toastStore';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -26,4 +26,13 @@ test('the undo button calls onUndo', () => {
   act(() => showToast('Removed.', { onUndo }));
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
   expect(onUndo).toHaveBeenCalledTimes(1);
+});
+
+test('a queued toast waits for the current one to expire', () => {
+  act(() => showToast('First toast', { onUndo: jest.fn() }));
+  act(() => queueToast({ message: 'Queued toast', status: 'warning' }));
+  act(() => jest.advanceTimersByTime(7000));
+  expect(screen.getByText(/toast/)).toHaveTextContent('First toast');
+  act(() => jest.advanceTimersByTime(2000));
+  expect(screen.getByText(/toast/)).toHaveTextContent('Queued toast');
 });

@@ -1,8 +1,10 @@
-// The current toast. A new toast replaces the previous one.
+// The current toast. `showToast` replaces it, and `queueToast` waits for it to expire.
 import { create } from 'zustand';
 
 const DURATION_MS = 4000;
 const EXTENDED_DURATION_MS = 8000;
+/** Lets the action that caused a queued toast show its own toast first. */
+const QUEUE_DELAY_MS = 500;
 
 export interface ToastContent {
   message: string;
@@ -13,8 +15,11 @@ export interface ToastContent {
 export const useToastStore = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
 
 let hideTimer: ReturnType<typeof setTimeout> | undefined;
+let queuedToasts: ToastContent[] = [];
 
+/** Also discards the queued toasts. */
 export function hideToast(): void {
+  queuedToasts = [];
   clearTimeout(hideTimer);
   useToastStore.setState({ toast: null });
 }
@@ -26,7 +31,21 @@ export function showToast(
   clearTimeout(hideTimer);
   useToastStore.setState({ toast: { message, status, onUndo } });
   hideTimer = setTimeout(
-    hideToast,
+    showNextToast,
     onUndo || status !== 'success' ? EXTENDED_DURATION_MS : DURATION_MS
   );
+}
+
+function showNextToast(): void {
+  const toast = queuedToasts.shift();
+  if (toast) showToast(toast.message, toast);
+  else hideToast();
+}
+
+/** For a message that the user did not cause, which must not remove another toast's undo button. */
+export function queueToast(toast: ToastContent): void {
+  queuedToasts.push(toast);
+  if (useToastStore.getState().toast) return;
+  clearTimeout(hideTimer);
+  hideTimer = setTimeout(showNextToast, QUEUE_DELAY_MS);
 }

@@ -1,3 +1,4 @@
+import alerts from './alerts.json';
 import auditLog from './auditLog.json';
 import expenses from './expenses.json';
 import movements from './movements.json';
@@ -15,6 +16,7 @@ import till from './till.json';
 import valuation from './valuation.json';
 
 export const helpPages = {
+  alerts,
   auditLog,
   expenses,
   movements,

@@ -1,0 +1,1 @@
+export { AlertsSheet as default } from '@/features/alerts/AlertsSheet';
