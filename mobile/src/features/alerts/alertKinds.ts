@@ -1,5 +1,5 @@
 // The icon, wording and destination of each kind of alert.
-import type { Alert, AlertDetails, AlertKind } from '@loafbook/core/alerts/tables';
+import type { AlertDetails, AlertKind } from '@loafbook/core/alerts/tables';
 import type { Books } from '@loafbook/core/books/books';
 import type { Href } from 'expo-router';
 
@@ -36,8 +36,25 @@ export const ALERT_KINDS: { [Kind in AlertKind]: AlertPresentation<Kind> } = {
       };
     },
   },
+  margin_drop: {
+    icon: 'trending-down',
+    getHref: (itemId) => `/stock/item/${itemId}`,
+    getText: (books, itemId, { cause, before, after }) => ({
+      title: t('alerts.margin_drop.title', {
+        item: getRowName(books, 'item', itemId),
+        percent: after.percent,
+      }),
+      body: t(`alerts.margin_drop.${cause ? 'costRise' : 'recipeChange'}`, {
+        item: cause ? getRowName(books, 'item', cause.itemId) : '',
+        percent: before.percent,
+      }),
+    }),
+  },
 };
 
-export function describeAlert(books: Books, { kind, itemId, details }: Alert): AlertText {
+export function describeAlert<Kind extends AlertKind>(
+  books: Books,
+  { kind, itemId, details }: { kind: Kind; itemId: string; details: AlertDetails[Kind] }
+): AlertText {
   return ALERT_KINDS[kind].getText(books, itemId, details);
 }
