@@ -37,6 +37,7 @@ export const openStorage: OpenStorage = async (namespace) => {
     recoveryStrategy: 'recover-on-error',
   });
   return {
+    secureStore: secrets,
     listKeys: async () => file.getAllKeys(),
     getValue: async (key) => file.getString(key),
     setValue: async (key, value) => file.set(key, value),

@@ -1,5 +1,9 @@
+import type { SecretStore } from './secrets.types';
+
 /** Encrypted text values of one namespace. Calls take effect in the order they are made. */
 export interface KeyValueStorage {
+  /** The keychain or keystore, for data kept out of this storage. Browsers have none. */
+  secureStore?: SecretStore;
   listKeys(): Promise<string[]>;
   /** Rejects with `CorruptValueError` if the stored bytes cannot be decrypted. */
   getValue(key: string): Promise<string | undefined>;

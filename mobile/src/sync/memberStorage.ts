@@ -2,7 +2,7 @@
 import type { SyncEnvironment } from './environment';
 import { RecordQueue } from './recordQueue';
 import { RowCache } from './rowCache';
-import { openStoredValues, type StoredValues } from './storedValues';
+import { openStoredValues, StoredValues } from './storedValues';
 
 export async function loadQueue(
   environment: SyncEnvironment,
@@ -13,8 +13,9 @@ export async function loadQueue(
 }
 
 export async function openCache(environment: SyncEnvironment, memberId: string): Promise<RowCache> {
-  const values = await openStoredValues(environment, `cache-${memberId}`);
-  return new RowCache(values, environment.createId);
+  const { openStorage, createId } = environment;
+  const storage = await openStorage(`cache-${memberId}`);
+  return new RowCache(new StoredValues(storage, createId), createId, storage.secureStore);
 }
 
 export function openPhotoValues(

@@ -1,9 +1,11 @@
 // The stored copy of the confirmed rows: a chunked checkpoint, then a journal of pulled pages.
 // Storage has no multi-key transaction, so each state change is the write of a single value.
-import { ROW_KINDS, type RowChange } from '@loafbook/core/books/tables';
+import { ROW_KINDS } from '@loafbook/core/books/tables';
 import { z } from 'zod';
 
+import type { SecretStore } from '../device/secrets.types';
 import type { Page } from './page';
+import { SecureRecipes, type StoredChange } from './secureRecipes';
 import type { StoredValues } from './storedValues';
 
 const MANIFEST_KEY = 'manifest';
@@ -18,7 +20,7 @@ const changeSchema = z.object({
   id: z.string(),
   row: z.looseObject({ id: z.string() }).nullable(),
 });
-const changesSchema = z.array(changeSchema).transform((changes) => changes as RowChange[]);
+const changesSchema = z.array(changeSchema).transform((changes) => changes as StoredChange[]);
 const positionShape = { cursor: z.string(), acknowledgedIds: z.array(z.string()) };
 const journalPageSchema = z.object({
   ...positionShape,
@@ -46,17 +48,21 @@ export interface CacheContent extends Page {
   isOutdated: boolean;
 }
 
-function getKeyPrefix(generationId: string, part: 'chunk' | 'journal'): string {
+function getKeyPrefix(generationId: string, part: 'chunk' | 'journal' | 'secure'): string {
   return `${GENERATION_PREFIX}${generationId}/${part}/`;
 }
 
 export class RowCache {
   private generation: Generation | undefined;
+  private readonly secureRecipes: SecureRecipes;
 
   constructor(
     private readonly values: StoredValues,
-    private readonly createId: () => string
-  ) {}
+    private readonly createId: () => string,
+    secureStore?: SecretStore
+  ) {
+    this.secureRecipes = new SecureRecipes(values, createId, secureStore);
+  }
 
   /** Returns the checkpoint and journal as one page, or null if any part is missing or damaged. */
   async load(): Promise<CacheContent | null> {
@@ -77,9 +83,11 @@ export class RowCache {
       cursor = page.cursor;
     }
     const journalChanges = journal.flatMap((page) => page.changes);
+    const changes = await this.secureRecipes.restoreRecipes([...chunks.flat(), ...journalChanges]);
+    if (!changes) return null;
     this.generation = { id, cursor, journalPageCount, journalChangeCount: journalChanges.length };
     return {
-      changes: [...chunks.flat(), ...journalChanges],
+      changes,
       acknowledgedIds: [manifest, ...journal].flatMap((page) => page.acknowledgedIds),
       cursor,
       isOutdated: ROW_KINDS.some((kind) => !manifest.rowKinds.includes(kind)),
@@ -90,7 +98,9 @@ export class RowCache {
     const { generation } = this;
     if (!generation) throw new Error('appendPage requires a loaded or written checkpoint');
     const key = getKeyPrefix(generation.id, 'journal') + generation.journalPageCount;
-    await this.values.writeValue(key, { ...page, previousCursor: generation.cursor });
+    const indexPrefix = getKeyPrefix(generation.id, 'secure');
+    const changes = await this.secureRecipes.extractRecipes(page.changes, indexPrefix);
+    await this.values.writeValue(key, { ...page, changes, previousCursor: generation.cursor });
     generation.cursor = page.cursor;
     generation.journalPageCount += 1;
     generation.journalChangeCount += page.changes.length;
@@ -108,7 +118,11 @@ export class RowCache {
     try {
       for (let index = 0; index < chunkCount; index += 1) {
         const chunk = changes.slice(index * ROWS_PER_CHUNK, (index + 1) * ROWS_PER_CHUNK);
-        await this.values.writeValue(getKeyPrefix(id, 'chunk') + index, chunk);
+        const storedChunk = await this.secureRecipes.extractRecipes(
+          chunk,
+          getKeyPrefix(id, 'secure')
+        );
+        await this.values.writeValue(getKeyPrefix(id, 'chunk') + index, storedChunk);
       }
     } catch (error) {
       // On a full disk, the queue needs the space that the partial checkpoint took.
@@ -128,13 +142,19 @@ export class RowCache {
 
   async removeUnusedGenerations(): Promise<void> {
     const keys = await this.values.listKeys(GENERATION_PREFIX);
-    await this.values.removeValues(keys.filter((key) => key.split('/')[1] !== this.generation?.id));
+    await this.removeKeys(keys.filter((key) => key.split('/')[1] !== this.generation?.id));
   }
 
   async clear(): Promise<void> {
     this.generation = undefined;
     // The manifest goes first, so that a crash cannot leave a checkpoint without its journal.
-    await this.values.removeValues([MANIFEST_KEY, ...(await this.values.listKeys(''))]);
+    await this.values.removeValues([MANIFEST_KEY]);
+    await this.removeKeys(await this.values.listKeys(''));
+  }
+
+  private async removeKeys(keys: readonly string[]): Promise<void> {
+    await this.secureRecipes.removeSecrets(keys);
+    await this.values.removeValues(keys);
   }
 
   /** Reads the values at `prefix` + 0 to `count` - 1. Returns null unless all are readable. */
