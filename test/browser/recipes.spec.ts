@@ -68,10 +68,33 @@ test('a scaled recipe starts a run of that size', async ({ bakery, openAsRole })
   await saveDoughRecipe(bakery);
   const page = await openAsRole('manager', { path: '/recipes' });
   await page.getByRole('button', { name: /^White dough/ }).click();
+  await page.getByRole('button', { name: 'Scale by product or ingredient' }).click();
+  await page.getByRole('textbox', { name: 'Loaf I want' }).fill('400');
+  await expect(page.getByRole('list', { name: 'Ingredients' })).toContainText('400 kg');
+  await page.getByRole('radio', { name: 'Flour' }).click();
+  await page.getByRole('textbox', { name: 'Flour I have (kg)' }).fill('30');
+  await expect(page.getByRole('list', { name: 'Products' })).toContainText('30 Loaf');
   await page.getByRole('textbox', { name: 'Batches' }).fill('0,5');
-  await expect(page.getByRole('list', { name: 'Ingredients' })).toHaveText('25 kgFlour₦30,000');
+  await expect(page.getByRole('list', { name: 'Ingredients' })).toHaveText(
+    '25 kgFlour100% of flour₦30,000'
+  );
 
   await page.getByRole('button', { name: 'Start run' }).click();
   await page.getByRole('button', { name: 'Start mixing' }).click();
   await expect(page.getByRole('article')).toHaveText(/0\.5 mixes.*25 Loaf10 Bun/);
+});
+
+test('a recipe is deactivated, reactivated and duplicated', async ({ bakery, openAsRole }) => {
+  await saveDoughRecipe(bakery);
+  const page = await openAsRole('owner', { path: '/recipes' });
+  await page.getByRole('button', { name: /^White dough/ }).click();
+  await expect(page.getByRole('list', { name: 'Recent changes' })).toContainText('Ada');
+  await page.getByRole('button', { name: 'Deactivate recipe' }).click();
+  await expect(page.getByRole('button', { name: 'Start run' })).toBeDisabled();
+  await page.getByRole('button', { name: 'Reactivate recipe' }).click();
+  await expect(page.getByRole('button', { name: 'Start run' })).toBeEnabled();
+
+  await page.getByRole('button', { name: 'Duplicate recipe' }).click();
+  await page.getByRole('button', { name: 'Save recipe' }).click();
+  await expect(page.getByText('Saved White dough copy.')).toBeVisible();
 });

@@ -6,9 +6,17 @@ import { selectVersionAt } from '../review/fieldVersions';
 import { normalizeName } from '../search';
 import type { Recipe, RecipeContent } from './tables';
 
+/** Active recipes first, then by name. */
+export function listRecipes(books: Books): Recipe[] {
+  return sortBy(
+    books.listRows('recipe'),
+    (recipe) => Number(!recipe.active),
+    (recipe) => normalizeName(recipe.name)
+  );
+}
+
 export function listActiveRecipes(books: Books): Recipe[] {
-  const recipes = books.listRows('recipe').filter((recipe) => recipe.active);
-  return sortBy(recipes, (recipe) => normalizeName(recipe.name));
+  return listRecipes(books).filter((recipe) => recipe.active);
 }
 
 export function getRecipeContent(books: Books, recipeId: string): RecipeContent {

@@ -3,6 +3,7 @@ import { sumBy } from '../arithmetic';
 import { requireRow, type Books } from '../books/books';
 import { allocateMoney, sumMoney, type Money } from '../money';
 import { convertUnitsToQuantity } from '../quantity';
+import type { Item } from '../stock/tables';
 import { calculateValue, type UnitCost } from '../unitCost';
 import type { ExpectedOutput, Ingredient, RecipeContent } from './tables';
 
@@ -50,10 +51,14 @@ export function allocateBatchCost(cost: Money, outputs: readonly PricedOutput[])
   }));
 }
 
-/** Costs `content` at the items' current costs and prices. */
-export function calculateRecipeCost(books: Books, content: RecipeContent): RecipeCost {
+/** Costs `content` at the items' current prices and, by default, their current costs. */
+export function calculateRecipeCost(
+  books: Books,
+  content: RecipeContent,
+  getUnitCost = (item: Item): Item['unitCost'] => item.unitCost
+): RecipeCost {
   const lines = content.lines.map((line) => {
-    const { unitCost } = requireRow(books, 'item', line.itemId);
+    const unitCost = getUnitCost(requireRow(books, 'item', line.itemId));
     return { ...line, cost: unitCost ? calculateValue(line.qty, unitCost) : null };
   });
   const outputs = content.outputs

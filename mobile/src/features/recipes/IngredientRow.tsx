@@ -1,6 +1,8 @@
-// One scaled line of a recipe: its quantity, its item and its cost.
+// One scaled line of a recipe: its quantity, its item, its baker's percentage and its cost.
+import { formatDecimal } from '@loafbook/core/decimal';
 import { formatQuantity } from '@loafbook/core/quantity';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { createThemedStyles, Figure, ListRow } from '@/ui';
 
@@ -9,7 +11,17 @@ import { useCostFormat } from './useCostFormat';
 
 const QUANTITY_COLUMN_WIDTH = 84;
 
-export function IngredientRow({ item, qty, cost }: LineView): ReactElement {
+interface IngredientRowProps extends LineView {
+  percentTenths?: number;
+}
+
+export function IngredientRow({
+  item,
+  qty,
+  cost,
+  percentTenths,
+}: IngredientRowProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { formatLineCost } = useCostFormat();
   return (
@@ -20,6 +32,11 @@ export function IngredientRow({ item, qty, cost }: LineView): ReactElement {
         </Figure>
       }
       title={item.name}
+      subtitle={
+        percentTenths
+          ? t('recipes.bakersPercent', { percent: formatDecimal(percentTenths, 1) })
+          : undefined
+      }
       titleVariant="body"
       value={cost === undefined ? undefined : formatLineCost(cost)}
       valueColor={cost === null ? 'yellow' : 'primary'}

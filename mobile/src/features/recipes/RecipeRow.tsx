@@ -1,32 +1,27 @@
-// A recipe in the list: what one batch makes, and what each unit costs.
-import { formatDecimal } from '@loafbook/core/decimal';
-import { getProductUnitCost } from '@loafbook/core/recipes/costing';
+// A recipe in the list: what one batch makes, and each product's cost and margins.
 import type { Recipe } from '@loafbook/core/recipes/tables';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useBooks } from '@/state/books';
-import { ListRow, Row, Text } from '@/ui';
+import { ListRow } from '@/ui';
 
+import { OutputRow } from './OutputRow';
 import { selectRecipeView } from './recipeView';
-import { UnitCostLabel } from './UnitCostLabel';
 
 export function RecipeRow({ recipe }: { recipe: Recipe }): ReactElement {
+  const { t } = useTranslation();
   const { outputs, cost } = useBooks(selectRecipeView, recipe.id, 1);
   return (
     <ListRow
       title={recipe.name}
+      subtitle={recipe.active ? undefined : t('recipes.inactive')}
       hasChevron
       onPress={() => router.navigate(`/recipes/${recipe.id}`)}
     >
-      {outputs.map(({ product, expectedUnits }) => (
-        <Row key={product.id} justify="space-between">
-          <Text color="secondary">
-            {formatDecimal(expectedUnits)} {product.name}
-          </Text>
-          {cost && <UnitCostLabel unitCost={getProductUnitCost(cost, product.id)} />}
-        </Row>
-      ))}
+      {recipe.active &&
+        outputs.map((output) => <OutputRow key={output.product.id} {...output} cost={cost} />)}
     </ListRow>
   );
 }

@@ -5,16 +5,21 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks, usePermission } from '@/state/books';
-import { Button, IconButton, LeadCard, ListCard, SectionLabel, Sheet } from '@/ui';
+import { Button, IconButton, LeadCard, ListCard, Notice, SectionLabel, Sheet } from '@/ui';
 
 import { joinDetails } from '@/features/shared/names';
 import { UnavailableSheet } from '@/features/shared/UnavailableSheet';
 import { AverageUnitCost } from './AverageUnitCost';
 import { BatchStepper } from './BatchStepper';
+import { CostBreakdown } from './CostBreakdown';
 import { IngredientRow } from './IngredientRow';
 import { MissingPriceNotice } from './MissingPriceNotice';
 import { OutputRow } from './OutputRow';
-import { selectRecipe, selectRecipeView } from './recipeView';
+import { RecipeActions } from './RecipeActions';
+import { RecipeChanges } from './RecipeChanges';
+import { selectBakersPercentages, selectRecipe, selectRecipeView } from './recipeView';
+import { ScaleTarget } from './ScaleTarget';
+import { UnitCostChart } from './UnitCostChart';
 import { useCostFormat } from './useCostFormat';
 
 export function RecipeSheet(): ReactElement {
@@ -25,6 +30,7 @@ export function RecipeSheet(): ReactElement {
   const [batches, setBatches] = useState(1);
   const recipe = useBooks(selectRecipe, recipeId);
   const { lines, outputs, cost } = useBooks(selectRecipeView, recipeId, batches);
+  const percentages = useBooks(selectBakersPercentages, recipeId);
   if (!recipe)
     return <UnavailableSheet title={t('recipes.title')} message={t('refusals.not_found.recipe')} />;
 
@@ -46,19 +52,21 @@ export function RecipeSheet(): ReactElement {
       footer={
         <Button
           label={t('production.startRun')}
-          isDisabled={batches === 0}
+          isDisabled={batches === 0 || !recipe.active}
           onPress={() =>
             router.navigate({ pathname: '/bake/start', params: { recipeId, batches } })
           }
         />
       }
     >
+      {!recipe.active && <Notice message={t('recipes.inactiveNotice')} />}
       <LeadCard
         color="yellow"
         overline={t(cost ? 'recipes.cost.batch' : 'recipes.batchSize')}
         figure={cost ? formatBatchCost(cost) : batchesLabel}
         trailing={<BatchStepper recipeId={recipeId} value={batches} onChange={setBatches} />}
       />
+      <ScaleTarget recipeId={recipeId} batches={batches} onChange={setBatches} />
       {cost && <MissingPriceNotice cost={cost} />}
       <ListCard aria-label={t('recipes.products')}>
         {outputs.map((output) => (
@@ -69,9 +77,20 @@ export function RecipeSheet(): ReactElement {
       <SectionLabel>{t('recipes.ingredients')}</SectionLabel>
       <ListCard aria-label={t('recipes.ingredients')}>
         {lines.map((line) => (
-          <IngredientRow key={line.item.id} {...line} />
+          <IngredientRow
+            key={line.item.id}
+            {...line}
+            percentTenths={percentages.get(line.item.id)}
+          />
         ))}
       </ListCard>
+      {cost?.isComplete && cost.batchCost > 0 && (
+        <CostBreakdown lines={lines} batchCost={cost.batchCost} />
+      )}
+      {cost && <UnitCostChart recipe={recipe} products={outputs.map(({ product }) => product)} />}
+      <RecipeChanges recipeId={recipeId} />
+      {/* The key gives each change of state a new record id. */}
+      {canEdit && <RecipeActions key={String(recipe.active)} recipe={recipe} />}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 // The searchable list of recipes.
-import { listActiveRecipes } from '@loafbook/core/recipes/content';
+import { listRecipes } from '@loafbook/core/recipes/content';
 import type { Recipe } from '@loafbook/core/recipes/tables';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -20,7 +20,7 @@ export function RecipesScreen(): ReactElement {
   const { t } = useTranslation();
   const canEdit = usePermission('editRecipes');
   const [query, setQuery] = useState('');
-  const recipes = useBooks(listActiveRecipes);
+  const recipes = useBooks(listRecipes);
   const matches = useSearch(recipes, getRecipeName, query);
   const hasRecipes = recipes.length > 0;
   const addAction = { label: t('recipes.add'), onPress: () => router.navigate('/recipes/new') };

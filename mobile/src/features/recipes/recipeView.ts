@@ -3,6 +3,7 @@ import { requireRow, type Books } from '@loafbook/core/books/books';
 import type { Money } from '@loafbook/core/money';
 import { hasPermission } from '@loafbook/core/permissions';
 import type { Quantity } from '@loafbook/core/quantity';
+import { calculateBakersPercentages } from '@loafbook/core/recipes/bakersPercentages';
 import { getRecipeContent } from '@loafbook/core/recipes/content';
 import { calculateRecipeCost, type RecipeCost } from '@loafbook/core/recipes/costing';
 import { scaleRecipe } from '@loafbook/core/recipes/scaling';
@@ -49,4 +50,9 @@ export function selectRecipeView(books: Books, recipeId: string, batches: number
     })),
     cost,
   };
+}
+
+/** Uses one batch, so that rounding at a small scale cannot move a percentage. */
+export function selectBakersPercentages(books: Books, recipeId: string): Map<string, number> {
+  return calculateBakersPercentages(selectRecipeView(books, recipeId, 1).lines);
 }
