@@ -1,4 +1,4 @@
-import { requireRow, type Books } from '../books/books';
+import type { Books } from '../books/books';
 import type { Instant } from '../calendar';
 import { getCostAt, listCostHistory } from '../stock/costs';
 import { getRecipeContent, getRecipeContentAt } from './content';
