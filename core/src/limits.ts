@@ -23,5 +23,6 @@ export const LIMITS = {
   /** In thousandths of a recipe unit: 10,000 tonnes. */
   quantity: 10_000_000_000_000,
   units: 10_000_000,
+  marginPercent: 99,
   batches: 10_000,
 } as const;

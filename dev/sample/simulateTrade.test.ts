@@ -48,6 +48,10 @@ describe.each(['2026-03-02T00:05', '2026-05-16T06:55', '2026-08-09T13:30', '2026
       expect(sample.records.filter(({ record }) => Date.parse(record.at) > now)).toEqual([]);
     });
 
+    test('has a margin alert', () => {
+      expect(bakery.listRows('alert').map(({ kind }) => kind)).toContain('margin_drop');
+    });
+
     test('leaves a run in each stage', () => {
       const stages = bakery.listRows('productionRun').map((run) => run.stage);
       expect(new Set(stages)).toEqual(new Set(BOARD_STAGES));

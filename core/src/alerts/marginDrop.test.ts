@@ -50,3 +50,15 @@ test('a product that is bought in alerts on its own cost', () => {
   bakery.receiveStock(itemId, fromUnits(1), fromNaira(900));
   expect(bakery.listRows('alert')).toMatchObject([{ itemId, details: { cause: { itemId } } }]);
 });
+
+test('a lower minimum margin re-arms the alert', () => {
+  receiveFlourAt(90_000);
+  bakery.submitRecord('bakery.update', { minMarginPercent: 5 });
+  receiveFlourAt(97_000);
+  expect(bakery.listRows('alert')).toHaveLength(2);
+});
+
+test('a new product with a low margin is saved without an alert', () => {
+  bakery.addProduct({ costPerPurchaseUnit: fromNaira(950) });
+  expect(bakery.listRows('alert')).toEqual([]);
+});

@@ -1,44 +1,22 @@
 // A cost rise alerts once when it leaves a product's margin low, and once more if it turns negative.
-import { requireRow, type Books } from '../books/books';
+import { requireRow } from '../books/books';
 import type { DraftBooks } from '../books/draftBooks';
 import { sortBy } from '../collections';
 import { formatMoney, toMoney, type Money } from '../money';
+import { findHighestCost, getReplacementCost } from '../prices/replacementCost';
 import { ONE_RECIPE_UNIT } from '../quantity';
-import { getRecipeContent, listRecipesWithItem } from '../recipes/content';
+import { getRecipeContent } from '../recipes/content';
 import { calculateMargin, type MarginStatus } from '../recipes/margins';
-import { calculateOutputCost, listAffectedProductIds } from '../recipes/productCosts';
+import { listAffectedProductIds } from '../recipes/productCosts';
 import type { RuleContext } from '../records/recordDefinition';
 import { PRICE_FIELDS, type Item } from '../stock/tables';
-import { calculateValue, isHigherUnitCost, type UnitCost } from '../unitCost';
+import { calculateValue, isHigherUnitCost } from '../unitCost';
 import { raiseAlert } from './raiseAlert';
 import type { AlertDetails } from './tables';
 
 type Details = AlertDetails['margin_drop'];
 
 const SEVERITY: Record<MarginStatus, number> = { healthy: 0, low: 1, negative: 2 };
-
-/** What one more unit would cost today: by the recipe, or by its own price without one. */
-function getReplacementCost(
-  books: Books,
-  productId: string,
-  recipeId: string | null
-): UnitCost | null {
-  if (recipeId) return calculateOutputCost(books, recipeId, productId);
-  return requireRow(books, 'item', productId).unitCost ?? null;
-}
-
-function findHighestCost(
-  books: Books,
-  productId: string
-): { recipeId: string | null; unitCost: UnitCost } | undefined {
-  const recipes = listRecipesWithItem(books, productId).filter((recipe) => recipe.active);
-  const recipeIds = recipes.length > 0 ? recipes.map((recipe) => recipe.id) : [null];
-  const costs = recipeIds.flatMap((recipeId) => {
-    const unitCost = getReplacementCost(books, productId, recipeId);
-    return unitCost ? [{ recipeId, unitCost }] : [];
-  });
-  return sortBy(costs, ({ unitCost }) => calculateValue(ONE_RECIPE_UNIT, unitCost)).at(-1);
-}
 
 function findLowestPrice(
   product: Item
@@ -72,7 +50,8 @@ function findCause(
 }
 
 function checkProductMargin(context: RuleContext, product: Item): void {
-  const { books, bakery } = context;
+  const { books } = context;
+  const bakery = requireRow(books, 'bakery', context.bakery.id);
   const { id } = product;
   const highestCost = findHighestCost(books, id);
   const lowestPrice = findLowestPrice(product);
@@ -113,7 +92,12 @@ function describeMarginDrop(
 }
 
 export function raiseMarginAlerts(context: RuleContext): void {
-  for (const productId of listAffectedProductIds(context.books)) {
-    checkProductMargin(context, requireRow(context.books, 'item', productId));
+  const { books } = context;
+  // A lower minimum margin can be a recovery, which re-arms the alert.
+  const alertStates =
+    books.listWrittenRows('bakery').length > 0 ? books.listRows('marginAlertState') : [];
+  for (const productId of [...listAffectedProductIds(books), ...alertStates.map(({ id }) => id)]) {
+    const product = books.getRow('item', productId);
+    if (product) checkProductMargin(context, product);
   }
 }

@@ -14,11 +14,12 @@ export function applyOutputCosts(context: RuleContext): void {
     const movement = books
       .listWrittenRows('movement')
       .find((row) => row.itemId === itemId && row.type === 'production_output');
-    if (movement) stampMovement(context, movement, getFrozenUnitCost(output));
+    const value = movement ? stampMovement(context, movement, getFrozenUnitCost(output)).value : 0;
 
     const previous = books.base.getRow('runOutput', output.id);
-    const bookedLoss = previous && previous.actual !== null ? calculateYieldLoss(previous) : 0;
-    const amount = toMoney(calculateYieldLoss(output) - bookedLoss);
+    // A correction offsets its own movement, so that outputs and losses add up despite rounding.
+    const amount =
+      previous && previous.actual !== null ? toMoney(-value) : calculateYieldLoss(output);
     const { outletId, startedBy: userId, packedAt } = requireRow(books, 'productionRun', refId);
     postLoss(
       context,

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { readAlerts } from '../alerts/readAlerts';
 import { addExpense } from '../finance/addExpense';
 import { setItemPhoto } from '../photos/setItemPhoto';
+import { setPrices } from '../prices/setPrices';
 import { advanceRun } from '../production/advanceRun';
 import { bakeRun } from '../production/bakeRun';
 import { cancelRun } from '../production/cancelRun';
@@ -40,6 +41,7 @@ export const RECORD_DEFINITIONS = {
   'review.accept': acceptRejection,
   'review.dismiss': dismissRejection,
   'item.save': saveItem,
+  'item.setPrices': setPrices,
   'item.remove': removeItem,
   'item.restore': restoreItem,
   'item.setPhoto': setItemPhoto,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { isValidTimeZone } from '../calendar';
 import { omitUndefined } from '../collections';
+import { LIMITS } from '../limits';
 import { CURRENCIES } from '../money';
 import { defineRecord } from '../records/recordDefinition';
 import { nameSchema, noteSchema, phoneSchema } from '../schemas';
@@ -16,7 +17,7 @@ export const updateBakery = defineRecord({
       phone: phoneSchema.nullable(),
       currency: z.enum(CURRENCIES),
       timeZone: nameSchema.refine(isValidTimeZone, 'Must be an IANA zone such as Africa/Lagos'),
-      minMarginPercent: z.int().min(0).max(99),
+      minMarginPercent: z.int().min(0).max(LIMITS.marginPercent),
     })
     .partial(),
 

@@ -22,6 +22,7 @@ import navigation from './en/navigation.json';
 import override from './en/override.json';
 import pdf from './en/pdf.json';
 import photos from './en/photos.json';
+import prices from './en/prices.json';
 import production from './en/production.json';
 import recipes from './en/recipes.json';
 import refusals from './en/refusals.json';
@@ -51,6 +52,7 @@ const translation = {
   override,
   pdf,
   photos,
+  prices,
   production,
   recipes,
   refusals,

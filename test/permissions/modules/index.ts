@@ -9,6 +9,7 @@ import { approvalsPolicy } from './approvals';
 import { financePolicy } from './finance';
 import { historyPolicy } from './history';
 import { photosPolicy } from './photos';
+import { pricesPolicy } from './prices';
 import { productionPolicy } from './production';
 import { recipesPolicy } from './recipes';
 import { reviewPolicy } from './review';
@@ -25,6 +26,7 @@ export const MODULE_POLICIES = [
   stockPolicy,
   photosPolicy,
   recipesPolicy,
+  pricesPolicy,
   productionPolicy,
   salesPolicy,
   financePolicy,

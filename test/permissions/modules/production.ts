@@ -8,6 +8,10 @@ function buildRun({ recipeId, outletId }: BaseBakery) {
   return { recipeId, outletId, batches: 0.5 };
 }
 
+function buildBake(bakery: BaseBakery) {
+  return { ...buildRun(bakery), outputs: [{ itemId: bakery.loafId, units: 45 }] };
+}
+
 function startRun(bakery: BaseBakery) {
   return bakery.owner.saveRecord('run.start', buildRun(bakery));
 }
@@ -28,6 +32,19 @@ export const productionPolicy: ModulePolicy = {
   },
   records: {
     'run.start': { roles, buildData: buildRun },
+    'run.bake': { roles, buildData: buildBake },
+    'run.cancel': {
+      roles,
+      buildData: async (bakery) => ({ runId: await startRun(bakery), reason: 'Wrong recipe' }),
+    },
+    'run.correct': {
+      roles: MANAGERS,
+      buildData: async (bakery) => ({
+        runId: await bakery.owner.saveRecord('run.bake', buildBake(bakery)),
+        outputs: [{ itemId: bakery.loafId, units: 46 }],
+        reason: 'Miscounted',
+      }),
+    },
     'run.advance': {
       roles,
       buildData: async (bakery) => ({ runId: await startRun(bakery), to: 'baking' }),

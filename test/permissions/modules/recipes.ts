@@ -10,7 +10,10 @@ export const recipesPolicy: ModulePolicy = {
     recipeOutput: { roles, fields: 'id recipeId productItemId expectedUnits ordinal' },
     recipeVersion: { roles, fields: 'id recipeId lines outputs effectiveAt sequence userId' },
   },
-  records: { 'recipe.save': { roles: OWNER, buildData: buildRecipe } },
+  records: {
+    'recipe.save': { roles: OWNER, buildData: buildRecipe },
+    'recipe.setActive': { roles: OWNER, buildData: ({ recipeId }) => ({ recipeId, active: true }) },
+  },
   markers: {
     "a recipe's name": { value: RECIPE_NAME, roles },
     "a recipe's quantity": { value: RECIPE_FLOUR_QTY, roles },

@@ -12,7 +12,11 @@ function createInvite(client: MemberClient) {
 
 export const teamPolicy: ModulePolicy = {
   rows: {
-    bakery: { roles: ALL_ROLES, fields: 'id name address phone currency timeZone createdAt' },
+    bakery: {
+      roles: ALL_ROLES,
+      fields: 'id name address phone currency timeZone createdAt',
+      restrictedFields: { minMarginPercent: MANAGERS },
+    },
     outlet: { roles: ALL_ROLES, fields: 'id name kind' },
     member: {
       roles: ALL_ROLES,

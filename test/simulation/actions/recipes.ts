@@ -23,4 +23,24 @@ export const recipeActions = {
       };
     },
   },
+
+  'recipe.setActive': {
+    weight: 1,
+    buildData({ runtime, books }) {
+      const recipe = runtime.pickElement(books.listRows('recipe'));
+      return recipe && { recipeId: recipe.id, active: !recipe.active || runtime.random.bool() };
+    },
+  },
+
+  'item.setPrices': {
+    weight: 1,
+    buildData({ runtime, books }) {
+      const products = runtime.pickSubset(books.findRows('item', 'category', 'finished'));
+      const lines = products.map(({ id }) => ({
+        itemId: id,
+        retailPrice: runtime.pickInteger(1, 200_000),
+      }));
+      return lines.length > 0 ? { lines } : undefined;
+    },
+  },
 } satisfies Partial<Actions>;

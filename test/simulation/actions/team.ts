@@ -11,6 +11,7 @@ export const teamActions = {
     buildData: ({ runtime: { random } }) => ({
       name: random.word(),
       timeZone: random.pickone(TIME_ZONES),
+      minMarginPercent: random.integer({ min: 0, max: 99 }),
     }),
   },
 

@@ -1,7 +1,7 @@
 import type { SimulatedBakery } from '../simulatedBakery';
 import { checkDevicesMatchServer } from './devices';
 import { checkExpensesMatchRecords, checkTotalsMatchLedger } from './finance';
-import { checkMovementsMatchRuns } from './production';
+import { checkMovementsMatchRuns, checkRunCostsAddUp } from './production';
 import {
   checkNoErrors,
   checkQueuesAreEmpty,
@@ -38,6 +38,7 @@ export const FINAL_INVARIANTS: Invariant[] = [
   checkReceiptsMatchRecords,
   checkCountsMatchMovements,
   checkMovementsMatchRuns,
+  checkRunCostsAddUp,
   checkSalesMatchRecords,
   checkPaymentsMatchSales,
   checkMovementsMatchSales,

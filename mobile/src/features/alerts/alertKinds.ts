@@ -6,6 +6,7 @@ import type { Href } from 'expo-router';
 import { i18next } from '@/i18n';
 import type { IconName } from '@/ui';
 
+import { describeMarginDrop } from '../prices/describeMarginDrop';
 import { formatItemQuantity, getRowName } from '../shared/names';
 
 const { t } = i18next;
@@ -38,17 +39,8 @@ export const ALERT_KINDS: { [Kind in AlertKind]: AlertPresentation<Kind> } = {
   },
   margin_drop: {
     icon: 'trending-down',
-    getHref: (itemId) => `/stock/item/${itemId}`,
-    getText: (books, itemId, { cause, before, after }) => ({
-      title: t('alerts.margin_drop.title', {
-        item: getRowName(books, 'item', itemId),
-        percent: after.percent,
-      }),
-      body: t(`alerts.margin_drop.${cause ? 'costRise' : 'recipeChange'}`, {
-        item: cause ? getRowName(books, 'item', cause.itemId) : '',
-        percent: before.percent,
-      }),
-    }),
+    getHref: () => '/recipes/what-if',
+    getText: describeMarginDrop,
   },
 };
 

@@ -18,6 +18,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   alerts: { icon: 'bell', permission: 'manageStock' },
   auditLog: { icon: 'list', permission: 'manageStock' },
   recipes: { icon: 'book-open', permission: 'readRecipes' },
+  prices: { icon: 'tag', permission: 'readFinance' },
   production: { icon: 'layers', permission: 'runProduction' },
   till: { icon: 'shopping-bag', permission: 'sellAtCounter' },
   photos: { icon: 'camera', permission: 'manageStock' },

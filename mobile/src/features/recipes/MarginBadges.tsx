@@ -18,11 +18,18 @@ const BADGE_STATUSES: Record<MarginStatus, Status> = {
 interface MarginBadgesProps {
   product: Item;
   unitCost: UnitCost;
+  /** Replaces the bakery's minimum margin. */
+  targetPercent?: number;
 }
 
-export function MarginBadges({ product, unitCost }: MarginBadgesProps): ReactElement {
+export function MarginBadges({
+  product,
+  unitCost,
+  targetPercent,
+}: MarginBadgesProps): ReactElement {
   const { t } = useTranslation();
   const bakery = useBakery();
+  const minMarginPercent = targetPercent ?? bakery.minMarginPercent;
   return (
     <Row gap="xxs" wrap>
       {!product.retailPrice && (
@@ -31,7 +38,7 @@ export function MarginBadges({ product, unitCost }: MarginBadgesProps): ReactEle
       {PRICE_FIELDS.map((priceField) => {
         const price = product[priceField];
         if (!price) return null;
-        const { percent, status } = calculateMargin(price, unitCost, bakery);
+        const { percent, status } = calculateMargin(price, unitCost, { minMarginPercent });
         const label = t(`recipes.margin.${status}`, {
           priceName: t(`recipes.margin.${priceField}`),
           percent: formatDecimal(percent),

@@ -13,7 +13,7 @@ import { useBakery, usePermission } from '@/state/books';
 import { closeSheet, FormPickerField, FormTextField, Sheet, showToast } from '@/ui';
 
 import { HomeRedirect } from '../navigation/HomeRedirect';
-import { allowBlank, createTextField } from '../shared/fieldSchemas';
+import { allowBlank, createMarginField, createTextField } from '../shared/fieldSchemas';
 import { pickChangedFields } from '../shared/pickChangedFields';
 import { SubmitFooter } from '../shared/SubmitFooter';
 import { useRecordSubmission } from '../shared/useRecordSubmission';
@@ -23,6 +23,7 @@ const bakeryFormSchema = z.object({
   name: createTextField(),
   address: allowBlank(createTextField(LIMITS.noteLength)),
   phone: allowBlank(createTextField(LIMITS.phoneLength)),
+  minMarginPercent: createMarginField(),
   currency: z.enum(CURRENCIES),
   timeZone: z.string().refine(isValidTimeZone, i18next.t('settings.bakery.unknownTimeZone')),
 });
@@ -36,7 +37,14 @@ export function BakerySheet(): ReactElement {
   const { submit, errorMessage } = useRecordSubmission('bakery.update');
   const form = useForm({
     resolver: zodResolver(bakeryFormSchema),
-    defaultValues: { name, address: address ?? '', phone: phone ?? '', currency, timeZone },
+    defaultValues: {
+      name,
+      address: address ?? '',
+      phone: phone ?? '',
+      currency,
+      timeZone,
+      minMarginPercent: String(original.minMarginPercent),
+    },
   });
   const { isDirty, isSubmitting } = form.formState;
 
@@ -94,6 +102,14 @@ export function BakerySheet(): ReactElement {
         label={t('settings.bakery.timeZone')}
         hint={t('settings.bakery.timeZoneHint')}
         options={timeZoneOptions}
+      />
+      <FormTextField
+        form={form}
+        name="minMarginPercent"
+        label={t('settings.bakery.minMargin')}
+        hint={t('settings.bakery.minMarginHint')}
+        keypad="decimal"
+        suffix="%"
       />
     </Sheet>
   );

@@ -54,6 +54,15 @@ export function createUnitsField(options?: NumberOptions): FieldSchema<number> {
   return createNumberField('units', parseUnits, options);
 }
 
+export function createMarginField(): FieldSchema<number> {
+  return z.string().transform((text, context) => {
+    const result = parseDecimal(text.replace(/\s*%\s*$/, ''), 0);
+    if (result.ok && result.value >= 0 && result.value <= LIMITS.marginPercent) return result.value;
+    context.addIssue(i18next.t('forms.margin', { max: LIMITS.marginPercent }));
+    return z.NEVER;
+  });
+}
+
 export function createTextField(maxLength: number = LIMITS.nameLength): FieldSchema<string> {
   return z
     .string()

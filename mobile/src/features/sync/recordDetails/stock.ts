@@ -88,6 +88,16 @@ export const stockDetails = {
     subtitle: getRowName(books, 'item', edit.itemId) || edit.name,
     lines: listItemLines(books, edit),
   }),
+  'item.setPrices': ({ lines }, books) => ({
+    subtitle: lines.map(({ itemId }) => getRowName(books, 'item', itemId)).join(', '),
+    lines: lines.flatMap((change) =>
+      listItemLines(books, change).map(({ label, amount }) => ({
+        label: getRowName(books, 'item', change.itemId),
+        detail: label,
+        amount,
+      }))
+    ),
+  }),
   'item.remove': describeItem,
   'item.restore': describeItem,
   'stock.receive': ({ lines, supplier, outletId }, books) => {

@@ -5,6 +5,7 @@ import movements from './movements.json';
 import offline from './offline.json';
 import override from './override.json';
 import photos from './photos.json';
+import prices from './prices.json';
 import production from './production.json';
 import recipes from './recipes.json';
 import review from './review.json';
@@ -23,6 +24,7 @@ export const helpPages = {
   offline,
   override,
   photos,
+  prices,
   production,
   recipes,
   review,

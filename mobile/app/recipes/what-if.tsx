@@ -1,0 +1,1 @@
+export { WhatIfSheet as default } from '@/features/prices/WhatIfSheet';
