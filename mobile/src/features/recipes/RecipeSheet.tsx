@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useBooks, usePermission } from '@/state/books';
 import { Button, IconButton, LeadCard, ListCard, Notice, SectionLabel, Sheet } from '@/ui';
 
+import { MarginAlertNotice } from '@/features/prices/MarginAlertNotice';
 import { joinDetails } from '@/features/shared/names';
 import { UnavailableSheet } from '@/features/shared/UnavailableSheet';
 import { AverageUnitCost } from './AverageUnitCost';
@@ -67,6 +68,7 @@ export function RecipeSheet(): ReactElement {
         trailing={<BatchStepper recipeId={recipeId} value={batches} onChange={setBatches} />}
       />
       <ScaleTarget recipeId={recipeId} batches={batches} onChange={setBatches} />
+      {cost && <MarginAlertNotice recipeId={recipeId} />}
       {cost && <MissingPriceNotice cost={cost} />}
       <ListCard aria-label={t('recipes.products')}>
         {outputs.map((output) => (
@@ -84,6 +86,13 @@ export function RecipeSheet(): ReactElement {
           />
         ))}
       </ListCard>
+      {cost && (
+        <Button
+          variant="dashed"
+          label={t('recipes.whatIf')}
+          onPress={() => router.push('/recipes/what-if')}
+        />
+      )}
       {cost?.isComplete && cost.batchCost > 0 && (
         <CostBreakdown lines={lines} batchCost={cost.batchCost} />
       )}
