@@ -54,7 +54,7 @@ describe.each(['2026-03-02T00:05', '2026-05-16T06:55', '2026-08-09T13:30', '2026
 
     test('leaves a run in each stage', () => {
       const stages = bakery.listRows('productionRun').map((run) => run.stage);
-      expect(new Set(stages)).toEqual(new Set(BOARD_STAGES));
+      expect(new Set(stages)).toEqual(new Set([...BOARD_STAGES, 'cancelled']));
     });
 
     test('leaves bread in stock at both outlets', () => {

@@ -59,9 +59,10 @@ test('45 of 50 loaves and 20 of 20 buns is an amber yield of 92.9%', async ({
   await owner.saveRecords([
     start,
     owner.createRecord('run.advance', { runId: start.id, to: 'baking' }),
-    owner.createRecord('run.advance', { runId: start.id, to: 'packaging' }),
   ]);
   const page = await openAsRole('owner', { path: '/bake' });
+  await page.getByRole('radio', { name: 'Baking 1' }).click();
+  await swipeCard(page);
 
   const tapCount = await countTaps(page, async () => {
     await page.getByRole('radio', { name: 'Packaging 1' }).click();
@@ -74,6 +75,7 @@ test('45 of 50 loaves and 20 of 20 buns is an amber yield of 92.9%', async ({
   });
   expect(tapCount).toBeLessThanOrEqual(3);
   await expect(getCard(page)).toContainText('Yield 92.9%, low');
+  await expect(getCard(page)).toContainText('Loaf short, 90%');
   await expect(getCard(page)).toContainText('₦5,555.56 lost');
 });
 
@@ -114,4 +116,48 @@ test('a double tap advances a run by one stage', async ({ bakery, openAsRole }) 
   await getButton(page, 'Move to baking').dblclick({ delay: 50 });
   await getButton(page, 'Move to packaging').click({ trial: true });
   await expect(page.getByRole('radio', { name: 'Baking 1' })).toBeChecked();
+});
+
+test('a run that is weighed and then cancelled in Mixing returns its flour', async ({
+  bakery,
+  openAsRole,
+}) => {
+  const { recipeId, flourId } = await saveDoughRecipe(bakery);
+  await bakery.owner.saveRecord('run.start', { recipeId, outletId: bakery.outletId, batches: 1 });
+  const page = await openAsRole('production', { path: '/bake' });
+  await getButton(page, 'Weigh out').click();
+  await page.getByRole('checkbox', { name: /50 kg/ }).click();
+  await expect(page.getByRole('checkbox')).toBeChecked();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Cancel run').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Wrong recipe');
+  await getButton(page, 'Cancel this run').click();
+  await expect.poll(() => getStock(bakery.owner, flourId)).toBe(fromBags(2));
+});
+
+test('a bake saved in one sheet shows its corrected yield in the history', async ({
+  bakery,
+  openAsRole,
+}) => {
+  const { loafId } = await saveDoughRecipe(bakery);
+  const page = await openAsRole('owner', { path: '/bake' });
+
+  await getButton(page, 'Baked it').click();
+  await page.getByRole('textbox', { name: 'Loaf' }).fill('4');
+  await page.getByRole('textbox', { name: 'Bun' }).fill('20');
+  await expect(page.getByRole('dialog')).not.toContainText('50 Loaf');
+  await getButton(page, 'Save bake').click();
+  await page.getByRole('radio', { name: 'Ready 1' }).click();
+  await getButton(page, 'Correct yield').click();
+  await page.getByRole('textbox', { name: 'Loaf' }).fill('45');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Mistyped');
+  await getButton(page, 'Save correction').click();
+  await expect.poll(() => getStock(bakery.owner, loafId)).toBe(fromUnits(45));
+
+  await getButton(page, 'Run history').click();
+  await page.getByRole('radio', { name: 'By person' }).click();
+  await expect(page.getByRole('dialog')).toContainText(/Ada.*1 run.*92.9%/);
+  expect(
+    await bakery.owner.get('/reports/yield', { from: '2020-01-01', to: '2090-01-01' })
+  ).toMatchObject({ byRecipe: [{ actual: 65, expected: 70 }] });
 });

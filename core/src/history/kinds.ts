@@ -43,6 +43,12 @@ const definitions = {
     filters: { itemId: idSchema },
     indexedFields: ['itemId'],
   },
+  productionRun: {
+    permission: 'runProduction',
+    timeField: 'startedAt',
+    timeType: 'instant',
+    filters: {},
+  },
   sale: {
     permission: 'sell',
     timeField: 'createdAt',

@@ -1,4 +1,4 @@
-import { calculateYield, formatYield } from './yield';
+import { calculateYield, formatYield, getOutputDeviation } from './yield';
 
 test.each([
   [9500, 'good'],
@@ -15,4 +15,13 @@ test('45 of 50 loaves and 20 of 20 buns is 92.9%', () => {
     { expected: 20, actual: 20 },
   ];
   expect(formatYield(calculateYield(outputs))).toBe('92.9%');
+});
+
+test.each([
+  [9499, 'under'],
+  [9500, null],
+  [10_500, null],
+  [10_501, 'over'],
+])('a product with %i of 10,000 units has deviation %s', (actual, deviation) => {
+  expect(getOutputDeviation({ expected: 10_000, actual })).toBe(deviation);
 });

@@ -16,6 +16,7 @@ export interface Yield {
 
 const AMBER_BELOW_PERCENT = 95;
 const RED_BELOW_PERCENT = 85;
+const HIGH_ABOVE_PERCENT = 105;
 
 /** Compares in integers, so that 94.96% is amber although it displays as 95%. */
 function getYieldStatus(actual: number, expected: number): YieldStatus {
@@ -39,4 +40,14 @@ export function calculateYieldLoss(output: RunOutput): Money {
   const unitCost = getFrozenUnitCost(output);
   const packedValue = calculateValue(convertUnitsToQuantity(output.actual ?? 0), unitCost);
   return toMoney(unitCost.amount - packedValue);
+}
+
+/** Marks one product under 95% or over 105%, which the run's total could hide. */
+export function getOutputDeviation({
+  expected,
+  actual,
+}: Pick<RunOutput, 'expected' | 'actual'>): 'under' | 'over' | null {
+  if (actual === null) return null;
+  if (actual * 100 > expected * HIGH_ABOVE_PERCENT) return 'over';
+  return getYieldStatus(actual, expected) === 'good' ? null : 'under';
 }

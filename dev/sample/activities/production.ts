@@ -10,6 +10,7 @@ import { getSampleId } from '../ids';
 import { getUnitsOnHand } from '../stock';
 
 const MAX_START_DELAY_HOURS = 0.25;
+const CANCELLATION_HOUR = 8;
 const YIELD_RATIOS = [1, 0.98, 0.96, 0.91, 0.82];
 const YIELD_WEIGHTS = [45, 28, 17, 8, 2];
 
@@ -59,11 +60,24 @@ function startRun(context: TaskContext, scheduledRun: ScheduledRun): void {
   context.submitRecord('production', 'run.start', data, { id: getSampleRunId(context.at) });
 }
 
-export function planProduction(_day: Day, random: Chance.Chance): Task[] {
+/** Starts the wrong batch size and cancels it in Mixing, which leaves stock unchanged. */
+function cancelMistakenRun(context: TaskContext, { recipe, outlet }: ScheduledRun): void {
+  if (!context.books.getRow('recipe', recipe.id)?.active) return;
+  const runId = getSampleId('productionRun', `cancelled:${context.at}`);
+  const data = { recipeId: recipe.id, outletId: context.outletIds[outlet], batches: 0.5 };
+  context.submitRecord('production', 'run.start', data, { id: runId });
+  context.submitRecord('production', 'run.cancel', { runId, reason: 'Wrong batch size' });
+}
+
+export function planProduction(day: Day, random: Chance.Chance): Task[] {
+  const hasCancellation = new Date(day).getUTCDate() % 2 === 1;
   return PRODUCTION_SCHEDULE.map((scheduledRun) => ({
     hour: scheduledRun.hour + random.floating({ min: 0, max: MAX_START_DELAY_HOURS }),
     execute(context) {
       advanceSampleRuns(context);
+      if (hasCancellation && scheduledRun.hour === CANCELLATION_HOUR) {
+        cancelMistakenRun(context, scheduledRun);
+      }
       startRun(context, scheduledRun);
     },
   }));

@@ -1,10 +1,11 @@
 // The server's API as the app sees it. Every call rejects with an ApiError.
-import type { Day } from '@loafbook/core/calendar';
+import type { Day, DayRange } from '@loafbook/core/calendar';
 import type { ApiErrorCode } from '@loafbook/core/sync/apiErrors';
 import type { HistoryPage, HistoryQuery } from '@loafbook/core/history/entries';
 import type { HistoryKind } from '@loafbook/core/history/kinds';
 import type { Access } from '@loafbook/core/permissions';
 import type { PhotoResponse } from '@loafbook/core/photos/tables';
+import type { YieldReport } from '@loafbook/core/production/yieldReport';
 import type { Approval, ApprovalRequest } from '@loafbook/core/records/approval';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { PastStockReport } from '@loafbook/core/stock/pastValuation';
@@ -61,6 +62,7 @@ export interface Api extends SyncTransport {
     query: HistoryQuery<Kind>
   ): Promise<HistoryPage<Kind>>;
   getPastStockReport(day: Day): Promise<PastStockReport>;
+  getYieldReport(range: DayRange): Promise<YieldReport>;
   listMemberships(): Promise<{ memberships: Membership[] }>;
   listSyncTimes(): Promise<{ syncTimes: SyncTime[] }>;
   listInvites(): Promise<{ invites: OpenInvite[] }>;

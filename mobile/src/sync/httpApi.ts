@@ -59,6 +59,7 @@ export function createHttpApi(serverUrl: string, { token, bakeryId }: Credential
     setPin: (pin) => postJson('/auth/pin', { pin }),
     getHistory: (kind, params) => sendRequest({ url: `/history/${kind}`, params }),
     getPastStockReport: (day) => sendRequest({ url: '/reports/stock', params: { day } }),
+    getYieldReport: ({ from, to }) => sendRequest({ url: '/reports/yield', params: { from, to } }),
     listMemberships: () => sendRequest({ url: '/memberships' }),
     listSyncTimes: () => sendRequest({ url: '/members/sync-times' }),
     listInvites: () => sendRequest({ url: '/invites' }),

@@ -11,6 +11,7 @@ import { queryBooks } from '../books/lazyBooks';
 import { parseRequest } from '../http/apiError';
 import type { Services } from '../services';
 import type { BakeryReader } from '../store/bakeryStore';
+import { readYieldReport } from './readYieldReport';
 
 const dayRangeSchema = z
   .object({ from: daySchema, to: daySchema })
@@ -46,6 +47,14 @@ export function registerReportRoutes(app: FastifyInstance, services: Services): 
       const history = await reader.readStockHistory(dayEnd);
       return queryBooks(reader, (books) => buildPastStockReport(books, history, dayEnd.at, member));
     });
+  });
+
+  app.get('/reports/yield', async (request) => {
+    const context = await authorizeMember(services, request, 'readFinance');
+    const range = parseRequest(dayRangeSchema, request.query);
+    return services.store.bakeries.readConsistently(context.bakery.id, (reader) =>
+      readYieldReport(reader, context, range)
+    );
   });
 
   for (const [name, buildReport] of Object.entries(RANGE_REPORTS)) {

@@ -1,4 +1,11 @@
-import { MANAGERS, SELLERS, STORE_STAFF, type ModulePolicy, type RoutePolicy } from '../policy';
+import {
+  MANAGERS,
+  PRODUCTION_STAFF,
+  SELLERS,
+  STORE_STAFF,
+  type ModulePolicy,
+  type RoutePolicy,
+} from '../policy';
 
 function createRoutePolicy(kind: string, roles: RoutePolicy['roles']): RoutePolicy {
   return { roles, sendRequest: ({ client }) => client.get(`/history/${kind}`, { limit: 500 }) };
@@ -8,6 +15,12 @@ export const historyPolicy: ModulePolicy = {
   routes: {
     'GET /history/movement': createRoutePolicy('movement', STORE_STAFF),
     'GET /history/costVersion': createRoutePolicy('costVersion', STORE_STAFF),
+    'GET /history/productionRun': createRoutePolicy('productionRun', PRODUCTION_STAFF),
+    'GET /reports/yield': {
+      roles: MANAGERS,
+      sendRequest: ({ client }) =>
+        client.get('/reports/yield', { from: '2026-01-01', to: '2026-12-31' }),
+    },
     'GET /history/sale': createRoutePolicy('sale', SELLERS),
     'GET /history/expense': createRoutePolicy('expense', MANAGERS),
   },

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useBooks } from '@/state/books';
 import { useNow } from '@/state/clock';
-import { Column, IconButton, Screen } from '@/ui';
+import { Chip, Column, IconButton, Row, Screen } from '@/ui';
 
 import type { BoardColumn } from './board/boardProps';
 import { EmptyBoard } from './board/EmptyBoard';
@@ -35,18 +35,32 @@ export function BakeScreen(): ReactElement {
       overline={t('production.runCount', { count: runCount })}
       overlineColor={runCount > 0 ? 'teal' : 'tertiary'}
       actions={
-        !isWide && (
+        <>
           <IconButton
-            icon="book-open"
-            label={t('production.openRecipes')}
-            onPress={() => router.navigate('/recipes')}
+            icon="clock"
+            label={t('production.history.title')}
+            onPress={() => router.navigate('/bake/history')}
           />
-        )
+          {!isWide && (
+            <IconButton
+              icon="book-open"
+              label={t('production.openRecipes')}
+              onPress={() => router.navigate('/recipes')}
+            />
+          )}
+        </>
       }
       addAction={{ label: t('production.startRun'), onPress: () => router.navigate('/bake/start') }}
       isFullWidth={!isEmpty}
       isScrollable={isEmpty}
     >
+      <Row>
+        <Chip
+          icon="check"
+          label={t('production.baked.title')}
+          onPress={() => router.navigate('/bake/start?mode=baked')}
+        />
+      </Row>
       {isEmpty ? (
         <EmptyBoard />
       ) : (

@@ -74,6 +74,7 @@ CREATE TABLE production_run (
   FOREIGN KEY (bakery_id, outlet_id) REFERENCES outlet
 );
 CREATE INDEX ON production_run (recipe_id);
+CREATE INDEX ON production_run (bakery_id, started_at, id);
 CREATE INDEX ON production_run (stage, bakery_id);
 CREATE INDEX ON production_run (bakery_id, finished_at, id);
 

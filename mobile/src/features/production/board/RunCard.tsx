@@ -11,6 +11,7 @@ import { Button, Card, Column, LeadCard, Text } from '@/ui';
 import { joinDetails } from '@/features/shared/names';
 import { selectRunView } from '../runView';
 import { formatElapsedTime } from './formatElapsedTime';
+import { RunLinks } from './RunLinks';
 import { RunOutputs } from './RunOutputs';
 import { RunYield } from './RunYield';
 import { SwipeAction } from './SwipeAction';
@@ -46,6 +47,7 @@ export function RunCard({ run, stage, now, isLead, onAdvanced }: RunCardProps): 
           size={isLead ? 'regular' : 'small'}
         />
       )}
+      <RunLinks run={run} />
     </>
   );
   const card = isLead ? (

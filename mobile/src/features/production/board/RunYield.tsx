@@ -13,6 +13,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatMoney, usePermission } from '@/state/books';
 import { Row, type Status, StatusBadge, Text } from '@/ui';
 
+import { OutputDeviation } from './OutputDeviation';
+
 const BADGE_STATUSES: Record<YieldStatus, Status> = {
   good: 'success',
   amber: 'warning',
@@ -31,6 +33,8 @@ export function RunYield({ outputs }: { outputs: RunOutput[] }): ReactElement {
         status={BADGE_STATUSES[runYield.status]}
         label={t(`production.yield.${runYield.status}`, { percent: formatYield(runYield) })}
       />
+      {(outputs.length > 1 || runYield.status === 'good') &&
+        outputs.map((output) => <OutputDeviation key={output.id} output={output} />)}
       {canSeeCost && loss > 0 && (
         <Text variant="caption" color="secondary">
           {t('production.yield.loss', { amount: formatMoney(loss) })}

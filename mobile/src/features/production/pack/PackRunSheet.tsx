@@ -1,28 +1,46 @@
-// Opens the count form for the run in the URL.
-import type { Books } from '@loafbook/core/books/books';
-import type { ProductionRun } from '@loafbook/core/production/tables';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+// Takes the actual units of each product. The count is blind: no expected figure appears here.
+import { type ProductionRun } from '@loafbook/core/production/tables';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@/features/shared/names';
+import { SubmitFooter } from '@/features/shared/SubmitFooter';
+import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { useBooks } from '@/state/books';
+import { closeSheet, Sheet, Text } from '@/ui';
 
-import { UnavailableSheet } from '@/features/shared/UnavailableSheet';
-import { PackRunForm } from './PackRunForm';
+import { selectRunView } from '../runView';
+import { useCountsForm, type Counts } from './countsForm';
+import { CountFields } from './CountFields';
 
-function selectRun(books: Books, runId: string): ProductionRun | undefined {
-  return books.getRow('productionRun', runId);
-}
-
-export function PackRunSheet(): ReactElement {
+export function PackRunSheet({ run }: { run: ProductionRun }): ReactElement {
   const { t } = useTranslation();
-  const { runId } = useLocalSearchParams<{ runId: string }>();
-  const run = useBooks(selectRun, runId);
-  if (run) return <PackRunForm run={run} />;
+  const { recipeName, batchesLabel, outputs } = useBooks(selectRunView, run);
+  const { submit, errorMessage } = useRecordSubmission('run.pack');
+  const itemIds = outputs.map(({ productItemId }) => productItemId);
+  const form = useCountsForm(itemIds);
+
+  async function saveCounts(counts: Counts): Promise<void> {
+    const result = await submit({ runId: run.id, ...counts });
+    if (result.ok) closeSheet();
+  }
+
   return (
-    <UnavailableSheet
+    <Sheet
       title={t('production.pack.title')}
-      message={t('refusals.not_found.productionRun')}
-    />
+      overline={joinDetails(recipeName, batchesLabel)}
+      isDirty={form.formState.isDirty}
+      footer={
+        <SubmitFooter
+          errorMessage={errorMessage}
+          label={t('production.pack.save')}
+          isLoading={form.formState.isSubmitting}
+          onPress={form.handleSubmit(saveCounts)}
+        />
+      }
+    >
+      <Text color="secondary">{t('production.pack.instructions')}</Text>
+      <CountFields form={form} itemIds={itemIds} outletId={run.outletId} autoFocus />
+    </Sheet>
   );
 }

@@ -16,6 +16,8 @@ interface BatchCardProps {
   recipe: Recipe;
   outputs: ExpectedOutput[];
   batches: number;
+  /** Hides the expected units, because counts are blind. */
+  isCounting: boolean;
   onChange: (batches: number) => void;
 }
 
@@ -28,7 +30,13 @@ function describeOutputs(books: Books, outputs: ExpectedOutput[]): string {
     .join(', ');
 }
 
-export function BatchCard({ recipe, outputs, batches, onChange }: BatchCardProps): ReactElement {
+export function BatchCard({
+  recipe,
+  outputs,
+  batches,
+  isCounting,
+  onChange,
+}: BatchCardProps): ReactElement {
   const { t } = useTranslation();
   const products = useBooks(describeOutputs, outputs);
   return (
@@ -40,7 +48,9 @@ export function BatchCard({ recipe, outputs, batches, onChange }: BatchCardProps
         </Column>
         <BatchStepper key={recipe.id} recipeId={recipe.id} value={batches} onChange={onChange} />
       </Row>
-      <Text variant="bodyBold">{t('production.start.expected', { products })}</Text>
+      {!isCounting && (
+        <Text variant="bodyBold">{t('production.start.expected', { products })}</Text>
+      )}
     </LeadCard>
   );
 }

@@ -1,16 +1,20 @@
-// Starts a run. Short stock blocks it unless a Manager overrides it.
+// Starts a run, or records one that is already baked. Short stock blocks it unless a Manager overrides it.
 import { requireRow } from '@loafbook/core/books/books';
-import { findLatestRun, planRun } from '@loafbook/core/production/runPlan';
+import { findLatestRun, getMaxBatches, planRun } from '@loafbook/core/production/runPlan';
+import { formatBatches } from '@loafbook/core/recipes/scaling';
 import type { Recipe } from '@loafbook/core/recipes/tables';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getBooks, useBooks } from '@/state/books';
-import { Button, ListCard, Notice, SectionLabel, Sheet } from '@/ui';
+import { closeSheet, showToast, ListCard, Notice, SectionLabel, Sheet, Text } from '@/ui';
 
+import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { WorkingOutletField } from '@/features/shared/WorkingOutletField';
+import { CountFields } from '../pack/CountFields';
+import { type Counts, useCountsForm } from '../pack/countsForm';
 import { BatchCard } from './BatchCard';
 import { RecipeSelector } from './RecipeSelector';
 import { RequirementRow } from './RequirementRow';
@@ -21,6 +25,7 @@ interface StartRunFormProps {
   outletId: string;
   initialRecipeId: string;
   initialBatches?: number;
+  isBaked: boolean;
 }
 
 function getDefaultBatches(recipeId: string): number {
@@ -32,16 +37,23 @@ export function StartRunForm({
   outletId,
   initialRecipeId,
   initialBatches,
+  isBaked,
 }: StartRunFormProps): ReactElement {
   const { t } = useTranslation();
-  const { submit, errorMessage } = useRecordSubmission('run.start');
+  const start = useRecordSubmission('run.start');
+  const bake = useRecordSubmission('run.bake');
   const [recipeId, setRecipeId] = useState(initialRecipeId);
   const [batches, setBatches] = useState(() => initialBatches ?? getDefaultBatches(recipeId));
   const recipe = useBooks(requireRow<'recipe'>, 'recipe', recipeId);
   const { requirements, outputs } = useBooks(planRun, recipeId, outletId, batches);
+  const maxBatches = useBooks(getMaxBatches, recipeId, outletId);
   const shortages = requirements.filter(({ shortfall }) => shortfall > 0);
   const isShort = shortages.length > 0;
   const isTooSmall = outputs.some(({ expectedUnits }) => expectedUnits === 0);
+  const productIds = outputs.map(({ itemId }) => itemId);
+  const form = useCountsForm(productIds);
+  const run = { recipeId, recipeVersionId: recipe.versionId, outletId, batches };
+  const mode = isBaked ? 'baked' : 'start';
 
   function changeRecipe(nextRecipeId: string): void {
     if (nextRecipeId === recipeId) return;
@@ -50,29 +62,43 @@ export function StartRunForm({
   }
 
   async function startRun(): Promise<void> {
-    const run = { recipeId, recipeVersionId: recipe.versionId, outletId, batches };
-    const result = await submit(run);
+    const result = await start.submit(run);
     if (!result.ok) return;
     router.dismissTo({ pathname: '/bake', params: { stage: 'mixing', runId: result.id } });
   }
 
+  async function saveBake(counts: Counts): Promise<void> {
+    const result = await bake.submit({ ...run, ...counts });
+    if (!result.ok) return;
+    showToast(t('production.baked.saved'));
+    closeSheet();
+  }
+
   return (
     <Sheet
-      title={t('production.startRun')}
+      isDirty={form.formState.isDirty}
+      title={t(isBaked ? 'production.baked.title' : 'production.startRun')}
       footer={
-        <>
-          {errorMessage && <Notice status="error" message={errorMessage} />}
-          <Button
-            label={t(isShort ? 'production.start.override' : 'production.start.confirm')}
-            variant={isShort ? 'danger' : 'primary'}
-            isDisabled={isTooSmall}
-            onPress={startRun}
-          />
-        </>
+        <SubmitFooter
+          errorMessage={(isBaked ? bake : start).errorMessage}
+          label={t(`production.${mode}.${isShort ? 'override' : 'confirm'}`)}
+          variant={isShort ? 'danger' : 'primary'}
+          isDisabled={isTooSmall}
+          onPress={isBaked ? form.handleSubmit(saveBake) : startRun}
+        />
       }
     >
       <RecipeSelector recipes={recipes} value={recipeId} onChange={changeRecipe} />
-      <BatchCard recipe={recipe} outputs={outputs} batches={batches} onChange={setBatches} />
+      <BatchCard
+        recipe={recipe}
+        outputs={outputs}
+        batches={batches}
+        isCounting={isBaked}
+        onChange={setBatches}
+      />
+      {isBaked && (
+        <CountFields key={recipeId} form={form} itemIds={productIds} outletId={outletId} />
+      )}
       {isTooSmall && <Notice status="warning" message={t('production.start.tooSmall')} />}
       {isShort && <ShortageNotice shortages={shortages} />}
       <WorkingOutletField />
@@ -82,6 +108,13 @@ export function StartRunForm({
           <RequirementRow key={requirement.item.id} {...requirement} />
         ))}
       </ListCard>
+      {maxBatches > 0 && (
+        <Text color="secondary">
+          {t('production.start.maxBatches', {
+            batches: formatBatches(maxBatches, recipe.batchLabel),
+          })}
+        </Text>
+      )}
     </Sheet>
   );
 }

@@ -14,7 +14,7 @@ import { StartRunForm } from './StartRunForm';
 
 export function StartRunSheet(): ReactElement {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ recipeId?: string; batches?: string }>();
+  const params = useLocalSearchParams<{ recipeId?: string; batches?: string; mode?: 'baked' }>();
   const outlet = useWorkingOutlet();
   const recipes = useBooks(listRecipesByRecentUse);
   const recipe = recipes.find(({ id }) => id === params.recipeId) ?? recipes[0];
@@ -28,6 +28,7 @@ export function StartRunSheet(): ReactElement {
   return (
     <StartRunForm
       recipes={recipes}
+      isBaked={params.mode === 'baked'}
       outletId={outlet.id}
       initialRecipeId={recipe.id}
       initialBatches={batchesSchema.safeParse(Number(params.batches)).data}

@@ -1,0 +1,52 @@
+// Yield across runs. Unpacked and cancelled runs are left out.
+import type { Instant } from '../calendar';
+import { groupBy, sortBy } from '../collections';
+import type { HistoryEntry } from '../history/entries';
+import { calculateYield, type Yield } from './yield';
+
+type RunEntries = readonly HistoryEntry<'productionRun'>[];
+
+export interface PackedRunYield extends Yield {
+  runId: string;
+  recipeId: string;
+  startedBy: string;
+  packedAt: Instant;
+}
+
+export interface YieldGroup extends Yield {
+  /** The recipe's id, or the id of the user who started the runs. */
+  id: string;
+  runCount: number;
+}
+
+/** Each list has the lowest yield first. */
+export interface YieldReport {
+  byRecipe: YieldGroup[];
+  byPerson: YieldGroup[];
+}
+
+export function listRunYields(entries: RunEntries): PackedRunYield[] {
+  return entries.flatMap(({ row, children }) => {
+    const { id: runId, recipeId, startedBy, packedAt, stage } = row;
+    if (packedAt === null || stage === 'cancelled') return [];
+    return { runId, recipeId, startedBy, packedAt, ...calculateYield(children.runOutput ?? []) };
+  });
+}
+
+/** Derived from the runs, so correcting a mistyped yield withdraws its insight. */
+export function listLowYieldInsights(entries: RunEntries): PackedRunYield[] {
+  return listRunYields(entries).filter(({ status }) => status === 'red');
+}
+
+function groupYields(yields: PackedRunYield[], field: 'recipeId' | 'startedBy'): YieldGroup[] {
+  const groups = [...groupBy(yields, (run) => run[field])].map(([id, runs]) => ({
+    id,
+    runCount: runs.length,
+    ...calculateYield(runs),
+  }));
+  return sortBy(groups, ({ actual, expected }) => actual / expected);
+}
+
+export function buildYieldReport(yields: PackedRunYield[]): YieldReport {
+  return { byRecipe: groupYields(yields, 'recipeId'), byPerson: groupYields(yields, 'startedBy') };
+}

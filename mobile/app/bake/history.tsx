@@ -1,0 +1,1 @@
+export { RunHistorySheet as default } from '@/features/production/history/RunHistorySheet';

@@ -1,0 +1,33 @@
+// A run's actions besides its next step.
+import { type ProductionRun } from '@loafbook/core/production/tables';
+import { router } from 'expo-router';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePermission } from '@/state/books';
+import { Chip, Row } from '@/ui';
+
+export function RunLinks({ run }: { run: ProductionRun }): ReactElement {
+  const { t } = useTranslation();
+  const canCorrect = usePermission('supervise') && run.packedAt !== null;
+  return (
+    <Row gap="xs" wrap>
+      {run.stage === 'mixing' && (
+        <Chip
+          label={t('production.weigh.title')}
+          onPress={() => router.navigate(`/bake/${run.id}/weigh`)}
+        />
+      )}
+      {canCorrect && (
+        <Chip
+          label={t('production.correct.title')}
+          onPress={() => router.navigate(`/bake/${run.id}/correct`)}
+        />
+      )}
+      <Chip
+        label={t('production.cancel.title')}
+        onPress={() => router.navigate(`/bake/${run.id}/cancel`)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,27 @@
+// The form state of a blind count.
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LIMITS } from '@loafbook/core/limits';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { createTextField, createUnitsField } from '@/features/shared/fieldSchemas';
+
+const countsSchema = z.object({
+  outputs: z.array(z.object({ itemId: z.string(), units: createUnitsField({ allowZero: true }) })),
+  settlesShortfall: z.boolean(),
+});
+
+export const correctionSchema = countsSchema
+  .pick({ outputs: true })
+  .extend({ reason: createTextField(LIMITS.noteLength) });
+
+export type Counts = z.output<typeof countsSchema>;
+export type CountsForm = UseFormReturn<z.input<typeof countsSchema>, unknown, Counts>;
+
+/** The fields reset when `itemIds` changes. */
+export function useCountsForm(itemIds: string[]): CountsForm {
+  return useForm({
+    resolver: zodResolver(countsSchema),
+    values: { outputs: itemIds.map((itemId) => ({ itemId, units: '' })), settlesShortfall: true },
+  });
+}
