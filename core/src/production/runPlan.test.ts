@@ -1,7 +1,7 @@
 import { DoughBakery } from '@loafbook/test/support/doughBakery';
 import { fromBags } from '@loafbook/test/support/testBakery';
 
-import { listRecipesByRecentUse, planRun } from './runPlan';
+import { getMaxBatches, listRecipesByRecentUse, planRun } from './runPlan';
 
 let bakery: DoughBakery;
 beforeEach(() => {
@@ -32,4 +32,9 @@ test('recipes are listed by their latest run, with unused ones last', () => {
   bakery.submitRecord('run.start', { recipeId: latestId, outletId: bakery.outletId, batches: 1 });
   const recipeIds = listRecipesByRecentUse(bakery.books).map(({ id }) => id);
   expect(recipeIds).toEqual([latestId, bakery.recipeId, unusedId]);
+});
+
+test('the most batches that stock allows is rounded down', () => {
+bakery.editRecipe({ lines: [{ itemId: bakery.flourId, qty: fromBags(0.75) }] });
+expect(getMaxBatches(bakery.books, bakery.recipeId, bakery.outletId)).toBe(2.6);
 });

@@ -5,7 +5,7 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePermission } from '@/state/books';
-import { Chip, Row } from '@/ui';
+import { Button, Row } from '@/ui';
 
 export function RunLinks({ run }: { run: ProductionRun }): ReactElement {
   const { t } = useTranslation();
@@ -13,18 +13,18 @@ export function RunLinks({ run }: { run: ProductionRun }): ReactElement {
   return (
     <Row gap="xs" wrap>
       {run.stage === 'mixing' && (
-        <Chip
+        <Button variant="secondary" size="small"
           label={t('production.weigh.title')}
           onPress={() => router.navigate(`/bake/${run.id}/weigh`)}
         />
       )}
       {canCorrect && (
-        <Chip
+        <Button variant="secondary" size="small"
           label={t('production.correct.title')}
           onPress={() => router.navigate(`/bake/${run.id}/correct`)}
         />
       )}
-      <Chip
+      <Button variant="secondary" size="small"
         label={t('production.cancel.title')}
         onPress={() => router.navigate(`/bake/${run.id}/cancel`)}
       />

@@ -10,7 +10,7 @@ import { useBooks } from '@/state/books';
 import { closeSheet, Sheet, Text } from '@/ui';
 
 import { selectRunView } from '../runView';
-import { useCountsForm, type Counts } from './countsForm';
+import { toPackData, useCountsForm, type Counts } from './countsForm';
 import { CountFields } from './CountFields';
 
 export function PackRunSheet({ run }: { run: ProductionRun }): ReactElement {
@@ -21,7 +21,7 @@ export function PackRunSheet({ run }: { run: ProductionRun }): ReactElement {
   const form = useCountsForm(itemIds);
 
   async function saveCounts(counts: Counts): Promise<void> {
-    const result = await submit({ runId: run.id, ...counts });
+    const result = await submit({ runId: run.id, ...toPackData(counts, run.outletId) });
     if (result.ok) closeSheet();
   }
 

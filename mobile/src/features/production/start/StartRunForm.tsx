@@ -14,7 +14,7 @@ import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { WorkingOutletField } from '@/features/shared/WorkingOutletField';
 import { CountFields } from '../pack/CountFields';
-import { type Counts, useCountsForm } from '../pack/countsForm';
+import { type Counts, toPackData, useCountsForm } from '../pack/countsForm';
 import { BatchCard } from './BatchCard';
 import { RecipeSelector } from './RecipeSelector';
 import { RequirementRow } from './RequirementRow';
@@ -68,7 +68,7 @@ export function StartRunForm({
   }
 
   async function saveBake(counts: Counts): Promise<void> {
-    const result = await bake.submit({ ...run, ...counts });
+    const result = await bake.submit({ ...run, ...toPackData(counts, outletId) });
     if (!result.ok) return;
     showToast(t('production.baked.saved'));
     closeSheet();
