@@ -35,6 +35,6 @@ test('recipes are listed by their latest run, with unused ones last', () => {
 });
 
 test('the most batches that stock allows is rounded down', () => {
-bakery.editRecipe({ lines: [{ itemId: bakery.flourId, qty: fromBags(0.75) }] });
-expect(getMaxBatches(bakery.books, bakery.recipeId, bakery.outletId)).toBe(2.6);
+  bakery.editRecipe({ lines: [{ itemId: bakery.flourId, qty: fromBags(0.75) }] });
+  expect(getMaxBatches(bakery.books, bakery.recipeId, bakery.outletId)).toBe(2.6);
 });

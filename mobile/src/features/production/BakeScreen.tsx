@@ -6,11 +6,13 @@ import { BOARD_STAGES } from '@loafbook/core/production/tables';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsWide } from '@/hooks/useIsWide';
 import { useBooks } from '@/state/books';
 import { useNow } from '@/state/clock';
-import { Chip, Column, IconButton, Row, Screen } from '@/ui';
+import { layout, spacing } from '@/theme';
+import { Chip, Column, IconButton, Screen } from '@/ui';
 
 import type { BoardColumn } from './board/boardProps';
 import { EmptyBoard } from './board/EmptyBoard';
@@ -54,13 +56,13 @@ export function BakeScreen(): ReactElement {
       isFullWidth={!isEmpty}
       isScrollable={isEmpty}
     >
-      <Row>
+      <View style={[styles.shortcut, !isEmpty && styles.gutter]}>
         <Chip
           icon="check"
           label={t('production.baked.title')}
           onPress={() => router.navigate('/bake/start?mode=baked')}
         />
-      </Row>
+      </View>
       {isEmpty ? (
         <EmptyBoard />
       ) : (
@@ -71,3 +73,8 @@ export function BakeScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  shortcut: { flexDirection: 'row' },
+  gutter: { paddingHorizontal: layout.gutter, paddingBottom: spacing.xs },
+});

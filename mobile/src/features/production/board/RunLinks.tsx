@@ -13,18 +13,24 @@ export function RunLinks({ run }: { run: ProductionRun }): ReactElement {
   return (
     <Row gap="xs" wrap>
       {run.stage === 'mixing' && (
-        <Button variant="secondary" size="small"
+        <Button
+          variant="secondary"
+          size="small"
           label={t('production.weigh.title')}
           onPress={() => router.navigate(`/bake/${run.id}/weigh`)}
         />
       )}
       {canCorrect && (
-        <Button variant="secondary" size="small"
+        <Button
+          variant="secondary"
+          size="small"
           label={t('production.correct.title')}
           onPress={() => router.navigate(`/bake/${run.id}/correct`)}
         />
       )}
-      <Button variant="secondary" size="small"
+      <Button
+        variant="secondary"
+        size="small"
         label={t('production.cancel.title')}
         onPress={() => router.navigate(`/bake/${run.id}/cancel`)}
       />

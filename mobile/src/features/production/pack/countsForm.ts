@@ -30,6 +30,8 @@ export function useCountsForm(itemIds: string[]): CountsForm {
 
 /** Settles only if the sheet offered to, so a shortfall that the device never saw is left alone. */
 export function toPackData({ outputs, settlesShortfall }: Counts, outletId: string): Counts {
-const hasShortfall = outputs.some(({ itemId }) => getUnsettledShortfall(getBooks(), itemId, outletId) > 0);
-return { outputs, settlesShortfall: settlesShortfall && hasShortfall };
+  const hasShortfall = outputs.some(
+    ({ itemId }) => getUnsettledShortfall(getBooks(), itemId, outletId) > 0
+  );
+  return { outputs, settlesShortfall: settlesShortfall && hasShortfall };
 }
