@@ -3,6 +3,7 @@ import { ROLES } from '@loafbook/core/permissions';
 import { listRunOutputs } from '@loafbook/core/production/outputs';
 import { BOARD_STAGES } from '@loafbook/core/production/tables';
 import { calculateYield } from '@loafbook/core/production/yield';
+import type { RecordData } from '@loafbook/core/records/registry';
 import { getOutletStock, isLowStock } from '@loafbook/core/stock/levels';
 
 import { fromNaira, TestBakery } from '../../test/support/testBakery';
@@ -49,7 +50,15 @@ describe.each(['2026-03-02T00:05', '2026-05-16T06:55', '2026-08-09T13:30', '2026
     });
 
     test('has a margin alert', () => {
-      expect(bakery.listRows('alert').map(({ kind }) => kind)).toContain('margin_drop');
+      // Only full books raise alerts, so the cost records are replayed on them.
+      const fullBakery = new TestBakery();
+      for (const {
+        record: { type, data },
+      } of sample.records) {
+        if (type === 'item.save' || type === 'recipe.save')
+          fullBakery.submitRecord(type, data as RecordData<typeof type>);
+      }
+      expect(fullBakery.listRows('alert').map(({ kind }) => kind)).toContain('margin_drop');
     });
 
     test('leaves a run in each stage', () => {

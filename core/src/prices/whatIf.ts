@@ -45,6 +45,18 @@ function suggestPrice(
   return toMoney(Number((dividend + stepDivisor - 1n) / stepDivisor) * step);
 }
 
+/** Never exceeds the retail price. A product without a wholesale price gets none. */
+function suggestWholesalePrice(
+  { retailPrice, wholesalePrice }: Item,
+  unitCost: UnitCost | undefined,
+  scenario: Scenario
+): Money | undefined {
+  const targetPrice = suggestPrice(wholesalePrice, unitCost, scenario);
+  if (!wholesalePrice || !targetPrice) return undefined;
+  const price = toMoney(Math.min(targetPrice, retailPrice ?? targetPrice));
+  return price > wholesalePrice ? price : undefined;
+}
+
 /**
  * A recipe's products share its cost by retail value, so they have one retail margin, which reaches
  * the target once each price covers its present share. Wholesale prices move no shares, so they are
@@ -75,12 +87,13 @@ export function forecastPrices(
   return sortBy(products, ({ name }) => normalizeName(name)).map((product) => {
     const itemId = product.id;
     const unitCost = findHighestCost(repricedBooks, itemId)?.unitCost;
-    const prices = omitUndefined({
-      retailPrice: retailPrices.get(itemId),
-      wholesalePrice: product.wholesalePrice
-        ? suggestPrice(product.wholesalePrice, unitCost, scenario)
-        : undefined,
-    });
+    const retailPrice = retailPrices.get(itemId);
+    const wholesalePrice = suggestWholesalePrice(
+      { ...product, retailPrice: retailPrice ?? product.retailPrice },
+      unitCost,
+      scenario
+    );
+    const prices = omitUndefined({ retailPrice, wholesalePrice });
     return {
       product,
       repricedProduct: excludedIds.has(itemId) ? product : { ...product, ...prices },

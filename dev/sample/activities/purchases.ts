@@ -1,4 +1,5 @@
 // Each morning the storekeeper receives whatever an outlet is about to run out of.
+import type { Day } from '@loafbook/core/calendar';
 import { groupBy } from '@loafbook/core/collections';
 import { ONE_RECIPE_UNIT } from '@loafbook/core/quantity';
 import type { RecordData } from '@loafbook/core/records/registry';
@@ -19,6 +20,8 @@ const MIN_DAYS_OF_STOCK = 3.5;
 const MAX_DAYS_OF_STOCK = 8;
 /** In naira per bag, from one delivery to the next. */
 const FLOUR_PRICE_RISES = [0, 250, 500, 750];
+/** In naira per carton. */
+const RAISED_MARGARINE_COST = 58_000;
 
 /** Returns recipe units per day. */
 function calculateDailyUsage(supply: Supply, outlet: OutletKey): number {
@@ -77,6 +80,21 @@ export function receiveOpeningStock(context: TaskContext): void {
   receiveSupplies(context, supplies, { opening: true });
 }
 
-export function planPurchases(): Task[] {
-  return [{ hour: DELIVERY_HOUR, execute: receiveDeliveries }];
+/** Margarine is cheaper on Sundays, so every week has a recovery and a new margin alert. */
+function updateMargarineCost({ books, submitRecord }: TaskContext, day: Day): void {
+  const { id: itemId, cost } = SUPPLIES.margarine;
+  const isSunday = new Date(day).getUTCDay() === 0;
+  const [before, after] = isSunday ? [RAISED_MARGARINE_COST, cost] : [cost, RAISED_MARGARINE_COST];
+  if (books.getRow('item', itemId)?.costPerPurchaseUnit !== convertNairaToMoney(before)) return;
+  submitRecord('storekeeper', 'item.save', {
+    itemId,
+    costPerPurchaseUnit: convertNairaToMoney(after),
+  });
+}
+
+export function planPurchases(day: Day): Task[] {
+  return [
+    { hour: DELIVERY_HOUR, execute: receiveDeliveries },
+    { hour: DELIVERY_HOUR, execute: (context) => updateMargarineCost(context, day) },
+  ];
 }
