@@ -1,5 +1,7 @@
 // The registry of row kinds.
 import { alertTables } from '../alerts/tables';
+import { cashTables } from '../cash/tables';
+import { customerTables } from '../customers/tables';
 import { financeTables } from '../finance/tables';
 import { photoTables } from '../photos/tables';
 import { productionTables } from '../production/tables';
@@ -17,6 +19,8 @@ const definitions = {
   ...recipeTables,
   ...productionTables,
   ...salesTables,
+  ...customerTables,
+  ...cashTables,
   ...financeTables,
   ...reviewTables,
   ...alertTables,

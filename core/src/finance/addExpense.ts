@@ -1,23 +1,32 @@
 import { z } from 'zod';
 
-import { defineRecord, requireOutlet } from '../records/recordDefinition';
+import { requireRow } from '../books/books';
+import { addToTally, requireOpenShift } from '../cash/shifts';
+import { defineRecord, requirePermission } from '../records/recordDefinition';
 import { daySchema, idSchema, nameSchema, noteSchema, positiveMoneySchema } from '../schemas';
 
 export const addExpense = defineRecord({
-  permission: 'addExpenses',
+  permission: 'sell',
   schema: z.object({
     category: nameSchema,
     amount: positiveMoneySchema,
     date: daySchema,
     note: noteSchema.nullable().default(null),
     outletId: idSchema.nullable().default(null),
+    /** Pays the expense from that shift's cash, which any seller may do from their own. */
+    shiftId: idSchema.nullable().default(null),
   }),
 
   checkAndMove(context, expense) {
-    if (expense.outletId) requireOutlet(context, expense.outletId);
+    const shift = expense.shiftId ? requireOpenShift(context, expense.shiftId) : null;
+    if (shift) addToTally(context, shift.id, 'paidOut', expense.amount);
+    else requirePermission(context.author, 'addExpenses');
+    const outletId = shift?.outletId ?? expense.outletId;
+    if (outletId) requireRow(context.books, 'outlet', outletId);
     context.books.putRow('expense', {
       id: context.recordId,
       ...expense,
+      outletId,
       userId: context.author.userId,
       createdAt: context.at,
     });

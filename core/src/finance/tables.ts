@@ -1,5 +1,6 @@
 import { allowPermission, type TableDefinition } from '../books/tableDefinition';
 import type { Day, Instant } from '../calendar';
+import { isOwnOrSupervised } from '../cash/tables';
 import type { Money } from '../money';
 import { hasPermission } from '../permissions';
 
@@ -10,11 +11,21 @@ export interface Expense {
   date: Day;
   note: string | null;
   outletId: string | null;
+  /** The shift whose cash paid it. */
+  shiftId: string | null;
   userId: string;
   createdAt: Instant;
 }
 
-export const LOSS_KINDS = ['yield', 'waste', 'issued', 'shortage', 'count', 'cash'] as const;
+export const LOSS_KINDS = [
+  'yield',
+  'waste',
+  'issued',
+  'shortage',
+  'count',
+  'cash',
+  'badDebt',
+] as const;
 export type LossKind = (typeof LOSS_KINDS)[number];
 
 /** Value that left the bakery without being sold. A negative `amount` is value recovered. */
@@ -22,7 +33,7 @@ export interface Loss {
   id: string;
   kind: LossKind;
   amount: Money;
-  outletId: string;
+  outletId: string | null;
   itemId: string | null;
   refId: string;
   /** Who held the stock or cash. */
@@ -87,7 +98,7 @@ const isVisible = allowPermission('readFinance');
 const expense: TableDefinition<Expense> = {
   isAppendOnly: true,
   retention: { type: 'recent', field: 'date', days: 62, maxRows: 300 },
-  isVisible,
+  isVisible: (viewer, row) => (row.shiftId ? isOwnOrSupervised(viewer, row) : isVisible(viewer)),
 };
 
 const loss: TableDefinition<Loss> = {

@@ -32,9 +32,9 @@ function addToTotal<Kind extends TotalKind>(
 }
 
 function getDayAndOutlet(
-  row: { createdAt: Instant; outletId: string },
+  row: { createdAt: Instant; outletId: string | null },
   timeZone: string
-): { day: Day; outletId: string } {
+): { day: Day; outletId: string | null } {
   return { day: getLocalDay(row.createdAt, timeZone), outletId: row.outletId };
 }
 
@@ -44,8 +44,19 @@ const ACCUMULATORS: {
   sale(books, sale, timeZone) {
     const dimensions = getDayAndOutlet(sale, timeZone);
     const hour = getLocalHour(sale.createdAt, timeZone);
-    addToTotal(books, 'dailyTotal', dimensions, { sales: sale.total });
-    addToTotal(books, 'hourlyTotal', { ...dimensions, hour }, { count: 1, revenue: sale.total });
+    const isReturn = sale.mode === 'return';
+    addToTotal(
+      books,
+      'dailyTotal',
+      dimensions,
+      isReturn ? { returns: -sale.total } : { sales: sale.total }
+    );
+    addToTotal(
+      books,
+      'hourlyTotal',
+      { ...dimensions, hour },
+      { count: isReturn ? 0 : 1, revenue: sale.total }
+    );
   },
 
   saleLine(books, line, timeZone) {
@@ -57,7 +68,12 @@ const ACCUMULATORS: {
   },
 
   payment(books, payment, timeZone) {
-    const increments = { [payment.method]: payment.amount, cashIn: payment.amount };
+    const { method, amount, purpose } = payment;
+    // The payment mix covers sales and returns. Cash in covers all money, whatever it was for.
+    const increments = {
+      [method]: purpose === 'sale' ? amount : 0,
+      cashIn: method === 'credit' ? 0 : amount,
+    };
     addToTotal(books, 'dailyTotal', getDayAndOutlet(payment, timeZone), increments);
   },
 

@@ -9,7 +9,15 @@ import { Refusal, type RefusalReason } from './refusal';
 /** The closed list of refusals that an override waives. */
 export type OverridableReason = Extract<
   RefusalReason,
-  { code: 'insufficient_stock' | 'price_mismatch' | 'cancel_needs_manager' }
+  {
+    code:
+      | 'insufficient_stock'
+      | 'price_mismatch'
+      | 'cancel_needs_manager'
+      | 'over_credit_limit'
+      | 'discount_over_limit'
+      | 'return_needs_manager';
+  }
 >;
 
 /** A Manager's authority to break the rules that allow it. */

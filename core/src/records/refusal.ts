@@ -44,6 +44,17 @@ export interface RefusalDetails {
   already_reversed: { movementId: string };
   recipe_inactive: { recipeId: string };
   cancel_needs_manager: { runId: string; stage: Exclude<RunStage, 'cancelled'> };
+  customer_required: { mode: string };
+  over_credit_limit: { customerId: string; creditLeft: Money; excess: Money };
+  exceeds_balance: { balance: Money; excess: Money };
+  discount_exceeds_total: { discount: Money; subtotal: Money };
+  discount_over_limit: { discount: Money; maxPercent: number };
+  over_return: { itemId: string; returnableUnits: number };
+  return_needs_manager: { refund: Money };
+  shift_already_open: { shiftId: string };
+  already_closed: { id: string };
+  not_closed: { id: string };
+  payment_not_reversible: { paymentId: string };
 }
 
 export type RefusalCode = keyof RefusalDetails;
@@ -86,6 +97,17 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   already_reversed: 'The movement already has a reversal',
   recipe_inactive: 'The recipe is deactivated',
   cancel_needs_manager: 'Only a Manager can cancel a run after Mixing',
+  customer_required: 'Wholesale and credit need a customerId',
+  over_credit_limit: "The credit exceeds what is left of the customer's limit",
+  exceeds_balance: 'The amount exceeds the outstanding balance',
+  discount_exceeds_total: 'The discount exceeds the value of the lines',
+  discount_over_limit: "The discount exceeds the bakery's maxDiscountPercent",
+  over_return: 'The returns would exceed the units sold',
+  return_needs_manager: 'A return without a saleId needs a Manager',
+  shift_already_open: 'The member already has an open shift at the outlet',
+  already_closed: 'The shift or trip is already closed',
+  not_closed: 'The shift or trip is still open',
+  payment_not_reversible: 'Only a transfer or card payment can be reversed, and only once',
 };
 
 /** Describes a refusal for API clients. The app words it for people from the code and details. */

@@ -2,6 +2,16 @@
 import type { z } from 'zod';
 
 import { readAlerts } from '../alerts/readAlerts';
+import { closeShift } from '../cash/closeShift';
+import { confirmPayments } from '../cash/confirmPayments';
+import { correctShift } from '../cash/correctShift';
+import { handOverCash } from '../cash/handOverCash';
+import { openShift } from '../cash/openShift';
+import { reverseUnreceivedPayment } from '../cash/reverseUnreceivedPayment';
+import { payRefundDue } from '../customers/payRefundDue';
+import { recordRepayment } from '../customers/recordRepayment';
+import { saveCustomer } from '../customers/saveCustomer';
+import { writeOffDebt } from '../customers/writeOffDebt';
 import { addExpense } from '../finance/addExpense';
 import { setItemPhoto } from '../photos/setItemPhoto';
 import { setPrices } from '../prices/setPrices';
@@ -17,6 +27,7 @@ import { acceptRejection } from '../review/acceptRejection';
 import { dismissRejection } from '../review/dismissRejection';
 import { settleFlags } from '../review/settleFlags';
 import { makeSale } from '../sales/makeSale';
+import { returnSale } from '../sales/returnSale';
 import { adjustStock } from '../stock/adjustStock';
 import { countStock } from '../stock/countStock';
 import { decideAdjustments } from '../stock/decideAdjustments';
@@ -61,6 +72,17 @@ export const RECORD_DEFINITIONS = {
   'run.correct': correctRun,
   'run.bake': bakeRun,
   'sale.make': makeSale,
+  'sale.return': returnSale,
+  'customer.save': saveCustomer,
+  'customer.pay': recordRepayment,
+  'customer.refund': payRefundDue,
+  'customer.writeOff': writeOffDebt,
+  'shift.open': openShift,
+  'shift.handOver': handOverCash,
+  'shift.close': closeShift,
+  'shift.correct': correctShift,
+  'payment.confirm': confirmPayments,
+  'payment.reverse': reverseUnreceivedPayment,
   'expense.add': addExpense,
   'alert.read': readAlerts,
 };

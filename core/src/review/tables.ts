@@ -15,6 +15,13 @@ export type FlagReason =
   | { code: 'reversal'; movementType: MovementType; itemId: string; qty: Quantity }
   | { code: 'run_cancelled'; runId: string; stage: RunStage; reason: string }
   | { code: 'conflicting_cancel'; runId: string; reason: string }
+  | { code: 'over_credit_limit'; customerId: string; excess: Money }
+  | { code: 'refund_due'; customerId: string; amount: Money }
+  | { code: 'discount_over_limit'; discount: Money; maxPercent: number }
+  | { code: 'over_return'; itemId: string; excessUnits: number }
+  | { code: 'after_close'; shiftId: string }
+  | { code: 'cash_handed_over'; amount: Money; takenBy: string }
+  | { code: 'conflicting_cash_count'; shiftId: string; countedCash: Money }
   | { code: 'oversold'; itemId: string; outletId: string; qty: Quantity }
   | { code: 'unlisted_price'; itemId: string; unitPrice: Money }
   | { code: 'conflicting_pack'; runId: string; outputs: { itemId: string; units: number }[] };
@@ -50,7 +57,14 @@ export interface Rejection extends ReviewRow {
 }
 
 export type VersionedField =
-  'retailPrice' | 'wholesalePrice' | 'factor' | 'role' | 'outletId' | 'active' | 'name';
+  | 'retailPrice'
+  | 'wholesalePrice'
+  | 'factor'
+  | 'creditLimit'
+  | 'role'
+  | 'outletId'
+  | 'active'
+  | 'name';
 export type FieldValue = number | string | boolean | null;
 
 /** One dated value of a field. The versions of a field are also its change log. */

@@ -9,6 +9,7 @@ export interface PricedLine {
 export interface PaymentPart {
   method: PaymentMethod;
   amount: Money;
+  reference?: string | null;
 }
 
 export function calculateLineAmount({ units, unitPrice }: PricedLine): Money {

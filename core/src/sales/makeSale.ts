@@ -1,92 +1,93 @@
 import { z } from 'zod';
 
 import { requireRow } from '../books/books';
-import { deriveRowId } from '../ids';
-import { LIMITS } from '../limits';
+import { getLaterInstant } from '../calendar';
+import { checkCreditLimit } from '../customers/credit';
+import type { Customer } from '../customers/tables';
+import { toMoney, ZERO_MONEY } from '../money';
 import { convertUnitsToQuantity } from '../quantity';
-import { defineRecord, requireOutlet } from '../records/recordDefinition';
+import { defineRecord, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import {
   createLinesSchema,
-  createListSchema,
-  createTextSchema,
   idSchema,
   moneySchema,
+  positiveMoneySchema,
   positiveUnitsSchema,
+  reasonSchema,
 } from '../schemas';
 import { getCostAt } from '../stock/costs';
 import { withdrawStock } from '../stock/withdrawals';
 import { calculateValue } from '../unitCost';
-import { calculateChange, calculateLineAmount, calculateSaleTotal, sumPayments } from './amounts';
+import { calculateChange, calculateSaleTotal, sumPayments } from './amounts';
+import { buildDiscountedLines, checkDiscount } from './discounts';
+import { checkPaymentsTotal, paymentPartsSchema } from './payments';
+import { postSale, saleHeaderSchema } from './postSale';
 import { checkSalePrice } from './priceCheck';
-import { PAYMENT_METHODS } from './tables';
+import { requireTill } from './till';
 
-const lineSchema = z.object({
-  itemId: idSchema,
-  units: positiveUnitsSchema,
-  unitPrice: moneySchema,
+const schema = saleHeaderSchema.extend({
+  mode: z.enum(['retail', 'wholesale']),
+  lines: createLinesSchema(
+    z.object({ itemId: idSchema, units: positiveUnitsSchema, unitPrice: moneySchema })
+  ),
+  discount: z
+    .object({ amount: positiveMoneySchema, reason: reasonSchema })
+    .nullable()
+    .default(null),
+  payments: paymentPartsSchema,
+  cashTendered: moneySchema.nullable().default(null),
 });
 
-const paymentSchema = z.object({
-  method: z.enum(PAYMENT_METHODS).exclude(['credit']),
-  amount: moneySchema,
-});
+function countPurchase({ books, at }: RuleContext, customer: Customer): void {
+  books.putRow('customer', {
+    ...customer,
+    purchaseCount: customer.purchaseCount + 1,
+    firstPurchaseAt: customer.firstPurchaseAt ?? at,
+    lastPurchaseAt: getLaterInstant(customer.lastPurchaseAt ?? at, at),
+  });
+}
 
 export const makeSale = defineRecord({
   permission: 'sellAtCounter',
-  schema: z.object({
-    outletId: idSchema,
-    mode: z.literal('retail'),
-    lines: createLinesSchema(lineSchema),
-    payments: createListSchema(paymentSchema, 0, LIMITS.paymentsPerSale),
-    receiptNumber: createTextSchema(LIMITS.receiptNumberLength).nullable().default(null),
-    cashTendered: moneySchema.nullable().default(null),
-  }),
+  schema,
 
-  checkAndMove(context, { outletId, mode, lines, payments, receiptNumber, cashTendered }) {
-    const { books, recordId: saleId, at: createdAt } = context;
-    requireOutlet(context, outletId);
-    const total = calculateSaleTotal(lines);
-    const paid = sumPayments(payments);
-    if (paid !== total) throw new Refusal('payments_mismatch', { total, paid });
+  checkAndMove(context, sale) {
+    const { outletId, mode, customerId, lines, discount, payments, receiptNumber, cashTendered } =
+      sale;
+    const till = requireTill(context, sale);
+    const subtotal = calculateSaleTotal(lines);
+    const discountAmount = discount?.amount ?? ZERO_MONEY;
+    checkDiscount(context, discountAmount, subtotal);
+    checkPaymentsTotal(payments, toMoney(subtotal - discountAmount));
     if (cashTendered !== null && calculateChange(cashTendered, payments) < 0) {
       throw new Refusal('tender_too_low', { cashTendered, cashDue: sumPayments(payments, 'cash') });
     }
+    if (customerId) {
+      const customer = requireRow(context.books, 'customer', customerId);
+      checkCreditLimit(context, customer, sumPayments(payments, 'credit'));
+      countPurchase(context, customer);
+    }
 
-    books.putRow('sale', {
-      id: saleId,
-      outletId,
+    postSale(context, till, {
       mode,
-      customerId: null,
-      tripId: null,
-      total,
+      customerId,
       receiptNumber,
       cashTendered,
-      userId: context.author.userId,
-      deviceId: context.deviceId,
-      createdAt,
+      discount,
+      lines: buildDiscountedLines(lines, discountAmount),
+      payments,
     });
-    lines.forEach((line, ordinal) => {
-      const item = requireRow(books, 'item', line.itemId);
-      const qty = convertUnitsToQuantity(line.units);
-      checkSalePrice(context, item, line.unitPrice);
-      withdrawStock(context, { key: String(ordinal), item, outletId, qty, type: 'sale' });
-      books.putRow('saleLine', {
-        id: deriveRowId(saleId, `line:${ordinal}`),
-        saleId,
+    lines.forEach(({ itemId, units, unitPrice }, index) => {
+      const item = requireRow(context.books, 'item', itemId);
+      checkSalePrice(context, item, unitPrice, sale);
+      withdrawStock(context, {
+        key: String(index),
+        item,
         outletId,
-        itemId: item.id,
-        qty,
-        unitPrice: line.unitPrice,
-        amount: calculateLineAmount(line),
-        ordinal,
-        createdAt,
+        qty: convertUnitsToQuantity(units),
+        type: 'sale',
       });
-    });
-    payments.forEach((payment, index) => {
-      if (payment.amount === 0) return;
-      const id = deriveRowId(saleId, `payment:${index}`);
-      books.putRow('payment', { id, saleId, outletId, customerId: null, ...payment, createdAt });
     });
   },
 

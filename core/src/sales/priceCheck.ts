@@ -4,26 +4,49 @@ import type { RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { listFieldVersions } from '../review/fieldVersions';
 import { flagRecord } from '../review/flagRecord';
-import { isProduct, type Item } from '../stock/tables';
+import { isProduct, type Item, type PRICE_FIELDS } from '../stock/tables';
+import type { Sale } from './tables';
+
+type PriceField = (typeof PRICE_FIELDS)[number];
+
+/** Lists the prices that a sale may charge. Without a wholesale price, the retail price applies. */
+function listPriceFields(
+  item: Item,
+  { mode }: Pick<Sale, 'mode' | 'customerId'>
+): [PriceField, ...PriceField[]] {
+  if (!item.wholesalePrice) return ['retailPrice'];
+  return mode === 'wholesale' ? ['wholesalePrice'] : ['retailPrice'];
+}
 
 /**
  * Checks that `item` is for sale at `unitPrice`. A late or overridden sale keeps the price that
  * was charged, and is flagged if the item never had that price.
  */
-export function checkSalePrice(context: RuleContext, item: Item, unitPrice: Money): void {
+export function checkSalePrice(
+  context: RuleContext,
+  item: Item,
+  unitPrice: Money,
+  sale: Pick<Sale, 'mode' | 'customerId'>
+): void {
   const itemId = item.id;
   if (!isProduct(item)) throw new Refusal('not_a_product', { itemId });
   if (item.archived && !context.isLate('item', itemId)) {
     throw new Refusal('item_archived', { itemId });
   }
 
-  const listedPrice = item.retailPrice ?? null;
-  if (unitPrice === listedPrice) return;
+  const priceFields = listPriceFields(item, sale);
+  if (priceFields.some((field) => item[field] === unitPrice)) return;
   if (!context.isLate('item', itemId)) {
-    const details = { itemId, unitPrice, listedPrice };
-    refuseUnlessOverridden(context.override, { code: 'price_mismatch', ...details });
+    refuseUnlessOverridden(context.override, {
+      code: 'price_mismatch',
+      itemId,
+      unitPrice,
+      listedPrice: item[priceFields[0]] ?? null,
+    });
   }
-  const pastPrices = listFieldVersions(context.books, itemId, 'retailPrice');
+  const pastPrices = priceFields.flatMap((field) =>
+    listFieldVersions(context.books, itemId, field)
+  );
   if (!pastPrices.some((version) => version.value === unitPrice)) {
     flagRecord(context, { code: 'unlisted_price', itemId, unitPrice }, itemId);
   }

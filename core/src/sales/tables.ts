@@ -1,4 +1,4 @@
-import { restrictFields, type TableDefinition } from '../books/tableDefinition';
+import { allowPermission, restrictFields, type TableDefinition } from '../books/tableDefinition';
 import type { Instant } from '../calendar';
 import type { Money } from '../money';
 import { canAccessOutlet, hasPermission } from '../permissions';
@@ -8,26 +8,32 @@ import type { UnitCost } from '../unitCost';
 
 export type SaleMode = 'retail' | 'wholesale' | 'return' | 'van';
 
-export const PAYMENT_METHODS = ['cash', 'transfer', 'card', 'credit'] as const;
+/** The methods by which money changes hands. */
+export const MONEY_METHODS = ['cash', 'transfer', 'card'] as const;
+export const PAYMENT_METHODS = [...MONEY_METHODS, 'credit'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 /** Lines and payments repeat these fields of their sale, so each row can be filtered alone. */
 interface TillRow {
   id: string;
   outletId: string;
+  customerId: string | null;
+  userId: string;
   createdAt: Instant;
 }
 
 /** Its `id` is that of the record that made it. */
 export interface Sale extends TillRow {
   mode: SaleMode;
-  customerId: string | null;
   tripId: string | null;
+  /** The sale that a return belongs to. */
+  originalSaleId: string | null;
+  /** After the discount. Negative for a return. */
   total: Money;
+  discount: { amount: Money; reason: string } | null;
   receiptNumber: string | null;
   /** Cash handed over, for the receipt. Change is never part of a payment. */
   cashTendered: Money | null;
-  userId: string;
   deviceId: string;
 }
 
@@ -46,13 +52,26 @@ export interface SaleLine extends TillRow {
 
 export interface Payment extends TillRow {
   saleId: string | null;
-  customerId: string | null;
+  purpose: 'sale' | 'repayment' | 'unreceived';
   method: PaymentMethod;
+  /** Negative when money goes back. */
   amount: Money;
+  reference: string | null;
 }
 
-function isTillRowVisible(viewer: Member, row: TillRow): boolean {
-  return hasPermission(viewer, 'sell') && canAccessOutlet(viewer, row.outletId);
+/**
+ * Marks a sale, by `id`, that has returns. Sales never change, so this is the row whose revision
+ * tells whether another device returned part of the sale first.
+ */
+export interface ReturnedSale {
+  id: string;
+  lastReturnAt: Instant;
+}
+
+/** A customer's sales reach every seller, so that any of them can take goods back offline. */
+export function isTillRowVisible(viewer: Member, row: TillRow): boolean {
+  if (row.customerId !== null || row.userId === viewer.userId) return hasPermission(viewer, 'sell');
+  return hasPermission(viewer, 'sellAtCounter') && canAccessOutlet(viewer, row.outletId);
 }
 
 const sale: TableDefinition<Sale> = {
@@ -74,4 +93,10 @@ const payment: TableDefinition<Payment> = {
   isVisible: isTillRowVisible,
 };
 
-export const salesTables = { sale, saleLine, payment };
+const returnedSale: TableDefinition<ReturnedSale> = {
+  isAppendOnly: false,
+  retention: { type: 'recent', field: 'lastReturnAt', days: 1, maxRows: 100 },
+  isVisible: allowPermission('supervise'),
+};
+
+export const salesTables = { sale, saleLine, payment, returnedSale };

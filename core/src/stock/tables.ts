@@ -84,7 +84,7 @@ export type MovementType = (typeof MOVEMENT_TYPES)[number];
 
 /** Separates movements of one type that the books treat differently. */
 export type MovementCause =
-  'opening' | 'shortfall' | 'count' | 'count_correction' | 'cancelled_run';
+  'opening' | 'shortfall' | 'count' | 'count_correction' | 'cancelled_run' | 'stale';
 
 export interface Movement {
   id: string;

@@ -1,6 +1,6 @@
 import { allowEveryone, restrictFields, type TableDefinition } from '../books/tableDefinition';
 import { DEFAULT_TIME_ZONE, type Instant } from '../calendar';
-import type { Currency } from '../money';
+import { ZERO_MONEY, type Currency, type Money } from '../money';
 import { hasPermission, type Access } from '../permissions';
 
 export interface Bakery {
@@ -12,6 +12,10 @@ export interface Bakery {
   timeZone: string;
   /** A margin under this percentage raises an alert. */
   minMarginPercent?: number;
+  /** A discount above this percentage needs an override. */
+  maxDiscountPercent?: number;
+  /** The limit of a customer whom a cashier or driver adds. */
+  defaultCreditLimit?: Money;
   createdAt: Instant;
 }
 
@@ -21,6 +25,8 @@ export const DEFAULT_BAKERY_SETTINGS = {
   currency: 'NGN',
   timeZone: DEFAULT_TIME_ZONE,
   minMarginPercent: 15,
+  maxDiscountPercent: 0,
+  defaultCreditLimit: ZERO_MONEY,
 } satisfies Required<Omit<Bakery, 'id' | 'name' | 'createdAt'>>;
 
 export const OUTLET_KINDS = ['store', 'shop', 'van'] as const;
@@ -45,7 +51,10 @@ const bakery: TableDefinition<Bakery> = {
   isAppendOnly: false,
   retention: { type: 'all' },
   isVisible: allowEveryone,
-  getHiddenFields: restrictFields('readFinance', ['minMarginPercent']),
+  getHiddenFields: (viewer) => [
+    ...restrictFields('readFinance', ['minMarginPercent'])(viewer),
+    ...restrictFields('sell', ['maxDiscountPercent', 'defaultCreditLimit'])(viewer),
+  ],
 };
 
 const outlet: TableDefinition<Outlet> = {

@@ -5,7 +5,7 @@ import { omitUndefined } from '../collections';
 import { LIMITS } from '../limits';
 import { CURRENCIES } from '../money';
 import { defineRecord } from '../records/recordDefinition';
-import { nameSchema, noteSchema, phoneSchema } from '../schemas';
+import { moneySchema, nameSchema, noteSchema, phoneSchema } from '../schemas';
 
 export const updateBakery = defineRecord({
   permission: 'manageBakery',
@@ -18,6 +18,8 @@ export const updateBakery = defineRecord({
       currency: z.enum(CURRENCIES),
       timeZone: nameSchema.refine(isValidTimeZone, 'Must be an IANA zone such as Africa/Lagos'),
       minMarginPercent: z.int().min(0).max(LIMITS.marginPercent),
+      maxDiscountPercent: z.int().min(0).max(100),
+      defaultCreditLimit: moneySchema,
     })
     .partial(),
 

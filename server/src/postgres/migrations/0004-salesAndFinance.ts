@@ -6,6 +6,8 @@ CREATE TABLE sale (
   mode text NOT NULL CHECK (mode IN ('retail', 'wholesale', 'return', 'van')),
   customer_id uuid,
   trip_id uuid,
+  original_sale_id uuid,
+  discount jsonb,
   total bigint NOT NULL CHECK (total >= 0 OR mode = 'return'),
   receipt_number text,
   cash_tendered bigint CHECK (cash_tendered >= 0),
@@ -18,6 +20,7 @@ CREATE TABLE sale (
 -- The predicate keeps foreign key checks on the primary key. With stale statistics they would
 -- otherwise use this index and scan all of a bakery's sales for each new line.
 CREATE INDEX ON sale (bakery_id, created_at, id) WHERE created_at IS NOT NULL;
+CREATE INDEX ON sale (original_sale_id) WHERE original_sale_id IS NOT NULL;
 CALL make_append_only('sale');
 
 CREATE TABLE sale_line (
@@ -25,6 +28,8 @@ CREATE TABLE sale_line (
   id uuid NOT NULL,
   sale_id uuid NOT NULL,
   outlet_id uuid NOT NULL,
+  customer_id uuid,
+  user_id uuid NOT NULL,
   item_id uuid NOT NULL,
   qty bigint NOT NULL CHECK (qty <> 0),
   unit_price bigint NOT NULL CHECK (unit_price >= 0),
@@ -45,6 +50,9 @@ CREATE TABLE payment (
   sale_id uuid,
   customer_id uuid,
   outlet_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  purpose text NOT NULL,
+  reference text,
   method text NOT NULL CHECK (method IN ('cash', 'transfer', 'card', 'credit')),
   amount bigint NOT NULL CHECK (amount <> 0),
   created_at timestamptz NOT NULL,
@@ -61,6 +69,7 @@ CREATE TABLE expense (
   amount bigint NOT NULL CHECK (amount <> 0),
   date date NOT NULL,
   note text,
+  shift_id uuid,
   outlet_id uuid,
   user_id uuid NOT NULL,
   created_at timestamptz NOT NULL,
@@ -73,9 +82,9 @@ CALL make_append_only('expense');
 CREATE TABLE loss (
   bakery_id uuid NOT NULL,
   id uuid NOT NULL,
-  kind text NOT NULL CHECK (kind IN ('yield', 'waste', 'issued', 'shortage', 'count', 'cash')),
+  kind text NOT NULL CHECK (kind IN ('yield', 'waste', 'issued', 'shortage', 'count', 'cash', 'badDebt')),
   amount bigint NOT NULL CHECK (amount <> 0),
-  outlet_id uuid NOT NULL,
+  outlet_id uuid,
   item_id uuid,
   ref_id uuid NOT NULL,
   user_id uuid NOT NULL,
@@ -107,6 +116,7 @@ CREATE TABLE daily_total (
   shortage_loss bigint NOT NULL,
   count_loss bigint NOT NULL,
   cash_loss bigint NOT NULL,
+  bad_debt_loss bigint NOT NULL,
   revision jsonb NOT NULL,
   PRIMARY KEY (bakery_id, id)
 );

@@ -5,7 +5,8 @@ import { recipesAndProduction } from './0003-recipesAndProduction';
 import { salesAndFinance } from './0004-salesAndFinance';
 import { review } from './0005-review';
 import { approvals } from './0006-approvals';
-import { photos } from './0009-photos';
+import { photos } from './0007-photos';
+import { customersAndCash } from './0008-customersAndCash';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accountsAndSync': accountsAndSync,
@@ -14,5 +15,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0004-salesAndFinance': salesAndFinance,
   '0005-review': review,
   '0006-approvals': approvals,
-  '0009-photos': photos,
+  '0007-photos': photos,
+  '0008-customersAndCash': customersAndCash,
 };

@@ -1,0 +1,64 @@
+import { allowPermission, type TableDefinition } from '../books/tableDefinition';
+import type { Day, Instant } from '../calendar';
+import type { Money } from '../money';
+import type { PaymentMethod } from '../sales/tables';
+
+export interface Debt {
+  day: Day;
+  amount: Money;
+}
+
+export interface Customer {
+  id: string;
+  name: string;
+  phone: string | null;
+  /** Null means no limit. */
+  creditLimit: Money | null;
+  /** The sum of the customer's ledger entries. Never negative. */
+  balance: Money;
+  /** `balance` by the day it arose, oldest first. Payments clear the oldest. */
+  debts: Debt[];
+  openingBalance: Money;
+  /** What the bakery owes back, after a late payment or return that exceeded the balance. */
+  refundDue: Money;
+  purchaseCount: number;
+  firstPurchaseAt: Instant | null;
+  lastPurchaseAt: Instant | null;
+}
+
+export type CustomerEntryKind =
+  'opening' | 'sale' | 'return' | 'payment' | 'refund' | 'write_off' | 'unreceived';
+
+export interface CustomerEntry {
+  id: string;
+  customerId: string;
+  kind: CustomerEntryKind;
+  /** The whole sale, return or payment, as a positive amount. */
+  total: Money;
+  /** The change in the balance. It is zero for a sale that was paid at once. */
+  amount: Money;
+  balanceAfter: Money;
+  method: PaymentMethod | null;
+  note: string | null;
+  /** The record that made the entry, which for a sale or return is the sale. */
+  refId: string;
+  outletId: string | null;
+  userId: string;
+  createdAt: Instant;
+  /** Posting order. */
+  sequence: number;
+}
+
+const customer: TableDefinition<Customer> = {
+  isAppendOnly: false,
+  retention: { type: 'all' },
+  isVisible: allowPermission('sell'),
+};
+
+const customerEntry: TableDefinition<CustomerEntry> = {
+  isAppendOnly: true,
+  retention: { type: 'recent', field: 'createdAt', days: 62, maxRows: 400 },
+  isVisible: allowPermission('sell'),
+};
+
+export const customerTables = { customer, customerEntry };

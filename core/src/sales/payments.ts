@@ -1,0 +1,67 @@
+// Posting payments, which also keeps the shift's totals.
+import { z } from 'zod';
+
+import { addToTally } from '../cash/shifts';
+import { deriveRowId } from '../ids';
+import { LIMITS } from '../limits';
+import { toMoney, type Money } from '../money';
+import type { RuleContext } from '../records/recordDefinition';
+import { Refusal } from '../records/refusal';
+import { createListSchema, moneySchema, nameSchema } from '../schemas';
+import { sumPayments, type PaymentPart } from './amounts';
+import { PAYMENT_METHODS, type Payment } from './tables';
+
+export const referenceSchema = nameSchema.nullish();
+
+export const paymentPartsSchema = createListSchema(
+  z.object({ method: z.enum(PAYMENT_METHODS), amount: moneySchema, reference: referenceSchema }),
+  0,
+  LIMITS.paymentsPerSale
+);
+
+type PaymentOrigin = Pick<Payment, 'outletId' | 'purpose'> &
+  Partial<Pick<Payment, 'saleId' | 'customerId'> & { shiftId: string | null }>;
+
+export function checkPaymentsTotal(parts: readonly PaymentPart[], total: Money): void {
+  const paid = sumPayments(parts);
+  if (paid !== total) throw new Refusal('payments_mismatch', { total, paid });
+}
+
+export function negatePayments(parts: readonly PaymentPart[]): PaymentPart[] {
+  return parts.map((part) => ({ ...part, amount: toMoney(-part.amount) }));
+}
+
+function addPaymentToTally(
+  context: RuleContext,
+  shiftId: string,
+  { method, amount, purpose }: Payment
+): void {
+  if (method !== 'cash') addToTally(context, shiftId, method, amount);
+  else if (amount < 0) addToTally(context, shiftId, 'cashRefunds', -amount);
+  else addToTally(context, shiftId, purpose === 'sale' ? 'cashSales' : 'cashRepayments', amount);
+}
+
+export function postPayments(
+  context: RuleContext,
+  parts: readonly PaymentPart[],
+  origin: PaymentOrigin
+): void {
+  const { outletId, purpose, saleId = null, customerId = null, shiftId } = origin;
+  parts.forEach(({ method, amount, reference = null }, index) => {
+    if (amount === 0) return;
+    const payment: Payment = {
+      id: deriveRowId(context.recordId, `payment:${purpose}:${index}`),
+      saleId,
+      outletId,
+      customerId,
+      purpose,
+      method,
+      amount,
+      reference,
+      userId: context.author.userId,
+      createdAt: context.at,
+    };
+    context.books.putRow('payment', payment);
+    if (shiftId) addPaymentToTally(context, shiftId, payment);
+  });
+}

@@ -1,0 +1,79 @@
+// Writes the rows that a sale and a return have in common.
+import type { Books } from '../books/books';
+import { sortBy } from '../collections';
+import { postCustomerEntry } from '../customers/ledger';
+import { deriveRowId } from '../ids';
+import { LIMITS } from '../limits';
+import { sumMoney, toMoney } from '../money';
+import type { RuleContext } from '../records/recordDefinition';
+import { Refusal } from '../records/refusal';
+import { createTextSchema, idSchema } from '../schemas';
+import { sumPayments, type PaymentPart } from './amounts';
+import { postPayments } from './payments';
+import type { Sale, SaleLine } from './tables';
+import { tillSchema, type Till } from './till';
+
+export const saleHeaderSchema = tillSchema.extend({
+  customerId: idSchema.nullable().default(null),
+  receiptNumber: createTextSchema(LIMITS.receiptNumberLength).nullable().default(null),
+});
+
+export type NewSaleLine = Pick<SaleLine, 'itemId' | 'qty' | 'unitPrice' | 'amount'>;
+
+interface NewSale
+  extends
+    Pick<Sale, 'mode' | 'customerId' | 'receiptNumber'>,
+    Partial<Pick<Sale, 'cashTendered' | 'discount' | 'originalSaleId'>> {
+  lines: NewSaleLine[];
+  payments: PaymentPart[];
+}
+
+export function listSaleLines(books: Books, saleId: string): SaleLine[] {
+  return sortBy(books.findRows('saleLine', 'saleId', saleId), (line) => line.ordinal);
+}
+
+export function postSale(
+  context: RuleContext,
+  till: Till,
+  { lines, payments, ...header }: NewSale
+): void {
+  const { books, recordId: saleId } = context;
+  const { outletId, tripId } = till;
+  const { customerId, mode, receiptNumber } = header;
+  const total = sumMoney(lines, (line) => line.amount);
+  const credit = sumPayments(payments, 'credit');
+  if (!customerId && (credit !== 0 || mode === 'wholesale'))
+    throw new Refusal('customer_required', { mode });
+
+  const common = { outletId, customerId, userId: context.author.userId, createdAt: context.at };
+  const defaults = { cashTendered: null, discount: null, originalSaleId: null };
+  books.putRow('sale', {
+    id: saleId,
+    ...common,
+    ...defaults,
+    ...header,
+    tripId,
+    total,
+    deviceId: context.deviceId,
+  });
+  lines.forEach((line, ordinal) => {
+    books.putRow('saleLine', {
+      id: deriveRowId(saleId, `line:${ordinal}`),
+      saleId,
+      ...common,
+      ...line,
+      ordinal,
+    });
+  });
+  postPayments(context, payments, { ...till, purpose: 'sale', saleId, customerId });
+  if (customerId) {
+    postCustomerEntry(context, {
+      customerId,
+      kind: mode === 'return' ? 'return' : 'sale',
+      total: toMoney(Math.abs(total)),
+      amount: credit,
+      note: receiptNumber,
+      outletId,
+    });
+  }
+}
