@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PHOTO_SOURCES, pickPhoto, type PhotoFailure, type PhotoSource } from '@/device/photos';
 import { ItemPicture, type ItemPictureProps } from '@/features/shared/ItemPicture';
-import { Button, Column, Field, IconButton, Row, type IconName } from '@/ui';
+import { Button, Column, Field, IconButton, Notice, Row, type IconName } from '@/ui';
 
 import type { PhotoEdit } from './savePhotoEdit';
 
@@ -36,7 +36,9 @@ export function PhotoField({ item, value, onChange }: PhotoFieldProps): ReactEle
   }
 
   return (
-    <Field label={t('photos.label')} error={failure && t(`photos.failures.${failure}`)}>
+    <Field label={t('photos.label')}>
+      {/* Above the buttons: this field ends its form, so text below them is out of view. */}
+      {failure && <Notice status="error" message={t(`photos.failures.${failure}`)} />}
       <Row>
         <ItemPicture item={item} size={PREVIEW_SIZE} preview={value} />
         <Column flex={1} gap="xs">

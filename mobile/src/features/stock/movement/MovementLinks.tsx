@@ -1,16 +1,15 @@
 // Links from a movement to its run or sale, and between a movement and its reversal.
-import type { Books } from '@loafbook/core/books/books';
 import type { Movement } from '@loafbook/core/stock/tables';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBooks } from '@/state/books';
+import { canOpenRoute } from '@/features/navigation/modules';
+import { useMember } from '@/state/books';
 import { ListCard, ListRow } from '@/ui';
 
-/** A device holds only the runs and sales that its member may open. */
-function hasRow(books: Books, kind: 'productionRun' | 'sale', id: string): boolean {
-  return books.getRow(kind, id) !== undefined;
+function isRunMovement({ type, cause }: Movement): boolean {
+  return type === 'production_use' || type === 'production_output' || cause === 'cancelled_run';
 }
 
 interface MovementLinksProps {
@@ -20,9 +19,10 @@ interface MovementLinksProps {
 
 export function MovementLinks({ movement, reversalId }: MovementLinksProps): ReactElement | null {
   const { t } = useTranslation();
-  const { refId, reversesId } = movement;
-  const hasRun = useBooks(hasRow, 'productionRun', refId);
-  const hasSale = useBooks(hasRow, 'sale', refId);
+  const { role } = useMember();
+  const { type, refId, reversesId } = movement;
+  const hasRun = isRunMovement(movement) && canOpenRoute(role, 'bake');
+  const hasSale = type === 'sale' && canOpenRoute(role, 'till');
   const counterpartId = reversesId ?? reversalId;
   if (!hasRun && !hasSale && !counterpartId) return null;
   return (
