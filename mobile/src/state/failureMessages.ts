@@ -82,6 +82,32 @@ export function getRefusalMessage(reason: SubmitFailure, books: Books, currency:
         difference: formatDifference(reason.cashDue, reason.cashTendered),
         cashDue: formatMoney(reason.cashDue, currency),
       });
+    case 'over_credit_limit':
+      return t('refusals.over_credit_limit', {
+        excess: formatMoney(reason.excess, currency),
+        creditLeft: formatMoney(reason.creditLeft, currency),
+      });
+    case 'exceeds_balance':
+      return t('refusals.exceeds_balance', {
+        excess: formatMoney(reason.excess, currency),
+        balance: formatMoney(reason.balance, currency),
+      });
+    case 'discount_exceeds_total':
+      return t('refusals.discount_exceeds_total', {
+        subtotal: formatMoney(reason.subtotal, currency),
+      });
+    case 'discount_over_limit':
+      return t('refusals.discount_over_limit', {
+        discount: formatMoney(reason.discount, currency),
+        maxPercent: reason.maxPercent,
+      });
+    case 'over_return':
+      return t(`refusals.over_return.${reason.returnableUnits > 0 ? 'some' : 'none'}`, {
+        item: getItemName(books, reason.itemId),
+        units: reason.returnableUnits,
+      });
+    case 'return_needs_manager':
+      return t('refusals.return_needs_manager', { refund: formatMoney(reason.refund, currency) });
     default: {
       // The key's type requires wording for every known code. A newer server may send another.
       const key = `refusals.${reason.code}` as const;

@@ -7,6 +7,7 @@ import type { OverridableReason } from '@loafbook/core/records/override';
 import { i18next } from '@/i18n';
 import { selectBakery } from '@/state/books';
 
+import { getRowName } from '../shared/names';
 import { getRunName } from '../sync/recordDetails/production';
 
 const { t } = i18next;
@@ -18,6 +19,7 @@ interface RefusalSummary {
 }
 
 function summarizeRefusal(books: Books, reason: OverridableReason): RefusalSummary {
+  const { currency } = selectBakery(books);
   switch (reason.code) {
     case 'insufficient_stock': {
       const { name, recipeUnit } = requireRow(books, 'item', reason.itemId);
@@ -36,9 +38,30 @@ function summarizeRefusal(books: Books, reason: OverridableReason): RefusalSumma
         figure: t(`production.stages.${reason.stage}.name`),
         detail: t('override.cancel_needs_manager.detail'),
       };
+    case 'over_credit_limit':
+      return {
+        title: t('override.over_credit_limit.title', {
+          name: getRowName(books, 'customer', reason.customerId),
+        }),
+        figure: formatMoney(reason.excess, currency),
+        detail: t('override.over_credit_limit.detail', {
+          creditLeft: formatMoney(reason.creditLeft, currency),
+        }),
+      };
+    case 'discount_over_limit':
+      return {
+        title: t('override.discount_over_limit.title'),
+        figure: formatMoney(reason.discount, currency),
+        detail: t('override.discount_over_limit.detail', { maxPercent: reason.maxPercent }),
+      };
+    case 'return_needs_manager':
+      return {
+        title: t('override.return_needs_manager.title'),
+        figure: formatMoney(reason.refund, currency),
+        detail: t('override.return_needs_manager.detail'),
+      };
     case 'price_mismatch': {
       const { name } = requireRow(books, 'item', reason.itemId);
-      const { currency } = selectBakery(books);
       return {
         title: t('override.price_mismatch.title', { name }),
         figure: formatMoney(reason.unitPrice, currency),

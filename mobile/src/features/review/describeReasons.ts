@@ -1,6 +1,6 @@
 // Words why a record is in Review, for the Manager who reads it.
 import type { Books } from '@loafbook/core/books/books';
-import { formatMoney } from '@loafbook/core/money';
+import { formatMoney, type Money } from '@loafbook/core/money';
 import { toQuantity } from '@loafbook/core/quantity';
 import type { ReviewEntry } from '@loafbook/core/review/entries';
 import type { FlagReason, Rejection } from '@loafbook/core/review/tables';
@@ -17,6 +17,10 @@ const { t } = i18next;
 
 type FlagReasons = { [Reason in FlagReason as Reason['code']]: Reason };
 type FlagCode = keyof FlagReasons;
+
+function formatAmount(books: Books, amount: Money): string {
+  return formatMoney(amount, selectBakery(books).currency);
+}
 
 function describeShortStock(
   { code, itemId, outletId, qty }: FlagReasons['shortfall' | 'oversold'],
@@ -48,13 +52,32 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
   unlisted_price: ({ itemId, unitPrice }, books) =>
     t('review.flags.unlisted_price', {
       item: getRowName(books, 'item', itemId),
-      price: formatMoney(unitPrice, selectBakery(books).currency),
+      price: formatAmount(books, unitPrice),
     }),
   run_cancelled: ({ stage, reason }) =>
     t(`review.flags.run_cancelled.${stage === 'mixing' ? 'returned' : 'wasted'}`, { reason }),
   conflicting_cancel: ({ reason }) => t('review.flags.conflicting_cancel', { reason }),
   conflicting_pack: ({ outputs }, books) =>
     t('review.flags.conflicting_pack', { counts: describeUnits(books, outputs) }),
+  over_credit_limit: ({ customerId, excess }, books) =>
+    t('review.flags.over_credit_limit', {
+      name: getRowName(books, 'customer', customerId),
+      excess: formatAmount(books, excess),
+    }),
+  refund_due: ({ customerId, amount }, books) =>
+    t('review.flags.refund_due', {
+      name: getRowName(books, 'customer', customerId),
+      amount: formatAmount(books, amount),
+    }),
+  discount_over_limit: ({ discount, maxPercent }, books) =>
+    t('review.flags.discount_over_limit', { discount: formatAmount(books, discount), maxPercent }),
+  over_return: ({ itemId, excessUnits: units }, books) =>
+    t('review.flags.over_return', { excess: describeUnits(books, [{ itemId, units }]) }),
+  after_close: () => t('review.flags.after_close'),
+  cash_handed_over: ({ amount, takenBy }, books) =>
+    t('review.flags.cash_handed_over', { amount: formatAmount(books, amount), takenBy }),
+  conflicting_cash_count: ({ countedCash }, books) =>
+    t('review.flags.conflicting_cash_count', { amount: formatAmount(books, countedCash) }),
 };
 
 function describeFlag<Code extends FlagCode>(

@@ -8,7 +8,7 @@ export function getUserName(books: Books, userId: string): string {
 
 export function getRowName(
   books: Books,
-  kind: 'item' | 'outlet' | 'recipe' | 'member',
+  kind: 'item' | 'outlet' | 'recipe' | 'member' | 'customer',
   id: string
 ): string {
   return books.getRow(kind, id)?.name ?? '';

@@ -7,6 +7,8 @@ import { isRecordType, RECORD_DEFINITIONS, type RecordType } from '@loafbook/cor
 import { i18next } from '@/i18n';
 
 import { alertDetails } from './recordDetails/alerts';
+import { cashDetails } from './recordDetails/cash';
+import { customerDetails } from './recordDetails/customers';
 import { financeDetails } from './recordDetails/finance';
 import { photoDetails } from './recordDetails/photos';
 import { productionDetails } from './recordDetails/production';
@@ -23,6 +25,8 @@ export interface RecordDescription extends RecordDetails {
 
 const DETAIL_BUILDERS: DetailBuilders = {
   ...alertDetails,
+  ...cashDetails,
+  ...customerDetails,
   ...financeDetails,
   ...photoDetails,
   ...productionDetails,

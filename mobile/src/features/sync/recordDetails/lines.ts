@@ -1,10 +1,11 @@
 // Lines that the records of several modules have.
 import type { Books } from '@loafbook/core/books/books';
 import { formatDecimal } from '@loafbook/core/decimal';
+import type { PaymentPart } from '@loafbook/core/sales/amounts';
 
 import { i18next } from '@/i18n';
 
-import { getRowName } from '../../shared/names';
+import { getRowName, joinDetails } from '../../shared/names';
 import type { RecordLine } from './types';
 
 /** "3 × Loaf, 2 × Bun". */
@@ -17,6 +18,19 @@ export function describeUnits(books: Books, lines: { itemId: string; units: numb
 export function createOutletLine(books: Books, outletId: string | null | undefined): RecordLine {
   const detail = outletId && getRowName(books, 'outlet', outletId);
   return { label: i18next.t('sync.fields.outlet'), detail };
+}
+
+export function createCustomerLine(books: Books, customerId: string | null): RecordLine {
+  const detail = customerId && getRowName(books, 'customer', customerId);
+  return { label: i18next.t('sync.fields.customer'), detail };
+}
+
+export function createPaymentLine(
+  field: 'payment' | 'refund',
+  { method, amount, reference }: PaymentPart
+): RecordLine {
+  const detail = joinDetails(i18next.t(`sales.methods.${method}`), reference);
+  return { label: i18next.t(`sync.fields.${field}`), detail, amount };
 }
 
 /** Drops the lines of optional fields that the record leaves out. */
