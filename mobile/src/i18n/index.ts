@@ -9,6 +9,7 @@ import account from './en/account.json';
 import alerts from './en/alerts.json';
 import auditLog from './en/auditLog.json';
 import common from './en/common.json';
+import customers from './en/customers.json';
 import dashboard from './en/dashboard.json';
 import dates from './en/dates.json';
 import finance from './en/finance.json';
@@ -39,6 +40,7 @@ const translation = {
   alerts,
   auditLog,
   common,
+  customers,
   dashboard,
   dates,
   finance,

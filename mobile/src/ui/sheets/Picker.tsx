@@ -19,6 +19,8 @@ export interface PickerOption<Value = string> {
   value: Value;
   label: string;
   description?: string;
+  /** Searched instead of `label` and `description`. */
+  searchText?: string;
 }
 
 export interface PickerSelection<Value> {
@@ -34,8 +36,8 @@ interface PickerProps<Value> extends PickerSelection<Value> {
   onClose: () => void;
 }
 
-function getOptionText({ label, description = '' }: PickerOption): string {
-  return `${label} ${description}`;
+function getOptionText({ label, description = '', searchText }: PickerOption): string {
+  return searchText ?? `${label} ${description}`;
 }
 
 export function Picker<Value extends string>({

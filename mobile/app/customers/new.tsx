@@ -1,0 +1,1 @@
+export { NewCustomerSheet as default } from '@/features/customers/NewCustomerSheet';
