@@ -4,8 +4,9 @@ import { z } from 'zod';
 import type { StringField } from '../books/tableDefinition';
 import type { Row, RowKind } from '../books/tables';
 import type { Day } from '../calendar';
+import { LIMITS } from '../limits';
 import type { Permission } from '../permissions';
-import { idSchema } from '../schemas';
+import { createTextSchema, idSchema } from '../schemas';
 import { MOVEMENT_TYPES } from '../stock/tables';
 
 interface HistoryDefinition<TextField extends string = string, Field = string> {
@@ -53,7 +54,14 @@ const definitions = {
     permission: 'sell',
     timeField: 'createdAt',
     timeType: 'instant',
-    filters: { outletId: idSchema },
+    filters: {
+      outletId: idSchema,
+      customerId: idSchema,
+      originalSaleId: idSchema,
+      receiptNumber: createTextSchema(LIMITS.receiptNumberLength),
+      receiptCounter: createTextSchema(LIMITS.receiptNumberLength),
+    },
+    indexedFields: ['receiptNumber', 'originalSaleId', 'receiptCounter', 'customerId'],
   },
   expense: { permission: 'readFinance', timeField: 'date', timeType: 'day', filters: {} },
 } satisfies { [Kind in RowKind]?: HistoryDefinition<StringField<Row<Kind>>, keyof Row<Kind>> };

@@ -1,5 +1,5 @@
 // Writes the rows that a sale and a return have in common.
-import type { Books } from '../books/books';
+import { requireRow, type Books } from '../books/books';
 import { sortBy } from '../collections';
 import { postCustomerEntry } from '../customers/ledger';
 import { deriveRowId } from '../ids';
@@ -10,6 +10,7 @@ import { Refusal } from '../records/refusal';
 import { createTextSchema, idSchema } from '../schemas';
 import { sumPayments, type PaymentPart } from './amounts';
 import { postPayments } from './payments';
+import { getReceiptCounter } from './receiptNumber';
 import type { Sale, SaleLine } from './tables';
 import { tillSchema, type Till } from './till';
 
@@ -45,6 +46,17 @@ export function postSale(
   if (!customerId && (credit !== 0 || mode === 'wholesale'))
     throw new Refusal('customer_required', { mode });
 
+  if (customerId) {
+    postCustomerEntry(context, {
+      customerId,
+      kind: mode === 'return' ? 'return' : 'sale',
+      total: toMoney(Math.abs(total)),
+      amount: credit,
+      note: receiptNumber,
+      outletId,
+    });
+  }
+
   const common = { outletId, customerId, userId: context.author.userId, createdAt: context.at };
   const defaults = { cashTendered: null, discount: null, originalSaleId: null };
   books.putRow('sale', {
@@ -54,6 +66,8 @@ export function postSale(
     ...header,
     tripId,
     total,
+    receiptCounter: getReceiptCounter(receiptNumber),
+    balanceAfter: customerId ? requireRow(books, 'customer', customerId).balance : null,
     deviceId: context.deviceId,
   });
   lines.forEach((line, ordinal) => {
@@ -66,14 +80,4 @@ export function postSale(
     });
   });
   postPayments(context, payments, { ...till, purpose: 'sale', saleId, customerId });
-  if (customerId) {
-    postCustomerEntry(context, {
-      customerId,
-      kind: mode === 'return' ? 'return' : 'sale',
-      total: toMoney(Math.abs(total)),
-      amount: credit,
-      note: receiptNumber,
-      outletId,
-    });
-  }
 }

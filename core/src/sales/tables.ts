@@ -32,6 +32,10 @@ export interface Sale extends TillRow {
   total: Money;
   discount: { amount: Money; reason: string } | null;
   receiptNumber: string | null;
+  /** The digits that end `receiptNumber`, by which people search. */
+  receiptCounter: string | null;
+  /** What the customer owed once the sale was posted, for the receipt. */
+  balanceAfter: Money | null;
   /** Cash handed over, for the receipt. Change is never part of a payment. */
   cashTendered: Money | null;
   deviceId: string;

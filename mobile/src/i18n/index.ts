@@ -25,10 +25,13 @@ import pdf from './en/pdf.json';
 import photos from './en/photos.json';
 import prices from './en/prices.json';
 import production from './en/production.json';
+import receipts from './en/receipts.json';
 import recipes from './en/recipes.json';
 import refusals from './en/refusals.json';
+import returns from './en/returns.json';
 import review from './en/review.json';
 import sales from './en/sales.json';
+import salesHistory from './en/salesHistory.json';
 import settings from './en/settings.json';
 import stock from './en/stock.json';
 import sync from './en/sync.json';
@@ -56,10 +59,13 @@ const translation = {
   photos,
   prices,
   production,
+  receipts,
   recipes,
   refusals,
+  returns,
   review,
   sales,
+  salesHistory,
   settings,
   stock,
   sync,

@@ -1,4 +1,4 @@
-// Display and feedback settings, shared by everyone who uses this device.
+// Display, feedback and printer settings, shared by everyone who uses this device.
 import { z } from 'zod';
 import { createStore, useStore } from 'zustand';
 
@@ -6,11 +6,14 @@ import type { StoredValues } from '@/sync/storedValues';
 
 const STORAGE_KEY = 'preferences';
 
+export const RECEIPT_WIDTHS_MM = [58, 80] as const;
+
 const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).default('system'),
   largeTouch: z.boolean().default(false),
   reducedMotion: z.boolean().default(false),
   haptics: z.boolean().default(true),
+  receiptWidthMm: z.literal(RECEIPT_WIDTHS_MM).default(58),
 });
 export type Preferences = z.output<typeof preferencesSchema>;
 

@@ -19,7 +19,7 @@ export function describeReason(reason: SubmitFailure): string {
 
 /**
  * Checks a record against the books and queues it, without waiting for the network. When it
- * resolves with `ok`, the record is durable and the books show it. A sale gets its receipt number.
+ * resolves with `ok`, the record is durable and the books show it. Sales and returns get numbered.
  */
 export async function submitRecord<Type extends RecordType>(
   type: Type,

@@ -7,6 +7,7 @@ import { checkDataLength } from '@loafbook/core/records/dataLength';
 import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RefusalReason } from '@loafbook/core/records/refusal';
 import type { RecordType } from '@loafbook/core/records/registry';
+import { formatReceiptNumber } from '@loafbook/core/sales/receiptNumber';
 import { describeSchemaError } from '@loafbook/core/schemas';
 import type { RequestTimes } from '@loafbook/core/sync/clock';
 import { Mutex } from 'async-mutex';
@@ -15,7 +16,7 @@ import type { SyncEnvironment, SyncIdentity } from './environment';
 import { LocalBooks, type BooksView } from './localBooks';
 import { loadQueue, openCache } from './memberStorage';
 import type { Page } from './page';
-import { advanceReceiptSeries, formatReceiptNumber, type ReceiptSeries } from './receiptSeries';
+import { advanceReceiptSeries, type ReceiptSeries } from './receiptSeries';
 import { calculateFingerprint, type RecordQueue } from './recordQueue';
 import type { RowCache } from './rowCache';
 import { ServerClock } from './serverClock';
@@ -104,9 +105,10 @@ export class Replica {
       if (this.isClosed) return { ok: false, reason: { code: 'signed_out' } };
       let { data } = submission;
       let receiptSeries = this.queue.getReceiptSeries();
-      if (submission.type === 'sale.make') {
+      if (submission.type === 'sale.make' || submission.type === 'sale.return') {
         receiptSeries = advanceReceiptSeries(receiptSeries);
-        data = { ...data, receiptNumber: formatReceiptNumber(receiptSeries) };
+        const { prefix, lastNumber } = receiptSeries;
+        data = { ...data, receiptNumber: formatReceiptNumber(prefix, lastNumber) };
       }
       const envelope = recordEnvelopeSchema.safeParse({
         ...submission,

@@ -21,6 +21,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   prices: { icon: 'tag', permission: 'readFinance' },
   production: { icon: 'layers', permission: 'runProduction' },
   till: { icon: 'shopping-bag', permission: 'sellAtCounter' },
+  returns: { icon: 'corner-up-left', permission: 'sell' },
   photos: { icon: 'camera', permission: 'manageStock' },
   expenses: { icon: 'credit-card', permission: 'readFinance' },
   review: { icon: 'check-square', permission: 'supervise' },

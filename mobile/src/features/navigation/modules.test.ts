@@ -6,7 +6,7 @@ test.each([
   ['storekeeper', '/stock'],
   ['production', '/bake'],
   ['cashier', '/till'],
-  ['driver', '/help'],
+  ['driver', '/sales'],
 ] as const)('the home of role %s is %s', (role, expectedHref) => {
   expect(getHomeModule(role).href).toBe(expectedHref);
 });
@@ -15,6 +15,7 @@ test('modules that exceed five tabs move under More', () => {
   const { tabs, overflow } = splitModules('owner');
   expect(tabs.map(({ name }) => name)).toEqual(['index', 'stock', 'bake', 'till', 'more']);
   expect(overflow.map(({ name }) => name)).toEqual([
+    'sales',
     'recipes',
     'expenses',
     'review',
@@ -24,7 +25,7 @@ test('modules that exceed five tabs move under More', () => {
 });
 
 test('a role whose modules fit the tab bar has no More tab', () => {
-  expect(splitModules('cashier').tabs.map(({ name }) => name)).toEqual(['till', 'help']);
+  expect(splitModules('cashier').tabs.map(({ name }) => name)).toEqual(['till', 'sales', 'help']);
 });
 
 test.each([

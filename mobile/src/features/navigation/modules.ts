@@ -25,6 +25,7 @@ const MODULES: AppModule[] = [
   { name: 'stock', href: '/stock', icon: 'package', permission: 'manageStock' },
   { name: 'bake', href: '/bake', icon: 'layers', permission: 'runProduction' },
   { name: 'till', href: '/till', icon: 'shopping-bag', permission: 'sellAtCounter' },
+  { name: 'sales', href: '/sales', icon: 'file-text', permission: 'sell' },
   { name: 'recipes', href: '/recipes', icon: 'book-open', permission: 'readRecipes' },
   { name: 'expenses', href: '/expenses', icon: 'credit-card', permission: 'readFinance' },
   { name: 'review', href: '/review', icon: 'check-square', permission: 'supervise' },

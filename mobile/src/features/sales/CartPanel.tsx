@@ -11,9 +11,9 @@ import { CartLines } from './CartLines';
 import { CheckoutButtons } from './CheckoutButtons';
 import { ClearCartButton } from './ClearCartButton';
 import { LastSaleSummary } from './LastSaleSummary';
-import { ReceiptPaper } from './ReceiptPaper';
+import { ReceiptPaper } from '../receipts/ReceiptPaper';
 import { SaleFailureNotice } from './SaleFailureNotice';
-import { selectReceipt } from './selectReceipt';
+import { selectReceipt } from '../receipts/selectReceipt';
 
 export function CartPanel(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { useBooks, useFormatMoney } from '@/state/books';
 import { useCart } from '@/state/cart';
 import { Chip, Column, Figure, Icon, Row, Text } from '@/ui';
 
-import { selectReceipt } from './selectReceipt';
+import { selectReceipt } from '../receipts/selectReceipt';
 
 export function LastSaleSummary(): ReactElement {
   const { t } = useTranslation();
@@ -36,8 +36,8 @@ export function LastSaleSummary(): ReactElement {
       </Column>
       <Chip
         icon="file-text"
-        label={t('sales.receipt.title')}
-        onPress={() => router.navigate(`/till/receipt/${sale.id}`)}
+        label={t('receipts.title')}
+        onPress={() => router.navigate(`/sales/${sale.id}`)}
       />
     </Row>
   );

@@ -10,6 +10,8 @@ CREATE TABLE sale (
   discount jsonb,
   total bigint NOT NULL CHECK (total >= 0 OR mode = 'return'),
   receipt_number text,
+  receipt_counter text,
+  balance_after bigint,
   cash_tendered bigint CHECK (cash_tendered >= 0),
   user_id uuid NOT NULL,
   device_id text NOT NULL,
@@ -20,7 +22,10 @@ CREATE TABLE sale (
 -- The predicate keeps foreign key checks on the primary key. With stale statistics they would
 -- otherwise use this index and scan all of a bakery's sales for each new line.
 CREATE INDEX ON sale (bakery_id, created_at, id) WHERE created_at IS NOT NULL;
-CREATE INDEX ON sale (original_sale_id) WHERE original_sale_id IS NOT NULL;
+CREATE INDEX ON sale (original_sale_id, created_at, id) WHERE original_sale_id IS NOT NULL;
+CREATE INDEX ON sale (bakery_id, customer_id, created_at, id) WHERE customer_id IS NOT NULL;
+CREATE INDEX ON sale (bakery_id, receipt_number, created_at, id) WHERE receipt_number IS NOT NULL;
+CREATE INDEX ON sale (bakery_id, receipt_counter, created_at, id) WHERE receipt_counter IS NOT NULL;
 CALL make_append_only('sale');
 
 CREATE TABLE sale_line (

@@ -40,7 +40,7 @@ export function MovementLinks({ movement, reversalId }: MovementLinksProps): Rea
           icon="shopping-bag"
           title={t('movements.detail.sale')}
           hasChevron
-          onPress={() => router.push(`/till/receipt/${refId}`)}
+          onPress={() => router.push(`/sales/${refId}`)}
         />
       )}
       {counterpartId && (

@@ -8,6 +8,7 @@ import photos from './photos.json';
 import prices from './prices.json';
 import production from './production.json';
 import recipes from './recipes.json';
+import returns from './returns.json';
 import review from './review.json';
 import sharedPhone from './sharedPhone.json';
 import start from './start.json';
@@ -27,6 +28,7 @@ export const helpPages = {
   prices,
   production,
   recipes,
+  returns,
   review,
   sharedPhone,
   start,

@@ -15,22 +15,27 @@ export interface Receipt {
   sale: Sale;
   outletName: string;
   sellerName: string;
+  /** Empty for a sale without a customer. */
+  customerName: string;
   lines: (SaleLine & { name: string })[];
   payments: Payment[];
   change: Money;
 }
 
-/** Returns null when the device does not hold the sale. */
+/** Returns null when `books` lacks the sale. */
 export function selectReceipt(books: Books, saleId: string | null): Receipt | null {
   const sale = saleId && books.getRow('sale', saleId);
   if (!sale) return null;
 
   const lines = sortBy(books.findRows('saleLine', 'saleId', sale.id), (line) => line.ordinal);
-  const payments = books.findRows('payment', 'saleId', sale.id);
+  const payments = books
+    .findRows('payment', 'saleId', sale.id)
+    .filter(({ purpose }) => purpose === 'sale');
   return {
     sale,
     outletName: getRowName(books, 'outlet', sale.outletId),
     sellerName: getUserName(books, sale.userId),
+    customerName: sale.customerId ? getRowName(books, 'customer', sale.customerId) : '',
     lines: lines.map((line) => ({ ...line, name: getRowName(books, 'item', line.itemId) })),
     payments: sortBy(payments, (payment) => PAYMENT_METHODS.indexOf(payment.method)),
     change: sale.cashTendered === null ? ZERO_MONEY : calculateChange(sale.cashTendered, payments),

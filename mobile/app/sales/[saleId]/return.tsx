@@ -1,0 +1,1 @@
+export { SaleReturnSheet as default } from '@/features/returns/SaleReturnSheet';

@@ -1,0 +1,1 @@
+export { UnlinkedReturnSheet as default } from '@/features/returns/UnlinkedReturnSheet';

@@ -1,1 +1,0 @@
-export { ReceiptSheet as default } from '@/features/sales/ReceiptSheet';
