@@ -35,6 +35,22 @@ describe('priceCart', () => {
     bakery = new TestBakery();
   });
 
+  test.each([
+    ['its wholesale price', fromNaira(800), fromNaira(800)],
+    ['retail without a wholesale price', null, fromNaira(1000)],
+  ])('wholesale mode charges %s', (_, wholesalePrice, expectedTotal) => {
+    const itemId = bakery.addProduct({ retailPrice: fromNaira(1000), wholesalePrice });
+    const cart = priceCart(bakery.books, [{ itemId, units: 1 }], { mode: 'wholesale' });
+    expect(cart.total).toBe(expectedTotal);
+  });
+
+  test('a percentage discount rounds down', () => {
+    const itemId = bakery.addProduct({ retailPrice: fromNaira(10.5) });
+    const discount = { percent: 15, reason: 'Regular' };
+    const cart = priceCart(bakery.books, [{ itemId, units: 1 }], { discount });
+    expect(cart).toMatchObject({ subtotal: 1050, discountAmount: 157, total: 893 });
+  });
+
   test('adds up units and amounts', () => {
     const lines = [
       { itemId: bakery.addProduct({ retailPrice: fromNaira(1200) }), units: 3 },

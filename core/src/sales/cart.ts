@@ -2,11 +2,11 @@
 import { sumBy } from '../arithmetic';
 import type { Books } from '../books/books';
 import { LIMITS } from '../limits';
-import { ZERO_MONEY, type Money } from '../money';
+import { toMoney, ZERO_MONEY, type Money } from '../money';
 import type { RefusalReason } from '../records/refusal';
 import type { Item } from '../stock/tables';
 import { calculateSaleTotal } from './amounts';
-import { getSellingPrice } from './products';
+import { getSellingPrice, type SellingMode } from './products';
 
 export interface CartLine {
   itemId: string;
@@ -22,9 +22,20 @@ export interface PricedCartLine extends CartLine {
   refusal: RefusalReason | null;
 }
 
+export type CartDiscount = { reason: string } & ({ amount: Money } | { percent: number });
+
+/** Everything besides the books that decides what a cart costs. */
+export interface CartTerms {
+  mode: SellingMode;
+  discount: CartDiscount | null;
+}
+
 export interface PricedCart {
   lines: PricedCartLine[];
   unitCount: number;
+  subtotal: Money;
+  /** May exceed `subtotal`, in which case the sale is refused. */
+  discountAmount: Money;
   total: Money;
 }
 
@@ -52,8 +63,11 @@ export function subtractLines(lines: readonly CartLine[], sold: readonly CartLin
   return addLines(lines, changes);
 }
 
-function findLineRefusal({ itemId, units }: CartLine, item: Item): RefusalReason | null {
-  const listedPrice = getSellingPrice(item);
+function findLineRefusal(
+  { itemId, units }: CartLine,
+  item: Item,
+  listedPrice: Money | null
+): RefusalReason | null {
   if (item.archived) return { code: 'item_archived', itemId };
   if (listedPrice === null) {
     return { code: 'price_mismatch', itemId, unitPrice: ZERO_MONEY, listedPrice };
@@ -64,14 +78,30 @@ function findLineRefusal({ itemId, units }: CartLine, item: Item): RefusalReason
   return null;
 }
 
+/** A percentage rounds down, so that one equal to the bakery's limit never exceeds it. */
+export function calculateDiscountAmount(discount: CartDiscount | null, subtotal: Money): Money {
+  if (!discount) return ZERO_MONEY;
+  return 'amount' in discount
+    ? discount.amount
+    : toMoney(Math.floor((subtotal * discount.percent) / 100));
+}
+
 /** Prices `cartLines` at the current prices. A line whose item is not in `books` is omitted. */
-export function priceCart(books: Books, cartLines: readonly CartLine[]): PricedCart {
+export function priceCart(
+  books: Books,
+  cartLines: readonly CartLine[],
+  { mode = 'retail', discount = null }: Partial<CartTerms> = {}
+): PricedCart {
   const lines = cartLines.flatMap((line) => {
     const item = books.getRow('item', line.itemId);
     if (!item) return [];
-    const refusal = findLineRefusal(line, item);
-    const unitPrice = refusal ? null : getSellingPrice(item);
+    const listedPrice = getSellingPrice(item, mode);
+    const refusal = findLineRefusal(line, item, listedPrice);
+    const unitPrice = refusal ? null : listedPrice;
     return [{ ...line, name: item.name, unitPrice: unitPrice ?? ZERO_MONEY, refusal }];
   });
-  return { lines, unitCount: sumBy(lines, (line) => line.units), total: calculateSaleTotal(lines) };
+  const subtotal = calculateSaleTotal(lines);
+  const discountAmount = calculateDiscountAmount(discount, subtotal);
+  const total = toMoney(Math.max(0, subtotal - discountAmount));
+  return { lines, unitCount: sumBy(lines, (line) => line.units), subtotal, discountAmount, total };
 }

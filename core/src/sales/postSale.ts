@@ -33,6 +33,14 @@ export function listSaleLines(books: Books, saleId: string): SaleLine[] {
   return sortBy(books.findRows('saleLine', 'saleId', saleId), (line) => line.ordinal);
 }
 
+/** Credit and wholesale need a customer. */
+export function isCustomerMissing(
+  { customerId, mode }: Pick<Sale, 'customerId' | 'mode'>,
+  payments: readonly PaymentPart[]
+): boolean {
+  return !customerId && (mode === 'wholesale' || sumPayments(payments, 'credit') !== 0);
+}
+
 export function postSale(
   context: RuleContext,
   till: Till,
@@ -43,8 +51,7 @@ export function postSale(
   const { customerId, mode, receiptNumber } = header;
   const total = sumMoney(lines, (line) => line.amount);
   const credit = sumPayments(payments, 'credit');
-  if (!customerId && (credit !== 0 || mode === 'wholesale'))
-    throw new Refusal('customer_required', { mode });
+  if (isCustomerMissing(header, payments)) throw new Refusal('customer_required', { mode });
 
   if (customerId) {
     postCustomerEntry(context, {

@@ -1,6 +1,6 @@
-import { TestBakery } from '@loafbook/test/support/testBakery';
+import { fromNaira, TestBakery } from '@loafbook/test/support/testBakery';
 
-import { listTillProducts } from './products';
+import { listTillProducts, rankUsualProducts } from './products';
 
 let bakery: TestBakery;
 let pieId: string;

@@ -1,12 +1,25 @@
 import type { Books } from '../books/books';
-import { sortBy } from '../collections';
+import { groupBy, sortBy } from '../collections';
 import type { Money } from '../money';
 import { normalizeName } from '../search';
 import type { Item } from '../stock/tables';
 
-/** Returns the price that the till charges. A price of zero counts as not set. */
-export function getSellingPrice(item: Item): Money | null {
-  return item.retailPrice || null;
+export const SELLING_MODES = ['retail', 'wholesale'] as const;
+export type SellingMode = (typeof SELLING_MODES)[number];
+
+/** Returns the price that the till charges. Zero counts as not set; wholesale defaults to retail. */
+export function getSellingPrice(item: Item, mode: SellingMode = 'retail'): Money | null {
+  return (mode === 'wholesale' && item.wholesalePrice) || item.retailPrice || null;
+}
+
+/** Returns item ids by how many of the outlet's sales in `books` include them, most first. */
+export function rankUsualProducts(books: Books, outletId: string): string[] {
+  const soldLines = books.findRows('saleLine', 'outletId', outletId).filter((line) => line.qty > 0);
+  return sortBy(
+    [...groupBy(soldLines, (line) => line.itemId)],
+    ([, lines]) => -lines.length,
+    ([itemId]) => itemId
+  ).map(([itemId]) => itemId);
 }
 
 /**

@@ -1,4 +1,7 @@
-// The sale in progress. Each member has their own cart, which survives a restart.
+// The sale in progress and the parked ones. Each member has their own, which survive a restart.
+import type { Books } from '@loafbook/core/books/books';
+import { toInstant } from '@loafbook/core/calendar';
+import type { Money } from '@loafbook/core/money';
 import {
   addLines,
   getLineUnits,
@@ -8,6 +11,9 @@ import {
   type CartLine,
   type PricedCart,
 } from '@loafbook/core/sales/cart';
+import { getSellingPrice, SELLING_MODES, type SellingMode } from '@loafbook/core/sales/products';
+import { instantSchema, moneySchema } from '@loafbook/core/schemas';
+import type { Item } from '@loafbook/core/stock/tables';
 import { z } from 'zod';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
@@ -15,17 +21,34 @@ import { createId } from '@/device/ids';
 import type { SubmitFailure } from '@/sync/replica';
 
 import { useBooks } from './books';
+import { getCurrentTime } from './clock';
 import { defineMemberValue } from './memberValues';
 import type { PersistedValues } from './persistedValues';
 import { isRecordSaved } from './records';
 import { getWorkspace, workspaceStore } from './workspace';
 
-const storedCartSchema = z.object({
+const draftSaleSchema = z.object({
   /** The id that the sale will have, so that submitting a cart twice saves one sale. */
   saleId: z.uuid(),
   lines: z.array(z.object({ itemId: z.string(), units: z.int().min(0) })),
-  lastSaleId: z.uuid().nullable(),
+  mode: z.enum(SELLING_MODES),
+  customerId: z.uuid().nullable(),
+  discount: z
+    .union([
+      z.object({ reason: z.string(), amount: moneySchema }),
+      z.object({ reason: z.string(), percent: z.int() }),
+    ])
+    .nullable(),
 });
+
+const storedCartSchema = draftSaleSchema.extend({
+  lastSaleId: z.uuid().nullable(),
+  parkedSales: z.array(
+    z.object({ draft: draftSaleSchema, parkedAt: instantSchema.transform(toInstant) })
+  ),
+});
+
+export type DraftSale = z.infer<typeof draftSaleSchema>;
 
 const storedCartValue = defineMemberValue('cart', storedCartSchema.nullable(), null);
 
@@ -34,16 +57,27 @@ export interface Cart extends z.infer<typeof storedCartSchema> {
   failure: SubmitFailure | null;
 }
 
-function createCart(lastSaleId: string | null, lines: CartLine[] = []): Cart {
-  return { saleId: createId(), lines, lastSaleId, failure: null };
+function createDraft(mode: SellingMode, lines: CartLine[] = []): DraftSale {
+  return { saleId: createId(), lines, mode, customerId: null, discount: null };
+}
+
+export function hasUnits({ lines }: DraftSale): boolean {
+  return lines.some((line) => line.units > 0);
 }
 
 function restoreCart(memberValues: PersistedValues): Cart {
   const storedCart = memberValues.getValue(storedCartValue);
-  if (!storedCart) return createCart(null);
+  if (!storedCart)
+    return { ...createDraft('retail'), lastSaleId: null, parkedSales: [], failure: null };
+  const cart = { ...storedCart, failure: null };
   // The app may have stopped between saving the sale and storing the next cart.
-  if (isRecordSaved(storedCart.saleId)) return createCart(storedCart.saleId);
-  return { ...storedCart, failure: null };
+  if (isRecordSaved(cart.saleId))
+    return { ...cart, ...createDraft(cart.mode), lastSaleId: cart.saleId };
+  return cart;
+}
+
+function pickDraft({ saleId, lines, mode, customerId, discount }: Cart): DraftSale {
+  return { saleId, lines, mode, customerId, discount };
 }
 
 const cartStores = new WeakMap<PersistedValues, StoreApi<Cart>>();
@@ -53,9 +87,14 @@ function getCartStore(): StoreApi<Cart> {
   let store = cartStores.get(memberValues);
   if (!store) {
     store = createStore(() => restoreCart(memberValues));
-    store.subscribe(({ saleId, lines, lastSaleId }) =>
-      memberValues.updateValue(storedCartValue, () => ({ saleId, lines, lastSaleId }))
-    );
+    store.subscribe((cart) => {
+      const { lastSaleId, parkedSales } = cart;
+      memberValues.updateValue(storedCartValue, () => ({
+        ...pickDraft(cart),
+        lastSaleId,
+        parkedSales,
+      }));
+    });
     cartStores.set(memberValues, store);
   }
   return store;
@@ -73,26 +112,58 @@ export function useCartUnits(itemId: string): number {
   return useCart((cart) => getLineUnits(cart.lines, itemId));
 }
 
+/** Returns what one unit of `product` costs in this cart, or null if it cannot be sold. */
+export function getCartPrice({ mode }: DraftSale, product: Item): Money | null {
+  return product.archived ? null : getSellingPrice(product, mode);
+}
+
+export function priceDraft(books: Books, draft: DraftSale): PricedCart {
+  return priceCart(books, draft.lines, draft);
+}
+
 export function usePricedCart(): PricedCart {
-  const lines = useCart((cart) => cart.lines);
-  return useBooks(priceCart, lines);
+  const draft = useCart((cart) => cart);
+  return useBooks(priceDraft, draft);
 }
 
-function setLines(lines: CartLine[]): void {
-  getCartStore().setState({ lines, failure: null });
+export function updateCart(changes: Partial<Omit<Cart, 'failure'>>): void {
+  getCartStore().setState({ ...changes, failure: null });
 }
 
-export function addToCart(lines: readonly CartLine[]): void {
-  setLines(addLines(getCart().lines, lines));
+export function addToCart(additions: readonly CartLine[]): void {
+  const cart = getCart();
+  const lines = addLines(cart.lines, additions);
+  // An abandoned sale's customer and discount must not pass to the next buyer.
+  updateCart(hasUnits(cart) ? { lines } : { lines, customerId: null, discount: null });
 }
 
 /** A line set to zero stays listed until the next addition, so the rows beneath it do not move. */
 export function setCartUnits(itemId: string, units: number): void {
-  setLines(setLineUnits(getCart().lines, { itemId, units }));
+  updateCart({ lines: setLineUnits(getCart().lines, { itemId, units }) });
 }
 
-export function clearCart(): void {
-  setLines([]);
+/** Returns the cleared sale, which `resumeSale` restores. */
+export function clearCart(): DraftSale {
+  const clearedDraft = pickDraft(getCart());
+  updateCart(createDraft(clearedDraft.mode));
+  return clearedDraft;
+}
+
+function omitParkedSale(saleId: string): Cart['parkedSales'] {
+  return getCart().parkedSales.filter(({ draft }) => draft.saleId !== saleId);
+}
+
+/** Makes `draft` the sale in progress. The sale that it replaces is parked, unless it is empty. */
+export function resumeSale(draft: DraftSale): void {
+  const cart = getCart();
+  if (cart.saleId === draft.saleId) return;
+  const parkedSales = omitParkedSale(draft.saleId);
+  if (hasUnits(cart)) parkedSales.push({ draft: pickDraft(cart), parkedAt: getCurrentTime() });
+  updateCart({ ...draft, parkedSales });
+}
+
+export function parkSale(): void {
+  resumeSale(createDraft(getCart().mode));
 }
 
 export function setCartFailure(failure: SubmitFailure | null): void {
@@ -101,6 +172,11 @@ export function setCartFailure(failure: SubmitFailure | null): void {
 
 /** Replaces `soldCart` with a new cart, which keeps any units added while the sale was saving. */
 export function startNextCart(soldCart: Cart): void {
-  const remainingLines = subtractLines(getCart().lines, soldCart.lines);
-  getCartStore().setState(createCart(soldCart.saleId, remainingLines));
+  const { saleId, lines, mode } = getCart();
+  if (saleId === soldCart.saleId) {
+    updateCart({ ...createDraft(mode, subtractLines(lines, soldCart.lines)), lastSaleId: saleId });
+  } else {
+    // It may have been parked while it was saving.
+    updateCart({ parkedSales: omitParkedSale(soldCart.saleId) });
+  }
 }

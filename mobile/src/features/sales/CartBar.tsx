@@ -3,20 +3,24 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormatMoney } from '@/state/books';
 import { usePricedCart } from '@/state/cart';
+import { spacing } from '@/theme';
 import { Card, Column, Figure, FlatPressable, Icon, Row, Text, useTheme } from '@/ui';
 
 import { CheckoutButtons } from './CheckoutButtons';
 import { LastSaleSummary } from './LastSaleSummary';
 import { SaleFailureNotice } from './SaleFailureNotice';
+import { useCartCaption } from './useCartCaption';
 
 export function CartBar(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const summarySize = { minHeight: useTheme().sizes.target };
   const { unitCount, total } = usePricedCart();
+  const caption = useCartCaption();
   const isEmpty = unitCount === 0;
   const items = t('sales.cart.itemCount', { count: unitCount });
   return (
@@ -37,8 +41,15 @@ export function CartBar(): ReactElement {
               aria-label={t('sales.cart.open', { items, total: formatMoney(total) })}
               onPress={() => router.navigate('/till/cart')}
             >
-              <Row padding="xxs" gap="xs" style={summarySize}>
-                <Text variant="rowTitle">{items}</Text>
+              <Row gap="xs" style={[summarySize, styles.row]}>
+                <Column gap="none" style={styles.summary}>
+                  <Text variant="rowTitle">{items}</Text>
+                  {caption ? (
+                    <Text variant="caption" numberOfLines={1}>
+                      {caption}
+                    </Text>
+                  ) : null}
+                </Column>
                 <Icon name="chevron-up" />
                 <Column flex={1}>
                   <Figure size="large" align="right">
@@ -54,3 +65,8 @@ export function CartBar(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.xxs },
+  summary: { maxWidth: '50%' },
+});

@@ -2,23 +2,26 @@
 import { Fragment, type ReactElement } from 'react';
 
 import { usePricedCart } from '@/state/cart';
-import { useWorkingOutlet } from '@/state/outlets';
 import { Column, Divider } from '@/ui';
 
 import { CartLineRow } from './CartLineRow';
+import { CartTermsRows } from './CartTermsRows';
+import { useTill } from './useTill';
 
 export function CartLines(): ReactElement | null {
   const { lines } = usePricedCart();
-  const outlet = useWorkingOutlet();
-  if (!outlet) return null;
+  const till = useTill();
+  if (!till) return null;
   return (
     <Column gap="sm">
       {lines.map((line, index) => (
         <Fragment key={line.itemId}>
           {index > 0 && <Divider />}
-          <CartLineRow {...line} outletId={outlet.id} />
+          <CartLineRow {...line} outletId={till.outletId} />
         </Fragment>
       ))}
+      <Divider />
+      <CartTermsRows />
     </Column>
   );
 }

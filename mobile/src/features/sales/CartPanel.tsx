@@ -12,6 +12,7 @@ import { CheckoutButtons } from './CheckoutButtons';
 import { ClearCartButton } from './ClearCartButton';
 import { LastSaleSummary } from './LastSaleSummary';
 import { ReceiptPaper } from '../receipts/ReceiptPaper';
+import { ParkSaleButton } from './ParkSaleButton';
 import { SaleFailureNotice } from './SaleFailureNotice';
 import { selectReceipt } from '../receipts/selectReceipt';
 
@@ -29,7 +30,12 @@ export function CartPanel(): ReactElement {
         <Text role="heading" aria-level={2} variant="sheetTitle">
           {t(lastReceipt && !hasLines ? 'sales.lastSale.title' : 'sales.cart.title')}
         </Text>
-        {hasLines && <ClearCartButton />}
+        {hasLines && (
+          <Row gap="xs">
+            <ParkSaleButton />
+            <ClearCartButton />
+          </Row>
+        )}
       </Row>
       <ScrollView keyboardShouldPersistTaps="handled">
         {hasLines ? (

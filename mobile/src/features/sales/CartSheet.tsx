@@ -1,4 +1,4 @@
-// The cart on phones, for changing quantities.
+// The cart on phones, for changing quantities, discounting and parking.
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { CartLines } from './CartLines';
 import { CheckoutButtons } from './CheckoutButtons';
 import { ClearCartButton } from './ClearCartButton';
 import { EmptyCartSheet } from './EmptyCartSheet';
+import { ParkSaleButton } from './ParkSaleButton';
 import { returnToTill } from './returnToTill';
 import { SaleFailureNotice } from './SaleFailureNotice';
 
@@ -22,7 +23,12 @@ export function CartSheet(): ReactElement {
     <Sheet
       title={t('sales.cart.title')}
       overline={t('sales.cart.itemCount', { count: unitCount })}
-      actions={<ClearCartButton onCleared={returnToTill} />}
+      actions={
+        <>
+          <ParkSaleButton onParked={returnToTill} />
+          <ClearCartButton onCleared={returnToTill} />
+        </>
+      }
       footer={
         <>
           <SaleFailureNotice />

@@ -1,9 +1,10 @@
 // "Exact cash", which finishes the sale at once, and "Pay", which opens the pay sheet.
+import { isCustomerMissing } from '@loafbook/core/sales/postSale';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePricedCart } from '@/state/cart';
+import { getCart, usePricedCart } from '@/state/cart';
 import { Button, Row } from '@/ui';
 
 import { useFinishSale } from './useFinishSale';
@@ -12,6 +13,13 @@ export function CheckoutButtons({ onSold }: { onSold?: () => void }): ReactEleme
   const { t } = useTranslation();
   const { unitCount, total } = usePricedCart();
   const finishSale = useFinishSale(onSold);
+
+  function takeExactCash(): void {
+    const payments = [{ method: 'cash' as const, amount: total }];
+    if (isCustomerMissing(getCart(), payments)) router.navigate('/till/pay');
+    else void finishSale({ payments });
+  }
+
   return (
     <Row>
       <Button
@@ -19,7 +27,7 @@ export function CheckoutButtons({ onSold }: { onSold?: () => void }): ReactEleme
         variant="secondary"
         flex={1}
         isDisabled={unitCount === 0}
-        onPress={() => finishSale({ payments: [{ method: 'cash', amount: total }] })}
+        onPress={takeExactCash}
       />
       <Button
         label={t('sales.pay.title')}

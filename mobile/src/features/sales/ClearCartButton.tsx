@@ -2,16 +2,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addToCart, clearCart, getCart } from '@/state/cart';
+import { clearCart, resumeSale } from '@/state/cart';
 import { IconButton, showToast } from '@/ui';
 
 export function ClearCartButton({ onCleared }: { onCleared?: () => void }): ReactElement {
   const { t } = useTranslation();
 
   function handlePress(): void {
-    const { lines } = getCart();
-    clearCart();
-    showToast(t('sales.cart.cleared'), { onUndo: () => addToCart(lines) });
+    const clearedDraft = clearCart();
+    showToast(t('sales.cart.cleared'), { onUndo: () => resumeSale(clearedDraft) });
     onCleared?.();
   }
 

@@ -1,28 +1,38 @@
 // Takes payment for the cart in any split of methods.
 import { zodResolver } from '@hookform/resolvers/zod';
+import { LIMITS } from '@loafbook/core/limits';
 import { sumPayments } from '@loafbook/core/sales/amounts';
-import { type ReactElement, useState } from 'react';
+import { isCustomerMissing } from '@loafbook/core/sales/postSale';
+import { PAYMENT_METHODS } from '@loafbook/core/sales/tables';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useIsWide } from '@/hooks/useIsWide';
 import { useFormatMoney } from '@/state/books';
 import { useCart, usePricedCart } from '@/state/cart';
 import { describeReason } from '@/state/records';
-import { Column, LeadCard, ListCard, Sheet, Button, StatusBadge } from '@/ui';
+import { Column, FormTextField, LeadCard, ListCard, Sheet, Button, StatusBadge } from '@/ui';
 
+import { CartCustomerField } from './CartCustomerField';
 import { CashTenderFields } from './CashTenderFields';
 import { EmptyCartSheet } from './EmptyCartSheet';
-import { createPayFormValues, payFormSchema, readPayments, TILL_METHODS } from './payForm';
+import { createPayFormValues, payFormSchema, readPayments } from './payForm';
 import { PaymentMethodRow } from './PaymentMethodRow';
 import { returnToTill } from './returnToTill';
 import { SaleFailureNotice } from './SaleFailureNotice';
+import { useDiscountCaption } from './useCartCaption';
 import { useFinishSale } from './useFinishSale';
 
 export function PaySheet(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { unitCount, total } = usePricedCart();
-  const hasFailed = useCart((cart) => cart.failure !== null);
+  const { mode, customerId, failure } = useCart((cart) => cart);
+  const discountCaption = useDiscountCaption();
+  const isWide = useIsWide();
+  const { focus } = useLocalSearchParams<{ focus?: 'cash' }>();
   const finishSale = useFinishSale(returnToTill);
   const [wasOpenedEmpty] = useState(unitCount === 0);
   const form = useForm({
@@ -32,48 +42,69 @@ export function PaySheet(): ReactElement {
   });
   const payments = readPayments(useWatch({ control: form.control, name: 'amounts' }));
   const paid = sumPayments(payments);
-  const errorMessage =
-    paid === total
-      ? form.formState.errors.cashTendered?.message
-      : describeReason({ code: 'payments_mismatch', total, paid });
+  const needsCustomer = isCustomerMissing({ mode, customerId }, payments);
+  const canFinish = paid === total && !needsCustomer;
+  const submitSale = form.handleSubmit(finishSale);
+  const focusCashField = useCallback(() => form.setFocus('amounts.cash'), [form]);
+  const tenderError = form.formState.errors.cashTendered?.message;
+
+  function describeError(): string | undefined {
+    if (paid !== total) return describeReason({ code: 'payments_mismatch', total, paid });
+    return needsCustomer ? t(`sales.pay.needsCustomer.${mode}`) : tenderError;
+  }
+  const errorMessage = describeError();
 
   if (wasOpenedEmpty) return <EmptyCartSheet title={t('sales.pay.title')} />;
   return (
     <Sheet
       title={t('sales.pay.title')}
       isDirty={form.formState.isDirty}
+      onShow={focus === 'cash' ? focusCashField : undefined}
       footer={
         <>
           <SaleFailureNotice />
           <Column role="status" aria-live="polite" align="center">
             {errorMessage && <StatusBadge status="error" label={errorMessage} />}
-            {!errorMessage && !hasFailed && (
+            {!errorMessage && !failure && (
               <StatusBadge
                 status="success"
                 label={t('sales.pay.addsUp', { total: formatMoney(total) })}
               />
             )}
           </Column>
-          <Button
-            label={t('sales.pay.finish')}
-            isDisabled={paid !== total}
-            onPress={form.handleSubmit(finishSale)}
-          />
+          <Button label={t('sales.pay.finish')} isDisabled={!canFinish} onPress={submitSale} />
         </>
       }
     >
-      <LeadCard color="yellow" overline={t('sales.pay.toPay')} figure={formatMoney(total)} />
+      <LeadCard
+        color="yellow"
+        overline={t('sales.pay.toPay')}
+        figure={formatMoney(total)}
+        caption={discountCaption}
+      />
+      <CartCustomerField />
       <ListCard>
-        {TILL_METHODS.map((method) => (
+        {PAYMENT_METHODS.map((method) => (
           <PaymentMethodRow
             key={method}
             form={form}
             method={method}
             payments={payments}
             total={total}
+            // On a phone the same key only closes the keypad.
+            onSubmit={isWide && canFinish ? submitSale : undefined}
           />
         ))}
       </ListCard>
+      {sumPayments(payments, 'transfer') > 0 && (
+        <FormTextField
+          form={form}
+          name="transferReference"
+          label={t('sales.pay.transferReference')}
+          maxLength={LIMITS.nameLength}
+          autoCorrect={false}
+        />
+      )}
       <CashTenderFields form={form} cashDue={sumPayments(payments, 'cash')} />
     </Sheet>
   );

@@ -1,7 +1,8 @@
 // One payment method: a button that gives it the remainder or the whole total, and its amount.
 import { formatAmount, type Money } from '@loafbook/core/money';
-import { sumPayments } from '@loafbook/core/sales/amounts';
+import { sumPayments, type PaymentPart } from '@loafbook/core/sales/amounts';
 import { assignRemainder } from '@loafbook/core/sales/split';
+import type { PaymentMethod } from '@loafbook/core/sales/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -20,12 +21,13 @@ import {
   useTheme,
 } from '@/ui';
 
-import type { PayForm, TillMethod, TillPayment } from './payForm';
+import type { PayForm } from './payForm';
 
-const METHOD_ICONS: Record<TillMethod, IconName> = {
+const METHOD_ICONS: Record<PaymentMethod, IconName> = {
   cash: 'inbox',
   transfer: 'smartphone',
   card: 'credit-card',
+  credit: 'book',
 };
 
 /** The widest character of an amount field, at the default text size. */
@@ -35,9 +37,10 @@ const FIELD_PADDING = 2 * spacing.md + spacing.sm;
 
 interface PaymentMethodRowProps {
   form: PayForm;
-  method: TillMethod;
-  payments: readonly TillPayment[];
+  method: PaymentMethod;
+  payments: readonly PaymentPart[];
   total: Money;
+  onSubmit?: () => void;
 }
 
 export function PaymentMethodRow({
@@ -45,6 +48,7 @@ export function PaymentMethodRow({
   method,
   payments,
   total,
+  onSubmit,
 }: PaymentMethodRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -86,6 +90,7 @@ export function PaymentMethodRow({
           placeholder="0"
           textAlign="right"
           selectTextOnFocus
+          onSubmitEditing={onSubmit}
         />
       </View>
     </Row>

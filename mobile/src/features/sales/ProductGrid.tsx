@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsWide } from '@/hooks/useIsWide';
-import { useSearch } from '@/hooks/useSearch';
 import { layout, spacing } from '@/theme';
 import { Notice, useTheme } from '@/ui';
 
@@ -24,13 +23,8 @@ interface ProductGridProps {
   outletId: string;
 }
 
-function getProductName(product: Item): string {
-  return product.name;
-}
-
 export function ProductGrid({ products, query, outletId }: ProductGridProps): ReactElement {
   const { t } = useTranslation();
-  const matches = useSearch(products, getProductName, query);
   const { minCellWidth, drawingSize } = useIsWide() ? WIDE_SIZES : PHONE_SIZES;
   const textScale = useTheme().scale * useWindowDimensions().fontScale;
   const [width, setWidth] = useState(0);
@@ -49,7 +43,7 @@ export function ProductGrid({ products, query, outletId }: ProductGridProps): Re
       {width > 0 && (
         <FlashList
           ref={listRef}
-          data={matches}
+          data={products}
           numColumns={Math.max(MIN_COLUMN_COUNT, fittingColumnCount)}
           keyExtractor={(product) => product.id}
           renderItem={({ item }) => (

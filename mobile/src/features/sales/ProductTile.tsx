@@ -1,7 +1,5 @@
 // One product in the grid. It subscribes to its own stock and units, so a tap renders no other tile.
 import { formatDecimal } from '@loafbook/core/decimal';
-import { LIMITS } from '@loafbook/core/limits';
-import { getSellingPrice } from '@loafbook/core/sales/products';
 import { getOutletStock } from '@loafbook/core/stock/levels';
 import type { Item } from '@loafbook/core/stock/tables';
 import { memo, type ReactElement } from 'react';
@@ -11,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectItemDrawing } from '@/features/shared/itemDrawing';
 import { PhotoImage } from '@/features/shared/PhotoImage';
 import { useBooks, useFormatMoney } from '@/state/books';
-import { addToCart, getCart, useCartUnits } from '@/state/cart';
+import { getCartPrice, useCart, useCartUnits } from '@/state/cart';
 import { usePhoto } from '@/state/photos';
 import { borderWidths, radii, spacing, type SurfaceName } from '@/theme';
 import {
@@ -21,10 +19,11 @@ import {
   type DrawingName,
   Figure,
   RaisedPressable,
-  showToast,
   Surface,
   Text,
 } from '@/ui';
+
+import { addProduct, getUnavailableKey } from './addProduct';
 
 const DRAWING_TINTS: Partial<Record<DrawingName, SurfaceName>> = {
   bun: 'orangeTint',
@@ -56,21 +55,11 @@ export const ProductTile = memo(function ProductTile({
 
   const { name } = product;
   const drawing = selectItemDrawing(product);
-  const price = product.archived ? null : getSellingPrice(product);
-  const unavailableKey = product.archived ? 'sales.tile.archived' : 'sales.tile.unpriced';
+  const price = useCart((cart) => getCartPrice(cart, product));
+  const unavailableKey = getUnavailableKey(product);
   const priceText = price === null ? t(`${unavailableKey}.label`) : formatMoney(price);
   const stockText = t('sales.tile.stock', { stock: formatDecimal(stock, 3) });
   const labelKey = units > 0 ? 'sales.tile.labelInCart' : 'sales.tile.label';
-
-  function handlePress(): void {
-    if (price === null) {
-      showToast(t(`${unavailableKey}.message`, { name }), { status: 'warning' });
-    } else if (units === 0 && getCart().lines.length >= LIMITS.linesPerRecord) {
-      showToast(t('sales.cart.full', { limit: LIMITS.linesPerRecord }), { status: 'warning' });
-    } else {
-      addToCart([{ itemId: product.id, units: 1 }]);
-    }
-  }
 
   return (
     <RaisedPressable
@@ -79,7 +68,7 @@ export const ProductTile = memo(function ProductTile({
       shadow={price === null ? 'none' : 'card'}
       style={styles.tile}
       contentStyle={units > 0 && styles.inCart}
-      onPress={handlePress}
+      onPress={() => addProduct(product, 1)}
     >
       <Surface
         name={price === null ? 'well' : (DRAWING_TINTS[drawing] ?? 'yellowTint')}

@@ -1,36 +1,54 @@
-// The till: the product grid, with the cart beneath it on phones and beside it when wide.
+// The till: its modes and product grid, with the cart beneath on phones and beside when wide.
+import type { Books } from '@loafbook/core/books/books';
+import { listTillProducts, SELLING_MODES, type SellingMode } from '@loafbook/core/sales/products';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ReturnMode } from '@/features/returns/ReturnMode';
 import { joinDetails } from '@/features/shared/names';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useMember } from '@/state/books';
-import { useOutlets, useWorkingOutlet } from '@/state/outlets';
+import { useBooks, useMember } from '@/state/books';
+import { updateCart, useCart } from '@/state/cart';
+import { useOutlets } from '@/state/outlets';
 import { layout, spacing } from '@/theme';
-import { IconButton, Screen, SearchField } from '@/ui';
+import { IconButton, Screen, Segments } from '@/ui';
 
 import { CartBar } from './CartBar';
 import { CartPanel } from './CartPanel';
 import { NoProducts } from './NoProducts';
-import { ProductGrid } from './ProductGrid';
+import { ParkedSalesButton } from './ParkedSalesButton';
+import { ProductBrowser } from './ProductBrowser';
 import { TillOutletPicker } from './TillOutletPicker';
-import { useTillProducts } from './useTillProducts';
+import { useTill } from './useTill';
+
+const TILL_MODES = [...SELLING_MODES, 'return'] as const;
+
+function selectHasProducts(books: Books): boolean {
+  return listTillProducts(books).length > 0;
+}
 
 export function TillScreen(): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const member = useMember();
-  const outlet = useWorkingOutlet();
-  const canChangeOutlet = useOutlets().length > 1;
+  const till = useTill();
+  const outlets = useOutlets();
+  const hasProducts = useBooks(selectHasProducts);
+  const sellingMode = useCart((cart) => cart.mode);
+  const [isSelling, setIsSelling] = useState(true);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const products = useTillProducts();
-  // Null while the search field is collapsed, which happens only on phones.
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
-  const header = { title: t('sales.till.title'), overline: joinDetails(outlet?.name, member.name) };
+  const outletName = outlets.find(({ id }) => id === till?.outletId)?.name;
+  const header = { title: t('sales.till.title'), overline: joinDetails(outletName, member.name) };
 
-  if (!outlet || products.length === 0) {
+  function selectMode(mode: SellingMode | 'return'): void {
+    setIsSelling(mode !== 'return');
+    if (mode !== 'return') updateCart({ mode });
+  }
+
+  if (!till || !hasProducts) {
     return (
       <Screen {...header}>
         <NoProducts />
@@ -43,38 +61,58 @@ export function TillScreen(): ReactElement {
       isFullWidth
       isScrollable={false}
       titleAction={
-        canChangeOutlet
+        outlets.length > 1
           ? { label: t('sales.till.changeOutlet'), onPress: () => setIsPickerVisible(true) }
           : undefined
       }
       actions={
-        !isWide && (
-          <IconButton
-            icon={isSearching ? 'x' : 'search'}
-            label={t(isSearching ? 'sales.till.closeSearch' : 'sales.till.search')}
-            onPress={() => setQuery(isSearching ? null : '')}
-          />
+        isSelling && (
+          <>
+            <ParkedSalesButton />
+            {!isWide && (
+              <IconButton
+                icon={isSearching ? 'x' : 'search'}
+                label={t(isSearching ? 'sales.till.closeSearch' : 'sales.till.search')}
+                onPress={() => setQuery(isSearching ? null : '')}
+              />
+            )}
+          </>
         )
       }
-      footer={!isWide && <CartBar />}
-      aside={<CartPanel />}
+      footer={isSelling && !isWide && <CartBar />}
+      aside={isSelling && <CartPanel />}
     >
-      {(isWide || isSearching) && (
-        <View style={styles.search}>
-          <SearchField
-            label={t('sales.till.search')}
-            value={query ?? ''}
-            onChangeText={setQuery}
-            autoFocus={!isWide}
-          />
-        </View>
+      <View style={styles.modes}>
+        <Segments
+          label={t('sales.till.mode')}
+          options={TILL_MODES.map((mode) => ({
+            value: mode,
+            label: t(`sales.till.modes.${mode}`),
+            color: mode === 'return' ? 'plum' : 'orange',
+          }))}
+          value={isSelling ? sellingMode : 'return'}
+          onChange={selectMode}
+        />
+      </View>
+      {isSelling ? (
+        <ProductBrowser
+          key={till.outletId}
+          outletId={till.outletId}
+          query={query}
+          onChangeQuery={setQuery}
+        />
+      ) : (
+        <ReturnMode />
       )}
-      <ProductGrid products={products} query={query ?? ''} outletId={outlet.id} />
       {isPickerVisible && <TillOutletPicker onClose={() => setIsPickerVisible(false)} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: layout.gutter, paddingBottom: spacing.xs },
+  modes: {
+    maxWidth: layout.confirmMaxWidth + 2 * layout.gutter,
+    paddingHorizontal: layout.gutter,
+    paddingBottom: spacing.xs,
+  },
 });

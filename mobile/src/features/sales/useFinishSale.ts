@@ -1,47 +1,51 @@
 import type { RecordData } from '@loafbook/core/records/registry';
-import { priceCart } from '@loafbook/core/sales/cart';
 
 import { submitWithOverride } from '@/features/override/submitWithOverride';
 import { getBooks } from '@/state/books';
-import { type Cart, getCart, setCartFailure, startNextCart } from '@/state/cart';
-import { useWorkingOutlet } from '@/state/outlets';
+import { type Cart, getCart, priceDraft, setCartFailure, startNextCart } from '@/state/cart';
 import type { SubmitOutcome } from '@/sync/replica';
 import { useHaptics } from '@/ui';
+
+import { type TillFields, useTill } from './useTill';
 
 export type Checkout = Pick<RecordData<'sale.make'>, 'payments' | 'cashTendered'>;
 
 async function submitCart(
   cart: Cart,
-  outletId: string,
+  till: TillFields,
   checkout: Checkout
 ): Promise<SubmitOutcome> {
-  const pricedLines = priceCart(getBooks(), cart.lines).lines.filter((line) => line.units > 0);
+  const { mode, customerId } = cart;
+  const pricedCart = priceDraft(getBooks(), cart);
+  const pricedLines = pricedCart.lines.filter((line) => line.units > 0);
   const refusal = pricedLines.find((line) => line.refusal)?.refusal;
   if (refusal) return { ok: false, reason: refusal };
 
   const lines = pricedLines.map(({ itemId, units, unitPrice }) => ({ itemId, units, unitPrice }));
+  const amount = pricedCart.discountAmount;
+  const discount = cart.discount && amount > 0 ? { amount, reason: cart.discount.reason } : null;
   return submitWithOverride(
     'sale.make',
-    { outletId, mode: 'retail', lines, ...checkout },
+    { ...till, mode, customerId, lines, discount, ...checkout },
     { id: cart.saleId }
   );
 }
 
 /** Returns a function that saves the cart as a sale, or else sets the cart's `failure`. */
 export function useFinishSale(onSold?: () => void): (checkout: Checkout) => Promise<void> {
-  const outlet = useWorkingOutlet();
+  const till = useTill();
   const playHaptic = useHaptics();
 
   return async (checkout) => {
     const cart = getCart();
-    if (!outlet || cart.lines.length === 0) return;
-    const outcome = await submitCart(cart, outlet.id, checkout);
+    if (!till || cart.lines.length === 0) return;
+    const outcome = await submitCart(cart, till, checkout);
     const isAlreadyFinished = getCart().saleId !== cart.saleId;
+    if (outcome.ok) startNextCart(cart);
     if (isAlreadyFinished) return;
 
     playHaptic(outcome.ok ? 'success' : 'error');
     if (outcome.ok) {
-      startNextCart(cart);
       onSold?.();
     } else {
       setCartFailure(outcome.reason);

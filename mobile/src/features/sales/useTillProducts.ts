@@ -1,23 +1,34 @@
-import { listTillProducts } from '@loafbook/core/sales/products';
+import { listTillProducts, rankUsualProducts } from '@loafbook/core/sales/products';
 import type { Item } from '@loafbook/core/stock/tables';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { shallow } from 'zustand/shallow';
+import { useEffect, useState } from 'react';
+import { z } from 'zod';
 
-import { getBooks, useBooks } from '@/state/books';
+import { getBooks, useBooks, useToday } from '@/state/books';
+import { defineMemberValue, getMemberValue, updateMemberValue } from '@/state/memberValues';
 
-function listProductIds(): string[] {
-  return listTillProducts(getBooks()).map((product) => product.id);
+const rankingSchema = z.object({
+  day: z.string(),
+  outletId: z.string(),
+  itemIds: z.array(z.string()),
+});
+const rankingValue = defineMemberValue('tillRanking', rankingSchema.nullable(), null);
+
+/** One ranking lasts the day, so that the day's own sales move no tile. */
+function loadRanking(day: string, outletId: string): z.infer<typeof rankingSchema> {
+  const storedRanking = getMemberValue(rankingValue);
+  if (storedRanking?.day === day && storedRanking.outletId === outletId) return storedRanking;
+  return { day, outletId, itemIds: rankUsualProducts(getBooks(), outletId) };
 }
 
-/** Sorts only when the till gains focus, so that a change from another device moves no tile. */
-export function useTillProducts(): Item[] {
-  const [pinnedIds, setPinnedIds] = useState(listProductIds);
-  useFocusEffect(
-    useCallback(() => {
-      const productIds = listProductIds();
-      setPinnedIds((currentIds) => (shallow(currentIds, productIds) ? currentIds : productIds));
-    }, [])
+/** Lists usual products first. It sorts only on mount, so a change from another device moves no tile. */
+export function useTillProducts(outletId: string): Item[] {
+  const today = useToday();
+  const [ranking] = useState(() => loadRanking(today, outletId));
+  useEffect(() => updateMemberValue(rankingValue, () => ranking), [ranking]);
+  const [pinnedIds] = useState(() =>
+    listTillProducts(getBooks(), ranking.itemIds)
+      .filter((product) => !product.archived)
+      .map((product) => product.id)
   );
   return useBooks(listTillProducts, pinnedIds);
 }

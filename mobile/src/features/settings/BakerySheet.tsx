@@ -1,8 +1,8 @@
-// The Owner's form for the bakery's name, contact details, currency and time zone.
+// The Owner's form for the bakery's name, contact details, currency, time zone and limits.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isValidTimeZone } from '@loafbook/core/calendar';
 import { LIMITS } from '@loafbook/core/limits';
-import { CURRENCIES, CURRENCY_SYMBOLS } from '@loafbook/core/money';
+import { CURRENCIES, CURRENCY_SYMBOLS, formatAmount, ZERO_MONEY } from '@loafbook/core/money';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,14 @@ import { useBakery, usePermission } from '@/state/books';
 import { closeSheet, FormPickerField, FormTextField, Sheet, showToast } from '@/ui';
 
 import { HomeRedirect } from '../navigation/HomeRedirect';
-import { allowBlank, createMarginField, createTextField } from '../shared/fieldSchemas';
+import {
+  allowBlank,
+  createMarginField,
+  createMoneyField,
+  createPercentField,
+  createTextField,
+} from '../shared/fieldSchemas';
+import { FormMoneyField } from '../shared/FormMoneyField';
 import { pickChangedFields } from '../shared/pickChangedFields';
 import { SubmitFooter } from '../shared/SubmitFooter';
 import { useRecordSubmission } from '../shared/useRecordSubmission';
@@ -24,6 +31,8 @@ const bakeryFormSchema = z.object({
   address: allowBlank(createTextField(LIMITS.noteLength)),
   phone: allowBlank(createTextField(LIMITS.phoneLength)),
   minMarginPercent: createMarginField(),
+  maxDiscountPercent: createPercentField(),
+  defaultCreditLimit: createMoneyField({ allowZero: true }),
   currency: z.enum(CURRENCIES),
   timeZone: z.string().refine(isValidTimeZone, i18next.t('settings.bakery.unknownTimeZone')),
 });
@@ -44,6 +53,8 @@ export function BakerySheet(): ReactElement {
       currency,
       timeZone,
       minMarginPercent: String(original.minMarginPercent),
+      maxDiscountPercent: String(original.maxDiscountPercent ?? 0),
+      defaultCreditLimit: formatAmount(original.defaultCreditLimit ?? ZERO_MONEY),
     },
   });
   const { isDirty, isSubmitting } = form.formState;
@@ -110,6 +121,21 @@ export function BakerySheet(): ReactElement {
         hint={t('settings.bakery.minMarginHint')}
         keypad="decimal"
         suffix="%"
+      />
+      <FormTextField
+        form={form}
+        name="maxDiscountPercent"
+        nextName="defaultCreditLimit"
+        label={t('settings.bakery.maxDiscount')}
+        hint={t('settings.bakery.maxDiscountHint')}
+        keypad="decimal"
+        suffix="%"
+      />
+      <FormMoneyField
+        form={form}
+        name="defaultCreditLimit"
+        label={t('settings.bakery.defaultCreditLimit')}
+        hint={t('settings.bakery.defaultCreditLimitHint')}
       />
     </Sheet>
   );

@@ -54,13 +54,17 @@ export function createUnitsField(options?: NumberOptions): FieldSchema<number> {
   return createNumberField('units', parseUnits, options);
 }
 
-export function createMarginField(): FieldSchema<number> {
+export function createPercentField(max = 100): FieldSchema<number> {
   return z.string().transform((text, context) => {
     const result = parseDecimal(text.replace(/\s*%\s*$/, ''), 0);
-    if (result.ok && result.value >= 0 && result.value <= LIMITS.marginPercent) return result.value;
-    context.addIssue(i18next.t('forms.margin', { max: LIMITS.marginPercent }));
+    if (result.ok && result.value >= 0 && result.value <= max) return result.value;
+    context.addIssue(i18next.t('forms.percent', { max }));
     return z.NEVER;
   });
+}
+
+export function createMarginField(): FieldSchema<number> {
+  return createPercentField(LIMITS.marginPercent);
 }
 
 export function createTextField(maxLength: number = LIMITS.nameLength): FieldSchema<string> {

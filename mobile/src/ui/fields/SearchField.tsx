@@ -9,7 +9,10 @@ import { selectStyles } from '../theme/styles';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { useFieldStyles } from './fieldStyles';
 
-interface SearchFieldProps extends Pick<BaseInputProps, 'autoFocus' | 'onSubmitEditing' | 'ref'> {
+interface SearchFieldProps extends Pick<
+  BaseInputProps,
+  'autoFocus' | 'blurOnSubmit' | 'onSubmitEditing' | 'ref'
+> {
   /** The accessible name and the placeholder. */
   label: string;
   value: string;

@@ -1,0 +1,1 @@
+export { DiscountSheet as default } from '@/features/sales/DiscountSheet';
