@@ -1,4 +1,4 @@
-import { fromNaira, TestBakery } from '@loafbook/test/support/testBakery';
+import { TestBakery } from '@loafbook/test/support/testBakery';
 
 import { listTillProducts, rankUsualProducts } from './products';
 
@@ -34,4 +34,14 @@ test('omits an archived product', () => {
 test('keeps an archived product while it is pinned', () => {
   archivePie();
   expect(listNames([pieId])).toEqual(['Pie', 'bun', 'Éclair']);
+});
+
+test('ranks products by their number of sales, not by units', () => {
+  const loafId = bakery.addProduct({ name: 'Loaf' });
+  bakery.receiveStock(loafId, 100_000, 100);
+  bakery.receiveStock(pieId, 100_000, 100);
+  bakery.submitRecord('sale.make', bakery.buildSale(loafId, 50));
+  bakery.submitRecord('sale.make', bakery.buildSale(pieId, 1));
+  bakery.submitRecord('sale.make', bakery.buildSale(pieId, 1));
+  expect(rankUsualProducts(bakery.buildVisibleBooks('cashier'), bakery.outletId)).toEqual([pieId, loafId]);
 });

@@ -1,6 +1,5 @@
 // The sale in progress and the parked ones. Each member has their own, which survive a restart.
 import type { Books } from '@loafbook/core/books/books';
-import { toInstant } from '@loafbook/core/calendar';
 import type { Money } from '@loafbook/core/money';
 import {
   addLines,
@@ -44,7 +43,7 @@ const draftSaleSchema = z.object({
 const storedCartSchema = draftSaleSchema.extend({
   lastSaleId: z.uuid().nullable(),
   parkedSales: z.array(
-    z.object({ draft: draftSaleSchema, parkedAt: instantSchema.transform(toInstant) })
+    z.object({ draft: draftSaleSchema, parkedAt: instantSchema })
   ),
 });
 
