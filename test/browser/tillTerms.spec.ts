@@ -12,7 +12,11 @@ let shop: StockedBakery;
 test.beforeEach(async ({ server }) => {
   shop = await createStockedBakery(server, 20);
   await shop.owner.saveRecord('item.save', { itemId: shop.loafId, wholesalePrice: fromNaira(800) });
-  await shop.owner.saveRecord('customer.save', { customerId: randomUUID(), name: 'Nkechi Stores', creditLimit: fromNaira(2000) });
+  await shop.owner.saveRecord('customer.save', {
+    customerId: randomUUID(),
+    name: 'Nkechi Stores',
+    creditLimit: fromNaira(2000),
+  });
 });
 
 const getBalance = async () => (await shop.owner.pullAll()).books.listRows('customer')[0]?.balance;
@@ -29,7 +33,10 @@ async function payOnCredit(page: Page) {
   await finishWithCustomer(page);
 }
 
-test('credit and wholesale sales each take a cashier six taps', async ({ openAsMember, server }) => {
+test('credit and wholesale sales each take a cashier six taps', async ({
+  openAsMember,
+  server,
+}) => {
   const page = await openAsMember(await inviteMember(server, shop.owner, 'cashier'));
   const creditTapCount = await countTaps(page, async () => {
     await getTile(page, 'Loaf').click();
@@ -55,7 +62,10 @@ test('credit over the limit needs an override', async ({ openAsMember }) => {
   await expect.poll(getBalance).toBe(fromNaira(3000));
 });
 
-test("a cashier's discount within the limit survives parking and a restart", async ({ openAsMember, server }) => {
+test("a cashier's discount within the limit survives parking and a restart", async ({
+  openAsMember,
+  server,
+}) => {
   await shop.owner.saveRecord('bakery.update', { maxDiscountPercent: 10 });
   const page = await openAsMember(await inviteMember(server, shop.owner, 'cashier'));
   await addToCart(page, 'Loaf', 3);
@@ -74,7 +84,9 @@ test("a cashier's discount within the limit survives parking and a restart", asy
   await getButton(page, 'Exact cash').click();
   await expect
     .poll(async () => (await shop.owner.pullAll()).books.listRows('sale'))
-    .toMatchObject([{ total: fromNaira(2700), discount: { amount: fromNaira(300), reason: 'Day old' } }]);
+    .toMatchObject([
+      { total: fromNaira(2700), discount: { amount: fromNaira(300), reason: 'Day old' } },
+    ]);
 });
 
 test('consecutive sales on a wide screen need only the keyboard', async ({ openAsMember }) => {

@@ -43,5 +43,8 @@ test('ranks products by their number of sales, not by units', () => {
   bakery.submitRecord('sale.make', bakery.buildSale(loafId, 50));
   bakery.submitRecord('sale.make', bakery.buildSale(pieId, 1));
   bakery.submitRecord('sale.make', bakery.buildSale(pieId, 1));
-  expect(rankUsualProducts(bakery.buildVisibleBooks('cashier'), bakery.outletId)).toEqual([pieId, loafId]);
+  expect(rankUsualProducts(bakery.buildVisibleBooks('cashier'), bakery.outletId)).toEqual([
+    pieId,
+    loafId,
+  ]);
 });

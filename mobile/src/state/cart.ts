@@ -42,9 +42,7 @@ const draftSaleSchema = z.object({
 
 const storedCartSchema = draftSaleSchema.extend({
   lastSaleId: z.uuid().nullable(),
-  parkedSales: z.array(
-    z.object({ draft: draftSaleSchema, parkedAt: instantSchema })
-  ),
+  parkedSales: z.array(z.object({ draft: draftSaleSchema, parkedAt: instantSchema })),
 });
 
 export type DraftSale = z.infer<typeof draftSaleSchema>;

@@ -7,6 +7,10 @@ import { updateCart, useCart } from '@/state/cart';
 export function CartCustomerField(): ReactElement {
   const customerId = useCart((cart) => cart.customerId);
   return (
-    <CustomerField isLabelHidden customerId={customerId} onChange={(id) => updateCart({ customerId: id })} />
+    <CustomerField
+      isLabelHidden
+      customerId={customerId}
+      onChange={(id) => updateCart({ customerId: id })}
+    />
   );
 }
