@@ -1,9 +1,10 @@
-// Saves the catalogue's items and recipes. Existing rows are skipped, so edits made in the app stay.
+// Saves the catalogue's items, recipes and customers. Existing rows are skipped, so edits stay.
 import { convertUnitsToQuantity, ONE_RECIPE_UNIT } from '@loafbook/core/quantity';
 
 import { receiveOpeningStock } from './activities/purchases';
 import type { TaskContext } from './activity';
 import { convertNairaToMoney } from './catalogue/amounts';
+import { CUSTOMERS } from './catalogue/customers';
 import { PRODUCTS } from './catalogue/products';
 import { RECIPES } from './catalogue/recipes';
 import { SUPPLIES } from './catalogue/supplies';
@@ -54,9 +55,17 @@ function saveRecipes({ books, submitRecord }: TaskContext): void {
   }
 }
 
+function saveCustomers({ books, submitRecord }: TaskContext): void {
+  for (const { id, name, phone, creditLimit, openingBalance = 0 } of CUSTOMERS) {
+    if (books.getRow('customer', id)) continue;
+    submitRecord('owner', 'customer.save', { customerId: id, name, phone, creditLimit: convertNairaToMoney(creditLimit), openingBalance: convertNairaToMoney(openingBalance) });
+  }
+}
+
 export function saveCatalogue(context: TaskContext): void {
   saveSupplies(context);
   saveProducts(context);
   saveRecipes(context);
+  saveCustomers(context);
   receiveOpeningStock(context);
 }

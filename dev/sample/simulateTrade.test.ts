@@ -97,6 +97,12 @@ describe.each(['2026-03-02T00:05', '2026-05-16T06:55', '2026-08-09T13:30', '2026
       expect(Math.min(countSales(7), countSales(18))).toBeGreaterThan(2 * countSales(12));
     });
 
+    test('has a regular customer who stopped buying and still owes', () => {
+      const weekAgo = toInstant(now - 7 * DAY_MS);
+      const lapsedDebtors = bakery.listRows('customer').filter(({ balance, lastPurchaseAt }) => balance > 0 && lastPurchaseAt && lastPurchaseAt < weekAgo);
+      expect(lapsedDebtors.map(({ name }) => name)).toEqual(['Iya Bisi Canteen']);
+    });
+
     test('raises the price of flour', () => {
       const flour = bakery.getRow('item', SUPPLIES.flour.id);
       expect(flour.costPerPurchaseUnit).toBeGreaterThan(fromNaira(SUPPLIES.flour.cost));

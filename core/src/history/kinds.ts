@@ -63,6 +63,14 @@ const definitions = {
     },
     indexedFields: ['receiptNumber', 'originalSaleId', 'receiptCounter', 'customerId'],
   },
+  customerEntry: {
+    permission: 'sell',
+    timeField: 'createdAt',
+    timeType: 'instant',
+    tieBreakers: ['sequence'],
+    filters: { customerId: idSchema },
+    indexedFields: ['customerId'],
+  },
   expense: { permission: 'readFinance', timeField: 'date', timeType: 'day', filters: {} },
 } satisfies { [Kind in RowKind]?: HistoryDefinition<StringField<Row<Kind>>, keyof Row<Kind>> };
 

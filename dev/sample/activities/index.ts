@@ -6,11 +6,13 @@ import { planPurchases } from './purchases';
 import { planRetailSales } from './retailSales';
 import { planReview } from './review';
 import { planStorekeeping } from './storekeeping';
+import { planWholesale } from './wholesale';
 
 export const ACTIVITIES: Record<string, Activity> = {
   purchases: planPurchases,
   production: planProduction,
   retailSales: planRetailSales,
+  wholesale: planWholesale,
   expenses: planExpenses,
   review: planReview,
   storekeeping: planStorekeeping,

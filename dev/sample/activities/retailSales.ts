@@ -11,7 +11,7 @@ import { convertNairaToMoney, roundToStep } from '../catalogue/amounts';
 import { PRODUCTS } from '../catalogue/products';
 import { SUPPLIES } from '../catalogue/supplies';
 import type { OutletKey } from '../outlets';
-import { getUnitsOnHand } from '../stock';
+import { getSellableUnits } from '../stock';
 
 interface Counter {
   outlet: OutletKey;
@@ -53,8 +53,6 @@ const DEMAND_BY_WEEKDAY: Record<string, number> = {
 
 const DRINKS = Object.values(SUPPLIES).filter((supply) => supply.resale);
 const DRINK_LIKELIHOOD_PERCENT = 12;
-/** Never sold by the simulation, so the till has stock whenever the app is opened. */
-const RESERVED_UNITS = 5;
 const BANKNOTE = convertNairaToMoney(500);
 
 /** Picks among `products` in proportion to their stock. Returns null if none can be sold. */
@@ -65,7 +63,7 @@ function chooseLine(
 ): CartLine | null {
   const offers = products.flatMap(({ id: itemId }) => {
     const item = context.books.getRow('item', itemId);
-    const units = getUnitsOnHand(context, itemId, counter.outlet) - RESERVED_UNITS;
+    const units = getSellableUnits(context, itemId, counter.outlet);
     if (!item?.retailPrice || item.archived || units <= 0) return [];
     return { itemId, units, unitPrice: item.retailPrice };
   });

@@ -22,6 +22,7 @@ export const historyPolicy: ModulePolicy = {
         client.get('/reports/yield', { from: '2026-01-01', to: '2026-12-31' }),
     },
     'GET /history/sale': createRoutePolicy('sale', SELLERS),
+    'GET /history/customerEntry': createRoutePolicy('customerEntry', SELLERS),
     'GET /history/expense': createRoutePolicy('expense', MANAGERS),
   },
 };

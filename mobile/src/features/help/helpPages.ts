@@ -22,6 +22,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   production: { icon: 'layers', permission: 'runProduction' },
   till: { icon: 'shopping-bag', permission: 'sellAtCounter' },
   returns: { icon: 'corner-up-left', permission: 'sell' },
+  customers: { icon: 'users', permission: 'sell' },
   photos: { icon: 'camera', permission: 'manageStock' },
   expenses: { icon: 'credit-card', permission: 'readFinance' },
   review: { icon: 'check-square', permission: 'supervise' },

@@ -23,6 +23,9 @@ export interface PdfContent extends Pick<PdfDocument, 'title' | 'blocks' | 'isLa
 /** Runs when the user asks for the PDF. It may read from the server. */
 export type BuildPdfContent = () => PdfContent | Promise<PdfContent>;
 
+/** Thrown by a BuildPdfContent whose failure is already worded for the user. */
+export class PdfContentError extends Error {}
+
 interface PdfExport {
   /** Never rejects: a failure is shown as a toast. */
   exportPdf: () => Promise<void>;
@@ -54,6 +57,7 @@ export function usePdfExport(buildContent: BuildPdfContent): PdfExport {
   }
 
   function describeFailure(error: unknown): string {
+    if (error instanceof PdfContentError) return error.message;
     if (error instanceof ApiError) return getFailureMessage(error.code);
     return t(isOnline ? 'pdf.failed' : 'pdf.failedOffline');
   }

@@ -1,5 +1,6 @@
 import alerts from './alerts.json';
 import auditLog from './auditLog.json';
+import customers from './customers.json';
 import expenses from './expenses.json';
 import movements from './movements.json';
 import offline from './offline.json';
@@ -20,6 +21,7 @@ import valuation from './valuation.json';
 export const helpPages = {
   alerts,
   auditLog,
+  customers,
   expenses,
   movements,
   offline,

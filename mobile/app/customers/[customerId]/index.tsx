@@ -1,0 +1,4 @@
+import { createCustomerRoute } from '@/features/customers/createCustomerRoute';
+import { CustomerSheet } from '@/features/customers/CustomerSheet';
+
+export default createCustomerRoute(CustomerSheet);

@@ -1,0 +1,4 @@
+import { createCustomerRoute } from '@/features/customers/createCustomerRoute';
+import { RefundSheet } from '@/features/customers/RefundSheet';
+
+export default createCustomerRoute(RefundSheet);

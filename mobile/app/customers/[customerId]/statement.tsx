@@ -1,0 +1,4 @@
+import { createCustomerRoute } from '@/features/customers/createCustomerRoute';
+import { StatementSheet } from '@/features/customers/StatementSheet';
+
+export default createCustomerRoute(StatementSheet);

@@ -1,0 +1,4 @@
+import { createCustomerRoute } from '@/features/customers/createCustomerRoute';
+import { WriteOffSheet } from '@/features/customers/WriteOffSheet';
+
+export default createCustomerRoute(WriteOffSheet);

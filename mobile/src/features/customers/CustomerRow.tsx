@@ -1,0 +1,35 @@
+// One customer in the list: what they owe, for how long, and their credit left.
+import { getOldestDebtAge, type AgeBand } from '@loafbook/core/customers/debtAges';
+import type { Customer } from '@loafbook/core/customers/tables';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatMoney, useToday } from '@/state/books';
+import { ListRow, Row, StatusBadge, type Status } from '@/ui';
+
+import { useCustomerText } from './useCustomerText';
+
+const BAND_STATUSES: Record<AgeBand, Status> = { current: 'neutral', late: 'warning', overdue: 'error' };
+
+interface CustomerRowProps {
+  customer: Customer;
+  onPress: () => void;
+}
+
+export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const { describeCredit } = useCustomerText();
+  const age = getOldestDebtAge(customer, useToday());
+  const { name, balance, refundDue } = customer;
+  return (
+    <ListRow title={name} subtitle={describeCredit(customer)} value={formatMoney(balance)} valueColor={balance > 0 ? 'primary' : 'tertiary'} onPress={onPress}>
+      {(age !== null || refundDue > 0) && (
+        <Row gap="xxs" wrap>
+          {age && <StatusBadge status={BAND_STATUSES[age.band]} icon="clock" label={t('customers.list.debtAge', { count: age.dayCount })} />}
+          {refundDue > 0 && <StatusBadge status="reversed" label={t('customers.refundDue', { amount: formatMoney(refundDue) })} />}
+        </Row>
+      )}
+    </ListRow>
+  );
+}

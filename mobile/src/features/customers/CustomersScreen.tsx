@@ -1,0 +1,60 @@
+// Every customer, largest debt first, under the total owed.
+import type { Books } from '@loafbook/core/books/books';
+import { sortBy } from '@loafbook/core/collections';
+import { getCustomerSearchText } from '@loafbook/core/customers/contacts';
+import type { Customer } from '@loafbook/core/customers/tables';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSearch } from '@/hooks/useSearch';
+import { useBooks } from '@/state/books';
+import { EmptyState, Notice, Screen, SearchField, VirtualList } from '@/ui';
+
+import { CustomerRow } from './CustomerRow';
+import { DebtSummaryCard } from './DebtSummaryCard';
+import { openNewCustomerSheet } from './newCustomerRequest';
+
+function selectCustomers(books: Books): Customer[] {
+  return sortBy(books.listRows('customer'), ({ balance }) => -balance, ({ refundDue }) => -refundDue, ({ name }) => name.toLowerCase());
+}
+
+function openCustomer(customerId: string): void {
+  router.push(`/customers/${customerId}`);
+}
+
+export function CustomersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const customers = useBooks(selectCustomers);
+  const matches = useSearch(customers, getCustomerSearchText, query);
+  const hasCustomers = customers.length > 0;
+  const addAction = {
+    label: t('customers.add'),
+    onPress: () => openNewCustomerSheet({ query: query.trim(), onSelect: openCustomer }),
+  };
+  return (
+    <Screen title={t('customers.list.title')} overline={t('customers.list.overline')} addAction={hasCustomers ? addAction : undefined} isScrollable={false}>
+      <VirtualList
+        items={matches}
+        getKey={(customer) => customer.id}
+        renderRow={(customer) => <CustomerRow customer={customer} onPress={() => openCustomer(customer.id)} />}
+        header={
+          hasCustomers && (
+            <>
+              <SearchField label={t('customers.list.search')} value={query} onChangeText={setQuery} />
+              {query === '' && <DebtSummaryCard customers={customers} />}
+            </>
+          )
+        }
+        empty={
+          hasCustomers ? (
+            <Notice message={t('common.picker.noMatches', { query })} />
+          ) : (
+            <EmptyState drawing="box" title={t('customers.list.emptyTitle')} message={t('customers.list.emptyMessage')} action={addAction} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+// Shares a polite message that states what the customer owes.
+import { formatDay } from '@loafbook/core/calendar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { shareText } from '@/device/shareText';
+import { useBakery, useFormatMoney, useToday } from '@/state/books';
+import { Button, showToast } from '@/ui';
+
+import type { CustomerProps } from './createCustomerRoute';
+
+export function ReminderButton({ customer }: CustomerProps): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const bakery = useBakery();
+  const today = useToday();
+
+  async function shareReminder(): Promise<void> {
+    const text = t('customers.reminder.text', { name: customer.name, bakery: bakery.name, day: formatDay(today, 'withYear'), amount: formatMoney(customer.balance) });
+    try {
+      if ((await shareText(text)) === 'copied') showToast(t('customers.reminder.copied'));
+    } catch {
+      showToast(t('customers.reminder.failed'), { status: 'error' });
+    }
+  }
+
+  return <Button variant="dark" size="small" label={t('customers.reminder.action')} onPress={shareReminder} />;
+}
