@@ -58,7 +58,13 @@ function saveRecipes({ books, submitRecord }: TaskContext): void {
 function saveCustomers({ books, submitRecord }: TaskContext): void {
   for (const { id, name, phone, creditLimit, openingBalance = 0 } of CUSTOMERS) {
     if (books.getRow('customer', id)) continue;
-    submitRecord('owner', 'customer.save', { customerId: id, name, phone, creditLimit: convertNairaToMoney(creditLimit), openingBalance: convertNairaToMoney(openingBalance) });
+    submitRecord('owner', 'customer.save', {
+      customerId: id,
+      name,
+      phone,
+      creditLimit: convertNairaToMoney(creditLimit),
+      openingBalance: convertNairaToMoney(openingBalance),
+    });
   }
 }
 

@@ -99,7 +99,11 @@ describe.each(['2026-03-02T00:05', '2026-05-16T06:55', '2026-08-09T13:30', '2026
 
     test('has a regular customer who stopped buying and still owes', () => {
       const weekAgo = toInstant(now - 7 * DAY_MS);
-      const lapsedDebtors = bakery.listRows('customer').filter(({ balance, lastPurchaseAt }) => balance > 0 && lastPurchaseAt && lastPurchaseAt < weekAgo);
+      const lapsedDebtors = bakery
+        .listRows('customer')
+        .filter(
+          ({ balance, lastPurchaseAt }) => balance > 0 && lastPurchaseAt && lastPurchaseAt < weekAgo
+        );
       expect(lapsedDebtors.map(({ name }) => name)).toEqual(['Iya Bisi Canteen']);
     });
 

@@ -11,8 +11,16 @@ function createDebtor() {
   return bakery.getCustomer();
 }
 
-test.each([[7, 'current'], [8, 'late'], [30, 'late'], [31, 'overdue']])('a debt of %i days is %s', (dayCount, band) => {
-  expect(getOldestDebtAge(createDebtor(), addDays('2026-03-03', dayCount))).toEqual({ dayCount, band });
+test.each([
+  [7, 'current'],
+  [8, 'late'],
+  [30, 'late'],
+  [31, 'overdue'],
+])('a debt of %i days is %s', (dayCount, band) => {
+  expect(getOldestDebtAge(createDebtor(), addDays('2026-03-03', dayCount))).toEqual({
+    dayCount,
+    band,
+  });
 });
 
 test("one customer's debts are split between bands", () => {

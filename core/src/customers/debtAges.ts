@@ -19,7 +19,10 @@ function createBandLookup(today: Day): (debtDay: Day) => AgeBand {
 }
 
 /** Returns null if the customer owes nothing. */
-export function getOldestDebtAge({ debts }: Customer, today: Day): { dayCount: number; band: AgeBand } | null {
+export function getOldestDebtAge(
+  { debts }: Customer,
+  today: Day
+): { dayCount: number; band: AgeBand } | null {
   const day = debts[0]?.day;
   if (!day) return null;
   return {
@@ -28,8 +31,17 @@ export function getOldestDebtAge({ debts }: Customer, today: Day): { dayCount: n
   };
 }
 
-export function sumDebtsByAge(customers: readonly Customer[], today: Day): { band: AgeBand; amount: Money }[] {
+export function sumDebtsByAge(
+  customers: readonly Customer[],
+  today: Day
+): { band: AgeBand; amount: Money }[] {
   const getBand = createBandLookup(today);
-  const debtsByBand = groupBy(customers.flatMap(({ debts }) => debts), ({ day }) => getBand(day));
-  return AGE_BANDS.map((band) => ({ band, amount: sumMoney(debtsByBand.get(band) ?? [], ({ amount }) => amount) }));
+  const debtsByBand = groupBy(
+    customers.flatMap(({ debts }) => debts),
+    ({ day }) => getBand(day)
+  );
+  return AGE_BANDS.map((band) => ({
+    band,
+    amount: sumMoney(debtsByBand.get(band) ?? [], ({ amount }) => amount),
+  }));
 }

@@ -23,7 +23,10 @@ function sumAmounts(entries: readonly CustomerEntry[]): Money {
 }
 
 /** Works back from `closingBalance`. `entries` must be newest first and have no gaps. */
-export function listLedgerLines(entries: readonly CustomerEntry[], closingBalance: Money): LedgerLine[] {
+export function listLedgerLines(
+  entries: readonly CustomerEntry[],
+  closingBalance: Money
+): LedgerLine[] {
   let runningBalance = closingBalance;
   return entries.map((entry) => {
     const line = { entry, runningBalance };

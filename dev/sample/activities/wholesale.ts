@@ -35,13 +35,21 @@ function sellOrder(context: TaskContext, sample: SampleCustomer, receiptNumber: 
   });
 }
 
-function repayDebt({ books, outletIds, random, submitRecord }: TaskContext, customerId: string): void {
+function repayDebt(
+  { books, outletIds, random, submitRecord }: TaskContext,
+  customerId: string
+): void {
   const balance = books.getRow('customer', customerId)?.balance ?? 0;
   const fraction = random.floating({ min: 0.6, max: 0.95 });
   const amount = Math.min(balance, roundToStep(balance * fraction, REPAYMENT_STEP));
   if (amount === 0) return;
   const method = random.pickone(['cash', 'transfer'] as const);
-  submitRecord('manager', 'customer.pay', { customerId, outletId: outletIds.store, method, amount });
+  submitRecord('manager', 'customer.pay', {
+    customerId,
+    outletId: outletIds.store,
+    method,
+    amount,
+  });
 }
 
 export function planWholesale(day: Day): Task[] {
@@ -49,8 +57,11 @@ export function planWholesale(day: Day): Task[] {
   const receiptSeries = `W${day.replaceAll('-', '').slice(2)}`;
   const orders = CUSTOMERS.map((customer, index): Task => ({
     hour: 4.75 + index / 20,
-    execute: (context) => sellOrder(context, customer, `${receiptSeries}-${String(index + 1).padStart(4, '0')}`),
+    execute: (context) =>
+      sellOrder(context, customer, `${receiptSeries}-${String(index + 1).padStart(4, '0')}`),
   }));
-  const repayments = CUSTOMERS.filter(({ repaymentWeekdays }) => repaymentWeekdays?.includes(weekday)).map(({ id }): Task => ({ hour: 16, execute: (context) => repayDebt(context, id) }));
+  const repayments = CUSTOMERS.filter(({ repaymentWeekdays }) =>
+    repaymentWeekdays?.includes(weekday)
+  ).map(({ id }): Task => ({ hour: 16, execute: (context) => repayDebt(context, id) }));
   return [...orders, ...repayments];
 }

@@ -9,7 +9,11 @@ import { ListRow, Row, StatusBadge, type Status } from '@/ui';
 
 import { useCustomerText } from './useCustomerText';
 
-const BAND_STATUSES: Record<AgeBand, Status> = { current: 'neutral', late: 'warning', overdue: 'error' };
+const BAND_STATUSES: Record<AgeBand, Status> = {
+  current: 'neutral',
+  late: 'warning',
+  overdue: 'error',
+};
 
 interface CustomerRowProps {
   customer: Customer;
@@ -23,11 +27,28 @@ export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactEleme
   const age = getOldestDebtAge(customer, useToday());
   const { name, balance, refundDue } = customer;
   return (
-    <ListRow title={name} subtitle={describeCredit(customer)} value={formatMoney(balance)} valueColor={balance > 0 ? 'primary' : 'tertiary'} onPress={onPress}>
+    <ListRow
+      title={name}
+      subtitle={describeCredit(customer)}
+      value={formatMoney(balance)}
+      valueColor={balance > 0 ? 'primary' : 'tertiary'}
+      onPress={onPress}
+    >
       {(age !== null || refundDue > 0) && (
         <Row gap="xxs" wrap>
-          {age && <StatusBadge status={BAND_STATUSES[age.band]} icon="clock" label={t('customers.list.debtAge', { count: age.dayCount })} />}
-          {refundDue > 0 && <StatusBadge status="reversed" label={t('customers.refundDue', { amount: formatMoney(refundDue) })} />}
+          {age && (
+            <StatusBadge
+              status={BAND_STATUSES[age.band]}
+              icon="clock"
+              label={t('customers.list.debtAge', { count: age.dayCount })}
+            />
+          )}
+          {refundDue > 0 && (
+            <StatusBadge
+              status="reversed"
+              label={t('customers.refundDue', { amount: formatMoney(refundDue) })}
+            />
+          )}
         </Row>
       )}
     </ListRow>

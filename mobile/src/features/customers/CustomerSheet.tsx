@@ -20,7 +20,9 @@ export function CustomerSheet({ customer }: CustomerProps): ReactElement {
   const completeAfter = progress.status === 'complete' ? undefined : progress.completeAfter;
   const lines = useMemo(() => {
     // Entries may be missing before `completeAfter`, so a running balance there would be wrong.
-    const rows = entries.map(({ row }) => row).filter(({ createdAt }) => !completeAfter || createdAt >= completeAfter);
+    const rows = entries
+      .map(({ row }) => row)
+      .filter(({ createdAt }) => !completeAfter || createdAt >= completeAfter);
     return listLedgerLines(rows, balance);
   }, [entries, completeAfter, balance]);
 
@@ -29,8 +31,21 @@ export function CustomerSheet({ customer }: CustomerProps): ReactElement {
       title={name}
       overline={phone ?? t('customers.customer')}
       isScrollable={false}
-      actions={<IconButton icon="edit-2" label={t('customers.form.editTitle')} onPress={() => router.push(`/customers/${customerId}/edit`)} />}
-      footer={balance > 0 && <Button label={t('customers.payment.repayment.title')} onPress={() => router.push(`/customers/${customerId}/pay`)} />}
+      actions={
+        <IconButton
+          icon="edit-2"
+          label={t('customers.form.editTitle')}
+          onPress={() => router.push(`/customers/${customerId}/edit`)}
+        />
+      }
+      footer={
+        balance > 0 && (
+          <Button
+            label={t('customers.payment.repayment.title')}
+            onPress={() => router.push(`/customers/${customerId}/pay`)}
+          />
+        )
+      }
     >
       <VirtualList
         items={lines}

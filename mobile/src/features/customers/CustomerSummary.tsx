@@ -18,12 +18,27 @@ export function CustomerSummary({ customer }: CustomerProps): ReactElement {
   const { id, balance, refundDue } = customer;
   return (
     <>
-      <LeadCard color={balance > 0 ? 'yellow' : 'teal'} overline={t('customers.ledger.balance')} figure={formatMoney(balance)} caption={describeCredit(customer)}>
+      <LeadCard
+        color={balance > 0 ? 'yellow' : 'teal'}
+        overline={t('customers.ledger.balance')}
+        figure={formatMoney(balance)}
+        caption={describeCredit(customer)}
+      >
         <Row gap="xs" wrap>
           {balance > 0 && <ReminderButton customer={customer} />}
-          <Button variant="secondary" size="small" label={t('customers.statement.action')} onPress={() => router.push(`/customers/${id}/statement`)} />
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('customers.statement.action')}
+            onPress={() => router.push(`/customers/${id}/statement`)}
+          />
           {balance > 0 && canSupervise && (
-            <Button variant="secondary" size="small" label={t('customers.writeOff.action')} onPress={() => router.push(`/customers/${id}/write-off`)} />
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('customers.writeOff.action')}
+              onPress={() => router.push(`/customers/${id}/write-off`)}
+            />
           )}
         </Row>
       </LeadCard>
@@ -32,7 +47,10 @@ export function CustomerSummary({ customer }: CustomerProps): ReactElement {
           status="reversed"
           title={t('customers.refundDue', { amount: formatMoney(refundDue) })}
           message={t('customers.payment.refund.reason')}
-          action={{ label: t('customers.payment.refund.title'), onPress: () => router.push(`/customers/${id}/refund`) }}
+          action={{
+            label: t('customers.payment.refund.title'),
+            onPress: () => router.push(`/customers/${id}/refund`),
+          }}
         />
       )}
     </>

@@ -16,7 +16,12 @@ import { DebtSummaryCard } from './DebtSummaryCard';
 import { openNewCustomerSheet } from './newCustomerRequest';
 
 function selectCustomers(books: Books): Customer[] {
-  return sortBy(books.listRows('customer'), ({ balance }) => -balance, ({ refundDue }) => -refundDue, ({ name }) => name.toLowerCase());
+  return sortBy(
+    books.listRows('customer'),
+    ({ balance }) => -balance,
+    ({ refundDue }) => -refundDue,
+    ({ name }) => name.toLowerCase()
+  );
 }
 
 function openCustomer(customerId: string): void {
@@ -34,15 +39,26 @@ export function CustomersScreen(): ReactElement {
     onPress: () => openNewCustomerSheet({ query: query.trim(), onSelect: openCustomer }),
   };
   return (
-    <Screen title={t('customers.list.title')} overline={t('customers.list.overline')} addAction={hasCustomers ? addAction : undefined} isScrollable={false}>
+    <Screen
+      title={t('customers.list.title')}
+      overline={t('customers.list.overline')}
+      addAction={hasCustomers ? addAction : undefined}
+      isScrollable={false}
+    >
       <VirtualList
         items={matches}
         getKey={(customer) => customer.id}
-        renderRow={(customer) => <CustomerRow customer={customer} onPress={() => openCustomer(customer.id)} />}
+        renderRow={(customer) => (
+          <CustomerRow customer={customer} onPress={() => openCustomer(customer.id)} />
+        )}
         header={
           hasCustomers && (
             <>
-              <SearchField label={t('customers.list.search')} value={query} onChangeText={setQuery} />
+              <SearchField
+                label={t('customers.list.search')}
+                value={query}
+                onChangeText={setQuery}
+              />
               {query === '' && <DebtSummaryCard customers={customers} />}
             </>
           )
@@ -51,7 +67,12 @@ export function CustomersScreen(): ReactElement {
           hasCustomers ? (
             <Notice message={t('common.picker.noMatches', { query })} />
           ) : (
-            <EmptyState drawing="box" title={t('customers.list.emptyTitle')} message={t('customers.list.emptyMessage')} action={addAction} />
+            <EmptyState
+              drawing="box"
+              title={t('customers.list.emptyTitle')}
+              message={t('customers.list.emptyMessage')}
+              action={addAction}
+            />
           )
         }
       />

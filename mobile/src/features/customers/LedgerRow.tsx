@@ -27,7 +27,9 @@ export function LedgerRow({ entry, runningBalance }: LedgerLine): ReactElement {
       valueCaption={t('customers.ledger.balanceAfter', { amount: formatMoney(runningBalance) })}
       onPress={hasSale ? () => router.push(`/sales/${entry.refId}`) : undefined}
     >
-      <Text variant="caption" color="secondary">{joinDetails(details, userName)}</Text>
+      <Text variant="caption" color="secondary">
+        {joinDetails(details, userName)}
+      </Text>
     </ListRow>
   );
 }

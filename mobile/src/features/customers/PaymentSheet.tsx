@@ -11,7 +11,12 @@ import { useFormatMoney } from '@/state/books';
 import { closeSheet, Field, FormTextField, Segments, Sheet, showToast } from '@/ui';
 
 import { useTill } from '../sales/useTill';
-import { allowBlank, createMoneyField, createTextField, formatMoneyField } from '../shared/fieldSchemas';
+import {
+  allowBlank,
+  createMoneyField,
+  createTextField,
+  formatMoneyField,
+} from '../shared/fieldSchemas';
 import { FormMoneyField } from '../shared/FormMoneyField';
 import { SubmitFooter } from '../shared/SubmitFooter';
 import { UnavailableSheet } from '../shared/UnavailableSheet';
@@ -43,7 +48,11 @@ export function PaymentSheet({ customer, direction }: PaymentSheetProps): ReactE
   const { submit } = useRecordSubmission(recordType);
   const form = useForm({
     resolver: zodResolver(paymentFormSchema),
-    defaultValues: { amount: formatMoneyField(customer[dueField]), method: 'cash', reference: '' },
+    defaultValues: {
+      amount: formatMoneyField(customer[dueField]),
+      method: 'cash' as const,
+      reference: '',
+    },
   });
   const { field: methodField } = useController({ control: form.control, name: 'method' });
   const focusAmount = useCallback(() => form.setFocus('amount'), [form]);
@@ -52,9 +61,20 @@ export function PaymentSheet({ customer, direction }: PaymentSheetProps): ReactE
   if (!till) return <UnavailableSheet title={title} message={t('customers.payment.noOutlet')} />;
 
   const savePayment = form.handleSubmit(async ({ amount, method, reference }) => {
-    const result = await submit({ ...till, customerId: customer.id, amount, method, reference: hasReference ? reference : null });
+    const result = await submit({
+      ...till,
+      customerId: customer.id,
+      amount,
+      method,
+      reference: hasReference ? reference : null,
+    });
     if (!result.ok) return showFailure(form.setError, result);
-    showToast(t(`customers.payment.${direction}.saved`, { amount: formatMoney(amount), name: customer.name }));
+    showToast(
+      t(`customers.payment.${direction}.saved`, {
+        amount: formatMoney(amount),
+        name: customer.name,
+      })
+    );
     closeSheet();
   });
 
@@ -65,10 +85,21 @@ export function PaymentSheet({ customer, direction }: PaymentSheetProps): ReactE
       isDirty={form.formState.isDirty}
       onShow={focusAmount}
       footer={
-        <SubmitFooter errorMessage={form.formState.errors.root?.message ?? null} label={t(`customers.payment.${direction}.save`)} isLoading={form.formState.isSubmitting} onPress={savePayment} />
+        <SubmitFooter
+          errorMessage={form.formState.errors.root?.message ?? null}
+          label={t(`customers.payment.${direction}.save`)}
+          isLoading={form.formState.isSubmitting}
+          onPress={savePayment}
+        />
       }
     >
-      <FormMoneyField form={form} name="amount" label={t('customers.payment.amount')} hint={t(dueKey, { amount: formatMoney(customer[dueField]) })} selectTextOnFocus />
+      <FormMoneyField
+        form={form}
+        name="amount"
+        label={t('customers.payment.amount')}
+        hint={t(dueKey, { amount: formatMoney(customer[dueField]) })}
+        selectTextOnFocus
+      />
       <Field label={t('customers.payment.method')}>
         <Segments
           label={t('customers.payment.method')}
@@ -77,7 +108,9 @@ export function PaymentSheet({ customer, direction }: PaymentSheetProps): ReactE
           onChange={methodField.onChange}
         />
       </Field>
-      {hasReference && <FormTextField form={form} name="reference" label={t('customers.payment.reference')} />}
+      {hasReference && (
+        <FormTextField form={form} name="reference" label={t('customers.payment.reference')} />
+      )}
       <WorkingOutletField />
     </Sheet>
   );

@@ -16,7 +16,12 @@ export function ReminderButton({ customer }: CustomerProps): ReactElement {
   const today = useToday();
 
   async function shareReminder(): Promise<void> {
-    const text = t('customers.reminder.text', { name: customer.name, bakery: bakery.name, day: formatDay(today, 'withYear'), amount: formatMoney(customer.balance) });
+    const text = t('customers.reminder.text', {
+      name: customer.name,
+      bakery: bakery.name,
+      day: formatDay(today, 'withYear'),
+      amount: formatMoney(customer.balance),
+    });
     try {
       if ((await shareText(text)) === 'copied') showToast(t('customers.reminder.copied'));
     } catch {
@@ -24,5 +29,12 @@ export function ReminderButton({ customer }: CustomerProps): ReactElement {
     }
   }
 
-  return <Button variant="dark" size="small" label={t('customers.reminder.action')} onPress={shareReminder} />;
+  return (
+    <Button
+      variant="dark"
+      size="small"
+      label={t('customers.reminder.action')}
+      onPress={shareReminder}
+    />
+  );
 }

@@ -19,7 +19,11 @@ export function StatementSheet({ customer }: CustomerProps): ReactElement {
   const [range, setRange] = useState({ from: addDays(today, 1 - DEFAULT_DAY_COUNT), to: today });
   const buildContent = useStatementPdf(customer, range);
   return (
-    <Sheet title={t('customers.statement.action')} overline={customer.name} footer={<ExportPdfButton buildContent={buildContent} />}>
+    <Sheet
+      title={t('customers.statement.action')}
+      overline={customer.name}
+      footer={<ExportPdfButton buildContent={buildContent} />}
+    >
       <Text color="secondary">{t('customers.statement.message')}</Text>
       <Field label={t('customers.statement.period')}>
         <Row>

@@ -18,7 +18,10 @@ import type { CustomerProps } from './createCustomerRoute';
 import { showFailure } from './showFailure';
 import { useCustomerText } from './useCustomerText';
 
-const writeOffFormSchema = z.object({ amount: createMoneyField(), reason: createTextField(LIMITS.noteLength) });
+const writeOffFormSchema = z.object({
+  amount: createMoneyField(),
+  reason: createTextField(LIMITS.noteLength),
+});
 
 export function WriteOffSheet({ customer }: CustomerProps): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +34,8 @@ export function WriteOffSheet({ customer }: CustomerProps): ReactElement {
     defaultValues: { amount: formatMoneyField(customer.balance), reason: '' },
   });
   const title = t('customers.writeOff.title');
-  if (!canSupervise) return <UnavailableSheet title={title} message={t('customers.writeOff.forbidden')} />;
+  if (!canSupervise)
+    return <UnavailableSheet title={title} message={t('customers.writeOff.forbidden')} />;
 
   const saveWriteOff = form.handleSubmit(async (writeOff) => {
     const result = await submit({ ...writeOff, customerId: customer.id });
@@ -45,10 +49,24 @@ export function WriteOffSheet({ customer }: CustomerProps): ReactElement {
       title={title}
       overline={customer.name}
       isDirty={form.formState.isDirty}
-      footer={<SubmitFooter variant="danger" errorMessage={form.formState.errors.root?.message ?? null} label={title} isLoading={form.formState.isSubmitting} onPress={saveWriteOff} />}
+      footer={
+        <SubmitFooter
+          variant="danger"
+          errorMessage={form.formState.errors.root?.message ?? null}
+          label={title}
+          isLoading={form.formState.isSubmitting}
+          onPress={saveWriteOff}
+        />
+      }
     >
       <Notice status="warning" message={t('customers.writeOff.message')} />
-      <FormMoneyField form={form} name="amount" nextName="reason" label={t('customers.payment.amount')} hint={describeBalance(customer)} />
+      <FormMoneyField
+        form={form}
+        name="amount"
+        nextName="reason"
+        label={t('customers.payment.amount')}
+        hint={describeBalance(customer)}
+      />
       <FormTextField form={form} name="reason" label={t('customers.writeOff.reason')} />
     </Sheet>
   );

@@ -1,6 +1,12 @@
 // Loads a customer's statement, from the device alone while offline.
 import { requireRow } from '@loafbook/core/books/books';
-import { addDays, getDayStart, getLocalDay, type DayRange, type Instant } from '@loafbook/core/calendar';
+import {
+  addDays,
+  getDayStart,
+  getLocalDay,
+  type DayRange,
+  type Instant,
+} from '@loafbook/core/calendar';
 import { buildStatement, type Statement } from '@loafbook/core/customers/statement';
 import { findRetentionBoundary } from '@loafbook/core/history/entries';
 
@@ -17,22 +23,36 @@ export interface LoadedStatement extends Statement {
 }
 
 /** Resolves to null if the available entries do not reach back to the period. */
-export async function loadStatement(customerId: string, { from, to }: DayRange): Promise<LoadedStatement | null> {
+export async function loadStatement(
+  customerId: string,
+  { from, to }: DayRange
+): Promise<LoadedStatement | null> {
   const books = getBooks();
   const { timeZone } = selectBakery(books);
   const { balance } = requireRow(books, 'customer', customerId);
-  const boundary = findRetentionBoundary(books, 'customerEntry', getLocalDay(getCurrentTime(), timeZone));
+  const boundary = findRetentionBoundary(
+    books,
+    'customerEntry',
+    getLocalDay(getCurrentTime(), timeZone)
+  );
   const deviceEntryIds = new Set(books.listRows('customerEntry').map(({ id }) => id));
 
   const history = await loadHistory('customerEntry', { customerId, from }, MAX_ENTRY_COUNT);
   // `balance` excludes the entries that the device has yet to pull, so the statement must too.
   const entries = history.entries
     .map(({ row }) => row)
-    .filter(({ id, createdAt }) => deviceEntryIds.has(id) || !boundary || createdAt <= boundary.time);
+    .filter(
+      ({ id, createdAt }) => deviceEntryIds.has(id) || !boundary || createdAt <= boundary.time
+    );
 
-  const truncatedBefore = history.entries.length > MAX_ENTRY_COUNT ? entries.at(-1)?.createdAt : history.completeAfter;
+  const truncatedBefore =
+    history.entries.length > MAX_ENTRY_COUNT ? entries.at(-1)?.createdAt : history.completeAfter;
   const start = truncatedBefore ?? getDayStart(from, timeZone);
   const end = getDayStart(addDays(to, 1), timeZone);
   if (start >= end) return null;
-  return { ...buildStatement(entries, balance, { start, end }), isOffline: history.isOffline, truncatedBefore };
+  return {
+    ...buildStatement(entries, balance, { start, end }),
+    isOffline: history.isOffline,
+    truncatedBefore,
+  };
 }

@@ -44,16 +44,27 @@ export function useStatementPdf(customer: Customer, range: DayRange): BuildPdfCo
   function buildTable({ opening, charged, cleared, closing, lines }: LoadedStatement): PdfTable {
     return {
       type: 'table',
-      columns: COLUMNS.map(({ name, ...layout }) => ({ ...layout, header: t(`customers.statement.${name}`) })),
-      rows: [['', t('customers.statement.broughtForward'), '', '', formatMoney(opening)], ...lines.map(buildCells)],
-      totals: ['', t('customers.statement.closing'), ...[charged, cleared, closing].map(formatMoney)],
+      columns: COLUMNS.map(({ name, ...layout }) => ({
+        ...layout,
+        header: t(`customers.statement.${name}`),
+      })),
+      rows: [
+        ['', t('customers.statement.broughtForward'), '', '', formatMoney(opening)],
+        ...lines.map(buildCells),
+      ],
+      totals: [
+        '',
+        t('customers.statement.closing'),
+        ...[charged, cleared, closing].map(formatMoney),
+      ],
     };
   }
 
   function listNotes({ isOffline, truncatedBefore }: LoadedStatement): PdfText[] {
     const notes = [
       isOffline && t('customers.statement.offline'),
-      truncatedBefore && t('customers.statement.startsAt', { time: formatFullInstant(truncatedBefore) }),
+      truncatedBefore &&
+        t('customers.statement.startsAt', { time: formatFullInstant(truncatedBefore) }),
     ];
     return notes.flatMap((text) => (text ? [{ type: 'text', text }] : []));
   }
@@ -61,7 +72,10 @@ export function useStatementPdf(customer: Customer, range: DayRange): BuildPdfCo
   return async () => {
     const statement = await loadStatement(customer.id, range);
     if (!statement) throw new PdfContentError(t('customers.statement.unavailable'));
-    const figures = FIGURE_NAMES.map((name) => ({ label: t(`customers.statement.${name}`), value: formatMoney(statement[name]) }));
+    const figures = FIGURE_NAMES.map((name) => ({
+      label: t(`customers.statement.${name}`),
+      value: formatMoney(statement[name]),
+    }));
     return {
       title: t('customers.statement.title', { name: customer.name }),
       subtitle: joinDetails(formatDayRange(range), customer.phone),

@@ -26,7 +26,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   photos: { icon: 'camera', permission: 'manageStock' },
   expenses: { icon: 'credit-card', permission: 'readFinance' },
   review: { icon: 'check-square', permission: 'supervise' },
-  team: { icon: 'users', permission: 'manageTeam' },
+  team: { icon: 'user-check', permission: 'manageTeam' },
   override: { icon: 'key' },
   sharedPhone: { icon: 'lock' },
   offline: { icon: 'cloud-off' },

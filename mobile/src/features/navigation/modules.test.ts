@@ -16,6 +16,7 @@ test('modules that exceed five tabs move under More', () => {
   expect(tabs.map(({ name }) => name)).toEqual(['index', 'stock', 'bake', 'till', 'more']);
   expect(overflow.map(({ name }) => name)).toEqual([
     'sales',
+    'customers',
     'recipes',
     'expenses',
     'review',
@@ -25,7 +26,12 @@ test('modules that exceed five tabs move under More', () => {
 });
 
 test('a role whose modules fit the tab bar has no More tab', () => {
-  expect(splitModules('cashier').tabs.map(({ name }) => name)).toEqual(['till', 'sales', 'help']);
+  expect(splitModules('cashier').tabs.map(({ name }) => name)).toEqual([
+    'till',
+    'sales',
+    'customers',
+    'help',
+  ]);
 });
 
 test.each([

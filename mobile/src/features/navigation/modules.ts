@@ -26,10 +26,11 @@ const MODULES: AppModule[] = [
   { name: 'bake', href: '/bake', icon: 'layers', permission: 'runProduction' },
   { name: 'till', href: '/till', icon: 'shopping-bag', permission: 'sellAtCounter' },
   { name: 'sales', href: '/sales', icon: 'file-text', permission: 'sell' },
+  { name: 'customers', href: '/customers', icon: 'users', permission: 'sell' },
   { name: 'recipes', href: '/recipes', icon: 'book-open', permission: 'readRecipes' },
   { name: 'expenses', href: '/expenses', icon: 'credit-card', permission: 'readFinance' },
   { name: 'review', href: '/review', icon: 'check-square', permission: 'supervise' },
-  { name: 'team', href: '/team', icon: 'users', permission: 'manageTeam' },
+  { name: 'team', href: '/team', icon: 'user-check', permission: 'manageTeam' },
   HELP_MODULE,
 ];
 

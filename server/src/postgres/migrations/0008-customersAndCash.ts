@@ -35,7 +35,7 @@ CREATE TABLE customer_entry (
   FOREIGN KEY (bakery_id, customer_id) REFERENCES customer
 );
 CREATE INDEX ON customer_entry (bakery_id, created_at, id);
-CREATE INDEX ON customer_entry (customer_id, sequence);
+CREATE INDEX ON customer_entry (customer_id, created_at);
 CALL make_append_only('customer_entry');
 
 CREATE TABLE returned_sale (

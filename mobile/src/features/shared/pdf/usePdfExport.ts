@@ -13,6 +13,8 @@ import { useIsOnline } from '@/state/syncStatus';
 import { ApiError } from '@/sync/api';
 import { showToast } from '@/ui';
 
+const UNSAFE_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%]/g;
+
 export interface PdfContent extends Pick<PdfDocument, 'title' | 'blocks' | 'isLandscape'> {
   /** Defaults to the current date and time. */
   subtitle?: string;
@@ -51,7 +53,7 @@ export function usePdfExport(buildContent: BuildPdfContent): PdfExport {
       subtitle: subtitle ?? timestamp,
       footer: t('pdf.footer', { bakeryName, title: content.title, timestamp }),
     });
-    const name = `${content.title} ${day ?? today}.pdf`;
+    const name = `${content.title.replace(UNSAFE_FILE_NAME_CHARACTERS, '-')} ${day ?? today}.pdf`;
     const outcome = await shareFile({ name, mimeType: 'application/pdf', bytes });
     if (outcome === 'downloaded') showToast(t('pdf.downloaded'));
   }

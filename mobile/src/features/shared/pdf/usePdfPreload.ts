@@ -6,7 +6,9 @@ import { useIsOnline } from '@/state/syncStatus';
 
 /** Prepares offline export for the roles that have PDFs. The others never pay for the download. */
 export function usePdfPreload(): void {
-  const canExport = usePermission('manageStock');
+  const canManageStock = usePermission('manageStock');
+  const canSell = usePermission('sell');
+  const canExport = canManageStock || canSell;
   const isOnline = useIsOnline();
   useEffect(() => {
     if (canExport && isOnline) preloadPdfRenderer();
