@@ -4,9 +4,11 @@ import type { HistoryKind } from '@loafbook/core/history/kinds';
 
 import { createBakery, inviteMember } from '../../dev/api/accounts';
 import type { MemberClient } from '../../dev/api/memberClient';
-import { createBakeRecords, createStockedBakery } from '../support/stockedBakery';
+import { createBakeRecords, createStockedBakery, LOAF_PRICE } from '../support/stockedBakery';
 import { fromUnits } from '../support/testBakery';
 import type { GetServer } from './context';
+
+const CUSTOMER_ID = '7b0c1f52-3c0e-4b6a-9a51-0d2f6f1c8e11';
 
 async function fetchEntries<Kind extends HistoryKind>(
   client: MemberClient,
@@ -46,6 +48,31 @@ export function describeHistory(getServer: GetServer) {
       limit: 1,
     });
     expect(movements.map(({ qty }) => qty)).toEqual([-3, -2].map(fromUnits));
+  });
+
+  it.each([
+    [{ receiptNumber: 'AAAAAA-0042' }, ['AAAAAA-0042']],
+    [{ receiptCounter: '0042' }, ['AAAAAA-0042', 'BBBBBB-0042']],
+    [{ customerId: CUSTOMER_ID }, ['AAAAAA-0142']],
+  ])('finds sales by %j', async (filter, expectedNumbers) => {
+    const { owner, outletId, loafId } = await createStockedBakery(getServer());
+    const createSale = (receiptNumber: string, customerId?: string) =>
+      owner.createRecord('sale.make', {
+        outletId,
+        customerId,
+        receiptNumber,
+        mode: 'retail',
+        lines: [{ itemId: loafId, units: 1, unitPrice: LOAF_PRICE }],
+        payments: [{ method: 'cash', amount: LOAF_PRICE }],
+      });
+    await owner.saveRecords([
+      owner.createRecord('customer.save', { customerId: CUSTOMER_ID, name: 'Nkechi' }),
+      createSale('AAAAAA-0042'),
+      createSale('BBBBBB-0042'),
+      createSale('AAAAAA-0142', CUSTOMER_ID),
+    ]);
+    const entries = await fetchEntries(owner, 'sale', filter);
+    expect(entries.map(({ row }) => row.receiptNumber).sort()).toEqual(expectedNumbers);
   });
 
   it('pages a kind whose time is a day', async () => {

@@ -4,6 +4,7 @@ import { planExpenses } from './expenses';
 import { planProduction } from './production';
 import { planPurchases } from './purchases';
 import { planRetailSales } from './retailSales';
+import { planReturns } from './returns';
 import { planReview } from './review';
 import { planStorekeeping } from './storekeeping';
 import { planWholesale } from './wholesale';
@@ -14,6 +15,7 @@ export const ACTIVITIES: Record<string, Activity> = {
   retailSales: planRetailSales,
   wholesale: planWholesale,
   expenses: planExpenses,
+  returns: planReturns,
   review: planReview,
   storekeeping: planStorekeeping,
 };

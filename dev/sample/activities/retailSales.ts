@@ -5,6 +5,7 @@ import type { Money } from '@loafbook/core/money';
 import type { Role } from '@loafbook/core/permissions';
 import type { RecordData } from '@loafbook/core/records/registry';
 import { calculateSaleTotal, type PricedLine } from '@loafbook/core/sales/amounts';
+import { formatReceiptNumber } from '@loafbook/core/sales/receiptNumber';
 
 import type { Task, TaskContext } from '../activity';
 import { convertNairaToMoney, roundToStep } from '../catalogue/amounts';
@@ -119,8 +120,8 @@ function makeSale(context: TaskContext, counter: Counter, receiptNumber: string)
 }
 
 /** Each day is a series of its own, as in 260302-0042. */
-function formatReceiptNumber(day: Day, index: number): string {
-  return `${day.replaceAll('-', '').slice(2)}-${String(index + 1).padStart(4, '0')}`;
+export function getReceiptPrefix(day: Day): string {
+  return day.replaceAll('-', '').slice(2);
 }
 
 export function planRetailSales(day: Day, random: Chance.Chance): Task[] {
@@ -136,6 +137,7 @@ export function planRetailSales(day: Day, random: Chance.Chance): Task[] {
   );
   return sortBy(visits, ({ hour }) => hour).map(({ counter, hour }, index) => ({
     hour,
-    execute: (context) => makeSale(context, counter, formatReceiptNumber(day, index)),
+    execute: (context) =>
+      makeSale(context, counter, formatReceiptNumber(getReceiptPrefix(day), index + 1)),
   }));
 }

@@ -22,7 +22,7 @@ export function MovementLinks({ movement, reversalId }: MovementLinksProps): Rea
   const { role } = useMember();
   const { type, refId, reversesId } = movement;
   const hasRun = isRunMovement(movement) && canOpenRoute(role, 'bake');
-  const hasSale = type === 'sale' && canOpenRoute(role, 'till');
+  const hasSale = (type === 'sale' || type === 'return') && canOpenRoute(role, 'sales');
   const counterpartId = reversesId ?? reversalId;
   if (!hasRun && !hasSale && !counterpartId) return null;
   return (
