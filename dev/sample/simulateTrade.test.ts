@@ -49,6 +49,10 @@ describe.each(['2026-03-02T00:05', '2026-05-16T06:55', '2026-08-09T13:30', '2026
       expect(sample.records.filter(({ record }) => Date.parse(record.at) > now)).toEqual([]);
     });
 
+    test('has a few returns', () => {
+      expect(bakery.books.findRows('sale', 'mode', 'return').length).toBeGreaterThan(2);
+    });
+
     test('has a margin alert', () => {
       // Only full books raise alerts, so the cost records are replayed on them.
       const fullBakery = new TestBakery();

@@ -88,6 +88,7 @@ test('an old sale is found by number, and only its remainder is returned', async
   await getButton(page, 'Return everything').click();
   await expect(page.getByRole('textbox', { name: 'Good Loaf' })).toHaveValue('3');
   await getButton(page, 'Save return').click();
+  await expect(page.getByText(/Return \w+-0001/)).toBeVisible();
   await expect.poll(shop.getLoafCount).toBe(10);
 });
 

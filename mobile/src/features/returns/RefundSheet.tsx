@@ -1,6 +1,4 @@
 // The part that every return shares: how the refund is paid, and saving it.
-import type { Books } from '@loafbook/core/books/books';
-import type { Customer } from '@loafbook/core/customers/tables';
 import type { ReferencedEntries } from '@loafbook/core/history/referencedEntries';
 import { ZERO_MONEY, type Money } from '@loafbook/core/money';
 import type { RecordData } from '@loafbook/core/records/registry';
@@ -11,11 +9,12 @@ import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCustomer } from '@/features/customers/useCustomer';
 import { AmountRow } from '@/features/sales/AmountRow';
 import { useTill } from '@/features/sales/useTill';
 import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
-import { useBooks, useFormatMoney } from '@/state/books';
+import { useFormatMoney } from '@/state/books';
 import { SectionLabel, Segments, Sheet, Toggle } from '@/ui';
 
 interface RefundSheetProps {
@@ -30,10 +29,6 @@ interface RefundSheetProps {
   children: ReactNode;
 }
 
-function selectCustomer(books: Books, customerId?: string | null): Customer | undefined {
-  return customerId ? books.getRow('customer', customerId) : undefined;
-}
-
 export function RefundSheet({
   draft,
   total,
@@ -45,7 +40,7 @@ export function RefundSheet({
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const till = useTill();
-  const customer = useBooks(selectCustomer, draft.customerId);
+  const customer = useCustomer(draft.customerId ?? null);
   const [choice, setChoice] = useState(initialChoice);
   const { submit, errorMessage } = useRecordSubmission('sale.return');
   const balance = customer?.balance ?? ZERO_MONEY;

@@ -28,10 +28,12 @@ export function SaleReturnSheet(): ReactElement {
   const { saleId } = useLocalSearchParams<{ saleId: string }>();
   const { receipt, returnableProducts: products, history, status, retry } = useSale(saleId);
   const [counts, setCounts] = useState<Record<string, ReturnCount>>({});
+  const isDirty = Object.values(counts).some((count) => sumReturnCount(count) > 0);
   const title = t('returns.title');
   if (!receipt || status !== 'complete')
     return <MissingSaleSheet title={title} status={status} retry={retry} />;
-  if (products.length === 0)
+  // Saving a whole return empties `products` before the sheet gives way to the receipt.
+  if (products.length === 0 && !isDirty)
     return <UnavailableSheet title={title} message={t('returns.nothingLeft')} />;
 
   const getCount = (itemId: string): ReturnCount => counts[itemId] ?? EMPTY_RETURN_COUNT;
@@ -55,7 +57,7 @@ export function SaleReturnSheet(): ReactElement {
       )}
       initialChoice={suggestRefund(receipt.payments)}
       history={history}
-      isDirty={lines.length > 0}
+      isDirty={isDirty}
     >
       {products.map(({ itemId, soldUnits, returnedUnits, paidAmount }) => (
         <ReturnCountCard

@@ -13,12 +13,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { selectCustomerOptions } from '@/features/salesHistory/selectCustomerOptions';
+import { CustomerField } from '@/features/customers/CustomerField';
 import { createMoneyField, formatMoneyField } from '@/features/shared/fieldSchemas';
-import { FilterChip } from '@/features/shared/FilterChip';
 import { i18next } from '@/i18n';
 import { useBakery, useBooks, usePermission } from '@/state/books';
-import { Button, Notice, Picker, Row, TextField } from '@/ui';
+import { Button, Notice, Picker, TextField } from '@/ui';
 
 import { RefundSheet } from './RefundSheet';
 import { ReturnCountCard } from './ReturnCountCard';
@@ -43,9 +42,8 @@ export function UnlinkedReturnSheet(): ReactElement {
   const { currency } = useBakery();
   const canSupervise = usePermission('supervise');
   const products = useBooks(listTillProducts);
-  const customerOptions = useBooks(selectCustomerOptions);
   const [drafts, setDrafts] = useState<ProductDraft[]>([]);
-  const [customerId, setCustomerId] = useState<string>();
+  const [customerId, setCustomerId] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const lines = drafts.flatMap((draft) =>
@@ -78,16 +76,7 @@ export function UnlinkedReturnSheet(): ReactElement {
       isDirty={drafts.length > 0}
     >
       {!canSupervise && <Notice message={t('returns.unlinked.needsManager')} />}
-      <Row>
-        <FilterChip
-          icon="user"
-          label={t('salesHistory.customer')}
-          allLabel={t('returns.unlinked.noCustomer')}
-          options={customerOptions}
-          value={customerId}
-          onChange={setCustomerId}
-        />
-      </Row>
+      <CustomerField customerId={customerId} onChange={setCustomerId} />
       {drafts.map((draft) => (
         <ReturnCountCard
           key={draft.itemId}
