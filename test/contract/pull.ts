@@ -119,6 +119,19 @@ export function describePull(getServer: GetServer) {
     expect([asCashier.reset, listIds(asCashier.changes, 'expense').length]).toEqual([true, 0]);
   });
 
+  it('omits a role that was given and taken back between two pulls', async () => {
+    const { owner, createSales } = await createStockedBakery(getServer(), 500);
+    const member = await inviteMember(getServer(), owner, 'cashier');
+    const { cursor } = await member.pullAll();
+    await updateMember(getServer(), member, { role: 'manager' });
+    await owner.saveRecords(createSales(300));
+    await updateMember(getServer(), member, { role: 'cashier' });
+    const firstPage = await member.pullPage({ since: cursor });
+
+    expect(firstPage.more).toBe(true);
+    expect(listIds(firstPage.changes, 'member')).toEqual([]);
+  });
+
   it('answers with a snapshot only those cursors that need a pruned log entry', async () => {
     const { owner, createSale } = await createStockedBakery(getServer());
     const { cursor: oldCursor } = await owner.pullAll();

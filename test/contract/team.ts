@@ -177,6 +177,16 @@ export function describeTimeZoneChange(getServer: GetServer) {
     expect(await rebuildCaches(getServer(), bakeryId)).toEqual([]);
   });
 
+  it('keeps totals equal to the ledger when one push changes the zone and changes it back', async () => {
+    const { owner, bakeryId, createSale } = await createBakeryWithSale();
+    await owner.saveRecords([
+      owner.createRecord('bakery.update', { timeZone: 'Africa/Nairobi' }),
+      createSale(2),
+      owner.createRecord('bakery.update', { timeZone: 'Africa/Lagos' }),
+    ]);
+    expect(await rebuildCaches(getServer(), bakeryId)).toEqual([]);
+  });
+
   it('commits neither the zone nor the totals if the rebuild fails', async () => {
     const { owner, bakeryId } = await createBakeryWithSale();
     const { bakeries } = getServer().store;

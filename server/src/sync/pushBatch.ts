@@ -87,6 +87,8 @@ function getRecordTime(push: Push, envelope?: RecordEnvelope, seen?: LogPosition
 export class PushBatch {
   /** Unexpected exceptions from rules, by record id. */
   readonly ruleErrors = new Map<string, unknown>();
+  /** Stays true if a later record restores the zone, because those in between used the other. */
+  hasTimeZoneChange = false;
   private readonly books: DraftBooks;
   private readonly builder: CommitBuilder;
   private readonly outcomes: Map<string, RecordOutcome>;
@@ -149,6 +151,10 @@ export class PushBatch {
       receivedAt: toInstant(push.receivedAt),
     };
     const changes = result.ok ? result.changes : [createRejection(record, author, result.reason)];
+    this.hasTimeZoneChange ||= changes.some(
+      ({ kind, id, row }) =>
+        kind === 'bakery' && row?.timeZone !== this.books.getRow(kind, id)?.timeZone
+    );
     applyChanges(this.books, changes);
     this.builder.addChanges(changes, record);
     this.outcomes.set(id, record);

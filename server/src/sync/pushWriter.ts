@@ -12,14 +12,6 @@ import { ConstraintViolationError } from '../store/store';
 import type { IncomingRecord } from './incomingRecord';
 import { PushBatch, SERVER_FAULT_REFUSAL, type Push } from './pushBatch';
 
-function hasTimeZoneChange(booksBefore: LazyBooks, commit: Commit): boolean {
-  return commit.changes.some(
-    (change) =>
-      change.kind === 'bakery' &&
-      change.row?.timeZone !== booksBefore.getRow('bakery', change.id)?.timeZone
-  );
-}
-
 /** Commits pushes under their bakery's lock. */
 export class PushWriter {
   private readonly cache = new BooksCache();
@@ -73,17 +65,21 @@ export class PushWriter {
     const committedAt = toInstant(this.services.clock.now());
     const input = { bakeryId, head: transaction.head, books, storedOutcomes, committedAt };
 
-    const { results, commit, ruleErrors } = await books.evaluate(transaction, () => {
-      const batch = new PushBatch(input);
-      return {
-        results: pushes.map((push) => batch.addPush(push)),
-        commit: batch.buildCommit(),
-        ruleErrors: batch.ruleErrors,
-      };
-    });
+    const { results, commit, ruleErrors, hasTimeZoneChange } = await books.evaluate(
+      transaction,
+      () => {
+        const batch = new PushBatch(input);
+        return {
+          results: pushes.map((push) => batch.addPush(push)),
+          commit: batch.buildCommit(),
+          ruleErrors: batch.ruleErrors,
+          hasTimeZoneChange: batch.hasTimeZoneChange,
+        };
+      }
+    );
     ruleErrors.forEach((error, id) => this.logError(error, `The rule of record ${id} threw`));
     if (commit.records.length > 0) await transaction.writeCommit(commit);
-    if (hasTimeZoneChange(books, commit)) {
+    if (hasTimeZoneChange) {
       // Totals are keyed by local day and hour. In this transaction, no crash can leave them stale.
       await correctCaches(transaction, bakeryId, new CommitBuilder(commit.position, committedAt));
     }
