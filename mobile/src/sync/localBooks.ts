@@ -7,7 +7,11 @@ import { redactChanges } from '@loafbook/core/books/visibility';
 import type { Instant } from '@loafbook/core/calendar';
 import { includeEntries, type ReferencedEntries } from '@loafbook/core/history/referencedEntries';
 import { hasPermission } from '@loafbook/core/permissions';
-import { applyRecord, type ApplyResult } from '@loafbook/core/records/applyRecord';
+import {
+  applyRecord,
+  type ApplyOptions,
+  type ApplyResult,
+} from '@loafbook/core/records/applyRecord';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 
 import type { SyncIdentity } from './environment';
@@ -50,14 +54,18 @@ export class LocalBooks {
   }
 
   /** Runs the rules without writing. The changes are those that the member's role may see. */
-  checkRecord(record: RecordEnvelope, isLate: boolean, history?: ReferencedEntries): ApplyResult {
+  checkRecord(
+    record: RecordEnvelope,
+    isLate: ApplyOptions['isLate'],
+    history?: ReferencedEntries
+  ): ApplyResult {
     const author = requireRow(this.draft, 'member', this.identity.memberId);
     const result = applyRecord(includeEntries(this.draft, history), record, {
       bakeryId: this.identity.bakeryId,
       author,
       at: this.clock.correctTime(record.at),
       sequence: this.nextSequence,
-      isLate: () => isLate,
+      isLate,
       hasFullBooks: hasPermission(author, 'readFinance'),
     });
     return result.ok ? { ok: true, changes: redactChanges(author, result.changes) } : result;
@@ -109,7 +117,7 @@ export class LocalBooks {
       const history = previousEntries.get(record.id);
       if (history) this.referencedEntries.set(record.id, history);
       try {
-        const result = this.checkRecord(record, true, history);
+        const result = this.checkRecord(record, () => true, history);
         if (result.ok) this.writeToDraft(result.changes);
       } catch (error) {
         // A defect in one rule must not keep the app from opening and sending its queue.

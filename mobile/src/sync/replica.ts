@@ -1,6 +1,6 @@
 // One member's data on this device. Orders the writes to the queue and the cache so that a crash
 // between any two of them neither loses nor doubles a record.
-import type { RowChange } from '@loafbook/core/books/tables';
+import type { RowChange, RowKind } from '@loafbook/core/books/tables';
 import { toInstant } from '@loafbook/core/calendar';
 import type { ReferencedEntries } from '@loafbook/core/history/referencedEntries';
 import { checkDataLength } from '@loafbook/core/records/dataLength';
@@ -181,8 +181,9 @@ export class Replica {
     }
     const lengthRefusal = checkDataLength(JSON.stringify(record.data));
     if (lengthRefusal) return { ok: false, reason: lengthRefusal };
-    // Only the till may go beyond what the device's own books allow, and only while offline.
-    const isLate = record.offline === true && record.type === 'sale.make';
+    // An offline sale may exceed the stock in the device's own books. Every other limit applies.
+    const isOfflineSale = record.offline === true && record.type === 'sale.make';
+    const isLate = (kind: RowKind): boolean => isOfflineSale && kind === 'stockLevel';
     const result = this.books.checkRecord(record, isLate, history);
     if (!result.ok) return result;
     try {
