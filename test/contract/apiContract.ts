@@ -5,6 +5,7 @@ import { startServerOnStore, type TestServer } from '../support/testServer';
 import { describeApprovals } from './approvals';
 import { describeBakeries } from './bakeries';
 import { describeChangedAccess } from './changedAccess';
+import { describeCreditAndReturns } from './creditAndReturns';
 import { describeHistory } from './history';
 import { describeLateRecords } from './lateRecords';
 import { describePhotos } from './photos';
@@ -39,6 +40,7 @@ export function describeApiContract(openStore: () => Promise<Store>) {
   describe('rejections', () => describeRejections(getServer));
   describe('approvals', () => describeApprovals(getServer));
   describe('late records', () => describeLateRecords(getServer));
+  describe('credit and returns', () => describeCreditAndReturns(getServer));
   describe('changed access', () => describeChangedAccess(getServer));
   describe('photos', () => describePhotos(getServer));
   describe('pull', () => describePull(getServer));

@@ -4,6 +4,7 @@ import { pruneRows } from '@/sync/pruneRows';
 import { MAX_JOURNAL_PAGES } from '@/sync/rowCache';
 
 import { DoughBakery } from '../support/doughBakery';
+import { ShopBakery } from '../support/shopBakery';
 import { ReplicaFixture } from './replicaFixture';
 
 afterEach(() => jest.restoreAllMocks());
@@ -52,6 +53,18 @@ describe('pruneRows', () => {
 
     expect(bakery.listRows('sale')).toMatchObject([{ id: saleId }]);
     expect(bakery.listRows('payment')).toMatchObject([{ saleId }]);
+  });
+
+  test('removes an expired repayment', () => {
+    const shop = new ShopBakery();
+    const createdAt = '2026-04-01T08:00:00.000Z';
+    for (const at of ['2026-03-03T08:00:00.000Z', createdAt]) {
+      shop.submitRecord('customer.pay', shop.buildRepayment(100), { at, isLate: true });
+    }
+
+    pruneRows(shop.books, createdAt);
+
+    expect(shop.listRows('payment')).toMatchObject([{ createdAt }]);
   });
 
   test('keeps an unfinished run of any age', () => {

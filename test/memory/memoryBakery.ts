@@ -33,7 +33,9 @@ import { scanMemoryHistory } from './memoryHistoryScan';
 function isInRange(row: object, range: ScanRange) {
   if (range.type === 'all') return true;
   const value = Reflect.get(row, range.field);
-  return range.type === 'open' ? value === null : value !== null && value >= range.firstDay;
+  if (range.type === 'open') return value === null;
+  if (range.nullField && Reflect.get(row, range.nullField) !== null) return false;
+  return value !== null && value >= range.firstDay;
 }
 
 function formatScanKey({ value = '', id }: ScanKey) {

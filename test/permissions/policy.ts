@@ -9,7 +9,8 @@ export const OWNER: Role[] = ['owner'];
 export const MANAGERS: Role[] = ['owner', 'manager'];
 export const STORE_STAFF: Role[] = [...MANAGERS, 'storekeeper'];
 export const PRODUCTION_STAFF: Role[] = [...MANAGERS, 'production'];
-export const SELLERS: Role[] = [...MANAGERS, 'cashier', 'driver'];
+export const COUNTER_STAFF: Role[] = [...MANAGERS, 'cashier'];
+export const SELLERS: Role[] = [...COUNTER_STAFF, 'driver'];
 export const ALL_ROLES: Role[] = [...SELLERS, 'storekeeper', 'production'];
 
 /** A list of roles, or a function that chooses the list for one row and viewer. */

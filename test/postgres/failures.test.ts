@@ -5,10 +5,13 @@ import { openPostgresStore } from '@loafbook/server/postgres/postgresStore';
 import { MemberClient } from '../../dev/api/memberClient';
 import { runMaintenanceQuery } from '../../dev/database';
 import { listIds, summarizeResults } from '../contract/context';
+import { createCreditBakery } from '../support/creditBakery';
 import { startLongPoll } from '../support/longPoll';
 import { createStockedBakery } from '../support/stockedBakery';
+import { fromNaira } from '../support/testBakery';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import { startServerOnStore, type TestServer } from '../support/testServer';
+import { setBreakpoint } from './breakpoints';
 
 let database: TestDatabase;
 let firstServer: TestServer;
@@ -93,6 +96,40 @@ describe('two servers on one database', () => {
     const poll = await startLongPoll(secondServer, secondDevice);
     await owner.saveRecords([sale]);
     expect(listIds((await poll.response).changes, 'sale')).toEqual([sale.id]);
+  });
+});
+
+describe('two tills that race for one credit limit', () => {
+  /** Both ₦3,000 sales are inside their transactions before either holds the bakery's lock. */
+  async function raceCreditSales(
+    { owner, createCreditSale }: Awaited<ReturnType<typeof createCreditBakery>>,
+    seen?: string
+  ) {
+    const breakpoint = await setBreakpoint(database, 'beforeBakeryLock');
+    const pushes = [firstServer, secondServer].map(({ url }, index) =>
+      new MemberClient(url, owner.identity).pushRecords([
+        createCreditSale(3, { deviceId: `till-${index}`, seen }),
+      ])
+    );
+    await breakpoint.waitForTransactions(2);
+    await breakpoint.release();
+    return summarizeResults((await Promise.all(pushes)).flat()).sort();
+  }
+
+  it('have one sale refused if both count as up to date', async () => {
+    const bakery = await createCreditBakery(firstServer);
+    expect(await raceCreditSales(bakery)).toEqual(['accepted', 'over_credit_limit']);
+    expect(await bakery.getCustomer()).toMatchObject({ balance: fromNaira(3000) });
+  });
+
+  it('have the later sale kept and flagged if neither had seen the other', async () => {
+    const bakery = await createCreditBakery(firstServer);
+    const { cursor } = await bakery.owner.pullAll();
+    expect(await raceCreditSales(bakery, cursor)).toEqual(['accepted', 'accepted']);
+    expect(await bakery.getCustomer()).toMatchObject({ balance: fromNaira(6000) });
+    expect(await bakery.listFlagReasons()).toMatchObject([
+      { code: 'over_credit_limit', excess: fromNaira(1000) },
+    ]);
   });
 });
 

@@ -1,4 +1,4 @@
-// Sets up one bakery with three outlets, five members on a device each, and some stock.
+// Sets up one bakery with three outlets, five members on a device each, some stock and a customer.
 import { DAY_MS, DEFAULT_TIME_ZONE, toInstant } from '@loafbook/core/calendar';
 import type { Access } from '@loafbook/core/permissions';
 import { deriveApprovalKey } from '@loafbook/core/records/approval';
@@ -34,6 +34,7 @@ async function insertBakery(
     phone: null,
     currency: 'NGN',
     timeZone: DEFAULT_TIME_ZONE,
+    maxDiscountPercent: 15,
     createdAt,
   };
   const builder = new CommitBuilder(INITIAL_POSITION, createdAt);
@@ -58,6 +59,12 @@ function submitOpeningRecords(runtime: Runtime, owner: SimulatedDevice, outlets:
     batchLabel: '1 mix',
     lines: [{ itemId: material.itemId, qty: fromBags(1) }],
     outputs: [{ itemId: product.itemId, expectedUnits: 20 }],
+  });
+  owner.submitRecord('customer.save', {
+    customerId: runtime.createId(),
+    name: 'Corner shop',
+    creditLimit: fromNaira(6000),
+    openingBalance: fromNaira(2000),
   });
   const lines = [
     { itemId: material.itemId, qty: fromBags(3), costPerPurchaseUnit: fromNaira(60_000) },

@@ -12,13 +12,25 @@ export type RestrictedField<Row> = {
   [Field in keyof Row]-?: undefined extends Row[Field] ? Field : never;
 }[keyof Row];
 
+export interface RecentWindow<Field extends string = string> {
+  /** An Instant or a Day. A row whose `field` is null is still open and always kept. */
+  field: Field;
+  days: number;
+  maxRows?: number;
+}
+
 /** Which rows a snapshot contains and a device keeps. */
 export type Retention<Field extends string = string> =
   | { type: 'all' }
   | { type: 'none' }
-  /** `field` is an Instant or a Day. A row whose `field` is null is still open and always kept. */
-  | { type: 'recent'; field: Field; days: number; maxRows?: number }
-  | { type: 'withParent'; parentKind: string; parentIdField: Field };
+  | ({ type: 'recent' } & RecentWindow<Field>)
+  /** Rows whose parent id is null are kept within `withoutParent`, or always if it is absent. */
+  | {
+      type: 'withParent';
+      parentKind: string;
+      parentIdField: Field;
+      withoutParent?: RecentWindow<Field>;
+    };
 
 export interface TableDefinition<Row> {
   /** Rows of an append-only table never change after the record that wrote them. */

@@ -1,5 +1,6 @@
 import { defineRecord } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
+import { flagRecord } from '../review/flagRecord';
 import { closeShift } from './closeShift';
 import { requireShift, updateShift } from './shifts';
 
@@ -9,8 +10,11 @@ export const correctShift = defineRecord({
   schema: closeShift.schema,
 
   checkAndMove(context, { shiftId, countedCash }) {
-    if (requireShift(context, shiftId).status === 'open')
-      throw new Refusal('not_closed', { id: shiftId });
+    const previousCash = requireShift(context, shiftId).countedCash;
+    if (previousCash === null) throw new Refusal('not_closed', { id: shiftId });
+    if (countedCash === previousCash) return;
     updateShift(context, shiftId, { countedCash });
+    // A correction is not blind, and can clear its author's own shortage.
+    flagRecord(context, { code: 'cash_count_corrected', shiftId, previousCash });
   },
 });

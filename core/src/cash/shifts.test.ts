@@ -80,6 +80,14 @@ test("a Manager's correction of the count clears the charge", () => {
   expect(getCashierDebt()).toBe(0);
 });
 
+test('a correction is flagged with the count that it replaced', () => {
+  closeShift(500);
+  bakery.submitRecord('shift.correct', { shiftId, countedCash: fromNaira(5000) });
+  expect(bakery.listFlagReasons()).toEqual([
+    { code: 'cash_count_corrected', shiftId, previousCash: fromNaira(500) },
+  ]);
+});
+
 test('a second open shift is refused', () => {
   expect(openShift).toThrow('shift_already_open');
 });

@@ -86,6 +86,7 @@ const paymentCheck: TableDefinition<PaymentCheck> = {
   isAppendOnly: false,
   retention: { type: 'recent', field: 'checkedAt', days: 15, maxRows: 1000 },
   isVisible: allowPermission('supervise'),
+  isRemovalVisible: allowPermission('supervise'),
 };
 
 export const cashTables = { shift, staffAccount, staffEntry, paymentCheck };

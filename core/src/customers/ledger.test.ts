@@ -74,11 +74,35 @@ describe('a late repayment above the balance', () => {
     expect(bakery.getProfit().cashIn).toBe(fromNaira(4000));
   });
 
+  test('refunded by two offline tills is flagged and owed back', () => {
+    bakery.submitRecord('customer.refund', bakery.buildRepayment(500));
+    bakery.submitRecord('customer.refund', bakery.buildRepayment(500), { isLate: true });
+    expect(bakery.listFlagReasons()).toContainEqual({
+      code: 'over_refund',
+      customerId,
+      excess: fromNaira(500),
+    });
+    expect(bakery.getCustomer().balance).toBe(fromNaira(500));
+  });
+
   test('allows no refund above the excess', () => {
     expect(bakery.getRefusal('customer.refund', bakery.buildRepayment(501))?.code).toBe(
       'exceeds_balance'
     );
   });
+});
+
+test('a return clears the debt of its own sale, so an older debt keeps its age', () => {
+  const { debts } = bakery.getCustomer();
+  const saleId = bakery.sellOnCredit(1, { at: '2026-03-05T08:00:00.000Z' });
+  bakery.returnLoaves(saleId, 1, { refunds: buildPayments('credit', 1000) });
+  expect(bakery.getCustomer().debts).toEqual(debts);
+});
+
+test('an earlier sale that arrives late becomes the first purchase', () => {
+  const at = '2026-02-01T08:00:00.000Z';
+  bakery.sellOnCredit(1, { at, isLate: true });
+  expect(bakery.getCustomer().firstPurchaseAt).toBe(at);
 });
 
 test('a write-off is a bad debt loss', () => {

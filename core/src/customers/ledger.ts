@@ -1,6 +1,6 @@
 // Posting an entry is the only way that a customer's balance changes.
 import { requireRow } from '../books/books';
-import { getLocalDay, type Day } from '../calendar';
+import { getLocalDay, type Day, type Instant } from '../calendar';
 import { sortBy } from '../collections';
 import { deriveRowId } from '../ids';
 import { toMoney, type Money } from '../money';
@@ -10,7 +10,10 @@ import { flagRecord } from '../review/flagRecord';
 import type { CustomerEntry, Debt } from './tables';
 
 type NewEntry = Pick<CustomerEntry, 'customerId' | 'kind' | 'amount'> &
-  Partial<Pick<CustomerEntry, 'total' | 'method' | 'note' | 'outletId'>>;
+  Partial<Pick<CustomerEntry, 'total' | 'method' | 'note' | 'outletId'>> & {
+    /** For a return, the time of its sale. That day's debt is cleared before any other. */
+    soldAt?: Instant;
+  };
 
 function addDebt(debts: readonly Debt[], day: Day, amount: Money): Debt[] {
   const sameDayAmount = debts.find((debt) => debt.day === day)?.amount ?? 0;
@@ -21,19 +24,23 @@ function addDebt(debts: readonly Debt[], day: Day, amount: Money): Debt[] {
   );
 }
 
-function clearOldestDebts(debts: readonly Debt[], paidAmount: number): Debt[] {
+/** Clears the debt of `priorityDay`, then the oldest. */
+function clearDebts(debts: readonly Debt[], paidAmount: number, priorityDay?: Day): Debt[] {
   let unallocated = paidAmount;
-  return debts.flatMap(({ day, amount }) => {
+  const clearingOrder = sortBy(debts, ({ day }) => Number(day !== priorityDay));
+  const remainingDebts = clearingOrder.flatMap(({ day, amount }) => {
     const cleared = Math.min(unallocated, amount);
     unallocated -= cleared;
     return cleared < amount ? [{ day, amount: toMoney(amount - cleared) }] : [];
   });
+  return sortBy(remainingDebts, (debt) => debt.day);
 }
 
 /** A reduction beyond the balance is refused. If it is late, the excess becomes a refund due. */
 export function postCustomerEntry(context: RuleContext, entry: NewEntry): void {
   const { books, recordId, at } = context;
-  const { customerId } = entry;
+  const { timeZone } = context.bakery;
+  const { customerId, soldAt } = entry;
   const customer = requireRow(books, 'customer', customerId);
   const excess = toMoney(Math.max(0, -entry.amount - customer.balance));
   if (excess > 0) {
@@ -47,8 +54,8 @@ export function postCustomerEntry(context: RuleContext, entry: NewEntry): void {
   const balance = toMoney(customer.balance + amount);
   const debts =
     amount > 0
-      ? addDebt(customer.debts, getLocalDay(at, context.bakery.timeZone), amount)
-      : clearOldestDebts(customer.debts, -amount);
+      ? addDebt(customer.debts, getLocalDay(at, timeZone), amount)
+      : clearDebts(customer.debts, -amount, soldAt && getLocalDay(soldAt, timeZone));
   books.putRow('customer', {
     ...customer,
     balance,

@@ -2,6 +2,7 @@ import { requireRow } from '../books/books';
 import { toMoney } from '../money';
 import { defineRecord } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
+import { flagRecord } from '../review/flagRecord';
 import { negatePayments, postPayments } from '../sales/payments';
 import { requireTill } from '../sales/till';
 import { postCustomerEntry } from './ledger';
@@ -17,8 +18,11 @@ export const payRefundDue = defineRecord({
     const customer = requireRow(context.books, 'customer', customerId);
     // If two offline tills paid the same refund, the customer owes the second one back.
     const excess = toMoney(Math.max(0, total - customer.refundDue));
-    if (excess > 0 && !context.isLate('customer', customerId)) {
-      throw new Refusal('exceeds_balance', { balance: customer.refundDue, excess });
+    if (excess > 0) {
+      if (!context.isLate('customer', customerId)) {
+        throw new Refusal('exceeds_balance', { balance: customer.refundDue, excess });
+      }
+      flagRecord(context, { code: 'over_refund', customerId, excess });
     }
     context.books.putRow('customer', {
       ...customer,

@@ -17,6 +17,8 @@ export type FlagReason =
   | { code: 'conflicting_cancel'; runId: string; reason: string }
   | { code: 'over_credit_limit'; customerId: string; excess: Money }
   | { code: 'refund_due'; customerId: string; amount: Money }
+  | { code: 'over_refund'; customerId: string; excess: Money }
+  | { code: 'cash_count_corrected'; shiftId: string; previousCash: Money }
   | { code: 'discount_over_limit'; discount: Money; maxPercent: number }
   | { code: 'over_return'; itemId: string; excessUnits: number }
   | { code: 'after_close'; shiftId: string }

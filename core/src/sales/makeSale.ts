@@ -40,10 +40,11 @@ const schema = saleHeaderSchema.extend({
 });
 
 function countPurchase({ books, at }: RuleContext, customer: Customer): void {
+  const { firstPurchaseAt } = customer;
   books.putRow('customer', {
     ...customer,
     purchaseCount: customer.purchaseCount + 1,
-    firstPurchaseAt: customer.firstPurchaseAt ?? at,
+    firstPurchaseAt: firstPurchaseAt && firstPurchaseAt < at ? firstPurchaseAt : at,
     lastPurchaseAt: getLaterInstant(customer.lastPurchaseAt ?? at, at),
   });
 }

@@ -48,7 +48,7 @@ export function postSale(
 ): void {
   const { books, recordId: saleId } = context;
   const { outletId, tripId } = till;
-  const { customerId, mode, receiptNumber } = header;
+  const { customerId, mode, receiptNumber, originalSaleId } = header;
   const total = sumMoney(lines, (line) => line.amount);
   const credit = sumPayments(payments, 'credit');
   if (isCustomerMissing(header, payments)) throw new Refusal('customer_required', { mode });
@@ -59,6 +59,7 @@ export function postSale(
       kind: mode === 'return' ? 'return' : 'sale',
       total: toMoney(Math.abs(total)),
       amount: credit,
+      soldAt: originalSaleId ? requireRow(books, 'sale', originalSaleId).createdAt : undefined,
       note: receiptNumber,
       outletId,
     });

@@ -78,9 +78,11 @@ export function isTillRowVisible(viewer: Member, row: TillRow): boolean {
   return hasPermission(viewer, 'sellAtCounter') && canAccessOutlet(viewer, row.outletId);
 }
 
+const TILL_WINDOW = { field: 'createdAt', days: 14, maxRows: 400 } as const;
+
 const sale: TableDefinition<Sale> = {
   isAppendOnly: true,
-  retention: { type: 'recent', field: 'createdAt', days: 14, maxRows: 400 },
+  retention: { type: 'recent', ...TILL_WINDOW },
   isVisible: isTillRowVisible,
 };
 
@@ -93,7 +95,12 @@ const saleLine: TableDefinition<SaleLine> = {
 
 const payment: TableDefinition<Payment> = {
   isAppendOnly: true,
-  retention: { type: 'withParent', parentKind: 'sale', parentIdField: 'saleId' },
+  retention: {
+    type: 'withParent',
+    parentKind: 'sale',
+    parentIdField: 'saleId',
+    withoutParent: TILL_WINDOW,
+  },
   isVisible: isTillRowVisible,
 };
 

@@ -52,6 +52,7 @@ function buildScanClauses({ range, before }: RowScan, parameters: ParameterList)
     const column = toIdentifier(range.field);
     // PostgreSQL reads this form as a date and as a timestamptz, in any session time zone.
     conditions.push(`${column} >= ${parameters.addValue(`${range.firstDay}T00:00:00Z`)}`);
+    if (range.nullField) conditions.push(`${toIdentifier(range.nullField)} IS NULL`);
     if (before) {
       const key = `${parameters.addValue(before.value)}, ${parameters.addValue(before.id)}`;
       conditions.push(`(${column}, id) < (${key})`);

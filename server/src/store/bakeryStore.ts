@@ -26,7 +26,13 @@ export type ScanRange =
   /** Rows whose `field` is null. */
   | { type: 'open'; field: string }
   /** Rows whose `field`, an Instant or a Day, is at least `firstDay` in string order. */
-  | { type: 'recent'; field: string; firstDay: Day };
+  | {
+      type: 'recent';
+      field: string;
+      firstDay: Day;
+      /** Limits the range to the rows in which this field is null. */
+      nullField?: string;
+    };
 
 /** `value` is that of the range's `field`. Only a `recent` range has it. */
 export interface ScanKey {

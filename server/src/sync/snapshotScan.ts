@@ -29,7 +29,11 @@ export function listSnapshotScans(today: Day): SnapshotScan[] {
     if (retention.type === 'all') return [{ kind, range: { type: 'all' } }];
     if (retention.type === 'withParent') {
       // Rows that have a parent are sent with it, which leaves those whose parent id is null.
-      return [{ kind, range: { type: 'open', field: retention.parentIdField } }];
+      const { parentIdField: nullField, withoutParent } = retention;
+      if (!withoutParent) return [{ kind, range: { type: 'open', field: nullField } }];
+      const { field, days, maxRows } = withoutParent;
+      const firstDay = addDays(today, -days);
+      return [{ kind, range: { type: 'recent', field, firstDay, nullField }, maxRows }];
     }
 
     // Open rows go first, so that a row that closes between two pages is found by the second scan.

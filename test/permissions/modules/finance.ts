@@ -1,19 +1,29 @@
 import { DEFAULT_TIME_ZONE, getLocalDay, toInstant } from '@loafbook/core/calendar';
 
 import { ALL_DAYS } from '../../support/stockedBakery';
-import { MANAGERS, STORE_STAFF, type ModulePolicy } from '../policy';
+import type { BaseBakery } from '../baseBakery';
+import { COUNTER_STAFF, MANAGERS, STORE_STAFF, type ModulePolicy } from '../policy';
+import { getOwnRowReaders, openShift } from './cash';
 
 const EXPENSE_AMOUNT = 3_517_919;
 const roles = MANAGERS;
 
+function buildExpense({ server }: BaseBakery) {
+  const date = getLocalDay(toInstant(server.clock.now()), DEFAULT_TIME_ZONE);
+  return { category: 'Diesel', amount: EXPENSE_AMOUNT, date };
+}
+
 export const financePolicy: ModulePolicy = {
   rows: {
-    expense: { roles, fields: 'id category amount date note outletId userId createdAt' },
+    expense: {
+      roles: (row, viewer) => (row.shiftId ? getOwnRowReaders(row, viewer) : roles),
+      fields: 'id category amount date note outletId shiftId userId createdAt',
+    },
     loss: { roles, fields: 'id kind amount outletId itemId refId userId createdAt' },
     dailyTotal: {
       roles,
       fields: `id day outletId sales returns cogs cash transfer card credit cashIn expenses purchases
-        yieldLoss wasteLoss issuedLoss shortageLoss countLoss cashLoss`,
+        yieldLoss wasteLoss issuedLoss shortageLoss countLoss cashLoss badDebtLoss`,
     },
     hourlyTotal: { roles, fields: 'id day outletId hour count revenue' },
     productTotal: { roles, fields: 'id day outletId itemId units revenue cogs' },
@@ -23,12 +33,13 @@ export const financePolicy: ModulePolicy = {
     },
   },
   records: {
-    'expense.add': {
-      roles,
-      buildData: ({ server }) => ({
-        category: 'Diesel',
-        amount: EXPENSE_AMOUNT,
-        date: getLocalDay(toInstant(server.clock.now()), DEFAULT_TIME_ZONE),
+    'expense.add': { roles, buildData: buildExpense },
+    'expense.add (from a shift)': {
+      roles: COUNTER_STAFF,
+      buildData: async (bakery, author) => ({
+        ...buildExpense(bakery),
+        amount: 30_000,
+        shiftId: await openShift(bakery, author),
       }),
     },
   },

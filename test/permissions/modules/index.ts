@@ -6,6 +6,8 @@ import type { ModulePolicy, RecordPolicy, RoutePolicy, RowPolicy } from '../poli
 import { accountsPolicy } from './accounts';
 import { alertsPolicy } from './alerts';
 import { approvalsPolicy } from './approvals';
+import { cashPolicy } from './cash';
+import { customersPolicy } from './customers';
 import { financePolicy } from './finance';
 import { historyPolicy } from './history';
 import { photosPolicy } from './photos';
@@ -29,6 +31,8 @@ export const MODULE_POLICIES = [
   pricesPolicy,
   productionPolicy,
   salesPolicy,
+  customersPolicy,
+  cashPolicy,
   financePolicy,
   historyPolicy,
   reviewPolicy,

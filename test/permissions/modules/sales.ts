@@ -1,16 +1,26 @@
+import type { RecordData } from '@loafbook/core/records/registry';
+import type { Sale } from '@loafbook/core/sales/tables';
+
 import { LOAF_PRICE, type Actor, type BaseBakery } from '../baseBakery';
-import { MANAGERS, SELLERS, type ModulePolicy } from '../policy';
+import { COUNTER_STAFF, MANAGERS, SELLERS, type ModulePolicy } from '../policy';
 
 const OTHER_OUTLET_RECEIPT_NUMBER = 'MARKER-0001';
 
-function getSaleReaders(row: { outletId: string }, viewer: Actor) {
-  return row.outletId === viewer.outletId ? SELLERS : MANAGERS;
+function getSaleReaders(row: Pick<Sale, 'outletId' | 'customerId' | 'userId'>, viewer: Actor) {
+  if (row.customerId || row.userId === viewer.userId) return SELLERS;
+  return row.outletId === viewer.outletId ? COUNTER_STAFF : MANAGERS;
 }
 
-function buildSale({ outletId, loafId }: BaseBakery) {
+export function buildSale({ outletId, loafId }: BaseBakery) {
   const lines = [{ itemId: loafId, units: 1, unitPrice: LOAF_PRICE }];
   const payments = [{ method: 'cash' as const, amount: LOAF_PRICE }];
   return { outletId, mode: 'retail' as const, lines, payments };
+}
+
+/** Saves `sale`, and builds a return of all of it. */
+export async function buildReturn({ owner, outletId }: BaseBakery, sale: RecordData<'sale.make'>) {
+  const saleId = await owner.saveRecord('sale.make', sale);
+  return { outletId, saleId, lines: sale.lines, refunds: sale.payments };
 }
 
 export const salesPolicy: ModulePolicy = {
@@ -18,20 +28,21 @@ export const salesPolicy: ModulePolicy = {
     sale: {
       roles: getSaleReaders,
       fields: `id outletId mode customerId tripId total receiptNumber cashTendered userId deviceId
-        createdAt`,
+        originalSaleId discount receiptCounter balanceAfter createdAt`,
     },
     saleLine: {
       roles: getSaleReaders,
-      fields: 'id saleId outletId itemId qty unitPrice amount ordinal createdAt',
+      fields: 'id saleId outletId customerId userId itemId qty unitPrice amount ordinal createdAt',
       restrictedFields: { 'unitCost cost': MANAGERS },
     },
     payment: {
       roles: getSaleReaders,
-      fields: 'id saleId outletId customerId method amount createdAt',
+      fields: 'id saleId outletId customerId userId purpose method amount reference createdAt',
     },
+    returnedSale: { roles: MANAGERS, fields: 'id lastReturnAt' },
   },
   records: {
-    'sale.make': { roles: [...MANAGERS, 'cashier'], buildData: buildSale },
+    'sale.make': { roles: COUNTER_STAFF, buildData: buildSale },
     'sale.make (another outlet)': {
       roles: MANAGERS,
       buildData: (bakery) => ({
@@ -39,6 +50,15 @@ export const salesPolicy: ModulePolicy = {
         outletId: bakery.otherOutletId,
         receiptNumber: OTHER_OUTLET_RECEIPT_NUMBER,
       }),
+    },
+    'sale.return': {
+      roles: COUNTER_STAFF,
+      buildData: (bakery) => buildReturn(bakery, buildSale(bakery)),
+    },
+    "sale.return (another outlet's sale)": {
+      roles: MANAGERS,
+      buildData: (bakery) =>
+        buildReturn(bakery, { ...buildSale(bakery), outletId: bakery.otherOutletId }),
     },
   },
   markers: {

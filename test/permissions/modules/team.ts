@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { generateEmail, inviteMember } from '../../../dev/api/accounts';
 import type { MemberClient } from '../../../dev/api/memberClient';
-import { ALL_ROLES, MANAGERS, OWNER, type ModulePolicy } from '../policy';
+import { ALL_ROLES, MANAGERS, OWNER, SELLERS, type ModulePolicy } from '../policy';
 
 const COLLEAGUE_EMAIL = 'marker-colleague@example.com';
 
@@ -15,7 +15,10 @@ export const teamPolicy: ModulePolicy = {
     bakery: {
       roles: ALL_ROLES,
       fields: 'id name address phone currency timeZone createdAt',
-      restrictedFields: { minMarginPercent: MANAGERS },
+      restrictedFields: {
+        minMarginPercent: MANAGERS,
+        'maxDiscountPercent defaultCreditLimit': SELLERS,
+      },
     },
     outlet: { roles: ALL_ROLES, fields: 'id name kind' },
     member: {

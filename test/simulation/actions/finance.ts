@@ -2,6 +2,7 @@ import { DEFAULT_TIME_ZONE, getLocalDay, toInstant } from '@loafbook/core/calend
 
 import { fromNaira } from '../../support/testBakery';
 import { pickOutletId, type Actions } from './action';
+import { pickShift } from './cash';
 
 export const financeActions = {
   'expense.add': {
@@ -13,6 +14,7 @@ export const financeActions = {
         amount: runtime.pickInteger(1, fromNaira(50_000)),
         date: getLocalDay(toInstant(runtime.scheduler.now()), DEFAULT_TIME_ZONE),
         outletId: runtime.random.pickone([null, pickOutletId(context)]),
+        shiftId: pickShift(context, 'open')?.id,
       };
     },
   },

@@ -1,6 +1,8 @@
 // One action per record type. A type without an action fails the type check.
 import type { Actions } from './action';
 import { alertActions } from './alerts';
+import { cashActions } from './cash';
+import { customerActions } from './customers';
 import { financeActions } from './finance';
 import { photoActions } from './photos';
 import { productionActions } from './production';
@@ -18,6 +20,8 @@ export const ACTIONS: Actions = {
   ...recipeActions,
   ...productionActions,
   ...salesActions,
+  ...customerActions,
+  ...cashActions,
   ...financeActions,
   ...alertActions,
 };

@@ -12,6 +12,7 @@ export const teamActions = {
       name: random.word(),
       timeZone: random.pickone(TIME_ZONES),
       minMarginPercent: random.integer({ min: 0, max: 99 }),
+      maxDiscountPercent: random.integer({ min: 0, max: 100 }),
     }),
   },
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { requireRow, type Books } from '@loafbook/core/books/books';
+import type { RecentWindow } from '@loafbook/core/books/tableDefinition';
 import { ROW_KINDS, TABLES, type RowKind } from '@loafbook/core/books/tables';
 import { redactRow } from '@loafbook/core/books/visibility';
 import { addDays, getLocalDay, toInstant, type Day } from '@loafbook/core/calendar';
@@ -8,16 +9,20 @@ import { addDays, getLocalDay, toInstant, type Day } from '@loafbook/core/calend
 import type { SimulatedBakery } from '../simulatedBakery';
 
 /** No simulation reaches a table's `maxRows`. The margin of a day covers any time zone. */
+function isWithinWindow(row: object, { field, days }: RecentWindow, today: Day) {
+  const value = Reflect.get(row, field);
+  return value === null || value >= addDays(today, 1 - days);
+}
+
 function isWithinRetention(books: Books, kind: RowKind, row: object, today: Day): boolean {
   const { retention } = TABLES[kind];
   if (retention.type === 'none') return false;
   if (retention.type === 'all') return true;
-  if (retention.type === 'recent') {
-    const value = Reflect.get(row, retention.field);
-    return value === null || value >= addDays(today, 1 - retention.days);
-  }
+  if (retention.type === 'recent') return isWithinWindow(row, retention, today);
   const parentId = Reflect.get(row, retention.parentIdField);
-  return parentId === null || books.getRow(retention.parentKind as RowKind, parentId) !== undefined;
+  if (parentId === null)
+    return !retention.withoutParent || isWithinWindow(row, retention.withoutParent, today);
+  return books.getRow(retention.parentKind as RowKind, parentId) !== undefined;
 }
 
 /** The API adds `bakeryId` to some rows, and JSON drops undefined fields and the sign of zero. */

@@ -1,4 +1,6 @@
 import type { SimulatedBakery } from '../simulatedBakery';
+import { checkCashLossesMatchShifts, checkStaffAccountsMatchEntries } from './cash';
+import { checkBalancesMatchLedgers, checkBalancesMatchPayments } from './customers';
 import { checkDevicesMatchServer } from './devices';
 import { checkExpensesMatchRecords, checkTotalsMatchLedger } from './finance';
 import { checkMovementsMatchRuns, checkRunCostsAddUp } from './production';
@@ -43,6 +45,10 @@ export const FINAL_INVARIANTS: Invariant[] = [
   checkPaymentsMatchSales,
   checkMovementsMatchSales,
   checkReceiptNumbersHaveNoGaps,
+  checkBalancesMatchLedgers,
+  checkBalancesMatchPayments,
+  checkCashLossesMatchShifts,
+  checkStaffAccountsMatchEntries,
   checkExpensesMatchRecords,
   checkTotalsMatchLedger,
 ];

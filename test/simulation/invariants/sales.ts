@@ -12,13 +12,15 @@ function getTotalsBySale({ stored }: SimulatedBakery) {
 }
 
 export function checkSalesMatchRecords(bakery: SimulatedBakery) {
-  const expectedTotals = sumByKey(
-    listAppliedRecords(bakery, 'sale.make').map(({ id, data }) => [
-      id,
-      sumBy(data.lines, (line) => line.units * line.unitPrice),
-    ])
-  );
-  assert.deepEqual(getTotalsBySale(bakery), expectedTotals);
+  const sales = listAppliedRecords(bakery, 'sale.make').map(({ id, data }) => [
+    id,
+    sumBy(data.lines, (line) => line.units * line.unitPrice) - (data.discount?.amount ?? 0),
+  ]);
+  const returns = listAppliedRecords(bakery, 'sale.return').map(({ id, data }) => [
+    id,
+    sumBy(data.refunds, (refund) => -refund.amount),
+  ]);
+  assert.deepEqual(getTotalsBySale(bakery), Object.fromEntries([...sales, ...returns]));
 }
 
 export function checkPaymentsMatchSales(bakery: SimulatedBakery) {
@@ -30,14 +32,19 @@ export function checkPaymentsMatchSales(bakery: SimulatedBakery) {
 }
 
 export function checkMovementsMatchSales({ stored: { books } }: SimulatedBakery) {
+  const movements = books
+    .listRows('movement')
+    .filter(({ type }) => type === 'sale' || type === 'return');
   assert.deepEqual(
-    sumByKey(books.findRows('movement', 'type', 'sale').map(({ refId, qty }) => [refId, -qty])),
+    sumByKey(movements.map(({ refId, qty }) => [refId, -qty])),
     sumByKey(books.listRows('saleLine').map(({ saleId, qty }) => [saleId, qty]))
   );
 }
 
 export function checkReceiptNumbersHaveNoGaps({ stored }: SimulatedBakery) {
-  const sales = stored.records.findRows('type', 'sale.make');
+  const sales = stored.records
+    .listRows()
+    .filter(({ type }) => type === 'sale.make' || type === 'sale.return');
   for (const records of groupBy(sales, (record) => record.deviceId).values()) {
     const counters = records.map(({ dataJson }) =>
       Number(JSON.parse(dataJson).receiptNumber.split('-')[1])

@@ -73,6 +73,13 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
     t('review.flags.discount_over_limit', { discount: formatAmount(books, discount), maxPercent }),
   over_return: ({ itemId, excessUnits: units }, books) =>
     t('review.flags.over_return', { excess: describeUnits(books, [{ itemId, units }]) }),
+  over_refund: ({ customerId, excess }, books) =>
+    t('review.flags.over_refund', {
+      name: getRowName(books, 'customer', customerId),
+      excess: formatAmount(books, excess),
+    }),
+  cash_count_corrected: ({ previousCash }, books) =>
+    t('review.flags.cash_count_corrected', { amount: formatAmount(books, previousCash) }),
   after_close: () => t('review.flags.after_close'),
   cash_handed_over: ({ amount, takenBy }, books) =>
     t('review.flags.cash_handed_over', { amount: formatAmount(books, amount), takenBy }),

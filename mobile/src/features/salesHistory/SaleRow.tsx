@@ -24,14 +24,12 @@ function selectSummary(
   { row, children }: HistoryEntry<'sale'>
 ): { products: string; customerName: string | null } {
   const lines = sortBy(children.saleLine ?? [], (line) => line.ordinal);
-  const parts: string[] = lines
-    .slice(0, MAX_NAMED_LINES)
-    .map(({ itemId, qty }) =>
-      i18next.t('salesHistory.line', {
-        units: Math.abs(convertQuantityToUnits(qty)),
-        name: getRowName(books, 'item', itemId),
-      })
-    );
+  const parts: string[] = lines.slice(0, MAX_NAMED_LINES).map(({ itemId, qty }) =>
+    i18next.t('salesHistory.line', {
+      units: Math.abs(convertQuantityToUnits(qty)),
+      name: getRowName(books, 'item', itemId),
+    })
+  );
   if (lines.length > MAX_NAMED_LINES)
     parts.push(i18next.t('salesHistory.moreLines', { lineCount: lines.length - MAX_NAMED_LINES }));
   return {

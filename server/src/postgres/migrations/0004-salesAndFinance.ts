@@ -64,6 +64,7 @@ CREATE TABLE payment (
   PRIMARY KEY (bakery_id, id),
   FOREIGN KEY (bakery_id, sale_id) REFERENCES sale
 );
+CREATE INDEX ON payment (bakery_id, created_at, id) WHERE sale_id IS NULL;
 CREATE INDEX ON payment (sale_id);
 CALL make_append_only('payment');
 
