@@ -1,11 +1,12 @@
 // One customer in the list: what they owe, for how long, and their credit left.
 import { getOldestDebtAge, type AgeBand } from '@loafbook/core/customers/debtAges';
 import type { Customer } from '@loafbook/core/customers/tables';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatMoney, useToday } from '@/state/books';
-import { ListRow, Row, StatusBadge, type Status } from '@/ui';
+import { Button, ListRow, Row, StatusBadge, type Status } from '@/ui';
 
 import { useCustomerText } from './useCustomerText';
 
@@ -33,6 +34,17 @@ export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactEleme
       value={formatMoney(balance)}
       valueColor={balance > 0 ? 'primary' : 'tertiary'}
       onPress={onPress}
+      trailing={
+        balance > 0 && (
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('customers.list.pay')}
+            aria-label={t('customers.list.payLabel', { name })}
+            onPress={() => router.push(`/customers/${customer.id}/pay`)}
+          />
+        )
+      }
     >
       {(age !== null || refundDue > 0) && (
         <Row gap="xxs" wrap>

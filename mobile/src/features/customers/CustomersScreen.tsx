@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '@/hooks/useSearch';
 import { useBooks } from '@/state/books';
-import { EmptyState, Notice, Screen, SearchField, VirtualList } from '@/ui';
+import { EmptyState, IconButton, Notice, Screen, SearchField, VirtualList } from '@/ui';
 
 import { CustomerRow } from './CustomerRow';
 import { DebtSummaryCard } from './DebtSummaryCard';
@@ -42,7 +42,8 @@ export function CustomersScreen(): ReactElement {
     <Screen
       title={t('customers.list.title')}
       overline={t('customers.list.overline')}
-      addAction={hasCustomers ? addAction : undefined}
+      // A corner button would cover the rows' Pay buttons.
+      actions={hasCustomers && <IconButton icon="user-plus" {...addAction} />}
       isScrollable={false}
     >
       <VirtualList

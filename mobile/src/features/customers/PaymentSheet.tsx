@@ -1,6 +1,5 @@
 // The form for money that a customer pays or is paid back. It starts at the full amount.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS } from '@loafbook/core/limits';
 import { MONEY_METHODS } from '@loafbook/core/sales/tables';
 import { useCallback, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';

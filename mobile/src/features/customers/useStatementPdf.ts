@@ -62,6 +62,8 @@ export function useStatementPdf(customer: Customer, range: DayRange): BuildPdfCo
 
   function listNotes({ isOffline, truncatedBefore }: LoadedStatement): PdfText[] {
     const notes = [
+      customer.refundDue > 0 &&
+        t('customers.refundDue', { amount: formatMoney(customer.refundDue) }),
       isOffline && t('customers.statement.offline'),
       truncatedBefore &&
         t('customers.statement.startsAt', { time: formatFullInstant(truncatedBefore) }),
