@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 
 import { useBooks, useFormatMoney } from '@/state/books';
 import { useCart, usePricedCart } from '@/state/cart';
+import { spacing } from '@/theme';
 import { Column, LeadCard, Row, Text, useTheme } from '@/ui';
 
 import { CartLines } from './CartLines';
@@ -37,7 +38,10 @@ export function CartPanel(): ReactElement {
           </Row>
         )}
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView
+        contentContainerStyle={{ paddingRight: spacing.xxs }}
+        keyboardShouldPersistTaps="handled"
+      >
         {hasLines ? (
           <CartLines />
         ) : (

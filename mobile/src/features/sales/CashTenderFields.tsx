@@ -1,7 +1,6 @@
-// The cash that the buyer handed over, chosen from likely amounts or typed, and their change.
+// The cash that the buyer handed over, chosen from likely amounts or typed.
 // With no cash due it is disabled, not removed, so that a centred dialog keeps its position.
-import { formatAmount, parseMoney, type Money } from '@loafbook/core/money';
-import { calculateChange } from '@loafbook/core/sales/amounts';
+import { formatAmount, type Money } from '@loafbook/core/money';
 import { suggestTenders } from '@loafbook/core/sales/tenders';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -13,7 +12,6 @@ import { useBakery, useFormatMoney } from '@/state/books';
 import { opacities } from '@/theme';
 import { Column, SectionLabel, Segments } from '@/ui';
 
-import { AmountRow } from './AmountRow';
 import type { PayForm } from './payForm';
 
 const OTHER_OPTION = 'other';
@@ -43,9 +41,6 @@ export function CashTenderFields({ form, cashDue }: CashTenderFieldsProps): Reac
   ];
   const isPreset = presetOptions.some(({ value }) => value === tenderText);
   const isFieldVisible = !isDisabled && (isOtherChosen || !isPreset);
-  const tender = parseMoney(tenderText);
-  const cashTendered = tender.ok ? tender.value : cashDue;
-  const change = calculateChange(cashTendered, [{ method: 'cash', amount: cashDue }]);
 
   function selectOption(value: string): void {
     setIsOtherChosen(value === OTHER_OPTION);
@@ -71,7 +66,6 @@ export function CashTenderFields({ form, cashDue }: CashTenderFieldsProps): Reac
           onFocus={() => setIsOtherChosen(true)}
         />
       )}
-      {change >= 0 && <AmountRow label={t('sales.pay.change')} amount={change} size="large" />}
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 // Takes payment for the cart in any split of methods.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS } from '@loafbook/core/limits';
-import { sumPayments } from '@loafbook/core/sales/amounts';
+import { parseMoney, ZERO_MONEY } from '@loafbook/core/money';
+import { calculateChange, sumPayments } from '@loafbook/core/sales/amounts';
 import { isCustomerMissing } from '@loafbook/core/sales/postSale';
 import { PAYMENT_METHODS } from '@loafbook/core/sales/tables';
 import { useLocalSearchParams } from 'expo-router';
@@ -9,12 +9,14 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@/features/shared/names';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useFormatMoney } from '@/state/books';
 import { useCart, usePricedCart } from '@/state/cart';
 import { describeReason } from '@/state/records';
-import { Column, FormTextField, LeadCard, ListCard, Sheet, Button, StatusBadge } from '@/ui';
+import { Card, Column, ListCard, Sheet, Button, StatusBadge } from '@/ui';
 
+import { AmountRow } from './AmountRow';
 import { CartCustomerField } from './CartCustomerField';
 import { CashTenderFields } from './CashTenderFields';
 import { EmptyCartSheet } from './EmptyCartSheet';
@@ -42,6 +44,9 @@ export function PaySheet(): ReactElement {
   });
   const payments = readPayments(useWatch({ control: form.control, name: 'amounts' }));
   const paid = sumPayments(payments);
+  const cashDue = sumPayments(payments, 'cash');
+  const tender = parseMoney(useWatch({ control: form.control, name: 'cashTendered' }));
+  const change = tender.ok && cashDue > 0 ? calculateChange(tender.value, payments) : ZERO_MONEY;
   const needsCustomer = isCustomerMissing({ mode, customerId }, payments);
   const canFinish = paid === total && !needsCustomer;
   const submitSale = form.handleSubmit(finishSale);
@@ -65,23 +70,27 @@ export function PaySheet(): ReactElement {
           <SaleFailureNotice />
           <Column role="status" aria-live="polite" align="center">
             {errorMessage && <StatusBadge status="error" label={errorMessage} />}
-            {!errorMessage && !failure && (
+            {!errorMessage && !failure && change <= 0 && (
               <StatusBadge
                 status="success"
                 label={t('sales.pay.addsUp', { total: formatMoney(total) })}
               />
             )}
           </Column>
+          {!errorMessage && change > 0 && (
+            <AmountRow label={t('sales.pay.change')} amount={change} size="medium" />
+          )}
           <Button label={t('sales.pay.finish')} isDisabled={!canFinish} onPress={submitSale} />
         </>
       }
     >
-      <LeadCard
-        color="yellow"
-        overline={t('sales.pay.toPay')}
-        figure={formatMoney(total)}
-        caption={discountCaption}
-      />
+      <Card surface="yellow" radius="lead" shadow="lead">
+        <AmountRow
+          label={joinDetails(t('sales.pay.toPay'), discountCaption)}
+          amount={total}
+          size="large"
+        />
+      </Card>
       <CartCustomerField />
       <ListCard>
         {PAYMENT_METHODS.map((method) => (
@@ -96,16 +105,7 @@ export function PaySheet(): ReactElement {
           />
         ))}
       </ListCard>
-      {sumPayments(payments, 'transfer') > 0 && (
-        <FormTextField
-          form={form}
-          name="transferReference"
-          label={t('sales.pay.transferReference')}
-          maxLength={LIMITS.nameLength}
-          autoCorrect={false}
-        />
-      )}
-      <CashTenderFields form={form} cashDue={sumPayments(payments, 'cash')} />
+      <CashTenderFields form={form} cashDue={cashDue} />
     </Sheet>
   );
 }

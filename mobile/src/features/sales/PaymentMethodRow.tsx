@@ -1,4 +1,5 @@
 // One payment method: a button that gives it the remainder or the whole total, and its amount.
+import { LIMITS } from '@loafbook/core/limits';
 import { formatAmount, type Money } from '@loafbook/core/money';
 import { sumPayments, type PaymentPart } from '@loafbook/core/sales/amounts';
 import { assignRemainder } from '@loafbook/core/sales/split';
@@ -14,6 +15,7 @@ import {
   Column,
   createThemedStyles,
   FlatPressable,
+  FormTextField,
   Icon,
   type IconName,
   Row,
@@ -93,13 +95,26 @@ export function PaymentMethodRow({
           onSubmitEditing={onSubmit}
         />
       </View>
+      {method === 'transfer' && sumPayments(payments, method) > 0 && (
+        <View style={styles.reference}>
+          <FormTextField
+            form={form}
+            name="transferReference"
+            label={t('sales.pay.transferReference')}
+            maxLength={LIMITS.nameLength}
+            autoCorrect={false}
+            onSubmitEditing={onSubmit}
+          />
+        </View>
+      )}
     </Row>
   );
 }
 
 const useStyles = createThemedStyles(({ sizes, scale }) => ({
-  row: { paddingVertical: spacing.xs },
+  row: { paddingVertical: spacing.xxs },
   field: { flexGrow: 1, flexShrink: 1 },
+  reference: { width: '100%' },
   button: {
     flexGrow: 1,
     flexBasis: MIN_BUTTON_WIDTH * scale,
