@@ -4,6 +4,7 @@ import type { Day, Instant } from '@loafbook/core/calendar';
 import type { Role } from '@loafbook/core/permissions';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RecordData, RecordType } from '@loafbook/core/records/registry';
+import type { Member } from '@loafbook/core/team/tables';
 
 import type { OutletIds } from './outlets';
 
@@ -13,6 +14,8 @@ export interface TaskContext {
   /** Includes every earlier simulated record, and all changes made in the app. */
   books: Books;
   outletIds: OutletIds;
+  /** The sample members who are still active. */
+  members: Partial<Record<Role, Member>>;
   at: Instant;
   random: Chance.Chance;
   /** Applies a record as the sample member of `role`. A record that core refuses is dropped. */

@@ -87,7 +87,7 @@ function executeTask(sample: SampleBakery, task: TimedTask, result: SimulationRe
       result.refusals.push(outcome.reason);
     }
   };
-  task.execute({ books, outletIds, at, random: new Chance(key), submitRecord });
+  task.execute({ books, outletIds, members, at, random: new Chance(key), submitRecord });
 }
 
 /** Saves what the books lack of the catalogue, then executes the tasks in (`after`, `until`]. */

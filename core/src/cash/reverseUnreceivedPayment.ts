@@ -43,6 +43,6 @@ export const reverseUnreceivedPayment = defineRecord({
     }
     const refId = payment.saleId ?? paymentId;
     postLoss(context, paymentId, { kind: 'cash', amount, outletId, itemId: null, refId, userId });
-    postStaffEntry(context, { userId, debtKind: 'cash', action: 'charge', amount, refId });
+    postStaffEntry(context, { userId, debtKind: 'cash', action: 'unreceived', amount, refId });
   },
 });

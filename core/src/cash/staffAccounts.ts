@@ -1,13 +1,17 @@
 import type { Books } from '../books/books';
 import { deriveRowId } from '../ids';
-import { toMoney, ZERO_MONEY } from '../money';
+import { sumMoney, toMoney, ZERO_MONEY, type Money } from '../money';
 import type { RuleContext } from '../records/recordDefinition';
-import type { StaffAccount, StaffEntry } from './tables';
+import { STAFF_DEBT_KINDS, type StaffAccount, type StaffEntry } from './tables';
 
 export function getStaffAccount(books: Books, userId: string): StaffAccount {
   return (
     books.getRow('staffAccount', userId) ?? { id: userId, cash: ZERO_MONEY, shortage: ZERO_MONEY }
   );
+}
+
+export function sumStaffDebts(account: StaffAccount): Money {
+  return sumMoney(STAFF_DEBT_KINDS, (kind) => account[kind]);
 }
 
 /** Entries of one record with the same kind and reference merge into one. */

@@ -43,7 +43,8 @@ export interface StaffEntry {
   id: string;
   userId: string;
   debtKind: StaffDebtKind;
-  action: 'charge' | 'repayment' | 'waiver';
+  /** A `charge` refers to a shift, and `unreceived` to a payment that never arrived or its sale. */
+  action: 'charge' | 'unreceived' | 'repayment' | 'waiver';
   /** The change in the account. A negative charge corrects an earlier one. */
   amount: Money;
   note: string | null;

@@ -5,7 +5,7 @@ import { ROW_KINDS, TABLES, type Row, type RowKind } from '../books/tables';
 import { addDays, type Day } from '../calendar';
 import { sortBy } from '../collections';
 import { matchesConditions, type HistoryConditions } from './filter';
-import type { HistoryFilter, HistoryKind } from './kinds';
+import { HISTORIES, type HistoryFilter, type HistoryKind } from './kinds';
 import { sortNewestFirst } from './order';
 
 export const DEFAULT_PAGE_SIZE = 50;
@@ -41,7 +41,12 @@ export function createEntry<Kind extends HistoryKind>(
   parentKind: Kind,
   row: Row<Kind>
 ): HistoryEntry<Kind> {
-  const children = listChildKinds(parentKind).map(({ kind, parentIdField }) => [
+  const { joinedKinds = [] } = HISTORIES[parentKind];
+  const childKinds = [
+    ...listChildKinds(parentKind),
+    ...joinedKinds.map((kind) => ({ kind, parentIdField: 'id' })),
+  ];
+  const children = childKinds.map(({ kind, parentIdField }) => [
     kind,
     books.findRows(kind, parentIdField as StringField<Row<RowKind>>, row.id),
   ]);

@@ -6,6 +6,7 @@ import type { Row, RowKind } from '../books/tables';
 import type { Day } from '../calendar';
 import { LIMITS } from '../limits';
 import type { Permission } from '../permissions';
+import { PAYMENT_METHODS } from '../sales/tables';
 import { createTextSchema, idSchema } from '../schemas';
 import { MOVEMENT_TYPES } from '../stock/tables';
 
@@ -20,6 +21,8 @@ interface HistoryDefinition<TextField extends string = string, Field = string> {
   filters: { [Name in TextField]?: z.ZodType<string> };
   /** The filter fields that have an index ending in `timeField`, most selective first. */
   indexedFields?: readonly TextField[];
+  /** Kinds whose rows share this kind's ids, and are listed among an entry's children. */
+  joinedKinds?: readonly RowKind[];
 }
 
 const definitions = {
@@ -72,6 +75,25 @@ const definitions = {
     indexedFields: ['customerId'],
   },
   expense: { permission: 'readFinance', timeField: 'date', timeType: 'day', filters: {} },
+  shift: {
+    permission: 'sell',
+    timeField: 'openedAt',
+    timeType: 'instant',
+    filters: { userId: idSchema },
+  },
+  staffEntry: {
+    permission: 'sell',
+    timeField: 'createdAt',
+    timeType: 'instant',
+    filters: { userId: idSchema },
+  },
+  payment: {
+    permission: 'supervise',
+    timeField: 'createdAt',
+    timeType: 'instant',
+    filters: { method: z.enum(PAYMENT_METHODS) },
+    joinedKinds: ['paymentCheck'],
+  },
 } satisfies { [Kind in RowKind]?: HistoryDefinition<StringField<Row<Kind>>, keyof Row<Kind>> };
 
 export type HistoryKind = keyof typeof definitions;

@@ -6,6 +6,7 @@ import { planPurchases } from './purchases';
 import { planRetailSales } from './retailSales';
 import { planReturns } from './returns';
 import { planReview } from './review';
+import { planShifts } from './shifts';
 import { planStorekeeping } from './storekeeping';
 import { planWholesale } from './wholesale';
 
@@ -17,5 +18,6 @@ export const ACTIVITIES: Record<string, Activity> = {
   expenses: planExpenses,
   returns: planReturns,
   review: planReview,
+  shifts: planShifts,
   storekeeping: planStorekeeping,
 };

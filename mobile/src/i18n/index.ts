@@ -8,6 +8,7 @@ import { initReactI18next } from 'react-i18next';
 import account from './en/account.json';
 import alerts from './en/alerts.json';
 import auditLog from './en/auditLog.json';
+import cash from './en/cash.json';
 import common from './en/common.json';
 import customers from './en/customers.json';
 import dashboard from './en/dashboard.json';
@@ -42,6 +43,7 @@ const translation = {
   account,
   alerts,
   auditLog,
+  cash,
   common,
   customers,
   dashboard,

@@ -27,6 +27,7 @@ export { StatusCapsule } from './feedback/StatusCapsule';
 export type { Status } from './feedback/statusStyles';
 export { ToastHost } from './feedback/ToastHost';
 export { hideToast, queueToast, showToast } from './feedback/toastStore';
+export { Checkbox } from './fields/Checkbox';
 export { Field } from './fields/Field';
 export { FormPickerField } from './fields/FormPickerField';
 export { FormTextField } from './fields/FormTextField';

@@ -1,7 +1,7 @@
 import { applyChanges, MemoryBooks } from '@loafbook/core/books/memoryBooks';
 import type { RowChange } from '@loafbook/core/books/tables';
 import { listEntries, type HistoryPage } from '@loafbook/core/history/entries';
-import type { HistoryKind } from '@loafbook/core/history/kinds';
+import { HISTORIES, type HistoryKind } from '@loafbook/core/history/kinds';
 import { getCursorAfter } from '@loafbook/core/history/order';
 
 import type { MemberContext } from '../store/accountStore';
@@ -38,5 +38,9 @@ export async function readHistoryPage(
   const parents = toVisibleChanges(context, changes);
   const books = new MemoryBooks();
   applyChanges(books, await addDescendants(reader, context, scan.conditions.kind, parents));
+  for (const kind of HISTORIES[scan.conditions.kind].joinedKinds ?? []) {
+    const filter = { field: 'id', values: parents.map(({ id }) => id) };
+    applyChanges(books, toVisibleChanges(context, await reader.loadRows([{ kind, filter }])));
+  }
   return { entries: listEntries(books, scan.conditions), nextCursor };
 }

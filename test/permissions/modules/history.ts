@@ -24,5 +24,8 @@ export const historyPolicy: ModulePolicy = {
     'GET /history/sale': createRoutePolicy('sale', SELLERS),
     'GET /history/customerEntry': createRoutePolicy('customerEntry', SELLERS),
     'GET /history/expense': createRoutePolicy('expense', MANAGERS),
+    'GET /history/shift': createRoutePolicy('shift', SELLERS),
+    'GET /history/staffEntry': createRoutePolicy('staffEntry', SELLERS),
+    'GET /history/payment': createRoutePolicy('payment', MANAGERS),
   },
 };

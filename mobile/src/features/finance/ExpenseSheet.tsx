@@ -1,14 +1,12 @@
 // The form that records an expense.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addDays } from '@loafbook/core/calendar';
-import { LIMITS } from '@loafbook/core/limits';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { i18next } from '@/i18n';
 import { useFormatMoney, useToday } from '@/state/books';
 import {
   closeSheet,
@@ -21,24 +19,18 @@ import {
   showToast,
 } from '@/ui';
 
-import { allowBlank, createMoneyField, createTextField } from '../shared/fieldSchemas';
 import { FormMoneyField } from '../shared/FormMoneyField';
 import { SubmitFooter } from '../shared/SubmitFooter';
 import { useRecordSubmission } from '../shared/useRecordSubmission';
+import { expenseFieldsSchema, listCategoryOptions } from './expenseFields';
 
-const expenseFormSchema = z.object({
-  amount: createMoneyField(),
-  category: z.string().min(1, i18next.t('finance.form.categoryRequired')),
-  dayOffset: z.number(),
-  note: allowBlank(createTextField(LIMITS.noteLength)),
-});
+const expenseFormSchema = expenseFieldsSchema.extend({ dayOffset: z.number() });
 
 export function ExpenseSheet(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const today = useToday();
   const { submit, errorMessage } = useRecordSubmission('expense.add');
-  const categories = t('finance.categories', { returnObjects: true });
   const form = useForm({
     resolver: zodResolver(expenseFormSchema),
     defaultValues: { amount: '', category: '', dayOffset: 0, note: '' },
@@ -69,7 +61,7 @@ export function ExpenseSheet(): ReactElement {
         form={form}
         name="category"
         label={t('finance.form.category')}
-        options={categories.map((category) => ({ value: category, label: category }))}
+        options={listCategoryOptions()}
       />
       <Field label={t('finance.form.day')}>
         <Controller

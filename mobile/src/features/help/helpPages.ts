@@ -24,6 +24,8 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   returns: { icon: 'corner-up-left', permission: 'sell' },
   customers: { icon: 'users', permission: 'sell' },
   photos: { icon: 'camera', permission: 'manageStock' },
+  shift: { icon: 'inbox', permission: 'sellAtCounter' },
+  bankCheck: { icon: 'check-circle', permission: 'supervise' },
   expenses: { icon: 'credit-card', permission: 'readFinance' },
   review: { icon: 'check-square', permission: 'supervise' },
   team: { icon: 'user-check', permission: 'manageTeam' },

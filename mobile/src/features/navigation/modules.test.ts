@@ -17,6 +17,7 @@ test('modules that exceed five tabs move under More', () => {
   expect(overflow.map(({ name }) => name)).toEqual([
     'sales',
     'customers',
+    'shift',
     'recipes',
     'expenses',
     'review',
@@ -30,6 +31,7 @@ test('a role whose modules fit the tab bar has no More tab', () => {
     'till',
     'sales',
     'customers',
+    'shift',
     'help',
   ]);
 });

@@ -66,6 +66,7 @@ CREATE TABLE payment (
 );
 CREATE INDEX ON payment (bakery_id, created_at, id) WHERE sale_id IS NULL;
 CREATE INDEX ON payment (sale_id);
+CREATE INDEX ON payment (bakery_id, created_at, id);
 CALL make_append_only('payment');
 
 CREATE TABLE expense (

@@ -65,6 +65,7 @@ CREATE TABLE shift (
 );
 CREATE INDEX ON shift (status, bakery_id);
 CREATE INDEX ON shift (bakery_id, closed_at, id);
+CREATE INDEX ON shift (bakery_id, opened_at, id);
 
 CREATE TABLE staff_account (
   bakery_id uuid NOT NULL REFERENCES bakery_head,
@@ -80,7 +81,7 @@ CREATE TABLE staff_entry (
   id uuid NOT NULL,
   user_id uuid NOT NULL,
   debt_kind text NOT NULL CHECK (debt_kind IN ('cash', 'shortage')),
-  action text NOT NULL CHECK (action IN ('charge', 'repayment', 'waiver')),
+  action text NOT NULL CHECK (action IN ('charge', 'unreceived', 'repayment', 'waiver')),
   amount bigint NOT NULL,
   note text,
   ref_id uuid NOT NULL,

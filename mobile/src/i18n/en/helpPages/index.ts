@@ -1,5 +1,6 @@
 import alerts from './alerts.json';
 import auditLog from './auditLog.json';
+import bankCheck from './bankCheck.json';
 import customers from './customers.json';
 import expenses from './expenses.json';
 import movements from './movements.json';
@@ -12,6 +13,7 @@ import recipes from './recipes.json';
 import returns from './returns.json';
 import review from './review.json';
 import sharedPhone from './sharedPhone.json';
+import shift from './shift.json';
 import start from './start.json';
 import stock from './stock.json';
 import team from './team.json';
@@ -21,6 +23,7 @@ import valuation from './valuation.json';
 export const helpPages = {
   alerts,
   auditLog,
+  bankCheck,
   customers,
   expenses,
   movements,
@@ -33,6 +36,7 @@ export const helpPages = {
   returns,
   review,
   sharedPhone,
+  shift,
   start,
   stock,
   team,

@@ -1,0 +1,1 @@
+export { CloseShiftSheet as default } from '@/features/cash/CloseShiftSheet';

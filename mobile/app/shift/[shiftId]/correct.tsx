@@ -1,0 +1,1 @@
+export { CorrectCountSheet as default } from '@/features/cash/CorrectCountSheet';

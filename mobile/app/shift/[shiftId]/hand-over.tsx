@@ -1,0 +1,1 @@
+export { HandOverSheet as default } from '@/features/cash/HandOverSheet';

@@ -1,0 +1,1 @@
+export { ShiftSheet as default } from '@/features/cash/ShiftSheet';

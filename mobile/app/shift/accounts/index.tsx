@@ -1,0 +1,1 @@
+export { StaffAccountsSheet as default } from '@/features/cash/accounts/StaffAccountsSheet';

@@ -1,0 +1,1 @@
+export { UnreceivedPaymentSheet as default } from '@/features/cash/bank/UnreceivedPaymentSheet';

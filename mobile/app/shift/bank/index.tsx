@@ -1,0 +1,1 @@
+export { BankCheckSheet as default } from '@/features/cash/bank/BankCheckSheet';

@@ -1,0 +1,1 @@
+export { OpenShiftSheet as default } from '@/features/cash/OpenShiftSheet';

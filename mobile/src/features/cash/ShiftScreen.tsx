@@ -1,0 +1,61 @@
+// The member's own shift, and the shifts that they may see: open ones first, then the newest.
+import { sortBy } from '@loafbook/core/collections';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMember, usePermission } from '@/state/books';
+import { useHistory } from '@/state/history';
+import { useWorkingOutlet } from '@/state/outlets';
+import { Screen, SectionLabel, VirtualList } from '@/ui';
+
+import { HistoryFooter } from '../shared/history/HistoryFooter';
+import { HistoryOfflineNotice } from '../shared/history/HistoryOfflineNotice';
+import { joinDetails } from '../shared/names';
+import { CashLinks } from './CashLinks';
+import { OwnShiftCard } from './OwnShiftCard';
+import { ShiftRow } from './ShiftRow';
+
+export function ShiftScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { userId, name } = useMember();
+  const outlet = useWorkingOutlet();
+  const canSupervise = usePermission('supervise');
+  const { entries, ...progress } = useHistory('shift', canSupervise ? {} : { userId });
+  const shifts = useMemo(
+    () =>
+      sortBy(
+        entries.map(({ row }) => row),
+        (shift) => (shift.status === 'open' ? 0 : 1)
+      ),
+    [entries]
+  );
+  const hasShifts = shifts.length > 0;
+
+  return (
+    <Screen title={t('cash.title')} overline={joinDetails(outlet?.name, name)} isScrollable={false}>
+      <VirtualList
+        items={shifts}
+        getKey={(shift) => shift.id}
+        renderRow={(shift) => <ShiftRow shift={shift} showsName={canSupervise} />}
+        onEndReached={progress.loadMore}
+        header={
+          <>
+            <OwnShiftCard />
+            <CashLinks />
+            {hasShifts && (
+              <SectionLabel>
+                {t(canSupervise ? 'cash.list.everyone' : 'cash.list.own')}
+              </SectionLabel>
+            )}
+          </>
+        }
+        footer={
+          <>
+            {hasShifts && <HistoryOfflineNotice {...progress} />}
+            <HistoryFooter {...progress} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+// One entry of a staff account. A charge opens the shift that it came from.
+import type { StaffEntry } from '@loafbook/core/cash/tables';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { i18next } from '@/i18n';
+import { useBooks, useFormatMoney } from '@/state/books';
+import { ListRow } from '@/ui';
+
+import { getUserName, joinDetails } from '../../shared/names';
+import { useDateFormat } from '../../shared/useDateFormat';
+
+function getEntryTitle({ action, amount, debtKind }: StaffEntry): string {
+  if (action !== 'charge') return i18next.t(`cash.accounts.actions.${action}`);
+  return i18next.t(amount < 0 ? 'cash.accounts.correction' : `cash.accounts.kinds.${debtKind}`);
+}
+
+export function StaffEntryRow({ entry }: { entry: StaffEntry }): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const { formatInstant } = useDateFormat();
+  const name = useBooks(getUserName, entry.enteredBy);
+  const isCharge = entry.action === 'charge';
+  return (
+    <ListRow
+      title={getEntryTitle(entry)}
+      subtitle={joinDetails(
+        formatInstant(entry.createdAt),
+        entry.enteredBy !== entry.userId && t('cash.accounts.enteredBy', { name }),
+        entry.note
+      )}
+      value={formatMoney(entry.amount)}
+      valueColor={entry.amount < 0 ? 'teal' : undefined}
+      hasChevron={isCharge}
+      onPress={isCharge ? () => router.navigate(`/shift/${entry.refId}`) : undefined}
+    />
+  );
+}
