@@ -128,6 +128,21 @@ export function describeHistory(getServer: GetServer) {
     expect(movements.map(({ type }) => type)).toEqual(['production_use', 'receive', 'receive']);
   });
 
+  it('lists a payment with its bank check', async () => {
+    const { owner, outletId, loafId } = await createStockedBakery(getServer());
+    await owner.saveRecord('sale.make', {
+      outletId,
+      mode: 'retail',
+      lines: [{ itemId: loafId, units: 1, unitPrice: LOAF_PRICE }],
+      payments: [{ method: 'transfer', amount: LOAF_PRICE }],
+    });
+    const paymentIds = (await fetchEntries(owner, 'payment')).map(({ row }) => row.id);
+    await owner.saveRecord('payment.confirm', { paymentIds, isConfirmed: true });
+    expect(await fetchEntries(owner, 'payment', { method: 'transfer' })).toMatchObject([
+      { children: { paymentCheck: [{ hasArrived: true }] } },
+    ]);
+  });
+
   it("finds none of another bakery's rows", async () => {
     const { owner, loafId } = await createStockedBakery(getServer());
     const [movement] = await fetchMovements(owner);

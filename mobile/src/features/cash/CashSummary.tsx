@@ -2,9 +2,11 @@
 import type { Shift } from '@loafbook/core/cash/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormatMoney } from '@/state/books';
-import { ListCard, ListRow } from '@/ui';
+import { spacing } from '@/theme';
+import { Figure, ListCard, Row, Text } from '@/ui';
 
 import { listSummaryLines } from './summaryLines';
 
@@ -14,13 +16,13 @@ export function CashSummary({ shift }: { shift: Shift }): ReactElement {
   return (
     <ListCard aria-label={t('cash.tally.label')}>
       {listSummaryLines(shift).map(([name, amount]) => (
-        <ListRow
-          key={name}
-          title={t(`cash.tally.${name}`)}
-          titleVariant={name === 'expected' ? 'rowTitle' : 'body'}
-          value={formatMoney(amount)}
-        />
+        <Row key={name} accessible wrap justify="space-between" style={styles.line}>
+          <Text variant={name === 'expected' ? 'rowTitle' : 'body'}>{t(`cash.tally.${name}`)}</Text>
+          <Figure>{formatMoney(amount)}</Figure>
+        </Row>
       ))}
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ line: { paddingVertical: spacing.xs } });

@@ -3,11 +3,11 @@ import type { Shift } from '@loafbook/core/cash/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { shareText } from '@/device/shareText';
 import { getBooks, useFormatMoney } from '@/state/books';
-import { IconButton, showToast } from '@/ui';
+import { IconButton } from '@/ui';
 
 import { getUserName, joinDetails } from '../shared/names';
+import { shareMessage } from '../shared/shareMessage';
 import { useDateFormat } from '../shared/useDateFormat';
 import { getCountResult, selectOutletName } from './shiftDetails';
 import { listSummaryLines } from './summaryLines';
@@ -31,11 +31,7 @@ export function ShareShiftButton({ shift }: { shift: Shift }): ReactElement {
         t('cash.share.line', { label: t(`cash.tally.${name}`), amount: formatMoney(amount) })
       ),
     ].join('\n');
-    try {
-      if ((await shareText(text)) === 'copied') showToast(t('cash.share.copied'));
-    } catch {
-      showToast(t('cash.share.failed'), { status: 'error' });
-    }
+    await shareMessage(text, { copied: t('cash.share.copied'), failed: t('cash.share.failed') });
   }
 
   return <IconButton icon="share-2" label={t('cash.share.label')} onPress={shareSummary} />;

@@ -3,9 +3,10 @@ import { formatInviteCode } from '@loafbook/core/team/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { shareText } from '@/device/shareText';
 import { useBakery } from '@/state/books';
-import { Button, showToast } from '@/ui';
+import { Button } from '@/ui';
+
+import { shareMessage } from '../shared/shareMessage';
 
 export function ShareInviteButton({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
@@ -13,11 +14,7 @@ export function ShareInviteButton({ code }: { code: string }): ReactElement {
 
   async function shareInvite(): Promise<void> {
     const text = t('team.share.text', { bakery: bakery.name, code: formatInviteCode(code) });
-    try {
-      if ((await shareText(text)) === 'copied') showToast(t('team.share.copied'));
-    } catch {
-      showToast(t('team.share.failed'), { status: 'error' });
-    }
+    await shareMessage(text, { copied: t('team.share.copied'), failed: t('team.share.failed') });
   }
 
   return <Button label={t('team.share.action')} icon="share-2" onPress={shareInvite} />;
