@@ -72,8 +72,8 @@ test('cash paid out and handed over offline lowers the cash expected', async ({ 
   await getButton(page, 'Pay out').click();
   await goOffline(page);
   await fillField(page, 'Amount', '800');
-  await page.getByRole('button', { name: /^Category/ }).click();
-  await page.getByText('Petrol').click();
+  await page.getByRole('combobox', { name: 'Category' }).click();
+  await page.getByRole('option', { name: 'Petrol' }).click();
   await getButton(page, 'Save pay out').click();
 
   await getButton(page, 'Hand over').click();
@@ -125,10 +125,8 @@ test('a transfer that never arrived becomes cash short or a customer’s debt', 
 
   await page.getByRole('button', { name: /^₦3,000/ }).click();
   await page.getByRole('radio', { name: 'Customer’s debt' }).click();
-  await getSheet(page, 'Never arrived')
-    .getByRole('button', { name: /customer/i })
-    .click();
-  await page.getByText('Nkechi Stores').click();
+  await page.getByRole('combobox', { name: 'Customer' }).click();
+  await page.getByRole('option', { name: 'Nkechi Stores' }).click();
   await getButton(page, 'Mark never arrived').click();
 
   await getButton(page, 'Tick all').click();
