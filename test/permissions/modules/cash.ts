@@ -1,3 +1,5 @@
+import { deriveRowId } from '@loafbook/core/ids';
+
 import { LOAF_PRICE, type Actor, type BaseBakery } from '../baseBakery';
 import { COUNTER_STAFF, MANAGERS, SELLERS, type ModulePolicy } from '../policy';
 import { buildSale } from './sales';
@@ -24,7 +26,7 @@ async function buildOwnerCount(bakery: BaseBakery) {
 async function saveTransfer(bakery: BaseBakery) {
   const payments = [{ method: 'transfer' as const, amount: LOAF_PRICE }];
   const saleId = await bakery.owner.saveRecord('sale.make', { ...buildSale(bakery), payments });
-  return (await bakery.owner.pullAll()).books.findRows('payment', 'saleId', saleId)[0]!.id;
+  return deriveRowId(saleId, 'payment:sale:0');
 }
 
 export const cashPolicy: ModulePolicy = {
