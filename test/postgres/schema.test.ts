@@ -11,6 +11,8 @@ import { writeRows } from '../support/stockedBakery';
 import { startTestServer, type PostgresTestServer } from '../support/testServer';
 
 const CORE_DIRECTORY = path.resolve(__dirname, '../../core/src');
+/** Their searches never reach PostgreSQL, and indexes for them would slow every sale. */
+const DEVICE_ONLY_FILES = [path.join('stock', 'daysLeft.ts'), path.join('sales', 'products.ts')];
 
 let server: PostgresTestServer;
 let bakery: FullBakery;
@@ -18,7 +20,7 @@ let bakery: FullBakery;
 /** Master data is loaded whole, so only searches of the other kinds reach PostgreSQL. */
 function listSearchedFields() {
   const source = readdirSync(CORE_DIRECTORY, { recursive: true, encoding: 'utf8' })
-    .filter((file) => /(?<!\.test)\.ts$/.test(file))
+    .filter((file) => /(?<!\.test)\.ts$/.test(file) && !DEVICE_ONLY_FILES.includes(file))
     .map((file) => readFileSync(path.join(CORE_DIRECTORY, file), 'utf8'))
     .join('');
   return [...source.matchAll(/findRows\(\s*'(\w+)',\s*'(\w+)'/g)]

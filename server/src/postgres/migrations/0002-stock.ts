@@ -114,6 +114,8 @@ CREATE TABLE adjustment_request (
 );
 CREATE INDEX ON adjustment_request (bakery_id, decided_at, id);
 CREATE INDEX ON adjustment_request (item_id);
+CREATE INDEX ON adjustment_request (record_id);
+CREATE INDEX ON adjustment_request (status, bakery_id);
 
 CREATE TABLE last_count (
   bakery_id uuid NOT NULL REFERENCES bakery_head,
