@@ -32,6 +32,10 @@ const PERMISSIONS = {
   readRecipes: ['owner', 'manager', 'production'],
   runProduction: ['owner', 'manager', 'production'],
   sell: ['owner', 'manager', 'cashier', 'driver'],
+  drive: ['owner', 'manager', 'driver'],
+  sendStock: ['owner', 'manager', 'storekeeper', 'cashier'],
+  /** Accept a dispatch to one's own outlet or trip. */
+  acceptStock: ROLES,
   sellAtCounter: ['owner', 'manager', 'cashier'],
 } as const satisfies Record<string, readonly Role[]>;
 

@@ -59,9 +59,10 @@ export function createLinesSchema<Line extends z.ZodType>(lineSchema: Line): Lis
 }
 
 export function createUniqueItemLinesSchema<Line extends z.ZodType<{ itemId: string }>>(
-  lineSchema: Line
+  lineSchema: Line,
+  { allowEmpty = false } = {}
 ): ListSchema<Line> {
-  return createLinesSchema(lineSchema).refine(
+  return createListSchema(lineSchema, allowEmpty ? 0 : 1, LIMITS.linesPerRecord).refine(
     (lines) => new Set(lines.map((line) => line.itemId)).size === lines.length,
     'Each itemId may appear only once'
   );

@@ -2,6 +2,7 @@
 import { alertTables } from '../alerts/tables';
 import { cashTables } from '../cash/tables';
 import { customerTables } from '../customers/tables';
+import { distributionTables } from '../distribution/tables';
 import { financeTables } from '../finance/tables';
 import { photoTables } from '../photos/tables';
 import { productionTables } from '../production/tables';
@@ -21,6 +22,7 @@ const definitions = {
   ...salesTables,
   ...customerTables,
   ...cashTables,
+  ...distributionTables,
   ...financeTables,
   ...reviewTables,
   ...alertTables,

@@ -12,6 +12,8 @@ export const closeShift = defineRecord({
 
   checkAndMove(context, { shiftId, countedCash }) {
     const shift = requireShift(context, shiftId);
+    if (context.books.getRow('trip', shiftId))
+      throw new Refusal('van_on_trip', { outletId: shift.outletId });
     if (shift.status === 'open') {
       updateShift(context, shiftId, {
         status: 'closed',

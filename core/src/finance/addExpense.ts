@@ -14,11 +14,13 @@ export const addExpense = defineRecord({
     note: noteSchema.nullable().default(null),
     outletId: idSchema.nullable().default(null),
     /** Pays the expense from that shift's cash, which any seller may do from their own. */
-    shiftId: idSchema.nullable().default(null),
+    shiftId: idSchema.nullish(),
+    tripId: idSchema.nullish(),
   }),
 
-  checkAndMove(context, expense) {
-    const shift = expense.shiftId ? requireOpenShift(context, expense.shiftId) : null;
+  checkAndMove(context, { tripId, ...expense }) {
+    const shiftId = tripId ?? expense.shiftId ?? null;
+    const shift = shiftId ? requireOpenShift(context, shiftId) : null;
     if (shift) addToTally(context, shift.id, 'paidOut', expense.amount);
     else requirePermission(context.author, 'addExpenses');
     const outletId = shift?.outletId ?? expense.outletId;
@@ -27,6 +29,7 @@ export const addExpense = defineRecord({
       id: context.recordId,
       ...expense,
       outletId,
+      shiftId,
       userId: context.author.userId,
       createdAt: context.at,
     });

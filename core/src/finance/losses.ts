@@ -25,7 +25,8 @@ export function postLoss(
 }
 
 export function postMovementLoss(context: RuleContext, movement: StampedMovement): void {
-  const kind = LOSS_KIND_BY_MOVEMENT_TYPE[movement.type];
+  const kind =
+    movement.cause === 'van_shortage' ? 'shortage' : LOSS_KIND_BY_MOVEMENT_TYPE[movement.type];
   // A shortfall stands in for a receipt that nobody has entered yet, so it is no gain.
   if (!kind || movement.cause === 'shortfall') return;
   const { outletId, itemId, refId, reversesId, createdAt } = movement;

@@ -4,6 +4,7 @@ import { requireRow } from '../books/books';
 import type { DraftBooks } from '../books/draftBooks';
 import type { RowKind } from '../books/tables';
 import type { Instant } from '../calendar';
+import { findOpenTrip } from '../distribution/trips';
 import { canAccessOutlet, hasPermission, type Permission } from '../permissions';
 import type { Bakery, Member, Outlet } from '../team/tables';
 import type { RecordEnvelope } from './envelope';
@@ -71,9 +72,13 @@ export function requirePermission(member: Member, permission: Permission): void 
   }
 }
 
-/** Returns the outlet, or refuses the record unless it exists and the author may work there. */
+/**
+ * Returns an outlet where the author may work. A van on a trip is refused, because any change in
+ * its stock must go through the trip's counts.
+ */
 export function requireOutlet(context: RuleContext, outletId: string): Outlet {
   const outlet = requireRow(context.books, 'outlet', outletId);
   if (!canAccessOutlet(context.author, outletId)) throw new Refusal('wrong_outlet', { outletId });
+  if (findOpenTrip(context.books, outletId)) throw new Refusal('van_on_trip', { outletId });
   return outlet;
 }

@@ -55,6 +55,12 @@ export interface RefusalDetails {
   already_closed: { id: string };
   not_closed: { id: string };
   payment_not_reversible: { paymentId: string };
+  invalid_destination: { outletId: string };
+  dispatch_decided: { id: string };
+  not_a_driver: { memberId: string };
+  van_on_trip: { outletId: string };
+  trip_required: { outletId: string };
+  not_whole_units: { itemId: string };
 }
 
 export type RefusalCode = keyof RefusalDetails;
@@ -108,6 +114,12 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   already_closed: 'The shift or trip is already closed',
   not_closed: 'The shift or trip is still open',
   payment_not_reversible: 'Only a transfer or card payment can be reversed, and only once',
+  invalid_destination: 'A trip needs a van, and other dispatches a different store or shop',
+  dispatch_decided: 'The dispatch is already accepted or cancelled',
+  not_a_driver: 'The driver must be an active driver, Manager or Owner',
+  van_on_trip: 'The van has an open trip',
+  trip_required: 'A van sale needs a trip',
+  not_whole_units: "A trip's quantities must be whole pieces",
 };
 
 /** Describes a refusal for API clients. The app words it for people from the code and details. */

@@ -8,10 +8,18 @@ import { correctShift } from '../cash/correctShift';
 import { handOverCash } from '../cash/handOverCash';
 import { openShift } from '../cash/openShift';
 import { reverseUnreceivedPayment } from '../cash/reverseUnreceivedPayment';
+import { settleStaffDebt } from '../cash/settleStaffDebt';
 import { payRefundDue } from '../customers/payRefundDue';
 import { recordRepayment } from '../customers/recordRepayment';
 import { saveCustomer } from '../customers/saveCustomer';
 import { writeOffDebt } from '../customers/writeOffDebt';
+import { acceptDispatch } from '../distribution/acceptDispatch';
+import { acceptTrip } from '../distribution/acceptTrip';
+import { cancelDispatch } from '../distribution/cancelDispatch';
+import { closeTrip } from '../distribution/closeTrip';
+import { confirmTrip } from '../distribution/confirmTrip';
+import { dispatchTrip } from '../distribution/dispatchTrip';
+import { sendStock } from '../distribution/sendStock';
 import { addExpense } from '../finance/addExpense';
 import { setItemPhoto } from '../photos/setItemPhoto';
 import { setPrices } from '../prices/setPrices';
@@ -83,6 +91,14 @@ export const RECORD_DEFINITIONS = {
   'shift.correct': correctShift,
   'payment.confirm': confirmPayments,
   'payment.reverse': reverseUnreceivedPayment,
+  'staff.settle': settleStaffDebt,
+  'dispatch.send': sendStock,
+  'dispatch.accept': acceptDispatch,
+  'dispatch.cancel': cancelDispatch,
+  'trip.dispatch': dispatchTrip,
+  'trip.accept': acceptTrip,
+  'trip.close': closeTrip,
+  'trip.confirm': confirmTrip,
   'expense.add': addExpense,
   'alert.read': readAlerts,
 };

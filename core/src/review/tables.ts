@@ -24,6 +24,16 @@ export type FlagReason =
   | { code: 'after_close'; shiftId: string }
   | { code: 'cash_handed_over'; amount: Money; takenBy: string }
   | { code: 'conflicting_cash_count'; shiftId: string; countedCash: Money }
+  | { code: 'dispatch_difference'; itemId: string; sentQty: Quantity; acceptedQty: Quantity }
+  | { code: 'conflicting_count'; itemId: string; qty: Quantity }
+  | { code: 'load_not_counted'; dispatchId: string }
+  | { code: 'van_surplus'; itemId: string; units: number }
+  | {
+      code: 'conflicting_trip_close';
+      tripId: string;
+      returned: { itemId: string; units: number; damagedUnits: number }[];
+      countedCash: Money | null;
+    }
   | { code: 'oversold'; itemId: string; outletId: string; qty: Quantity }
   | { code: 'unlisted_price'; itemId: string; unitPrice: Money }
   | { code: 'conflicting_pack'; runId: string; outputs: { itemId: string; units: number }[] };

@@ -4,9 +4,10 @@ import { requireRow } from '../books/books';
 import { getLaterInstant } from '../calendar';
 import { checkCreditLimit } from '../customers/credit';
 import type { Customer } from '../customers/tables';
+import { withdrawFromTrip } from '../distribution/tripCounts';
 import { toMoney, ZERO_MONEY } from '../money';
 import { convertUnitsToQuantity } from '../quantity';
-import { defineRecord, type RuleContext } from '../records/recordDefinition';
+import { defineRecord, requirePermission, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import {
   createLinesSchema,
@@ -17,6 +18,7 @@ import {
   reasonSchema,
 } from '../schemas';
 import { getCostAt } from '../stock/costs';
+import { requireProduct } from '../stock/products';
 import { withdrawStock } from '../stock/withdrawals';
 import { calculateValue } from '../unitCost';
 import { calculateChange, calculateSaleTotal, sumPayments } from './amounts';
@@ -27,7 +29,7 @@ import { checkSalePrice } from './priceCheck';
 import { requireTill } from './till';
 
 const schema = saleHeaderSchema.extend({
-  mode: z.enum(['retail', 'wholesale']),
+  mode: z.enum(['retail', 'wholesale', 'van']),
   lines: createLinesSchema(
     z.object({ itemId: idSchema, units: positiveUnitsSchema, unitPrice: moneySchema })
   ),
@@ -50,13 +52,17 @@ function countPurchase({ books, at }: RuleContext, customer: Customer): void {
 }
 
 export const makeSale = defineRecord({
-  permission: 'sellAtCounter',
+  permission: 'sell',
   schema,
 
   checkAndMove(context, sale) {
     const { outletId, mode, customerId, lines, discount, payments, receiptNumber, cashTendered } =
       sale;
     const till = requireTill(context, sale);
+    if (!till.tripId) {
+      if (mode === 'van') throw new Refusal('trip_required', { outletId });
+      requirePermission(context.author, 'sellAtCounter');
+    }
     const subtotal = calculateSaleTotal(lines);
     const discountAmount = discount?.amount ?? ZERO_MONEY;
     checkDiscount(context, discountAmount, subtotal);
@@ -80,15 +86,17 @@ export const makeSale = defineRecord({
       payments,
     });
     lines.forEach(({ itemId, units, unitPrice }, index) => {
-      const item = requireRow(context.books, 'item', itemId);
+      const item = requireProduct(context.books, itemId);
       checkSalePrice(context, item, unitPrice, sale);
-      withdrawStock(context, {
+      const withdrawal = {
         key: String(index),
         item,
         outletId,
         qty: convertUnitsToQuantity(units),
         type: 'sale',
-      });
+      } as const;
+      if (till.tripId) withdrawFromTrip(context, till.tripId, withdrawal);
+      else withdrawStock(context, withdrawal);
     });
   },
 

@@ -4,7 +4,7 @@ import type { RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { listFieldVersions } from '../review/fieldVersions';
 import { flagRecord } from '../review/flagRecord';
-import { isProduct, type Item, type PRICE_FIELDS } from '../stock/tables';
+import type { Item, PRICE_FIELDS } from '../stock/tables';
 import type { Sale } from './tables';
 
 type PriceField = (typeof PRICE_FIELDS)[number];
@@ -12,9 +12,10 @@ type PriceField = (typeof PRICE_FIELDS)[number];
 /** Lists the prices that a sale may charge. Without a wholesale price, the retail price applies. */
 function listPriceFields(
   item: Item,
-  { mode }: Pick<Sale, 'mode' | 'customerId'>
+  { mode, customerId }: Pick<Sale, 'mode' | 'customerId'>
 ): [PriceField, ...PriceField[]] {
   if (!item.wholesalePrice) return ['retailPrice'];
+  if (mode === 'van' && customerId) return ['retailPrice', 'wholesalePrice'];
   return mode === 'wholesale' ? ['wholesalePrice'] : ['retailPrice'];
 }
 
@@ -29,7 +30,6 @@ export function checkSalePrice(
   sale: Pick<Sale, 'mode' | 'customerId'>
 ): void {
   const itemId = item.id;
-  if (!isProduct(item)) throw new Refusal('not_a_product', { itemId });
   if (item.archived && !context.isLate('item', itemId)) {
     throw new Refusal('item_archived', { itemId });
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { requireRow } from '../books/books';
+import { addTripCounts } from '../distribution/tripCounts';
 import { sumMoney, toMoney, type Money } from '../money';
 import { hasPermission } from '../permissions';
 import { convertUnitsToQuantity, toQuantity } from '../quantity';
@@ -12,7 +13,7 @@ import { createLinesSchema, idSchema, moneySchema, positiveUnitsSchema } from '.
 import { getCostAt } from '../stock/costs';
 import { depositStock } from '../stock/deposits';
 import { postMovement, stampMovement, type StockLine } from '../stock/movements';
-import { isProduct } from '../stock/tables';
+import { requireProduct } from '../stock/products';
 import { calculateValue, type UnitCost } from '../unitCost';
 import { calculateLineAmount } from './amounts';
 import { checkPaymentsTotal, negatePayments, paymentPartsSchema } from './payments';
@@ -126,8 +127,13 @@ export const returnSale = defineRecord({
     });
     if (saleId) books.putRow('returnedSale', { id: saleId, lastReturnAt: context.at });
     data.lines.forEach(({ itemId, units, stale }, index) => {
-      const item = requireRow(books, 'item', itemId);
-      if (!isProduct(item)) throw new Refusal('not_a_product', { itemId });
+      const item = requireProduct(books, itemId);
+      if (till.tripId) {
+        addTripCounts(context, till.tripId, itemId, {
+          customerReturns: units,
+          wasted: stale ? units : 0,
+        });
+      }
       restockReturn(
         context,
         { key: String(index), item, outletId, qty: convertUnitsToQuantity(units) },

@@ -1,5 +1,6 @@
 import { allowPermission, restrictFields, type TableDefinition } from '../books/tableDefinition';
 import type { Instant } from '../calendar';
+import { isOwnOrSupervised } from '../cash/tables';
 import type { Money } from '../money';
 import { canAccessOutlet, hasPermission } from '../permissions';
 import type { Quantity } from '../quantity';
@@ -25,7 +26,7 @@ interface TillRow {
 /** Its `id` is that of the record that made it. */
 export interface Sale extends TillRow {
   mode: SaleMode;
-  tripId: string | null;
+  tripId?: string | null;
   /** The sale that a return belongs to. */
   originalSaleId: string | null;
   /** After the discount. Negative for a return. */
@@ -56,7 +57,7 @@ export interface SaleLine extends TillRow {
 
 export interface Payment extends TillRow {
   saleId: string | null;
-  purpose: 'sale' | 'repayment' | 'unreceived';
+  purpose: 'sale' | 'repayment' | 'staff' | 'unreceived';
   method: PaymentMethod;
   /** Negative when money goes back. */
   amount: Money;
@@ -84,6 +85,8 @@ const sale: TableDefinition<Sale> = {
   isAppendOnly: true,
   retention: { type: 'recent', ...TILL_WINDOW },
   isVisible: isTillRowVisible,
+  getHiddenFields: (viewer, row) =>
+    !row.tripId || isOwnOrSupervised(viewer, row) ? [] : ['tripId'],
 };
 
 const saleLine: TableDefinition<SaleLine> = {

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { requireRow } from '../books/books';
 import { findOpenShift, requireOpenShift } from '../cash/shifts';
+import { findOpenTrip } from '../distribution/trips';
 import { requireOutlet, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { idSchema } from '../schemas';
@@ -9,6 +11,8 @@ export const tillSchema = z.object({
   outletId: idSchema,
   /** Defaults to the author's open shift at the outlet. Selling needs no shift. */
   shiftId: idSchema.nullish(),
+  /** Defaults to the open trip of a van. */
+  tripId: idSchema.nullish(),
 });
 
 /** Where a record takes or pays out money. */
@@ -18,20 +22,22 @@ export interface Till {
   tripId: string | null;
 }
 
-export function requireTill(
-  context: RuleContext,
-  { outletId, shiftId }: z.output<typeof tillSchema>
-): Till {
-  requireOutlet(context, outletId);
-  if (shiftId) {
-    if (requireOpenShift(context, shiftId).outletId !== outletId)
-      throw new Refusal('wrong_outlet', { outletId });
-    return { outletId, shiftId, tripId: null };
+function findDefaultShiftId({ books, author, at }: RuleContext, outletId: string): string | null {
+  const shift = findOpenShift(books, author.userId, outletId);
+  return shift && shift.openedAt <= at ? shift.id : null;
+}
+
+export function requireTill(context: RuleContext, fields: z.output<typeof tillSchema>): Till {
+  const { books } = context;
+  const { outletId } = fields;
+  const trip = fields.tripId
+    ? requireRow(books, 'trip', fields.tripId)
+    : findOpenTrip(books, outletId);
+  if (!trip) requireOutlet(context, outletId);
+
+  const shiftId = trip?.id ?? fields.shiftId ?? findDefaultShiftId(context, outletId);
+  if (shiftId && requireOpenShift(context, shiftId).outletId !== outletId) {
+    throw new Refusal('wrong_outlet', { outletId });
   }
-  const shift = findOpenShift(context.books, context.author.userId, outletId);
-  return {
-    outletId,
-    shiftId: shift && shift.openedAt <= context.at ? shift.id : null,
-    tripId: null,
-  };
+  return { outletId, shiftId, tripId: trip?.id ?? null };
 }

@@ -10,8 +10,12 @@ export function getOutletStock(books: Books, itemId: string, outletId: string): 
   return books.getRow('stockLevel', getStockLevelId(itemId, outletId))?.qty ?? ZERO_QUANTITY;
 }
 
+/** Includes stock on the way between outlets. */
 export function getTotalStock(books: Books, itemId: string): Quantity {
-  return sumQuantity(books.findRows('stockLevel', 'itemId', itemId), (level) => level.qty);
+  return sumQuantity(
+    books.findRows('stockLevel', 'itemId', itemId),
+    (level) => level.qty + level.netDispatchedQty
+  );
 }
 
 /** The first movement of an item creates a stock level, and no rule removes one. */

@@ -7,7 +7,13 @@ import type { RuleContext } from '../records/recordDefinition';
 import { calculateValue, type UnitCost } from '../unitCost';
 import { getCostAt } from './costs';
 import { getStockLevelId } from './levels';
-import { isProduct, type Item, type Movement, type MovementType } from './tables';
+import {
+  isDispatchMovement,
+  isProduct,
+  type Item,
+  type Movement,
+  type MovementType,
+} from './tables';
 
 export interface StockLine {
   /** Unique and stable within the record. The movement's id derives from it. */
@@ -38,13 +44,17 @@ export function getReversalId(movementId: string): string {
 /** Adds `movement` to its stock level and returns the new balance. */
 export function addToStockLevel(
   books: WritableBooks,
-  movement: Pick<Movement, 'itemId' | 'outletId' | 'isProduct' | 'qty' | 'cause' | 'createdAt'>
+  movement: Pick<
+    Movement,
+    'itemId' | 'outletId' | 'isProduct' | 'qty' | 'type' | 'cause' | 'createdAt'
+  >
 ): Quantity {
   const { itemId, outletId, createdAt } = movement;
   const id = getStockLevelId(itemId, outletId);
   const level = books.getRow('stockLevel', id) ?? {
     qty: 0,
     shortfallQty: 0,
+    netDispatchedQty: 0,
     lastMovedAt: createdAt,
   };
   const qty = toQuantity(level.qty + movement.qty);
@@ -56,6 +66,9 @@ export function addToStockLevel(
     qty,
     shortfallQty: toQuantity(
       level.shortfallQty + (movement.cause === 'shortfall' ? movement.qty : 0)
+    ),
+    netDispatchedQty: toQuantity(
+      level.netDispatchedQty - (isDispatchMovement(movement) ? movement.qty : 0)
     ),
     lastMovedAt: getLaterInstant(level.lastMovedAt, createdAt),
   });
@@ -71,13 +84,13 @@ export function postMovement(context: RuleContext, input: NewMovement): Movement
     outletId: input.outletId,
     isProduct: isProduct(input.item),
     qty: input.qty,
+    type: input.type,
     cause: input.cause ?? null,
     createdAt,
   };
   const movement: Movement = {
     id: reversesId ? getReversalId(reversesId) : getMovementId(recordId, input.key),
     ...change,
-    type: input.type,
     balanceAfter: addToStockLevel(books, change),
     refId: input.refId ?? recordId,
     reason: input.reason ?? null,

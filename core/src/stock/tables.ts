@@ -52,6 +52,8 @@ export interface StockLevel {
   qty: Quantity;
   /** The part of `qty` that shortfall adjustments added and no receipt or pack has settled. */
   shortfallQty: Quantity;
+  /** Sent from here less received here. Over all outlets it adds up to the stock on the way. */
+  netDispatchedQty: Quantity;
   lastMovedAt: Instant;
 }
 
@@ -84,7 +86,15 @@ export type MovementType = (typeof MOVEMENT_TYPES)[number];
 
 /** Separates movements of one type that the books treat differently. */
 export type MovementCause =
-  'opening' | 'shortfall' | 'count' | 'count_correction' | 'cancelled_run' | 'stale';
+  | 'opening'
+  | 'shortfall'
+  | 'count'
+  | 'count_correction'
+  | 'cancelled_run'
+  | 'stale'
+  | 'transit'
+  | 'van_shortage'
+  | 'trip';
 
 export interface Movement {
   id: string;
@@ -133,6 +143,10 @@ export interface AdjustmentRequest {
   createdAt: Instant;
   decidedBy: string | null;
   decidedAt: Instant | null;
+}
+
+export function isDispatchMovement({ type }: Pick<Movement, 'type'>): boolean {
+  return type === 'dispatch_out' || type === 'dispatch_in';
 }
 
 export function isProduct(item: Pick<Item, 'category'>): boolean {

@@ -1,8 +1,9 @@
 import type { Books } from '../books/books';
 import { sumMoney, toMoney, ZERO_MONEY, type Money } from '../money';
 import { listUnpackedRuns } from '../production/stages';
-import { sumQuantity, type Quantity } from '../quantity';
+import type { Quantity } from '../quantity';
 import { calculateValue } from '../unitCost';
+import { getTotalStock } from './levels';
 import type { Item, ItemCategory } from './tables';
 
 export interface ItemValuation {
@@ -20,7 +21,7 @@ export interface StockReport {
 
 export function calculateItemValuation(books: Books, item: Item): ItemValuation {
   const levels = books.findRows('stockLevel', 'itemId', item.id);
-  const qty = sumQuantity(levels, (level) => level.qty);
+  const qty = getTotalStock(books, item.id);
   return {
     itemId: item.id,
     qty,

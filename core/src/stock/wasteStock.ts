@@ -1,8 +1,13 @@
 import { z } from 'zod';
 
 import { requireRow } from '../books/books';
-import { defineRecord, requireOutlet } from '../records/recordDefinition';
+import { withdrawFromTrip } from '../distribution/tripCounts';
+import { findOpenTrip } from '../distribution/trips';
+import { ONE_RECIPE_UNIT } from '../quantity';
+import { defineRecord, requireOutlet, requirePermission } from '../records/recordDefinition';
+import { Refusal } from '../records/refusal';
 import { idSchema, positiveQuantitySchema, reasonSchema } from '../schemas';
+import { isProduct } from './tables';
 import { withdrawStock } from './withdrawals';
 
 export const wasteStock = defineRecord({
@@ -15,8 +20,17 @@ export const wasteStock = defineRecord({
   }),
 
   checkAndMove(context, { itemId, ...waste }) {
-    requireOutlet(context, waste.outletId);
     const item = requireRow(context.books, 'item', itemId);
-    withdrawStock(context, { key: itemId, item, type: 'waste', ...waste });
+    const withdrawal = { key: itemId, item, type: 'waste', ...waste } as const;
+    const trip = isProduct(item) ? findOpenTrip(context.books, waste.outletId) : undefined;
+    if (!trip) {
+      requireOutlet(context, waste.outletId);
+      withdrawStock(context, withdrawal);
+      return;
+    }
+    // It lowers what the driver must account for.
+    requirePermission(context.author, 'supervise');
+    if (waste.qty % ONE_RECIPE_UNIT !== 0) throw new Refusal('not_whole_units', { itemId });
+    withdrawFromTrip(context, trip.id, { ...withdrawal, cause: 'trip', refId: trip.id });
   },
 });

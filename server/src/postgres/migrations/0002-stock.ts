@@ -52,6 +52,7 @@ CREATE TABLE stock_level (
   is_product boolean NOT NULL,
   qty bigint NOT NULL,
   shortfall_qty bigint NOT NULL CHECK (shortfall_qty >= 0),
+  net_dispatched_qty bigint NOT NULL,
   last_moved_at timestamptz NOT NULL,
   revision jsonb NOT NULL,
   PRIMARY KEY (bakery_id, id),

@@ -7,6 +7,7 @@ import { review } from './0005-review';
 import { approvals } from './0006-approvals';
 import { photos } from './0007-photos';
 import { customersAndCash } from './0008-customersAndCash';
+import { distribution } from './0009-distribution';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accountsAndSync': accountsAndSync,
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0006-approvals': approvals,
   '0007-photos': photos,
   '0008-customersAndCash': customersAndCash,
+  '0009-distribution': distribution,
 };

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { requireRow } from '../books/books';
+import { updateShift } from '../cash/shifts';
+import { defineRecord, requirePermission } from '../records/recordDefinition';
+import { Refusal } from '../records/refusal';
+import { idSchema } from '../schemas';
+import { depositStock } from '../stock/deposits';
+import { decideDispatch } from './dispatches';
+import { listUnacceptedLoads } from './trips';
+
+/** Returns unaccepted stock to its source. Cancelling a trip's only load cancels the trip. */
+export const cancelDispatch = defineRecord({
+  permission: 'sendStock',
+  schema: z.object({ dispatchId: idSchema }),
+
+  checkAndMove(context, { dispatchId }) {
+    const { books, author, at: closedAt } = context;
+    const dispatch = requireRow(books, 'dispatch', dispatchId);
+    const { tripId, fromOutletId: outletId } = dispatch;
+    if (dispatch.sentBy !== author.userId) requirePermission(author, 'supervise');
+    if (dispatch.status !== 'sent') throw new Refusal('dispatch_decided', { id: dispatchId });
+
+    decideDispatch(context, dispatch, 'cancelled');
+    for (const { itemId, qty } of dispatch.lines) {
+      const item = requireRow(books, 'item', itemId);
+      depositStock(context, {
+        key: itemId,
+        item,
+        outletId,
+        qty,
+        type: 'dispatch_in',
+        refId: tripId ?? dispatchId,
+      });
+    }
+    const trip = tripId ? requireRow(books, 'trip', tripId) : null;
+    if (trip?.status === 'dispatched' && listUnacceptedLoads(books, trip.id).length === 0) {
+      books.putRow('trip', { ...trip, status: 'cancelled', closedAt });
+      updateShift(context, trip.id, { status: 'closed', closedAt, closedBy: author.userId });
+    }
+  },
+});

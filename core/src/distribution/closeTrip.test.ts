@@ -1,0 +1,161 @@
+import { ShopBakery } from '@loafbook/test/support/shopBakery';
+import { fromNaira, fromUnits, type RecordOptions } from '@loafbook/test/support/testBakery';
+
+import { getStaffAccount } from '../cash/staffAccounts';
+import { getOutletStock } from '../stock/levels';
+import { findOpenTrip } from './trips';
+
+const driver = { role: 'driver' } as const;
+
+let bakery: ShopBakery;
+let itemId: string;
+let vanId: string;
+let tripId: string;
+beforeEach(() => {
+  bakery = new ShopBakery();
+  itemId = bakery.loafId;
+  vanId = bakery.addOutlet('van');
+  tripId = loadVan(30);
+  bakery.submitRecord('trip.accept', { tripId }, driver);
+});
+
+function loadVan(units: number, driverId = bakery.getMember('driver').id) {
+  return bakery.submitRecord('trip.dispatch', {
+    fromOutletId: bakery.outletId,
+    vanId,
+    driverId,
+    lines: [{ itemId, units }],
+  });
+}
+
+const sellFromVan = (units: number, options?: RecordOptions) =>
+  bakery.sellLoaves(units, { outletId: vanId, mode: 'van', tripId }, { ...driver, ...options });
+
+function closeTrip(units: number, naira: number, options?: RecordOptions, damagedUnits = 0) {
+  const data = {
+    tripId,
+    returned: [{ itemId, units, damagedUnits }],
+    cashHandedIn: fromNaira(naira),
+  };
+  bakery.submitRecord('trip.close', data, { ...driver, ...options });
+}
+
+const getDriverAccount = () => getStaffAccount(bakery.books, bakery.getMember('driver').userId);
+const getShortage = () => bakery.books.findRows('tripLine', 'tripId', tripId)[0]?.shortage;
+
+describe('a driver who takes 30, sells 25, returns 4 and hands in ₦23,500', () => {
+  beforeEach(() => {
+    sellFromVan(25);
+    closeTrip(4, 23_500);
+  });
+
+  test('loses the bakery one loaf at cost and, apart from it, ₦1,500', () => {
+    expect(bakery.getProfit().losses).toMatchObject({
+      shortage: fromNaira(600),
+      cash: fromNaira(1500),
+    });
+  });
+
+  test('owes the loaf at retail', () => {
+    expect(getDriverAccount()).toMatchObject({ shortage: fromNaira(1000), cash: fromNaira(1500) });
+  });
+
+  test('leaves the van empty and the leftovers at the source', () => {
+    const quantities = [vanId, bakery.outletId].map((id) =>
+      getOutletStock(bakery.books, itemId, id)
+    );
+    expect(quantities).toEqual([0, fromUnits(74)]);
+  });
+
+  test('owes cash instead of the loaf after a late sale', () => {
+    sellFromVan(1, { isLate: true });
+    expect(getDriverAccount()).toMatchObject({ shortage: 0, cash: fromNaira(2500) });
+  });
+
+  test("owes nothing after a Manager's corrected counts", () => {
+    bakery.submitRecord('trip.confirm', {
+      tripId,
+      returned: [{ itemId, units: 5 }],
+      cashHandedIn: fromNaira(25_000),
+    });
+    expect(getDriverAccount()).toMatchObject({ shortage: 0, cash: 0 });
+  });
+
+  test('keeps the first close when a late one differs', () => {
+    closeTrip(5, 23_500, { isLate: true });
+    expect(getShortage()).toBe(1);
+    expect(bakery.listFlagReasons()).toMatchObject([{ code: 'conflicting_trip_close' }]);
+  });
+
+  test('lowers the loss by paying back', () => {
+    const debt = {
+      userId: getDriverAccount().id,
+      debtKind: 'cash',
+      amount: fromNaira(1500),
+    } as const;
+    bakery.submitRecord('staff.settle', {
+      ...debt,
+      action: 'repayment',
+      method: 'cash',
+      outletId: bakery.outletId,
+    });
+    expect(bakery.getProfit()).toMatchObject({ losses: { cash: 0 }, cashIn: fromNaira(26_500) });
+  });
+
+  test('leaves the loss standing when the debt is waived', () => {
+    const debt = {
+      userId: getDriverAccount().id,
+      debtKind: 'cash',
+      amount: fromNaira(1500),
+    } as const;
+    bakery.submitRecord('staff.settle', { ...debt, action: 'waiver', reason: 'First time' });
+    expect([getDriverAccount().cash, bakery.getProfit().losses.cash]).toEqual([0, fromNaira(1500)]);
+  });
+});
+
+test('a van sale is limited to what is on board', () => {
+  expect(() => sellFromVan(31)).toThrow('insufficient_stock');
+});
+
+test("a cashier cannot sell from a driver's trip", () => {
+  expect(() => sellFromVan(1, { role: 'cashier' })).toThrow('forbidden');
+});
+
+test('a van on a trip cannot be loaded for another driver', () => {
+  expect(() => loadVan(5, bakery.getMember('manager').id)).toThrow('van_on_trip');
+});
+
+test('returns, waste and damaged leftovers count towards the shortage', () => {
+  const lines = [
+    { itemId, units: 1 },
+    { itemId, units: 2, stale: true },
+  ];
+  bakery.returnLoaves(sellFromVan(20), 3, { outletId: vanId, lines }, driver);
+  bakery.submitRecord('stock.waste', {
+    outletId: vanId,
+    itemId,
+    qty: fromUnits(1),
+    reason: 'Rain',
+  });
+  closeTrip(5, 17_000, {}, 2);
+  expect(getShortage()).toBe(30 - 20 + 3 - (2 + 1 + 2) - 5);
+});
+
+test('a surplus is flagged', () => {
+  closeTrip(32, 0);
+  expect(bakery.listFlagReasons()).toEqual([{ code: 'van_surplus', itemId, units: 2 }]);
+});
+
+test('a reload that an offline driver never saw counts as accepted', () => {
+  loadVan(10);
+  sellFromVan(40, { isLate: true });
+  closeTrip(0, 40_000, { isLate: true });
+  expect(getShortage()).toBe(0);
+});
+
+test('a load sent after an offline close starts the next trip', () => {
+  const at = bakery.advanceClock();
+  const loadId = loadVan(10);
+  closeTrip(30, 0, { at, isLate: true });
+  expect(findOpenTrip(bakery.books, vanId)).toMatchObject({ id: loadId, status: 'dispatched' });
+});

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { requireRow } from '../books/books';
+import { updateShift } from '../cash/shifts';
+import { defineRecord } from '../records/recordDefinition';
+import { Refusal } from '../records/refusal';
+import { idSchema, moneySchema } from '../schemas';
+import { declareLeftovers, leftoversSchema } from './leftovers';
+
+/** Confirms the driver's declaration. Either figure, if given, replaces the driver's. */
+export const confirmTrip = defineRecord({
+  permission: 'supervise',
+  schema: z.object({
+    tripId: idSchema,
+    returned: leftoversSchema.optional(),
+    cashHandedIn: moneySchema.optional(),
+  }),
+
+  checkAndMove(context, { tripId, returned, cashHandedIn }) {
+    const { books, author, at } = context;
+    const trip = requireRow(books, 'trip', tripId);
+    const { closedAt } = trip;
+    if (closedAt === null) throw new Refusal('not_closed', { id: tripId });
+    books.putRow('trip', { ...trip, confirmedAt: at, confirmedBy: author.userId });
+    if (returned) declareLeftovers(context, { ...trip, closedAt }, returned);
+    if (cashHandedIn !== undefined) updateShift(context, tripId, { countedCash: cashHandedIn });
+  },
+});
