@@ -45,7 +45,10 @@ export function getRefusalMessage(reason: SubmitFailure, books: Books, currency:
     case 'not_found':
       return t(`refusals.not_found.${reason.kind}`, t('refusals.not_found.other'));
     case 'wrong_outlet':
-      return t('refusals.wrong_outlet', { outlet: getOutletName(books, reason.outletId) });
+    case 'invalid_destination':
+    case 'van_on_trip':
+    case 'trip_required':
+      return t(`refusals.${reason.code}`, { outlet: getOutletName(books, reason.outletId) });
     case 'insufficient_stock':
       return describeShortStock(books, reason);
     case 'item_archived':
@@ -53,6 +56,7 @@ export function getRefusalMessage(reason: SubmitFailure, books: Books, currency:
     case 'recipe_unit_locked':
     case 'category_locked':
     case 'not_a_product':
+    case 'not_whole_units':
     case 'not_a_material':
       return t(`refusals.${reason.code}`, { item: getItemName(books, reason.itemId) });
     case 'batch_too_small':

@@ -80,6 +80,21 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
     }),
   cash_count_corrected: ({ previousCash }, books) =>
     t('review.flags.cash_count_corrected', { amount: formatAmount(books, previousCash) }),
+  dispatch_difference: ({ itemId, sentQty, acceptedQty }, books) =>
+    t('review.flags.dispatch_difference', {
+      item: getRowName(books, 'item', itemId),
+      sent: formatItemQuantity(books, itemId, sentQty),
+      accepted: formatItemQuantity(books, itemId, acceptedQty),
+    }),
+  conflicting_count: ({ itemId, qty }, books) =>
+    t('review.flags.conflicting_count', {
+      item: getRowName(books, 'item', itemId),
+      quantity: formatItemQuantity(books, itemId, qty),
+    }),
+  load_not_counted: () => t('review.flags.load_not_counted'),
+  van_surplus: (surplus, books) =>
+    t('review.flags.van_surplus', { surplus: describeUnits(books, [surplus]) }),
+  conflicting_trip_close: () => t('review.flags.conflicting_trip_close'),
   after_close: () => t('review.flags.after_close'),
   cash_handed_over: ({ amount, takenBy }, books) =>
     t('review.flags.cash_handed_over', { amount: formatAmount(books, amount), takenBy }),

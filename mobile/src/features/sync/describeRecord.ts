@@ -9,6 +9,7 @@ import { i18next } from '@/i18n';
 import { alertDetails } from './recordDetails/alerts';
 import { cashDetails } from './recordDetails/cash';
 import { customerDetails } from './recordDetails/customers';
+import { distributionDetails } from './recordDetails/distribution';
 import { financeDetails } from './recordDetails/finance';
 import { photoDetails } from './recordDetails/photos';
 import { productionDetails } from './recordDetails/production';
@@ -27,6 +28,7 @@ const DETAIL_BUILDERS: DetailBuilders = {
   ...alertDetails,
   ...cashDetails,
   ...customerDetails,
+  ...distributionDetails,
   ...financeDetails,
   ...photoDetails,
   ...productionDetails,

@@ -1,7 +1,7 @@
 import { i18next } from '@/i18n';
 
 import { getRowName, getUserName, joinDetails } from '../../shared/names';
-import { createCustomerLine, omitEmptyLines } from './lines';
+import { createCustomerLine, createPaymentLine, omitEmptyLines } from './lines';
 import type { DetailBuilders } from './types';
 
 const { t } = i18next;
@@ -35,4 +35,13 @@ export const cashDetails = {
       ]),
     };
   },
+  'staff.settle': (settlement, books) => ({
+    subtitle: getUserName(books, settlement.userId),
+    amount: settlement.amount,
+    lines: [
+      settlement.action === 'waiver'
+        ? { label: t('sync.fields.waived'), detail: settlement.reason }
+        : createPaymentLine('payment', settlement),
+    ],
+  }),
 } satisfies Partial<DetailBuilders>;

@@ -1,0 +1,89 @@
+import type { Books } from '@loafbook/core/books/books';
+import { applyAcceptedCounts } from '@loafbook/core/distribution/dispatches';
+import type { Money } from '@loafbook/core/money';
+import { formatPurchaseQuantity } from '@loafbook/core/quantity';
+
+import { i18next } from '@/i18n';
+
+import { formatItemQuantity, getRowName, joinDetails } from '../../shared/names';
+import { describeUnits, omitEmptyLines } from './lines';
+import type { DetailBuilders, ParsedData, RecordDetails } from './types';
+
+const { t } = i18next;
+
+interface Declaration {
+  tripId: string;
+  returned?: ParsedData<'trip.close'>['returned'];
+  cashHandedIn?: Money | null;
+}
+
+function describeRoute(books: Books, fromOutletId: string, toOutletId: string): string {
+  return t('sync.fields.route', {
+    from: getRowName(books, 'outlet', fromOutletId),
+    to: getRowName(books, 'outlet', toOutletId),
+  });
+}
+
+function describeDispatch(books: Books, dispatchId: string): string | undefined {
+  const dispatch = books.getRow('dispatch', dispatchId);
+  return dispatch && describeRoute(books, dispatch.fromOutletId, dispatch.toOutletId);
+}
+
+function describeTrip(books: Books, tripId: string): string | undefined {
+  const trip = books.getRow('trip', tripId);
+  if (!trip) return undefined;
+  return joinDetails(
+    getRowName(books, 'outlet', trip.outletId),
+    getRowName(books, 'member', trip.driverMemberId)
+  );
+}
+
+function describeDeclaration(
+  { tripId, returned = [], cashHandedIn }: Declaration,
+  books: Books
+): RecordDetails {
+  return {
+    subtitle: describeTrip(books, tripId),
+    lines: omitEmptyLines([
+      ...returned.map(({ itemId, units, damagedUnits }) => ({
+        label: getRowName(books, 'item', itemId),
+        detail: t('sync.fields.leftovers', { units, damagedUnits }),
+      })),
+      { label: t('sync.fields.cashHandedIn'), amount: cashHandedIn },
+    ]),
+  };
+}
+
+export const distributionDetails = {
+  'dispatch.send': ({ fromOutletId, toOutletId, lines }, books) => ({
+    subtitle: describeRoute(books, fromOutletId, toOutletId),
+    lines: lines.map(({ itemId, qty }) => ({
+      label: getRowName(books, 'item', itemId),
+      detail: formatItemQuantity(books, itemId, qty),
+    })),
+  }),
+  'dispatch.accept': ({ dispatchId, counts = [] }, books) => {
+    const dispatch = books.getRow('dispatch', dispatchId);
+    return {
+      subtitle: describeDispatch(books, dispatchId),
+      lines:
+        dispatch &&
+        applyAcceptedCounts(dispatch, counts).map((line) => ({
+          label: line.name,
+          detail: formatPurchaseQuantity(line.acceptedQty, line),
+        })),
+    };
+  },
+  'dispatch.cancel': ({ dispatchId }, books) => ({ subtitle: describeDispatch(books, dispatchId) }),
+  'trip.dispatch': ({ fromOutletId, vanId, driverId, lines, float }, books) => ({
+    subtitle: describeRoute(books, fromOutletId, vanId),
+    lines: omitEmptyLines([
+      { label: t('account.roles.driver'), detail: getRowName(books, 'member', driverId) },
+      { label: t('sync.fields.load'), detail: describeUnits(books, lines) },
+      { label: t('sync.fields.float'), amount: float },
+    ]),
+  }),
+  'trip.accept': ({ tripId }, books) => ({ subtitle: describeTrip(books, tripId) }),
+  'trip.close': describeDeclaration,
+  'trip.confirm': describeDeclaration,
+} satisfies Partial<DetailBuilders>;
