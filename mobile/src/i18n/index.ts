@@ -13,6 +13,7 @@ import common from './en/common.json';
 import customers from './en/customers.json';
 import dashboard from './en/dashboard.json';
 import dates from './en/dates.json';
+import deliveries from './en/deliveries.json';
 import dispatchNote from './en/dispatchNote.json';
 import finance from './en/finance.json';
 import forms from './en/forms.json';
@@ -49,6 +50,7 @@ const translation = {
   customers,
   dashboard,
   dates,
+  deliveries,
   dispatchNote,
   finance,
   forms,

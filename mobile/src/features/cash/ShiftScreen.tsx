@@ -1,5 +1,6 @@
 // The member's own shift, and the shifts that they may see: open ones first, then the newest.
 import { sortBy } from '@loafbook/core/collections';
+import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,7 @@ import { useHistory } from '@/state/history';
 import { useWorkingOutlet } from '@/state/outlets';
 import { Screen, SectionLabel, VirtualList } from '@/ui';
 
+import { DeliveryLinks } from '../distribution/deliveries/DeliveryLinks';
 import { HistoryFooter } from '../shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '../shared/history/HistoryOfflineNotice';
 import { joinDetails } from '../shared/names';
@@ -42,6 +44,7 @@ export function ShiftScreen(): ReactElement {
           <>
             <OwnShiftCard />
             <CashLinks />
+            <DeliveryLinks onOpen={(href) => router.navigate(href)} />
             {hasShifts && (
               <SectionLabel>
                 {t(canSupervise ? 'cash.list.everyone' : 'cash.list.own')}

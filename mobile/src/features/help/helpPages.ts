@@ -23,6 +23,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   till: { icon: 'shopping-bag', permission: 'sellAtCounter' },
   returns: { icon: 'corner-up-left', permission: 'sell' },
   customers: { icon: 'users', permission: 'sell' },
+  deliveries: { icon: 'send' },
   photos: { icon: 'camera', permission: 'manageStock' },
   shift: { icon: 'inbox', permission: 'sellAtCounter' },
   bankCheck: { icon: 'check-circle', permission: 'supervise' },

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { IncomingDeliveryNotice } from '@/features/distribution/deliveries/IncomingDeliveryNotice';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useBooks } from '@/state/books';
 import { useNow } from '@/state/clock';
@@ -56,6 +57,7 @@ export function BakeScreen(): ReactElement {
       isFullWidth={!isEmpty}
       isScrollable={isEmpty}
     >
+      <IncomingDeliveryNotice style={!isEmpty && styles.gutter} />
       <View style={[styles.shortcut, !isEmpty && styles.gutter]}>
         <Chip
           icon="check"

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { IncomingDeliveryNotice } from '@/features/distribution/deliveries/IncomingDeliveryNotice';
 import { ReturnMode } from '@/features/returns/ReturnMode';
 import { joinDetails } from '@/features/shared/names';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -82,6 +83,7 @@ export function TillScreen(): ReactElement {
       footer={isSelling && !isWide && <CartBar />}
       aside={isSelling && <CartPanel />}
     >
+      <IncomingDeliveryNotice style={styles.modes} />
       <View style={styles.modes}>
         <Segments
           label={t('sales.till.mode')}

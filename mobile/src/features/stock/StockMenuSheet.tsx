@@ -3,6 +3,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeliveryLinks } from '@/features/distribution/deliveries/DeliveryLinks';
 import type stock from '@/i18n/en/stock.json';
 import { ListCard, ListRow, Sheet, type IconName } from '@/ui';
 
@@ -40,6 +41,7 @@ export function StockMenuSheet(): ReactElement {
           />
         ))}
       </ListCard>
+      <DeliveryLinks onOpen={(href) => router.replace(href)} />
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IncomingDeliveryNotice } from '@/features/distribution/deliveries/IncomingDeliveryNotice';
 import { useBooks } from '@/state/books';
 import {
   Column,
@@ -112,6 +113,7 @@ export function StockScreen(): ReactElement {
         footer={<ArchivedItemsButton />}
         header={
           <>
+            <IncomingDeliveryNotice />
             <Segments
               label={t('stock.fields.category')}
               color="orange"

@@ -2,6 +2,7 @@ import alerts from './alerts.json';
 import auditLog from './auditLog.json';
 import bankCheck from './bankCheck.json';
 import customers from './customers.json';
+import deliveries from './deliveries.json';
 import expenses from './expenses.json';
 import movements from './movements.json';
 import offline from './offline.json';
@@ -25,6 +26,7 @@ export const helpPages = {
   auditLog,
   bankCheck,
   customers,
+  deliveries,
   expenses,
   movements,
   offline,

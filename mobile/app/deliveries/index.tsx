@@ -1,0 +1,1 @@
+export { DeliveriesSheet as default } from '@/features/distribution/deliveries/DeliveriesSheet';
