@@ -81,6 +81,13 @@ const definitions = {
     timeType: 'instant',
     filters: { userId: idSchema },
   },
+  trip: {
+    permission: 'drive',
+    timeField: 'openedAt',
+    timeType: 'instant',
+    filters: { driverMemberId: idSchema },
+    joinedKinds: ['shift'],
+  },
   staffEntry: {
     permission: 'sell',
     timeField: 'createdAt',

@@ -25,6 +25,7 @@ export const historyPolicy: ModulePolicy = {
     'GET /history/customerEntry': createRoutePolicy('customerEntry', SELLERS),
     'GET /history/expense': createRoutePolicy('expense', MANAGERS),
     'GET /history/shift': createRoutePolicy('shift', SELLERS),
+    'GET /history/trip': createRoutePolicy('trip', [...MANAGERS, 'driver']),
     'GET /history/staffEntry': createRoutePolicy('staffEntry', SELLERS),
     'GET /history/payment': createRoutePolicy('payment', MANAGERS),
   },

@@ -18,6 +18,7 @@ CREATE TABLE trip (
 );
 CREATE INDEX ON trip (status, bakery_id);
 CREATE INDEX ON trip (bakery_id, closed_at, id);
+CREATE INDEX ON trip (bakery_id, opened_at, id);
 
 CREATE TABLE trip_line (
   bakery_id uuid NOT NULL,
