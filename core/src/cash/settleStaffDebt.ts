@@ -8,7 +8,7 @@ import { postPayments } from '../sales/payments';
 import { MONEY_METHODS } from '../sales/tables';
 import { requireTill, tillSchema } from '../sales/till';
 import { idSchema, positiveMoneySchema, reasonSchema } from '../schemas';
-import { getStaffAccount, postStaffEntry } from './staffAccounts';
+import { getSettlePermission, getStaffAccount, postStaffEntry } from './staffAccounts';
 import { STAFF_DEBT_KINDS } from './tables';
 
 const debtSchema = z.object({
@@ -31,7 +31,7 @@ export const settleStaffDebt = defineRecord({
 
   checkAndMove(context, settlement) {
     const { userId, debtKind, action } = settlement;
-    if (userId === context.author.userId) requirePermission(context.author, 'manageTeam');
+    requirePermission(context.author, getSettlePermission(context.author.userId, userId));
     const balance = getStaffAccount(context.books, userId)[debtKind];
     const isLateRepayment = action === 'repayment' && context.isLate('staffAccount', userId);
     if (settlement.amount > balance && !isLateRepayment) {

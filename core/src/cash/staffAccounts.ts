@@ -1,6 +1,7 @@
 import type { Books } from '../books/books';
 import { deriveRowId } from '../ids';
 import { sumMoney, toMoney, ZERO_MONEY, type Money } from '../money';
+import type { Permission } from '../permissions';
 import type { RuleContext } from '../records/recordDefinition';
 import { STAFF_DEBT_KINDS, type StaffAccount, type StaffEntry } from './tables';
 
@@ -12,6 +13,11 @@ export function getStaffAccount(books: Books, userId: string): StaffAccount {
 
 export function sumStaffDebts(account: StaffAccount): Money {
   return sumMoney(STAFF_DEBT_KINDS, (kind) => account[kind]);
+}
+
+/** Only an Owner settles their own account. */
+export function getSettlePermission(authorUserId: string, debtorUserId: string): Permission {
+  return authorUserId === debtorUserId ? 'manageTeam' : 'supervise';
 }
 
 /** Entries of one record with the same kind and reference merge into one. */

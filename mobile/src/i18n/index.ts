@@ -39,6 +39,7 @@ import settings from './en/settings.json';
 import stock from './en/stock.json';
 import sync from './en/sync.json';
 import team from './en/team.json';
+import trip from './en/trip.json';
 import valuation from './en/valuation.json';
 
 const translation = {
@@ -76,6 +77,7 @@ const translation = {
   stock,
   sync,
   team,
+  trip,
   valuation,
 };
 

@@ -10,12 +10,17 @@ import { Figure, ListCard, Row, Text } from '@/ui';
 
 import { listSummaryLines } from './summaryLines';
 
-export function CashSummary({ shift }: { shift: Shift }): ReactElement {
+interface CashSummaryProps {
+  shift: Shift;
+  isTrip?: boolean;
+}
+
+export function CashSummary({ shift, isTrip }: CashSummaryProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   return (
     <ListCard aria-label={t('cash.tally.label')}>
-      {listSummaryLines(shift).map(([name, amount]) => (
+      {listSummaryLines(shift, { isTrip }).map(([name, amount]) => (
         <Row key={name} accessible wrap justify="space-between" style={styles.line}>
           <Text variant={name === 'expected' ? 'rowTitle' : 'body'}>{t(`cash.tally.${name}`)}</Text>
           <Figure>{formatMoney(amount)}</Figure>

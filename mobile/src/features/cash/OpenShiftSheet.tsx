@@ -16,7 +16,7 @@ import { CashCountSheet } from './CashCountSheet';
 export function OpenShiftSheet(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
-  const outlet = useWorkingOutlet();
+  const outlet = useWorkingOutlet('counter');
   const { submit, errorMessage } = useRecordSubmission('shift.open');
   if (!outlet)
     return <UnavailableSheet title={t('cash.open.title')} message={t('cash.open.noOutlet')} />;
@@ -37,7 +37,7 @@ export function OpenShiftSheet(): ReactElement {
       errorMessage={errorMessage}
       onSubmit={openShift}
     >
-      <WorkingOutletField />
+      <WorkingOutletField scope="counter" />
     </CashCountSheet>
   );
 }

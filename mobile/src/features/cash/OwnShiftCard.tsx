@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useBooks, useFormatMoney } from '@/state/books';
 import { Button, LeadCard } from '@/ui';
 
-import { useTill } from '../sales/useTill';
+import { useCounterTill } from '../sales/useTill';
 import { joinDetails } from '../shared/names';
 import { useDateFormat } from '../shared/useDateFormat';
 import { ShiftActions } from './ShiftActions';
@@ -21,7 +21,7 @@ export function OwnShiftCard(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { formatInstant } = useDateFormat();
-  const shift = useBooks(selectShift, useTill()?.shiftId ?? null);
+  const shift = useBooks(selectShift, useCounterTill()?.shiftId ?? null);
 
   if (!shift) {
     return (

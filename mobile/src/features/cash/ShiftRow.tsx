@@ -9,7 +9,7 @@ import { ListRow, Row, StatusBadge } from '@/ui';
 
 import { getUserName, joinDetails } from '../shared/names';
 import { useDateFormat } from '../shared/useDateFormat';
-import { getCountResult, selectOutletName } from './shiftDetails';
+import { getCountResult, selectOutletName, selectShiftHref } from './shiftDetails';
 
 const OUTCOME_STATUSES = { short: 'error', over: 'warning', exact: 'success' } as const;
 
@@ -24,13 +24,14 @@ export function ShiftRow({ shift, showsName }: ShiftRowProps): ReactElement {
   const openingTime = useDateFormat().formatInstant(shift.openedAt);
   const userName = useBooks(getUserName, shift.userId);
   const outletName = useBooks(selectOutletName, shift);
+  const href = useBooks(selectShiftHref, shift.id);
   const { outcome, difference } = getCountResult(shift);
   return (
     <ListRow
       title={showsName ? userName : openingTime}
       subtitle={joinDetails(showsName && openingTime, outletName)}
       hasChevron
-      onPress={() => router.navigate(`/shift/${shift.id}`)}
+      onPress={() => router.navigate(href)}
     >
       <Row>
         {shift.status === 'open' ? (

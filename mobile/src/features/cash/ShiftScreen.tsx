@@ -20,7 +20,7 @@ import { ShiftRow } from './ShiftRow';
 export function ShiftScreen(): ReactElement {
   const { t } = useTranslation();
   const { userId, name } = useMember();
-  const outlet = useWorkingOutlet();
+  const outlet = useWorkingOutlet('counter');
   const canSupervise = usePermission('supervise');
   const { entries, ...progress } = useHistory('shift', canSupervise ? {} : { userId });
   const shifts = useMemo(

@@ -3,6 +3,10 @@ import type { Books } from '@loafbook/core/books/books';
 import { calculateCashShort } from '@loafbook/core/cash/shifts';
 import type { Shift } from '@loafbook/core/cash/tables';
 import { toMoney, type Money } from '@loafbook/core/money';
+import { hasPermission } from '@loafbook/core/permissions';
+import type { Href } from 'expo-router';
+
+import { selectMember } from '@/state/books';
 
 import { getRowName } from '../shared/names';
 
@@ -17,6 +21,14 @@ export function getCountResult(shift: Shift): CountResult {
   const difference = toMoney(Math.abs(short));
   if (short === 0) return { outcome: 'exact', difference };
   return { outcome: short > 0 ? 'short' : 'over', difference };
+}
+
+/** A trip's shift opens as the trip. A driver has no other shifts. */
+export function selectShiftHref(books: Books, shiftId: string): Href {
+  const isTrip =
+    books.getRow('trip', shiftId) !== undefined ||
+    !hasPermission(selectMember(books), 'sellAtCounter');
+  return isTrip ? `/trip/${shiftId}` : `/shift/${shiftId}`;
 }
 
 export function selectOutletName(books: Books, shift: Shift): string {

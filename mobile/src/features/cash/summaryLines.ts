@@ -3,12 +3,12 @@ import { calculateExpectedCash } from '@loafbook/core/cash/shifts';
 import type { Shift, ShiftTally } from '@loafbook/core/cash/tables';
 import { toMoney, type Money } from '@loafbook/core/money';
 
-type LineName = keyof ShiftTally | 'expected' | 'counted';
+type LineName = keyof ShiftTally | 'expected' | 'counted' | 'handedIn';
 type SummaryLine = [name: LineName, amount: Money];
 
-const LINES_SHOWN_AT_ZERO: LineName[] = ['float', 'cashSales', 'expected', 'counted'];
+const LINES_SHOWN_AT_ZERO: LineName[] = ['float', 'cashSales', 'expected', 'counted', 'handedIn'];
 
-function listAllLines(shift: Shift): SummaryLine[] {
+function listAllLines(shift: Shift, isTrip: boolean): SummaryLine[] {
   const { tally, countedCash } = shift;
   const cashOutLines: SummaryLine[] = [
     ['paidOut', toMoney(-tally.paidOut)],
@@ -22,15 +22,15 @@ function listAllLines(shift: Shift): SummaryLine[] {
     ['cashRefunds', toMoney(-tally.cashRefunds)],
     ...cashOutLines,
     ['expected', calculateExpectedCash(shift)],
-    ['counted', countedCash],
+    [isTrip ? 'handedIn' : 'counted', countedCash],
     ['transfer', tally.transfer],
     ['card', tally.card],
     ['credit', tally.credit],
   ];
 }
 
-export function listSummaryLines(shift: Shift): SummaryLine[] {
-  return listAllLines(shift).filter(
+export function listSummaryLines(shift: Shift, { isTrip = false } = {}): SummaryLine[] {
+  return listAllLines(shift, isTrip).filter(
     ([name, amount]) => amount !== 0 || LINES_SHOWN_AT_ZERO.includes(name)
   );
 }

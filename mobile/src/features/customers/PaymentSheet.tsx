@@ -110,7 +110,7 @@ export function PaymentSheet({ customer, direction }: PaymentSheetProps): ReactE
       {hasReference && (
         <FormTextField form={form} name="reference" label={t('customers.payment.reference')} />
       )}
-      <WorkingOutletField />
+      {!till.tripId && <WorkingOutletField scope="counter" />}
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMember } from '@/state/books';
+import { useIsDriving } from '@/state/ownTrip';
 import { SideRail, TabBar } from '@/ui';
 
 import { listModules, MORE_MODULE, splitModules } from './modules';
@@ -13,7 +14,8 @@ export function ModuleBar({ state, navigation }: BottomTabBarProps): ReactElemen
   const { t } = useTranslation();
   const { role } = useMember();
   const isWide = useIsWide();
-  const modules = isWide ? listModules(role) : splitModules(role).tabs;
+  const isDriving = useIsDriving();
+  const modules = isWide ? listModules(role, isDriving) : splitModules(role, isDriving).tabs;
   const routeName = state.routes[state.index]?.name;
   const barProps = {
     items: modules.map(({ name, icon }) => ({

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBakery, useMember } from '@/state/books';
+import { useIsDriving } from '@/state/ownTrip';
 import { ListCard, ListRow, Screen } from '@/ui';
 
 import { HomeRedirect } from './HomeRedirect';
@@ -12,7 +13,7 @@ import { splitModules } from './modules';
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const bakery = useBakery();
-  const { overflow } = splitModules(useMember().role);
+  const { overflow } = splitModules(useMember().role, useIsDriving());
   if (overflow.length === 0) return <HomeRedirect />;
   return (
     <Screen title={t('navigation.modules.more')} overline={bakery.name}>

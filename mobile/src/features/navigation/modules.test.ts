@@ -6,7 +6,7 @@ test.each([
   ['storekeeper', '/stock'],
   ['production', '/bake'],
   ['cashier', '/till'],
-  ['driver', '/sales'],
+  ['driver', '/trip'],
 ] as const)('the home of role %s is %s', (role, expectedHref) => {
   expect(getHomeModule(role).href).toBe(expectedHref);
 });
@@ -24,6 +24,11 @@ test('modules that exceed five tabs move under More', () => {
     'team',
     'help',
   ]);
+});
+
+test.each([true, false])('a manager’s Trip tab follows isDriving = %s', (isDriving) => {
+  const { tabs } = splitModules('manager', isDriving);
+  expect(tabs.some(({ name }) => name === 'trip')).toBe(isDriving);
 });
 
 test('a role whose modules fit the tab bar has no More tab', () => {

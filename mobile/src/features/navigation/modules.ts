@@ -24,7 +24,8 @@ const MODULES: AppModule[] = [
   { name: 'index', href: '/', icon: 'home', permission: 'readFinance' },
   { name: 'stock', href: '/stock', icon: 'package', permission: 'manageStock' },
   { name: 'bake', href: '/bake', icon: 'layers', permission: 'runProduction' },
-  { name: 'till', href: '/till', icon: 'shopping-bag', permission: 'sellAtCounter' },
+  { name: 'trip', href: '/trip', icon: 'navigation', permission: 'drive' },
+  { name: 'till', href: '/till', icon: 'shopping-bag', permission: 'sell' },
   { name: 'sales', href: '/sales', icon: 'file-text', permission: 'sell' },
   { name: 'customers', href: '/customers', icon: 'users', permission: 'sell' },
   { name: 'shift', href: '/shift', icon: 'inbox', permission: 'sellAtCounter' },
@@ -39,8 +40,12 @@ function canOpenModule(role: Role, { permission }: AppModule): boolean {
   return permission === undefined || hasPermission({ role }, permission);
 }
 
-export function listModules(role: Role): AppModule[] {
-  return MODULES.filter((appModule) => canOpenModule(role, appModule));
+/** Owners and Managers may open any trip's sheets, but have the Trip tab only while they drive. */
+export function listModules(role: Role, isDriving = false): AppModule[] {
+  const hasTripTab = isDriving || role === 'driver';
+  return MODULES.filter(
+    (appModule) => canOpenModule(role, appModule) && (appModule.name !== 'trip' || hasTripTab)
+  );
 }
 
 export function getHomeModule(role: Role): AppModule {
@@ -48,8 +53,11 @@ export function getHomeModule(role: Role): AppModule {
 }
 
 /** Splits a role's modules between the tab bar and the More screen. */
-export function splitModules(role: Role): { tabs: AppModule[]; overflow: AppModule[] } {
-  const modules = listModules(role);
+export function splitModules(
+  role: Role,
+  isDriving = false
+): { tabs: AppModule[]; overflow: AppModule[] } {
+  const modules = listModules(role, isDriving);
   if (modules.length <= MAX_TAB_COUNT) return { tabs: modules, overflow: [] };
   const moreIndex = MAX_TAB_COUNT - 1;
   return {

@@ -1,4 +1,5 @@
 // The product grid under its search field, which on wide screens also takes a sale by keyboard.
+import type { Till } from '@loafbook/core/sales/till';
 import { findBestMatch, parseTillQuery } from '@loafbook/core/sales/tillQuery';
 import type { Item } from '@loafbook/core/stock/tables';
 import { router } from 'expo-router';
@@ -18,7 +19,7 @@ import { ProductGrid } from './ProductGrid';
 import { useTillProducts } from './useTillProducts';
 
 interface ProductBrowserProps {
-  outletId: string;
+  till: Till;
   /** Null collapses the search field on phones. */
   query: string | null;
   onChangeQuery: (query: string) => void;
@@ -28,15 +29,11 @@ function getProductName(product: Item): string {
   return product.name;
 }
 
-export function ProductBrowser({
-  outletId,
-  query,
-  onChangeQuery,
-}: ProductBrowserProps): ReactElement {
+export function ProductBrowser({ till, query, onChangeQuery }: ProductBrowserProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const canPay = useCart(hasUnits);
-  const products = useTillProducts(outletId);
+  const products = useTillProducts(till);
   const { units, searchText } = parseTillQuery(query ?? '', products);
   const matches = useSearch(products, getProductName, searchText);
   const bestMatch = findBestMatch(matches, searchText);
@@ -74,7 +71,7 @@ export function ProductBrowser({
           )}
         </View>
       )}
-      <ProductGrid products={matches} query={searchText} outletId={outletId} />
+      <ProductGrid products={matches} query={searchText} till={till} />
     </>
   );
 }

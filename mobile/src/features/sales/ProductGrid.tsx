@@ -1,4 +1,5 @@
 // A virtualised grid of the products that match the search, with as many columns as fit.
+import type { Till } from '@loafbook/core/sales/till';
 import type { Item } from '@loafbook/core/stock/tables';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
@@ -20,10 +21,10 @@ const WIDE_SIZES = { minCellWidth: 156, drawingSize: 116 };
 interface ProductGridProps {
   products: readonly Item[];
   query: string;
-  outletId: string;
+  till: Till;
 }
 
-export function ProductGrid({ products, query, outletId }: ProductGridProps): ReactElement {
+export function ProductGrid({ products, query, till }: ProductGridProps): ReactElement {
   const { t } = useTranslation();
   const { minCellWidth, drawingSize } = useIsWide() ? WIDE_SIZES : PHONE_SIZES;
   const textScale = useTheme().scale * useWindowDimensions().fontScale;
@@ -48,7 +49,7 @@ export function ProductGrid({ products, query, outletId }: ProductGridProps): Re
           keyExtractor={(product) => product.id}
           renderItem={({ item }) => (
             <View style={styles.cell}>
-              <ProductTile product={item} outletId={outletId} drawingSize={drawingSize} />
+              <ProductTile product={item} till={till} drawingSize={drawingSize} />
             </View>
           )}
           ListEmptyComponent={

@@ -1,6 +1,6 @@
 // One product in the grid. It subscribes to its own stock and units, so a tap renders no other tile.
 import { formatDecimal } from '@loafbook/core/decimal';
-import { getOutletStock } from '@loafbook/core/stock/levels';
+import type { Till } from '@loafbook/core/sales/till';
 import type { Item } from '@loafbook/core/stock/tables';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +24,7 @@ import {
 } from '@/ui';
 
 import { addProduct, getUnavailableKey } from './addProduct';
+import { selectTillStock } from './tillStock';
 
 const DRAWING_TINTS: Partial<Record<DrawingName, SurfaceName>> = {
   bun: 'orangeTint',
@@ -37,20 +38,20 @@ const DRAWING_TINTS: Partial<Record<DrawingName, SurfaceName>> = {
 
 interface ProductTileProps {
   product: Item;
-  outletId: string;
+  till: Till;
   drawingSize: number;
 }
 
 export const ProductTile = memo(function ProductTile({
   product,
-  outletId,
+  till,
   drawingSize,
 }: ProductTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatMoney = useFormatMoney();
   const units = useCartUnits(product.id);
-  const stock = useBooks(getOutletStock, product.id, outletId);
+  const stock = useBooks(selectTillStock, till, product.id);
   const photo = usePhoto(product.photoUrl);
 
   const { name } = product;

@@ -13,8 +13,8 @@ function switchOutlet(outletId: string): void {
 
 export function TillOutletPicker({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const options = useOutlets().map(({ id, name }) => ({ value: id, label: name }));
-  const outletId = useWorkingOutlet()?.id;
+  const options = useOutlets('counter').map(({ id, name }) => ({ value: id, label: name }));
+  const outletId = useWorkingOutlet('counter')?.id;
   return (
     <Picker
       title={t('sales.till.changeOutlet')}

@@ -1,15 +1,16 @@
 // The till: its modes and product grid, with the cart beneath on phones and beside when wide.
 import type { Books } from '@loafbook/core/books/books';
-import { listTillProducts, SELLING_MODES, type SellingMode } from '@loafbook/core/sales/products';
+import { SELLING_MODES, type SellingMode } from '@loafbook/core/sales/products';
+import type { Till } from '@loafbook/core/sales/till';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IncomingDeliveryNotice } from '@/features/distribution/deliveries/IncomingDeliveryNotice';
 import { ReturnMode } from '@/features/returns/ReturnMode';
-import { joinDetails } from '@/features/shared/names';
+import { getRowName, joinDetails } from '@/features/shared/names';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useBooks, useMember } from '@/state/books';
+import { useBooks, useMember, usePermission } from '@/state/books';
 import { updateCart, useCart } from '@/state/cart';
 import { useOutlets } from '@/state/outlets';
 import { layout, spacing } from '@/theme';
@@ -17,16 +18,22 @@ import { IconButton, Screen, Segments } from '@/ui';
 
 import { CartBar } from './CartBar';
 import { CartPanel } from './CartPanel';
+import { NoLoad } from './NoLoad';
 import { NoProducts } from './NoProducts';
 import { ParkedSalesButton } from './ParkedSalesButton';
 import { ProductBrowser } from './ProductBrowser';
 import { TillOutletPicker } from './TillOutletPicker';
+import { selectTillProducts } from './tillStock';
 import { useTill } from './useTill';
 
 const TILL_MODES = [...SELLING_MODES, 'return'] as const;
 
-function selectHasProducts(books: Books): boolean {
-  return listTillProducts(books).length > 0;
+function selectHasProducts(books: Books, till: Till | null): boolean {
+  return till !== null && selectTillProducts(books, till).length > 0;
+}
+
+function selectOutletName(books: Books, till: Till | null): string | null {
+  return till && getRowName(books, 'outlet', till.outletId);
 }
 
 export function TillScreen(): ReactElement {
@@ -34,14 +41,15 @@ export function TillScreen(): ReactElement {
   const isWide = useIsWide();
   const member = useMember();
   const till = useTill();
-  const outlets = useOutlets();
-  const hasProducts = useBooks(selectHasProducts);
+  const outlets = useOutlets('counter');
+  const canSellAtCounter = usePermission('sellAtCounter');
+  const hasProducts = useBooks(selectHasProducts, till);
   const sellingMode = useCart((cart) => cart.mode);
   const [isSelling, setIsSelling] = useState(true);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
-  const outletName = outlets.find(({ id }) => id === till?.outletId)?.name;
+  const outletName = useBooks(selectOutletName, till);
   const header = { title: t('sales.till.title'), overline: joinDetails(outletName, member.name) };
 
   function selectMode(mode: SellingMode | 'return'): void {
@@ -50,11 +58,7 @@ export function TillScreen(): ReactElement {
   }
 
   if (!till || !hasProducts) {
-    return (
-      <Screen {...header}>
-        <NoProducts />
-      </Screen>
-    );
+    return <Screen {...header}>{canSellAtCounter ? <NoProducts /> : <NoLoad />}</Screen>;
   }
   return (
     <Screen
@@ -62,7 +66,7 @@ export function TillScreen(): ReactElement {
       isFullWidth
       isScrollable={false}
       titleAction={
-        outlets.length > 1
+        !till.tripId && outlets.length > 1
           ? { label: t('sales.till.changeOutlet'), onPress: () => setIsPickerVisible(true) }
           : undefined
       }
@@ -97,12 +101,7 @@ export function TillScreen(): ReactElement {
         />
       </View>
       {isSelling ? (
-        <ProductBrowser
-          key={till.outletId}
-          outletId={till.outletId}
-          query={query}
-          onChangeQuery={setQuery}
-        />
+        <ProductBrowser key={till.outletId} till={till} query={query} onChangeQuery={setQuery} />
       ) : (
         <ReturnMode />
       )}

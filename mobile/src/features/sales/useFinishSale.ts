@@ -1,4 +1,5 @@
 import type { RecordData } from '@loafbook/core/records/registry';
+import type { Till } from '@loafbook/core/sales/till';
 
 import { submitWithOverride } from '@/features/override/submitWithOverride';
 import { getBooks } from '@/state/books';
@@ -6,16 +7,13 @@ import { type Cart, getCart, priceDraft, setCartFailure, startNextCart } from '@
 import type { SubmitOutcome } from '@/sync/replica';
 import { useHaptics } from '@/ui';
 
-import { type TillFields, useTill } from './useTill';
+import { useTill } from './useTill';
 
 export type Checkout = Pick<RecordData<'sale.make'>, 'payments' | 'cashTendered'>;
 
-async function submitCart(
-  cart: Cart,
-  till: TillFields,
-  checkout: Checkout
-): Promise<SubmitOutcome> {
-  const { mode, customerId } = cart;
+async function submitCart(cart: Cart, till: Till, checkout: Checkout): Promise<SubmitOutcome> {
+  const { customerId } = cart;
+  const mode = till.tripId ? 'van' : cart.mode;
   const pricedCart = priceDraft(getBooks(), cart);
   const pricedLines = pricedCart.lines.filter((line) => line.units > 0);
   const refusal = pricedLines.find((line) => line.refusal)?.refusal;

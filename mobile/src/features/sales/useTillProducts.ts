@@ -1,10 +1,13 @@
 import { listTillProducts, rankUsualProducts } from '@loafbook/core/sales/products';
+import type { Till } from '@loafbook/core/sales/till';
 import type { Item } from '@loafbook/core/stock/tables';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
 import { getBooks, useBooks, useToday } from '@/state/books';
 import { defineMemberValue, getMemberValue, updateMemberValue } from '@/state/memberValues';
+
+import { selectTillProducts } from './tillStock';
 
 const rankingSchema = z.object({
   day: z.string(),
@@ -21,14 +24,14 @@ function loadRanking(day: string, outletId: string): z.infer<typeof rankingSchem
 }
 
 /** Lists usual products first. It sorts only on mount, so a change from another device moves no tile. */
-export function useTillProducts(outletId: string): Item[] {
+export function useTillProducts(till: Till): Item[] {
   const today = useToday();
-  const [ranking] = useState(() => loadRanking(today, outletId));
+  const [ranking] = useState(() => loadRanking(today, till.outletId));
   useEffect(() => updateMemberValue(rankingValue, () => ranking), [ranking]);
   const [pinnedIds] = useState(() =>
     listTillProducts(getBooks(), ranking.itemIds)
       .filter((product) => !product.archived)
       .map((product) => product.id)
   );
-  return useBooks(listTillProducts, pinnedIds);
+  return useBooks(selectTillProducts, till, pinnedIds);
 }

@@ -2,13 +2,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setWorkingOutlet, useOutlets, useWorkingOutlet } from '@/state/outlets';
+import { type OutletScope, setWorkingOutlet, useOutlets, useWorkingOutlet } from '@/state/outlets';
 import { PickerField } from '@/ui';
 
-export function WorkingOutletField(): ReactElement | null {
+export function WorkingOutletField({ scope }: { scope?: OutletScope }): ReactElement | null {
   const { t } = useTranslation();
-  const outlets = useOutlets();
-  const workingOutlet = useWorkingOutlet();
+  const outlets = useOutlets(scope);
+  const workingOutlet = useWorkingOutlet(scope);
   if (outlets.length < 2) return null;
   return (
     <PickerField

@@ -1,19 +1,25 @@
-// What stands against the person whom the route's `userId` names, entry by entry.
-import { getStaffAccount, sumStaffDebts } from '@loafbook/core/cash/staffAccounts';
+// What stands against the person whom the route's `userId` names, entry by entry, and their trips.
+import {
+  getSettlePermission,
+  getStaffAccount,
+  sumStaffDebts,
+} from '@loafbook/core/cash/staffAccounts';
 import { isOwnOrSupervised, STAFF_DEBT_KINDS } from '@loafbook/core/cash/tables';
+import { hasPermission } from '@loafbook/core/permissions';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks, useFormatMoney, useMember } from '@/state/books';
-import { useHistory } from '@/state/history';
-import { EmptyState, LeadCard, Sheet, VirtualList } from '@/ui';
+import { LeadCard, Segments, Sheet } from '@/ui';
 
-import { HistoryFooter } from '../../shared/history/HistoryFooter';
-import { HistoryOfflineNotice } from '../../shared/history/HistoryOfflineNotice';
+import { DriverTripList, selectClosedTrips } from '../../distribution/trip/DriverTripList';
 import { getUserName, joinDetails } from '../../shared/names';
 import { UnavailableSheet } from '../../shared/UnavailableSheet';
-import { StaffEntryRow } from './StaffEntryRow';
+import { SettleDebtButtons } from './SettleDebtButtons';
+import { StaffEntryList } from './StaffEntryList';
+
+const VIEWS = ['entries', 'trips'] as const;
 
 export function StaffAccountSheet(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +28,8 @@ export function StaffAccountSheet(): ReactElement {
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const name = useBooks(getUserName, userId);
   const account = useBooks(getStaffAccount, userId);
-  const { entries, ...progress } = useHistory('staffEntry', { userId });
+  const hasTrips = useBooks(selectClosedTrips, userId).length > 0;
+  const [view, setView] = useState<(typeof VIEWS)[number]>('entries');
   if (!name || !isOwnOrSupervised(viewer, { userId })) {
     return <UnavailableSheet title={t('cash.accounts.overline')} message={t('cash.notFound')} />;
   }
@@ -34,34 +41,39 @@ export function StaffAccountSheet(): ReactElement {
       amount: formatMoney(account[kind]),
     })
   );
-  return (
-    <Sheet title={name} overline={t('cash.accounts.overline')} isScrollable={false}>
-      <VirtualList
-        items={entries}
-        getKey={({ row }) => row.id}
-        renderRow={({ row }) => <StaffEntryRow entry={row} />}
-        onEndReached={progress.loadMore}
-        header={
-          <>
-            <LeadCard
-              color={total > 0 ? 'orange' : 'teal'}
-              overline={t('cash.accounts.total')}
-              figure={formatMoney(total)}
-              caption={joinDetails(...debtLabels) || undefined}
-            />
-            <HistoryOfflineNotice {...progress} />
-          </>
-        }
-        empty={
-          progress.status === 'complete' && (
-            <EmptyState
-              title={t('cash.accounts.emptyTitle')}
-              message={t('cash.accounts.emptyMessage')}
-            />
-          )
-        }
-        footer={<HistoryFooter {...progress} />}
+  const canSettle =
+    hasPermission(viewer, getSettlePermission(viewer.userId, userId)) &&
+    STAFF_DEBT_KINDS.some((kind) => account[kind] > 0);
+  const header = (
+    <>
+      <LeadCard
+        color={total > 0 ? 'orange' : 'teal'}
+        overline={t('cash.accounts.total')}
+        figure={formatMoney(total)}
+        caption={joinDetails(...debtLabels) || undefined}
       />
+      {hasTrips && (
+        <Segments
+          label={t('cash.accounts.view')}
+          options={VIEWS.map((value) => ({ value, label: t(`cash.accounts.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet
+      title={name}
+      overline={t('cash.accounts.overline')}
+      isScrollable={false}
+      footer={canSettle && <SettleDebtButtons userId={userId} />}
+    >
+      {view === 'trips' ? (
+        <DriverTripList userId={userId} header={header} />
+      ) : (
+        <StaffEntryList userId={userId} header={header} />
+      )}
     </Sheet>
   );
 }

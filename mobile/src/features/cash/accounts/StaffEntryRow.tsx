@@ -1,4 +1,4 @@
-// One entry of a staff account. A charge opens the shift that it came from.
+// One entry of a staff account. A charge opens the shift or trip that it came from.
 import type { StaffEntry } from '@loafbook/core/cash/tables';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -10,6 +10,7 @@ import { ListRow } from '@/ui';
 
 import { getUserName, joinDetails } from '../../shared/names';
 import { useDateFormat } from '../../shared/useDateFormat';
+import { selectShiftHref } from '../shiftDetails';
 
 function getEntryTitle({ action, amount, debtKind }: StaffEntry): string {
   if (action !== 'charge') return i18next.t(`cash.accounts.actions.${action}`);
@@ -21,6 +22,7 @@ export function StaffEntryRow({ entry }: { entry: StaffEntry }): ReactElement {
   const formatMoney = useFormatMoney();
   const { formatInstant } = useDateFormat();
   const name = useBooks(getUserName, entry.enteredBy);
+  const href = useBooks(selectShiftHref, entry.refId);
   const isCharge = entry.action === 'charge';
   return (
     <ListRow
@@ -33,7 +35,7 @@ export function StaffEntryRow({ entry }: { entry: StaffEntry }): ReactElement {
       value={formatMoney(entry.amount)}
       valueColor={entry.amount < 0 ? 'teal' : undefined}
       hasChevron={isCharge}
-      onPress={isCharge ? () => router.navigate(`/shift/${entry.refId}`) : undefined}
+      onPress={isCharge ? () => router.navigate(href) : undefined}
     />
   );
 }

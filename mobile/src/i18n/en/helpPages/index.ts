@@ -19,6 +19,7 @@ import start from './start.json';
 import stock from './stock.json';
 import team from './team.json';
 import till from './till.json';
+import trip from './trip.json';
 import valuation from './valuation.json';
 
 export const helpPages = {
@@ -43,5 +44,6 @@ export const helpPages = {
   stock,
   team,
   till,
+  trip,
   valuation,
 };

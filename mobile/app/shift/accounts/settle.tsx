@@ -1,0 +1,1 @@
+export { SettleDebtSheet as default } from '@/features/cash/accounts/SettleDebtSheet';

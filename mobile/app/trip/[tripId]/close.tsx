@@ -1,0 +1,1 @@
+export { CloseTripSheet as default } from '@/features/distribution/trip/CloseTripSheet';

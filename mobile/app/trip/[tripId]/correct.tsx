@@ -1,0 +1,1 @@
+export { CorrectTripSheet as default } from '@/features/distribution/trip/CorrectTripSheet';

@@ -1,0 +1,1 @@
+export { TripSheet as default } from '@/features/distribution/trip/TripSheet';

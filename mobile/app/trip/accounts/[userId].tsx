@@ -1,0 +1,1 @@
+export { StaffAccountSheet as default } from '@/features/cash/accounts/StaffAccountSheet';

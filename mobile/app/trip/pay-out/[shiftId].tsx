@@ -1,0 +1,1 @@
+export { PayOutSheet as default } from '@/features/cash/PayOutSheet';

@@ -1,0 +1,55 @@
+// A Manager replaces the counts of a closed trip, which also confirms it.
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBooks, useFormatMoney, usePermission } from '@/state/books';
+import { closeSheet, showToast } from '@/ui';
+
+import { UnavailableSheet } from '../../shared/UnavailableSheet';
+import { useRecordSubmission } from '../../shared/useRecordSubmission';
+import type { TripCount } from './tripCountForm';
+import { TripCountSheet } from './TripCountSheet';
+import { selectTripDetails } from './tripDetails';
+
+export function CorrectTripSheet(): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const canSupervise = usePermission('supervise');
+  const { tripId } = useLocalSearchParams<{ tripId: string }>();
+  const details = useBooks(selectTripDetails, tripId);
+  const { submit, errorMessage } = useRecordSubmission('trip.confirm');
+  const title = t('trip.correct.title');
+  if (!canSupervise) return <UnavailableSheet title={title} message={t('cash.managersOnly')} />;
+  if (details?.trip.status !== 'closed')
+    return <UnavailableSheet title={title} message={t('trip.correct.unavailable')} />;
+
+  const { lines, shift } = details;
+
+  function describeCurrentCounts(itemId: string): string {
+    const { broughtBack = 0, damaged = 0 } = lines.find((line) => line.itemId === itemId) ?? {};
+    return t('trip.correct.currentCounts', { broughtBack, damaged });
+  }
+
+  async function correctTrip(count: TripCount): Promise<void> {
+    const result = await submit({ tripId, ...count });
+    if (!result.ok) return;
+    showToast(t('trip.correct.saved'));
+    closeSheet();
+  }
+
+  return (
+    <TripCountSheet
+      details={details}
+      purpose="correct"
+      cashHint={
+        shift.countedCash === null
+          ? t('trip.close.cashHint')
+          : t('trip.correct.currentCash', { amount: formatMoney(shift.countedCash) })
+      }
+      getProductHint={describeCurrentCounts}
+      errorMessage={errorMessage}
+      onSubmit={correctTrip}
+    />
+  );
+}

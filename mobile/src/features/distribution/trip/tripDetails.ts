@@ -1,0 +1,38 @@
+// A trip with the rows and names that its screens show.
+import type { Books } from '@loafbook/core/books/books';
+import type { Shift } from '@loafbook/core/cash/tables';
+import { sortBy } from '@loafbook/core/collections';
+import type { Dispatch, Trip, TripLine } from '@loafbook/core/distribution/tables';
+import { listUnacceptedLoads } from '@loafbook/core/distribution/trips';
+
+import { getRowName } from '../../shared/names';
+
+export interface NamedTripLine extends TripLine {
+  name: string;
+}
+
+export interface TripDetails {
+  trip: Trip;
+  shift: Shift;
+  lines: NamedTripLine[];
+  unacceptedLoads: Dispatch[];
+  vanName: string;
+  driverName: string;
+}
+
+export function selectTripDetails(books: Books, tripId: string | undefined): TripDetails | null {
+  const trip = tripId && books.getRow('trip', tripId);
+  const shift = tripId && books.getRow('shift', tripId);
+  if (!trip || !shift) return null;
+  const lines = books
+    .findRows('tripLine', 'tripId', trip.id)
+    .map((line) => ({ ...line, name: getRowName(books, 'item', line.itemId) }));
+  return {
+    trip,
+    shift,
+    lines: sortBy(lines, (line) => line.name.toLowerCase()),
+    unacceptedLoads: listUnacceptedLoads(books, trip.id),
+    vanName: getRowName(books, 'outlet', trip.outletId),
+    driverName: getRowName(books, 'member', trip.driverMemberId),
+  };
+}
