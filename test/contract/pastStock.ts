@@ -78,6 +78,33 @@ export function describePastStock(getServer: GetServer) {
     return { owner, outletId, flourId, saveAt, receiveFlour, bakeAndSell, getReport };
   }
 
+  it('values stock that was on the way at the end of the day', async () => {
+    const { outletId, flourId, saveAt, getReport } = await createMarchBakery();
+    const toOutletId = randomUUID();
+    await saveAt('01T10:00:00', 'outlet.save', {
+      outletId: toOutletId,
+      name: 'Yaba',
+      kind: 'shop',
+    });
+    const dispatchId = await saveAt('02T20:00:00', 'dispatch.send', {
+      fromOutletId: outletId,
+      toOutletId,
+      lines: [{ itemId: flourId, qty: fromBags(1) }],
+    });
+    await saveAt('03T07:00:00', 'dispatch.accept', { dispatchId });
+
+    const oneBag = { qty: fromBags(1), value: fromNaira(60_000) };
+    expect((await getReport('2024-03-01')).lines).toMatchObject([{ outletId, qty: fromBags(2) }]);
+    expect(await getReport('2024-03-02')).toMatchObject({
+      items: [{ qty: fromBags(2), inTransitQty: fromBags(1) }],
+      lines: [
+        { ...oneBag, outletId },
+        { ...oneBag, outletId: null },
+      ],
+      totals: { raw: fromNaira(120_000) },
+    });
+  });
+
   it("uses the quantity and the cost at the bakery's midnight", async () => {
     const { outletId, flourId, receiveFlour, getReport } = await createMarchBakery();
     await receiveFlour('02T23:59:59.999', 1, 62_000);

@@ -146,7 +146,7 @@ export class MemoryBakery implements BakeryReader {
     return {
       laterTotals: totals
         .filter((total) => total.day > day)
-        .map((total) => ({ netQty: 0, units: 0, ...total })),
+        .map((total) => ({ netQty: 0, netDispatchedQty: 0, units: 0, ...total })),
       costVersions: this.books.listRows('costVersion'),
       unpackedRuns: this.books
         .listRows('productionRun')

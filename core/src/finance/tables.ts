@@ -58,7 +58,7 @@ export const TOTAL_MEASURES = {
   ],
   hourlyTotal: ['count', 'revenue'],
   productTotal: ['units', 'revenue', 'cogs'],
-  stockTotal: ['netQty', 'usedQty'],
+  stockTotal: ['netQty', 'usedQty', 'netDispatchedQty'],
 } as const;
 
 export type TotalKind = keyof typeof TOTAL_MEASURES;

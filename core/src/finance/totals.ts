@@ -4,6 +4,7 @@ import type { WritableBooks } from '../books/books';
 import type { Row } from '../books/tables';
 import { getLocalDay, getLocalHour, type Day, type Instant } from '../calendar';
 import { convertQuantityToUnits } from '../quantity';
+import { isDispatchMovement } from '../stock/tables';
 import { TOTAL_MEASURES, type Measures, type TotalKind } from './tables';
 
 export const LEDGER_KINDS = ['sale', 'saleLine', 'payment', 'movement', 'expense', 'loss'] as const;
@@ -82,7 +83,13 @@ const ACCUMULATORS: {
     if (type === 'sale' || type === 'return') return;
     const dimensions = getDayAndOutlet(movement, timeZone);
     const usedQty = type === 'production_use' || type === 'issue' ? -qty : 0;
-    addToTotal(books, 'stockTotal', { ...dimensions, itemId, isProduct }, { netQty: qty, usedQty });
+    const netDispatchedQty = isDispatchMovement(movement) ? -qty : 0;
+    addToTotal(
+      books,
+      'stockTotal',
+      { ...dimensions, itemId, isProduct },
+      { netQty: qty, usedQty, netDispatchedQty }
+    );
     if (type === 'receive' && movement.cause !== 'opening') {
       addToTotal(books, 'dailyTotal', dimensions, { purchases: movement.value });
     }

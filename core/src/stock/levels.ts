@@ -10,6 +10,14 @@ export function getOutletStock(books: Books, itemId: string, outletId: string): 
   return books.getRow('stockLevel', getStockLevelId(itemId, outletId))?.qty ?? ZERO_QUANTITY;
 }
 
+/** Stock that has been sent, and neither accepted nor cancelled. */
+export function getInTransitStock(books: Books, itemId: string): Quantity {
+  return sumQuantity(
+    books.findRows('stockLevel', 'itemId', itemId),
+    (level) => level.netDispatchedQty
+  );
+}
+
 /** Includes stock on the way between outlets. */
 export function getTotalStock(books: Books, itemId: string): Quantity {
   return sumQuantity(

@@ -28,8 +28,14 @@ export interface DayEnd {
 }
 
 export interface StockHistory {
-  /** `stockTotal.netQty` and `productTotal.units` after the day. A level may have several entries. */
-  laterTotals: { itemId: string; outletId: string | null; netQty: number; units: number }[];
+  /** Stock and product totals after the day. A level may have several entries. */
+  laterTotals: {
+    itemId: string;
+    outletId: string | null;
+    netQty: number;
+    netDispatchedQty: number;
+    units: number;
+  }[];
   /** At least the versions that decide each item's cost at the end of the day. */
   costVersions: CostVersion[];
   /** The runs that had started by then, and were neither packed nor cancelled. */
@@ -60,12 +66,18 @@ function buildPastBooks(books: Books, history: StockHistory, at: Instant): Books
 
   const totalsByItem = groupBy(history.laterTotals, ({ itemId }) => itemId);
   for (const level of books.listRows('stockLevel')) {
-    const totals = totalsByItem.get(level.itemId) ?? [];
-    const laterChange = sumQuantity(
-      totals.filter(({ outletId }) => outletId === level.outletId),
-      ({ netQty, units }) => toQuantity(netQty - convertUnitsToQuantity(units))
+    const totals = (totalsByItem.get(level.itemId) ?? []).filter(
+      ({ outletId }) => outletId === level.outletId
     );
-    pastBooks.putRow('stockLevel', { ...level, qty: toQuantity(level.qty - laterChange) });
+    const laterChange = sumQuantity(totals, ({ netQty, units }) =>
+      toQuantity(netQty - convertUnitsToQuantity(units))
+    );
+    const laterDispatchedQty = sumQuantity(totals, (total) => total.netDispatchedQty);
+    pastBooks.putRow('stockLevel', {
+      ...level,
+      qty: toQuantity(level.qty - laterChange),
+      netDispatchedQty: toQuantity(level.netDispatchedQty - laterDispatchedQty),
+    });
   }
 
   // Past stages are not stored. Any stage in progress gives the same value.

@@ -31,6 +31,7 @@ export function restrictToOutlet(summary: StockSummary, outletId: string): Stock
   return {
     ...summary,
     qty,
+    inTransitQty: undefined,
     value: calculateValue(qty, summary.item.unitCost),
     isNegative: qty < 0,
   };

@@ -3,7 +3,7 @@ import { sumMoney, toMoney, ZERO_MONEY, type Money } from '../money';
 import { listUnpackedRuns } from '../production/stages';
 import type { Quantity } from '../quantity';
 import { calculateValue } from '../unitCost';
-import { getTotalStock } from './levels';
+import { getInTransitStock, getTotalStock } from './levels';
 import type { Item, ItemCategory } from './tables';
 
 export interface ItemValuation {
@@ -12,6 +12,8 @@ export interface ItemValuation {
   value: Money;
   /** Quantity by outlet id. */
   outlets: Record<string, Quantity>;
+  /** The part of `qty` that is on the way between outlets. Absent when there is none. */
+  inTransitQty?: Quantity;
 }
 
 export interface StockReport {
@@ -22,11 +24,13 @@ export interface StockReport {
 export function calculateItemValuation(books: Books, item: Item): ItemValuation {
   const levels = books.findRows('stockLevel', 'itemId', item.id);
   const qty = getTotalStock(books, item.id);
+  const inTransitQty = getInTransitStock(books, item.id);
   return {
     itemId: item.id,
     qty,
     value: calculateValue(qty, item.unitCost),
     outlets: Object.fromEntries(levels.map((level) => [level.outletId, level.qty])),
+    ...(inTransitQty !== 0 && { inTransitQty }),
   };
 }
 

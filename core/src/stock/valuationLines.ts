@@ -7,6 +7,7 @@ import { sumQuantity, toQuantity, ZERO_QUANTITY, type Quantity } from '../quanti
 import { normalizeName } from '../search';
 import type { Member } from '../team/tables';
 import { calculateValue } from '../unitCost';
+import { getInTransitStock } from './levels';
 import { canSeeCost, ITEM_CATEGORIES, type Item, type ItemCategory } from './tables';
 
 export type ValuationCategory = ItemCategory | 'inProduction';
@@ -15,7 +16,8 @@ export type ValuationCategory = ItemCategory | 'inProduction';
 interface ItemLine extends Pick<Item, 'factor' | 'costPerPurchaseUnit'> {
   category: ItemCategory;
   itemId: string;
-  outletId: string;
+  /** Null for stock on the way between outlets. */
+  outletId: string | null;
   qty: Quantity;
   value: Money;
 }
@@ -43,9 +45,12 @@ export function listValuationCategories(viewer: Member): ValuationCategory[] {
 /** Rounds the running total instead of each line, so that the lines add up to the item's value. */
 function listItemLines(books: Books, item: Item): ItemLine[] {
   const { id: itemId, category, factor, costPerPurchaseUnit, unitCost } = item;
-  const levels = books.findRows('stockLevel', 'itemId', itemId).filter(({ qty }) => qty !== 0);
+  const levels = [
+    ...sortBy(books.findRows('stockLevel', 'itemId', itemId), ({ outletId }) => outletId),
+    { outletId: null, qty: getInTransitStock(books, itemId) },
+  ].filter(({ qty }) => qty !== 0);
   let cumulativeQty = ZERO_QUANTITY;
-  return sortBy(levels, ({ outletId }) => outletId).map(({ outletId, qty }) => {
+  return levels.map(({ outletId, qty }) => {
     const previousValue = calculateValue(cumulativeQty, unitCost);
     cumulativeQty = toQuantity(cumulativeQty + qty);
     const value = toMoney(calculateValue(cumulativeQty, unitCost) - previousValue);
@@ -72,7 +77,9 @@ export function sumLines(lines: readonly ValuationLine[], category?: ValuationCa
 }
 
 /** Groups the lines by outlet, highest value first. */
-export function groupLinesByOutlet(lines: readonly ValuationLine[]): [string, ValuationLine[]][] {
+export function groupLinesByOutlet(
+  lines: readonly ValuationLine[]
+): [string | null, ValuationLine[]][] {
   return sortBy([...groupBy(lines, ({ outletId }) => outletId)], ([, group]) => -sumLines(group));
 }
 

@@ -7,10 +7,11 @@ import type { Queryable } from './database';
 import type { Tables } from './rowTables';
 
 const LATER_TOTALS_QUERY = `
-  SELECT item_id AS "itemId", outlet_id AS "outletId", sum(net_qty) AS "netQty", 0 AS units
+  SELECT item_id AS "itemId", outlet_id AS "outletId", sum(net_qty) AS "netQty",
+    sum(net_dispatched_qty) AS "netDispatchedQty", 0 AS units
   FROM stock_total WHERE bakery_id = $1 AND day > $2 GROUP BY 1, 2
   UNION ALL
-  SELECT item_id, outlet_id, 0, sum(units)
+  SELECT item_id, outlet_id, 0, 0, sum(units)
   FROM product_total WHERE bakery_id = $1 AND day > $2 GROUP BY 1, 2`;
 
 /** A voiding version has the item, source and time of the version that it voids. */

@@ -29,7 +29,7 @@ export const financePolicy: ModulePolicy = {
     productTotal: { roles, fields: 'id day outletId itemId units revenue cogs' },
     stockTotal: {
       roles: (row) => (row.isProduct ? MANAGERS : STORE_STAFF),
-      fields: 'id day outletId itemId isProduct netQty usedQty',
+      fields: 'id day outletId itemId isProduct netQty usedQty netDispatchedQty',
     },
   },
   records: {

@@ -20,11 +20,11 @@ interface StockRowProps {
 export function StockRow({ summary, outletId, onPress }: StockRowProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
-  const { item, qty, value, isLow, isNegative } = summary;
+  const { item, qty, value, inTransitQty, isLow, isNegative } = summary;
   const isCostVisible = canSeeCost(useMember(), isProduct(item));
   const daysLeftText = useDaysLeftText(item.id, outletId);
   const cost = item.costPerPurchaseUnit ?? null;
-  const hasBadge = isLow || isNegative || item.archived;
+  const hasBadge = isLow || isNegative || item.archived || inTransitQty !== undefined;
   const valueText = cost === null ? t('stock.noPrice') : formatMoney(value);
   const costText =
     cost === null || hasBadge
@@ -43,6 +43,15 @@ export function StockRow({ summary, outletId, onPress }: StockRowProps): ReactEl
         <Row gap="xxs" wrap>
           {isLow && <StatusBadge status="error" label={t('stock.low')} />}
           {isNegative && <StatusBadge status="error" label={t('stock.negative')} />}
+          {inTransitQty !== undefined && (
+            <StatusBadge
+              status="warning"
+              icon="truck"
+              label={t('deliveries.inTransitQuantity', {
+                quantity: formatPurchaseQuantity(inTransitQty, item),
+              })}
+            />
+          )}
           {item.archived && <StatusBadge status="info" label={t('stock.archive.badge')} />}
         </Row>
       )}

@@ -143,6 +143,7 @@ CREATE TABLE stock_total (
   is_product boolean NOT NULL,
   net_qty bigint NOT NULL,
   used_qty bigint NOT NULL,
+  net_dispatched_qty bigint NOT NULL,
   revision jsonb NOT NULL,
   PRIMARY KEY (bakery_id, id)
 );

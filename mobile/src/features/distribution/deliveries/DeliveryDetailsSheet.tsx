@@ -11,6 +11,7 @@ import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { getBooks } from '@/state/books';
 import { Button, closeSheet, ListCard, Notice, requestConfirmation, Sheet } from '@/ui';
 
+import { DispatchNoteButton } from '../DispatchNoteButton';
 import { DeliveryLeadCard } from './DeliveryLeadCard';
 import { DeliveryLineRow } from './DeliveryLineRow';
 
@@ -69,6 +70,7 @@ export function DeliveryDetailsSheet({
           onPress={() => router.setParams({ mode: 'count' })}
         />
       )}
+      <DispatchNoteButton dispatch={dispatch} variant="secondary" />
       {canCancel && (
         <Button
           variant="danger"

@@ -1,4 +1,4 @@
-// An item's stock at each outlet that holds any. Hidden when the bakery has one outlet.
+// An item's stock at each outlet and on the way. Hidden when the bakery has one outlet.
 import { formatPurchaseQuantity } from '@loafbook/core/quantity';
 import type { StockSummary } from '@loafbook/core/stock/summaries';
 import type { ReactElement } from 'react';
@@ -7,23 +7,22 @@ import { useTranslation } from 'react-i18next';
 import { useOutlets } from '@/state/outlets';
 import { ListCard, ListRow, SectionLabel } from '@/ui';
 
+import { listStockLocations } from '../stockLocations';
+
 export function ItemOutlets({ summary }: { summary: StockSummary }): ReactElement | null {
   const { t } = useTranslation();
   const outlets = useOutlets();
-  const levels = outlets.flatMap((outlet) => {
-    const qty = summary.outlets[outlet.id];
-    return qty ? { outlet, qty } : [];
-  });
+  const levels = listStockLocations(summary, outlets);
   if (outlets.length < 2 || levels.length === 0) return null;
 
   return (
     <>
       <SectionLabel>{t('stock.item.outlets')}</SectionLabel>
       <ListCard aria-label={t('stock.item.outlets')}>
-        {levels.map(({ outlet, qty }) => (
+        {levels.map(({ id, name, qty }) => (
           <ListRow
-            key={outlet.id}
-            title={outlet.name}
+            key={id}
+            title={name}
             titleVariant="body"
             value={formatPurchaseQuantity(qty, summary.item)}
             valueColor={qty < 0 ? 'red' : 'primary'}

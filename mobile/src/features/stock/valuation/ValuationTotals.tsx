@@ -9,12 +9,12 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatMoney, useMember } from '@/state/books';
+import { getBooks, useFormatMoney, useMember } from '@/state/books';
 import { useOutlets } from '@/state/outlets';
 import { LeadCard, ListCard, ListRow, SectionLabel } from '@/ui';
 
 import { joinDetails } from '../../shared/names';
-import { getCategoryLabel, getScope } from './valuationLabels';
+import { getCategoryLabel, getLocationLabel, getScope } from './valuationLabels';
 
 interface ValuationTotalsProps {
   lines: ValuationLine[];
@@ -55,8 +55,8 @@ export function ValuationTotals({ lines, day, unpricedCount }: ValuationTotalsPr
           <ListCard aria-label={t('valuation.byOutlet')}>
             {outletGroups.map(([outletId, group]) => (
               <ListRow
-                key={outletId}
-                title={outlets.find(({ id }) => id === outletId)?.name}
+                key={outletId ?? 'inTransit'}
+                title={getLocationLabel(getBooks(), outletId)}
                 value={formatMoney(sumLines(group))}
               />
             ))}

@@ -13,6 +13,7 @@ import { useOutlets } from '@/state/outlets';
 
 import { joinDetails } from '../../shared/names';
 import type { BuildPdfContent } from '../../shared/pdf/usePdfExport';
+import { listStockLocations } from '../stockLocations';
 import { formatItemName, formatItemValue, getCategoryLabel } from './valuationLabels';
 
 interface StockColumn extends PdfColumn {
@@ -27,9 +28,7 @@ export function useStockListPdf(): BuildPdfContent {
   const outlets = useOutlets();
 
   function formatOutletQuantities(summary: StockSummary): string {
-    const entries = outlets.flatMap(({ id, name }) => {
-      const qty = summary.outlets[id];
-      if (!qty) return [];
+    const entries = listStockLocations(summary, outlets).map(({ name, qty }) => {
       const quantity = formatExactQuantity(qty, summary.item);
       return t('valuation.stockList.outletQuantity', { outlet: name, quantity });
     });

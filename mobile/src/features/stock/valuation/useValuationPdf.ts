@@ -23,6 +23,7 @@ import {
   formatItemName,
   formatItemValue,
   getCategoryLabel,
+  getLocationLabel,
   getScope,
 } from './valuationLabels';
 
@@ -49,7 +50,7 @@ export function useValuationPdf(
         ...amountHeaders.map((header): PdfColumn => ({ header, flex: 1, align: 'right' })),
       ],
       rows: groupLinesByOutlet(lines).map(([id, group]) => [
-        getRowName(getBooks(), 'outlet', id),
+        getLocationLabel(getBooks(), id),
         ...formatAmounts(group),
       ]),
       totals: [t('valuation.columns.total'), ...formatAmounts(lines)],

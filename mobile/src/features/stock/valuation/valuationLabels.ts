@@ -1,8 +1,10 @@
 // Wording that the valuation's screen and PDFs share.
+import type { Books } from '@loafbook/core/books/books';
 import type { Money } from '@loafbook/core/money';
 import type { Item } from '@loafbook/core/stock/tables';
 import type { ValuationCategory, ValuedItem } from '@loafbook/core/stock/valuationLines';
 
+import { getRowName } from '@/features/shared/names';
 import { i18next } from '@/i18n';
 
 type FormatMoney = (amount: Money) => string;
@@ -11,6 +13,12 @@ export function getCategoryLabel(category: ValuationCategory): string {
   return category === 'inProduction'
     ? i18next.t('valuation.inProduction')
     : i18next.t(`stock.categories.${category}`);
+}
+
+export function getLocationLabel(books: Books, outletId: string | null): string {
+  return outletId === null
+    ? i18next.t('deliveries.states.sent')
+    : getRowName(books, 'outlet', outletId);
 }
 
 export function getScope(categories: ValuationCategory[]): 'stock' | 'materials' {
