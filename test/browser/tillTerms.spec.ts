@@ -21,19 +21,17 @@ test.beforeEach(async ({ server }) => {
 
 const getBalance = async () => (await shop.owner.pullAll()).books.listRows('customer')[0]?.balance;
 
-async function finishWithCustomer(page: Page) {
-  await page.getByRole('combobox', { name: 'Customer' }).click();
-  await page.getByRole('option', { name: /Nkechi Stores/ }).click();
-  await getButton(page, 'Finish sale').click();
-}
+const chooseCustomer = (page: Page) => page.getByRole('option', { name: /Nkechi Stores/ }).click();
 
 async function payOnCredit(page: Page) {
   await getButton(page, 'Pay').click();
   await getButton(page, 'Credit Tap for all').click();
-  await finishWithCustomer(page);
+  await page.getByRole('combobox', { name: 'Customer' }).click();
+  await chooseCustomer(page);
+  await getButton(page, 'Finish sale').click();
 }
 
-test('credit and wholesale sales each take a cashier six taps', async ({
+test('retail and wholesale sales on credit each take a cashier six taps', async ({
   openAsMember,
   server,
 }) => {
@@ -46,8 +44,10 @@ test('credit and wholesale sales each take a cashier six taps', async ({
   const wholesaleTapCount = await countTaps(page, async () => {
     await page.getByRole('radio', { name: 'Wholesale' }).click();
     await getTile(page, 'Loaf').click();
-    await getButton(page, 'Exact cash').click();
-    await finishWithCustomer(page);
+    await getButton(page, 'Pay').click();
+    await chooseCustomer(page);
+    await page.getByRole('button', { name: /^Credit/ }).click();
+    await getButton(page, 'Finish sale').click();
     await expect(getCartBar(page)).toContainText('Sold ₦800');
   });
   expect([creditTapCount, wholesaleTapCount]).toEqual([6, 6]);

@@ -9,10 +9,11 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CustomerPicker } from '@/features/customers/CustomerPicker';
 import { joinDetails } from '@/features/shared/names';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useFormatMoney } from '@/state/books';
-import { useCart, usePricedCart } from '@/state/cart';
+import { getCart, updateCart, useCart, usePricedCart } from '@/state/cart';
 import { describeReason } from '@/state/records';
 import { Card, Column, ListCard, Sheet, Button, StatusBadge } from '@/ui';
 
@@ -51,6 +52,8 @@ export function PaySheet(): ReactElement {
   const canFinish = paid === total && !needsCustomer;
   const submitSale = form.handleSubmit(finishSale);
   const focusCashField = useCallback(() => form.setFocus('amounts.cash'), [form]);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const askForCustomer = useCallback(() => setIsPickerOpen(isCustomerMissing(getCart(), [])), []);
   const tenderError = form.formState.errors.cashTendered?.message;
 
   function describeError(): string | undefined {
@@ -64,7 +67,7 @@ export function PaySheet(): ReactElement {
     <Sheet
       title={t('sales.pay.title')}
       isDirty={form.formState.isDirty}
-      onShow={focus === 'cash' ? focusCashField : undefined}
+      onShow={focus === 'cash' ? focusCashField : askForCustomer}
       footer={
         <>
           <SaleFailureNotice />
@@ -106,6 +109,12 @@ export function PaySheet(): ReactElement {
         ))}
       </ListCard>
       <CashTenderFields form={form} cashDue={cashDue} />
+      {isPickerOpen && (
+        <CustomerPicker
+          onChange={(id) => updateCart({ customerId: id })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </Sheet>
   );
 }

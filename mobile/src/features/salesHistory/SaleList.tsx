@@ -4,6 +4,7 @@ import { parseReceiptQuery } from '@loafbook/core/sales/receiptNumber';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectCustomerOptions } from '@/features/customers/selectCustomerOptions';
 import { DayRangeChip } from '@/features/shared/dates/DayRangeChip';
 import { FilterChip } from '@/features/shared/FilterChip';
 import { HistoryFooter } from '@/features/shared/history/HistoryFooter';
@@ -13,7 +14,6 @@ import { useHistory } from '@/state/history';
 import { EmptyState, Notice, Row, SearchField, VirtualList } from '@/ui';
 
 import { SaleRow } from './SaleRow';
-import { selectCustomerOptions } from './selectCustomerOptions';
 
 interface SaleListProps {
   header?: ReactNode;

@@ -1,0 +1,23 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBooks } from '@/state/books';
+import type { Picker } from '@/ui';
+
+import { openNewCustomerSheet } from './newCustomerRequest';
+import { selectCustomerOptions } from './selectCustomerOptions';
+
+type CustomerSelection = Pick<ComponentProps<typeof Picker>, 'options' | 'onChange' | 'addAction'>;
+
+/** Returns the props of a picker that chooses a customer or adds one in place. */
+export function useCustomerSelection(onChange: (customerId: string) => void): CustomerSelection {
+  const { t } = useTranslation();
+  return {
+    options: useBooks(selectCustomerOptions),
+    onChange,
+    addAction: {
+      label: t('customers.add'),
+      onPress: (query) => openNewCustomerSheet({ query, onSelect: onChange }),
+    },
+  };
+}
