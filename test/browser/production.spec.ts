@@ -41,7 +41,7 @@ test('starting a run deducts a bag of flour and logs who used it', async ({
     await getButton(page, 'Start mixing').click();
   });
   expect(tapCount).toBeLessThanOrEqual(3);
-  await expect(getCard(page)).toHaveText(/1 mix · started by Ada.*50 Loaf20 Bun/);
+  await expect(getCard(page)).toHaveText(/1 mix · started by Ada.*50 × Loaf20 × Bun/);
   await expect.poll(() => getStock(bakery.owner, flourId)).toBe(fromBags(1));
 
   await page.goto('/stock/log');
@@ -145,7 +145,7 @@ test('a bake saved in one sheet shows its corrected yield in the history', async
   await getButton(page, 'Baked it').click();
   await page.getByRole('textbox', { name: 'Loaf' }).fill('4');
   await page.getByRole('textbox', { name: 'Bun' }).fill('20');
-  await expect(page.getByRole('dialog')).not.toContainText('50 Loaf');
+  await expect(page.getByRole('dialog')).not.toContainText('50 × Loaf');
   await getButton(page, 'Save bake').click();
   await page.getByRole('radio', { name: 'Ready 1' }).click();
   await getButton(page, 'Correct yield').click();

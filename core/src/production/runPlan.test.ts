@@ -1,7 +1,7 @@
 import { DoughBakery } from '@loafbook/test/support/doughBakery';
 import { fromBags } from '@loafbook/test/support/testBakery';
 
-import { getMaxBatches, listRecipesByRecentUse, planRun } from './runPlan';
+import { getMaxBatches, listArchivedItemNames, listRecipesByRecentUse, planRun } from './runPlan';
 
 let bakery: DoughBakery;
 beforeEach(() => {
@@ -37,4 +37,12 @@ test('recipes are listed by their latest run, with unused ones last', () => {
 test('the most batches that stock allows is rounded down', () => {
   bakery.editRecipe({ lines: [{ itemId: bakery.flourId, qty: fromBags(0.75) }] });
   expect(getMaxBatches(bakery.books, bakery.recipeId, bakery.outletId)).toBe(2.6);
+});
+
+test('a recipe with an archived item stays listed, and the item is named', () => {
+  bakery.startRun();
+  bakery.startRun();
+  bakery.submitRecord('item.remove', { itemId: bakery.flourId });
+  expect(listRecipesByRecentUse(bakery.books)).toMatchObject([{ id: bakery.recipeId }]);
+  expect(listArchivedItemNames(bakery.books, bakery.recipeId)).toEqual(['Flour']);
 });

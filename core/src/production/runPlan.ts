@@ -46,9 +46,14 @@ export function getMaxBatches(books: Books, recipeId: string, outletId: string):
   return Math.max(Math.min(LIMITS.batches, ...limits), 0);
 }
 
-function hasArchivedItem(books: Books, recipeId: string): boolean {
+/** Lists the archived ingredients and products, any of which prevents a run of the recipe. */
+export function listArchivedItemNames(books: Books, recipeId: string): string[] {
   const { lines, outputs } = getRecipeContent(books, recipeId);
-  return [...lines, ...outputs].some(({ itemId }) => books.getRow('item', itemId)?.archived);
+  const itemIds = new Set([...lines, ...outputs].map(({ itemId }) => itemId));
+  return [...itemIds].flatMap((itemId) => {
+    const item = books.getRow('item', itemId);
+    return item?.archived ? [item.name] : [];
+  });
 }
 
 export function findLatestRun(books: Books, recipeId: string): ProductionRun | undefined {
@@ -56,11 +61,14 @@ export function findLatestRun(books: Books, recipeId: string): ProductionRun | u
   return sortBy(runs, (run) => run.startedAt).at(-1);
 }
 
-/** Lists the recipes that can be run: the most recently started first, then by name. */
+/** Lists the active recipes by most recent start, then by name. Those with archived items are last. */
 export function listRecipesByRecentUse(books: Books): Recipe[] {
-  const recipes = listActiveRecipes(books).filter(({ id }) => !hasArchivedItem(books, id));
-  return sortBy(recipes, (recipe) => {
-    const latestRun = findLatestRun(books, recipe.id);
-    return latestRun ? -Date.parse(latestRun.startedAt) : 0;
-  });
+  return sortBy(
+    listActiveRecipes(books),
+    (recipe) => listArchivedItemNames(books, recipe.id).length,
+    (recipe) => {
+      const latestRun = findLatestRun(books, recipe.id);
+      return latestRun ? -Date.parse(latestRun.startedAt) : 0;
+    }
+  );
 }

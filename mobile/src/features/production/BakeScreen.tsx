@@ -13,7 +13,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useBooks } from '@/state/books';
 import { useNow } from '@/state/clock';
 import { layout, spacing } from '@/theme';
-import { Chip, Column, IconButton, Screen } from '@/ui';
+import { Button, Column, IconButton, Screen, Text } from '@/ui';
 
 import type { BoardColumn } from './board/boardProps';
 import { EmptyBoard } from './board/EmptyBoard';
@@ -59,8 +59,13 @@ export function BakeScreen(): ReactElement {
     >
       <IncomingDeliveryNotice style={!isEmpty && styles.gutter} />
       <View style={[styles.shortcut, !isEmpty && styles.gutter]}>
-        <Chip
-          icon="check"
+        <Column flex={isWide ? undefined : 1}>
+          <Text color="secondary">{t('production.baked.prompt')}</Text>
+        </Column>
+        <Button
+          variant="secondary"
+          size="small"
+          icon="plus"
           label={t('production.baked.title')}
           onPress={() => router.navigate('/bake/start?mode=baked')}
         />
@@ -77,6 +82,6 @@ export function BakeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  shortcut: { flexDirection: 'row' },
+  shortcut: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   gutter: { paddingHorizontal: layout.gutter, paddingBottom: spacing.xs },
 });

@@ -1,7 +1,6 @@
 // Cancels a run, after saying what that does to stock at its stage.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { LIMITS } from '@loafbook/core/limits';
-import { type ProductionRun } from '@loafbook/core/production/tables';
 import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +12,12 @@ import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { useBooks, usePermission } from '@/state/books';
 import { closeSheet, FormTextField, Notice, Sheet, showToast, Text } from '@/ui';
 
+import type { RunSheetProps } from './RunRoute';
 import { selectRunView } from './runView';
 
 const schema = z.object({ reason: createTextField(LIMITS.noteLength) });
 
-export function CancelRunSheet({ run }: { run: ProductionRun }): ReactElement {
+export function CancelRunSheet({ run, entry }: RunSheetProps): ReactElement {
   const { t } = useTranslation();
   const { recipeName } = useBooks(selectRunView, run);
   const canSupervise = usePermission('supervise');
@@ -26,7 +26,10 @@ export function CancelRunSheet({ run }: { run: ProductionRun }): ReactElement {
   const seenPacked = run.packedAt !== null;
   const needsApproval = !canSupervise && run.stage !== 'mixing' && run.stage !== 'cancelled';
   const cancelRun = form.handleSubmit(async ({ reason }) => {
-    const result = await submit({ runId: run.id, reason, seenPacked });
+    const result = await submit(
+      { runId: run.id, reason, seenPacked },
+      { history: { productionRun: [entry] } }
+    );
     if (!result.ok) return;
     showToast(t('production.cancel.effects.cancelled'));
     closeSheet();

@@ -1,6 +1,5 @@
 // Replaces mistyped counts with a correcting record.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ProductionRun } from '@loafbook/core/production/tables';
 import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +9,13 @@ import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { useBooks } from '@/state/books';
 import { closeSheet, FormTextField, Sheet, Text } from '@/ui';
 
+import type { RunSheetProps } from './RunRoute';
 import { selectRunView } from './runView';
 import { correctionSchema } from './pack/countsForm';
 
-export function CorrectRunSheet({ run }: { run: ProductionRun }): ReactElement {
+export function CorrectRunSheet({ run, entry }: RunSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { recipeName, outputs } = useBooks(selectRunView, run);
+  const { recipeName, outputs } = useBooks(selectRunView, run, entry.children.runOutput);
   const { submit, errorMessage } = useRecordSubmission('run.correct');
   const form = useForm({
     resolver: zodResolver(correctionSchema),
@@ -28,7 +28,10 @@ export function CorrectRunSheet({ run }: { run: ProductionRun }): ReactElement {
     },
   });
   const saveCorrection = form.handleSubmit(async (correction) => {
-    const result = await submit({ runId: run.id, ...correction });
+    const result = await submit(
+      { runId: run.id, ...correction },
+      { history: { productionRun: [entry] } }
+    );
     if (result.ok) closeSheet();
   });
 

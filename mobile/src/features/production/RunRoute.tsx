@@ -1,30 +1,32 @@
-// Finds the run in the URL for a sheet, or says that it is missing.
-import { type Books } from '@loafbook/core/books/books';
+// Finds the run in the URL for a sheet, on the device or else on the server.
+import type { HistoryEntry } from '@loafbook/core/history/entries';
 import { type ProductionRun } from '@loafbook/core/production/tables';
 import { useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UnavailableSheet } from '@/features/shared/UnavailableSheet';
-import { useBooks } from '@/state/books';
+import { MissingEntryNotice } from '@/features/shared/history/MissingEntryNotice';
+import { useHistoryEntry } from '@/state/history';
+import { Sheet } from '@/ui';
 
-interface RunRouteProps {
-  sheet: ComponentType<{ run: ProductionRun }>;
+export interface RunSheetProps {
+  run: ProductionRun;
+  /** Holds the run's outputs, which the device's books lack once the run is pruned. */
+  entry: HistoryEntry<'productionRun'>;
 }
 
-function selectRun(books: Books, runId: string): ProductionRun | undefined {
-  return books.getRow('productionRun', runId);
+interface RunRouteProps {
+  sheet: ComponentType<RunSheetProps>;
 }
 
 export function RunRoute({ sheet: Content }: RunRouteProps): ReactElement {
   const { t } = useTranslation();
   const { runId } = useLocalSearchParams<{ runId: string }>();
-  const run = useBooks(selectRun, runId);
-  if (run) return <Content run={run} />;
+  const { entry, ...lookup } = useHistoryEntry('productionRun', runId);
+  if (entry) return <Content run={entry.row} entry={entry} />;
   return (
-    <UnavailableSheet
-      title={t('production.runTitle')}
-      message={t('refusals.not_found.productionRun')}
-    />
+    <Sheet title={t('production.runTitle')}>
+      <MissingEntryNotice {...lookup} notFoundMessage={t('refusals.not_found.productionRun')} />
+    </Sheet>
   );
 }

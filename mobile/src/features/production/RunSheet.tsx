@@ -1,5 +1,4 @@
 // One run, also after it has left the board.
-import { type ProductionRun } from '@loafbook/core/production/tables';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,8 +8,9 @@ import { useNow } from '@/state/clock';
 import { Sheet } from '@/ui';
 
 import { RunCard } from './board/RunCard';
+import type { RunSheetProps } from './RunRoute';
 
-export function RunSheet({ run }: { run: ProductionRun }): ReactElement {
+export function RunSheet({ run, entry }: RunSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useDateFormat();
   const now = useNow();
@@ -20,7 +20,14 @@ export function RunSheet({ run }: { run: ProductionRun }): ReactElement {
   }
   return (
     <Sheet title={title} overline={formatInstant(run.startedAt)}>
-      <RunCard key={run.stage} run={run} stage={run.stage} now={now} isLead />
+      <RunCard
+        key={run.stage}
+        run={run}
+        runOutputs={entry.children.runOutput}
+        stage={run.stage}
+        now={now}
+        isLead
+      />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 // A run joined with the names that its card and sheets show.
 import { requireRow, type Books } from '@loafbook/core/books/books';
+import { sortBy } from '@loafbook/core/collections';
 import { listRunOutputs } from '@loafbook/core/production/outputs';
 import type { ProductionRun, RunOutput } from '@loafbook/core/production/tables';
 import { formatBatches } from '@loafbook/core/recipes/scaling';
@@ -19,7 +20,11 @@ export interface RunView {
   outputs: NamedOutput[];
 }
 
-export function selectRunView(books: Books, run: ProductionRun): RunView {
+export function selectRunView(
+  books: Books,
+  run: ProductionRun,
+  outputs: RunOutput[] = listRunOutputs(books, run.id)
+): RunView {
   const recipe = requireRow(books, 'recipe', run.recipeId);
   const hasSeveralOutlets = books.listRows('outlet').length > 1;
   return {
@@ -27,7 +32,7 @@ export function selectRunView(books: Books, run: ProductionRun): RunView {
     batchesLabel: formatBatches(run.batches, recipe.batchLabel),
     starterName: getUserName(books, run.startedBy),
     outletName: hasSeveralOutlets ? getRowName(books, 'outlet', run.outletId) : null,
-    outputs: listRunOutputs(books, run.id).map((output) => ({
+    outputs: sortBy(outputs, ({ ordinal }) => ordinal).map((output) => ({
       ...output,
       name: getRowName(books, 'item', output.productItemId),
     })),

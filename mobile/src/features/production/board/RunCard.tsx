@@ -1,6 +1,6 @@
 // A run on the board. Its button and a swipe both take the run's next step.
 import type { Instant } from '@loafbook/core/calendar';
-import type { BoardStage, ProductionRun } from '@loafbook/core/production/tables';
+import type { BoardStage, ProductionRun, RunOutput } from '@loafbook/core/production/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,17 +19,27 @@ import { useRunAction } from './useRunAction';
 
 interface RunCardProps {
   run: ProductionRun;
+  /** Defaults to the outputs in the device's books. */
+  runOutputs?: RunOutput[];
   stage: BoardStage;
   now: Instant;
   isLead?: boolean;
   onAdvanced?: (stage: BoardStage) => void;
 }
 
-export function RunCard({ run, stage, now, isLead, onAdvanced }: RunCardProps): ReactElement {
+export function RunCard({
+  run,
+  runOutputs,
+  stage,
+  now,
+  isLead,
+  onAdvanced,
+}: RunCardProps): ReactElement {
   const { t } = useTranslation();
   const { recipeName, batchesLabel, starterName, outletName, outputs } = useBooks(
     selectRunView,
-    run
+    run,
+    runOutputs
   );
   const action = useRunAction(run, onAdvanced);
   const duration = formatElapsedTime(run.stageChangedAt, now);

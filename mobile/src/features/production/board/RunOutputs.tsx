@@ -27,7 +27,7 @@ export function RunOutputs({ outputs, isAwaitingCount }: RunOutputsProps): React
         <Text key={id} color="secondary">
           <Text variant="figureSmall">{formatDecimal(actual ?? expected)}</Text>{' '}
           {actual === null
-            ? name
+            ? t('production.ofProduct', { name })
             : t('production.ofExpected', { expected: formatDecimal(expected), name })}
         </Text>
       ))}

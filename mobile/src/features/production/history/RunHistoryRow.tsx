@@ -1,5 +1,4 @@
-// A run in the history. It opens if the device still holds it.
-import { type Books } from '@loafbook/core/books/books';
+// A run in the history. It opens unless it was cancelled.
 import { type HistoryEntry } from '@loafbook/core/history/entries';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
@@ -13,16 +12,12 @@ import { ListRow } from '@/ui';
 import { selectRunView } from '../runView';
 import { RunYield } from '../board/RunYield';
 
-function selectIsHeld(books: Books, runId: string): boolean {
-  return books.getRow('productionRun', runId) !== undefined;
-}
-
 export function RunHistoryRow({ entry }: { entry: HistoryEntry<'productionRun'> }): ReactElement {
   const { t } = useTranslation();
   const { row: run, children } = entry;
   const { formatInstant } = useDateFormat();
   const { recipeName, batchesLabel, starterName, outletName } = useBooks(selectRunView, run);
-  const canOpen = useBooks(selectIsHeld, run.id) && run.stage !== 'cancelled';
+  const canOpen = run.stage !== 'cancelled';
   return (
     <ListRow
       title={recipeName}

@@ -25,7 +25,7 @@ function describeOutputs(books: Books, outputs: ExpectedOutput[]): string {
   return outputs
     .map(
       ({ itemId, expectedUnits }) =>
-        `${formatDecimal(expectedUnits)} ${getRowName(books, 'item', itemId)}`
+        `${formatDecimal(expectedUnits)} × ${getRowName(books, 'item', itemId)}`
     )
     .join(', ');
 }

@@ -1,6 +1,11 @@
 // Starts a run, or records one that is already baked. Short stock blocks it unless a Manager overrides it.
 import { requireRow } from '@loafbook/core/books/books';
-import { findLatestRun, getMaxBatches, planRun } from '@loafbook/core/production/runPlan';
+import {
+  findLatestRun,
+  getMaxBatches,
+  listArchivedItemNames,
+  planRun,
+} from '@loafbook/core/production/runPlan';
 import { formatBatches } from '@loafbook/core/recipes/scaling';
 import type { Recipe } from '@loafbook/core/recipes/tables';
 import { router } from 'expo-router';
@@ -47,6 +52,8 @@ export function StartRunForm({
   const recipe = useBooks(requireRow<'recipe'>, 'recipe', recipeId);
   const { requirements, outputs } = useBooks(planRun, recipeId, outletId, batches);
   const maxBatches = useBooks(getMaxBatches, recipeId, outletId);
+  const archivedNames = useBooks(listArchivedItemNames, recipeId);
+  const hasArchivedItems = archivedNames.length > 0;
   const shortages = requirements.filter(({ shortfall }) => shortfall > 0);
   const isShort = shortages.length > 0;
   const isTooSmall = outputs.some(({ expectedUnits }) => expectedUnits === 0);
@@ -83,12 +90,18 @@ export function StartRunForm({
           errorMessage={(isBaked ? bake : start).errorMessage}
           label={t(`production.${mode}.${isShort ? 'override' : 'confirm'}`)}
           variant={isShort ? 'danger' : 'primary'}
-          isDisabled={isTooSmall}
+          isDisabled={isTooSmall || hasArchivedItems}
           onPress={isBaked ? form.handleSubmit(saveBake) : startRun}
         />
       }
     >
       <RecipeSelector recipes={recipes} value={recipeId} onChange={changeRecipe} />
+      {hasArchivedItems && (
+        <Notice
+          status="warning"
+          message={t('production.start.archivedItems', { names: archivedNames.join(', ') })}
+        />
+      )}
       <BatchCard
         recipe={recipe}
         outputs={outputs}
