@@ -8,7 +8,7 @@ import { getOutletStock } from '@loafbook/core/stock/levels';
 import { isProduct, type Item } from '@loafbook/core/stock/tables';
 import type { Outlet } from '@loafbook/core/team/tables';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -70,6 +70,22 @@ export function SendFormSheet({
   const destination =
     destinations.length === 1 ? destinations[0] : destinations.find(({ id }) => id === toOutletId);
 
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => {
+          if (type === 'change') form.clearErrors('root');
+        },
+      }),
+    [form]
+  );
+
+  function changeDestination(outletId: string): void {
+    setToOutletId(outletId);
+    form.clearErrors('root');
+  }
+
   function changeSource(outletId: string): void {
     setFromOutletId(outletId);
     const products = listSendableItems(getBooks(), member, outletId).filter(isProduct);
@@ -124,7 +140,7 @@ export function SendFormSheet({
         placeholder={t('deliveries.send.chooseOutlet')}
         options={destinations.map(createOption)}
         value={destination?.id ?? null}
-        onChange={setToOutletId}
+        onChange={changeDestination}
       />
       {fields.length > 0 && (
         <QuantityFields

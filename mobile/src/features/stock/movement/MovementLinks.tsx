@@ -1,15 +1,22 @@
-// Links from a movement to its run or sale, and between a movement and its reversal.
+// Links from a movement to its run, sale, trip or delivery, and to its reversal or original.
+import type { Books } from '@loafbook/core/books/books';
 import type { Movement } from '@loafbook/core/stock/tables';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canOpenRoute } from '@/features/navigation/modules';
-import { useMember } from '@/state/books';
+import { useBooks, useMember } from '@/state/books';
 import { ListCard, ListRow } from '@/ui';
 
 function isRunMovement({ type, cause }: Movement): boolean {
   return type === 'production_use' || type === 'production_output' || cause === 'cancelled_run';
+}
+
+/** A trip has the id of its first load, so it is looked up first. */
+function selectDispatchKind(books: Books, refId: string): 'trip' | 'delivery' | null {
+  if (books.getRow('trip', refId)) return 'trip';
+  return books.getRow('dispatch', refId) ? 'delivery' : null;
 }
 
 interface MovementLinksProps {
@@ -23,8 +30,9 @@ export function MovementLinks({ movement, reversalId }: MovementLinksProps): Rea
   const { type, refId, reversesId } = movement;
   const hasRun = isRunMovement(movement) && canOpenRoute(role, 'bake');
   const hasSale = (type === 'sale' || type === 'return') && canOpenRoute(role, 'sales');
+  const dispatchKind = useBooks(selectDispatchKind, refId);
   const counterpartId = reversesId ?? reversalId;
-  if (!hasRun && !hasSale && !counterpartId) return null;
+  if (!hasRun && !hasSale && !dispatchKind && !counterpartId) return null;
   return (
     <ListCard>
       {hasRun && (
@@ -41,6 +49,16 @@ export function MovementLinks({ movement, reversalId }: MovementLinksProps): Rea
           title={t('movements.detail.sale')}
           hasChevron
           onPress={() => router.push(`/sales/${refId}`)}
+        />
+      )}
+      {dispatchKind && (
+        <ListRow
+          icon="truck"
+          title={t(`deliveries.links.${dispatchKind}`)}
+          hasChevron
+          onPress={() =>
+            router.push(dispatchKind === 'trip' ? `/trip/${refId}` : `/deliveries/${refId}`)
+          }
         />
       )}
       {counterpartId && (
