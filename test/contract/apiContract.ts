@@ -17,6 +17,7 @@ import { describeReports } from './reports';
 import { describeSignIn } from './signIn';
 import { describeSnapshot } from './snapshot';
 import { describeOpenInvites, describeSyncTimes, describeTimeZoneChange } from './team';
+import { describeWorkedDay } from './workedDay';
 
 export function describeApiContract(openStore: () => Promise<Store>) {
   let server: TestServer;
@@ -48,4 +49,5 @@ export function describeApiContract(openStore: () => Promise<Store>) {
   describe('history', () => describeHistory(getServer));
   describe('reports', () => describeReports(getServer));
   describe('stock on a past day', () => describePastStock(getServer));
+  describe('a worked day', () => describeWorkedDay(getServer));
 }

@@ -22,6 +22,7 @@ export const FAULT_NAMES = [
   'longOutage',
   'pagedSnapshot',
   'roleChange',
+  'vanSaleAfterClose',
   'deactivation',
 ] as const;
 

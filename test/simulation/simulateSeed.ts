@@ -111,6 +111,10 @@ function countOutcomes({ runtime, stored }: SimulatedBakery) {
   for (const { type, status } of stored.records.listRows()) {
     runtime.countEvent(`${type as RecordType} ${status}`);
   }
+  for (const { reason, recordId } of stored.books.listRows('reviewFlag')) {
+    if (reason.code === 'after_close' && stored.books.getRow('sale', recordId)?.mode === 'van')
+      runtime.countEvent('vanSaleAfterClose');
+  }
   for (const { field, value } of stored.books.listRows('fieldVersion')) {
     if (field === 'role') runtime.countEvent('roleChange');
     if (field === 'active' && !value) runtime.countEvent('deactivation');

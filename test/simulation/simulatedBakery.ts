@@ -1,4 +1,4 @@
-// Sets up one bakery with three outlets, five members on a device each, some stock and a customer.
+// Sets up one bakery with three stocked outlets, a loaded van, six members on a device each and a customer.
 import { DAY_MS, DEFAULT_TIME_ZONE, toInstant } from '@loafbook/core/calendar';
 import type { Access } from '@loafbook/core/permissions';
 import { deriveApprovalKey } from '@loafbook/core/records/approval';
@@ -75,17 +75,39 @@ function submitOpeningRecords(runtime: Runtime, owner: SimulatedDevice, outlets:
   }
 }
 
+/** Most drivers accept at once. Some then go offline, so that their sales can arrive after a close. */
+async function startTrip(
+  runtime: Runtime,
+  owner: SimulatedDevice,
+  driver: SimulatedDevice,
+  route: { fromOutletId: string; vanId: string }
+) {
+  const tripId = runtime.createId();
+  const products = owner.getView()!.books.findRows('item', 'category', 'finished');
+  const lines = products.map(({ id: itemId }) => ({ itemId, units: 8 }));
+  owner.submitRecord(
+    'trip.dispatch',
+    { ...route, driverId: driver.identity.memberId, lines },
+    { id: tripId }
+  );
+  await runtime.scheduler.advanceTime(2000);
+  driver.network.isConnected = runtime.pickBoolean(60);
+  if (runtime.pickBoolean(80)) driver.submitRecord('trip.accept', { tripId });
+}
+
 export async function createSimulatedBakery(runtime: Runtime) {
   const { createId, scheduler } = runtime;
   const createOutlet = (kind: Outlet['kind']): Outlet => ({ id: createId(), name: kind, kind });
   const [firstShop, secondShop] = [createOutlet('shop'), createOutlet('shop')];
   const outlets = [createOutlet('store'), firstShop, secondShop];
+  const van = createOutlet('van');
   const accesses: Access[] = [
     { role: 'owner', outletId: null },
     { role: 'manager', outletId: null },
     { role: runtime.random.pickone(['storekeeper', 'production']), outletId: null },
     { role: 'cashier', outletId: firstShop.id },
     { role: 'cashier', outletId: runtime.random.pickone([firstShop, secondShop]).id },
+    { role: 'driver', outletId: van.id },
   ];
   const members = accesses.map((access, index) => {
     const account = { userId: createId(), email: `member${index}@example.com` };
@@ -93,7 +115,7 @@ export async function createSimulatedBakery(runtime: Runtime) {
   });
 
   const server = new SimulatedServer(runtime);
-  const bakeryId = await insertBakery(runtime, server, outlets, members);
+  const bakeryId = await insertBakery(runtime, server, [...outlets, van], members);
   const devices: SimulatedDevice[] = [];
   for (const { id: memberId, userId, email } of members) {
     server.store.accounts.insertAccount({ userId, email });
@@ -112,6 +134,10 @@ export async function createSimulatedBakery(runtime: Runtime) {
   submitOpeningRecords(runtime, founderDevice, outlets);
   for (const device of devices.slice(1)) device.restartProcess();
   await scheduler.advanceTime(5000);
+  await startTrip(runtime, founderDevice, devices.at(-1)!, {
+    fromOutletId: outlets[0]!.id,
+    vanId: van.id,
+  });
 
   const approvalKey = deriveApprovalKey(members[1]!.userId, createId());
   const expiresAt = toInstant(scheduler.now() + APPROVAL_KEY_LIFETIME_MS);

@@ -7,6 +7,7 @@ import { Refusal } from '../records/refusal';
 import { flagRecord } from '../review/flagRecord';
 import { createUniqueItemLinesSchema, idSchema, quantitySchema } from '../schemas';
 import { applyAcceptedCounts, receiveDispatch } from './dispatches';
+import { restoreLoad } from './restoreLoad';
 import { canAcceptDispatch } from './tables';
 
 export const acceptDispatch = defineRecord({
@@ -35,6 +36,11 @@ export const acceptDispatch = defineRecord({
 
     if (!context.isLate('dispatch', dispatchId))
       throw new Refusal('dispatch_decided', { id: dispatchId });
+    if (dispatch.status === 'cancelled' && dispatch.tripId) {
+      restoreLoad(context, dispatch, dispatch.tripId);
+      receiveDispatch(context, dispatch, counts);
+      return;
+    }
     applyAcceptedCounts(dispatch, counts).forEach(({ itemId, acceptedQty }, index) => {
       if (acceptedQty === dispatch.lines[index]?.acceptedQty) return;
       flagRecord(context, { code: 'conflicting_count', itemId, qty: acceptedQty }, itemId);

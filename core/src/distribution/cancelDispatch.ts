@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { requireRow } from '../books/books';
-import { updateShift } from '../cash/shifts';
+import { addToTally, updateShift } from '../cash/shifts';
 import { defineRecord, requirePermission } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { idSchema } from '../schemas';
@@ -33,6 +33,7 @@ export const cancelDispatch = defineRecord({
         refId: tripId ?? dispatchId,
       });
     }
+    if (tripId && dispatch.float) addToTally(context, tripId, 'float', -dispatch.float);
     const trip = tripId ? requireRow(books, 'trip', tripId) : null;
     if (trip?.status === 'dispatched' && listUnacceptedLoads(books, trip.id).length === 0) {
       books.putRow('trip', { ...trip, status: 'cancelled', closedAt });

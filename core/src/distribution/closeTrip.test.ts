@@ -19,13 +19,14 @@ beforeEach(() => {
   bakery.submitRecord('trip.accept', { tripId }, driver);
 });
 
-function loadVan(units: number, driverId = bakery.getMember('driver').id) {
-  return bakery.submitRecord('trip.dispatch', {
+function loadVan(units: number, fields = {}, options?: RecordOptions) {
+  const data = {
     fromOutletId: bakery.outletId,
     vanId,
-    driverId,
+    driverId: bakery.getMember('driver').id,
     lines: [{ itemId, units }],
-  });
+  };
+  return bakery.submitRecord('trip.dispatch', { ...data, ...fields }, options);
 }
 
 const sellFromVan = (units: number, options?: RecordOptions) =>
@@ -122,7 +123,7 @@ test("a cashier cannot sell from a driver's trip", () => {
 });
 
 test('a van on a trip cannot be loaded for another driver', () => {
-  expect(() => loadVan(5, bakery.getMember('manager').id)).toThrow('van_on_trip');
+  expect(() => loadVan(5, { driverId: bakery.getMember('manager').id })).toThrow('van_on_trip');
 });
 
 test('returns, waste and damaged leftovers count towards the shortage', () => {
@@ -158,4 +159,96 @@ test('a load sent after an offline close starts the next trip', () => {
   const loadId = loadVan(10);
   closeTrip(30, 0, { at, isLate: true });
   expect(findOpenTrip(bakery.books, vanId)).toMatchObject({ id: loadId, status: 'dispatched' });
+});
+
+test('an offline accept leaves a later reload waiting', () => {
+  const at = bakery.advanceClock();
+  const loadId = loadVan(10);
+  bakery.submitRecord('trip.accept', { tripId }, { ...driver, at, isLate: true });
+  expect(bakery.getRow('dispatch', loadId).status).toBe('sent');
+});
+
+test("a cancelled reload's float is not expected from the driver", () => {
+  const dispatchId = loadVan(10, { float: fromNaira(2000) });
+  bakery.submitRecord('dispatch.cancel', { dispatchId });
+  closeTrip(30, 0);
+  expect(getDriverAccount().cash).toBe(0);
+});
+
+test("a sale that names a reload as its trip joins the reload's trip", () => {
+  const saleId = bakery.sellLoaves(
+    1,
+    { outletId: vanId, mode: 'van', tripId: loadVan(10) },
+    driver
+  );
+  expect(bakery.getRow('sale', saleId).tripId).toBe(tripId);
+});
+
+test('a van on a trip cannot become a shop', () => {
+  const refusal = bakery.getRefusal('outlet.save', { outletId: vanId, name: 'Van', kind: 'shop' });
+  expect(refusal?.code).toBe('van_on_trip');
+});
+
+describe('a late record without a tripId, made before a close with 2 loaves short', () => {
+  let late: RecordOptions;
+  beforeEach(() => {
+    late = { at: bakery.advanceClock(), isLate: true };
+    closeTrip(28, 0);
+  });
+
+  test("lowers that trip's shortage if it is a sale, even with the next trip open", () => {
+    loadVan(10);
+    bakery.sellLoaves(2, { outletId: vanId, mode: 'van' }, { ...driver, ...late });
+    expect(getShortage()).toBe(0);
+  });
+
+  test('replaces the shortage if it is waste', () => {
+    bakery.submitRecord(
+      'stock.waste',
+      { outletId: vanId, itemId, qty: fromUnits(2), reason: 'Rain' },
+      late
+    );
+    expect(bakery.getProfit().losses).toMatchObject({ shortage: 0, waste: fromNaira(1200) });
+  });
+
+  test('is refused if it is a stock count, which would book the loss twice', () => {
+    const lines = [{ itemId, countedQty: fromUnits(28) }];
+    expect(bakery.getRefusal('stock.count', { outletId: vanId, lines }, late)?.code).toBe(
+      'van_count_outdated'
+    );
+  });
+});
+
+test('an offline trip that arrives after a count of the empty van leaves the van empty', () => {
+  closeTrip(30, 0);
+  const late = { at: bakery.advanceClock(), isLate: true };
+  bakery.submitRecord('stock.count', { outletId: vanId, lines: [{ itemId, countedQty: 0 }] });
+  tripId = loadVan(10, {}, late);
+  bakery.submitRecord('trip.accept', { tripId }, late);
+  sellFromVan(6, late);
+  closeTrip(3, 6000, late);
+  expect(getOutletStock(bakery.books, itemId, vanId)).toBe(0);
+});
+
+describe('a cancelled load that an offline driver had accepted', () => {
+  const late = { ...driver, isLate: true };
+  beforeEach(() => {
+    closeTrip(30, 0);
+    tripId = loadVan(10);
+    bakery.submitRecord('dispatch.cancel', { dispatchId: tripId });
+  });
+
+  test('reopens its trip and is flagged', () => {
+    bakery.submitRecord('trip.accept', { tripId }, late);
+    expect(findOpenTrip(bakery.books, vanId)).toMatchObject({ id: tripId, status: 'accepted' });
+    expect(bakery.listFlagReasons()).toMatchObject([{ code: 'cancelled_load_accepted' }]);
+  });
+
+  test('is settled even if the van has been loaded again', () => {
+    loadVan(5);
+    bakery.submitRecord('dispatch.accept', { dispatchId: tripId }, late);
+    sellFromVan(6, late);
+    closeTrip(3, 5500, late);
+    expect(getDriverAccount()).toMatchObject({ shortage: fromNaira(1000), cash: fromNaira(500) });
+  });
 });

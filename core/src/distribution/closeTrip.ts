@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { requireRow } from '../books/books';
 import { addToTally, requireShift, updateShift } from '../cash/shifts';
 import { sumMoney } from '../money';
 import { defineRecord, type RuleContext } from '../records/recordDefinition';
@@ -11,7 +10,7 @@ import { receiveDispatch } from './dispatches';
 import { openTrip } from './dispatchTrip';
 import { declareLeftovers, leftoversSchema, listLeftoverChanges } from './leftovers';
 import type { Trip } from './tables';
-import { listUnacceptedLoads } from './trips';
+import { isReloadAfter, listUnacceptedLoads, requireTrip } from './trips';
 
 /**
  * An offline driver takes a reload without seeing it on the phone, so a load sent before the close
@@ -20,7 +19,7 @@ import { listUnacceptedLoads } from './trips';
 function resolveUnacceptedLoads(context: RuleContext, trip: Trip): void {
   const { books, at } = context;
   const loads = listUnacceptedLoads(books, trip.id);
-  const nextLoads = loads.filter((load) => load.sentAt > at && load.id !== trip.id);
+  const nextLoads = loads.filter((load) => isReloadAfter(load, at));
   for (const load of loads.filter((candidate) => !nextLoads.includes(candidate))) {
     receiveDispatch(context, load);
     flagRecord(context, { code: 'load_not_counted', dispatchId: load.id }, load.id);
@@ -51,12 +50,15 @@ export const closeTrip = defineRecord({
     cashHandedIn: moneySchema.nullable().default(null),
   }),
 
-  checkAndMove(context, { tripId, returned, cashHandedIn: countedCash }) {
-    const { books, author, at: closedAt } = context;
-    const trip = requireRow(books, 'trip', tripId);
+  checkAndMove(context, data) {
+    const { returned, cashHandedIn: countedCash } = data;
+    const { books, author, at } = context;
+    const trip = requireTrip(books, data.tripId);
+    const tripId = trip.id;
     const shift = requireShift(context, tripId);
-    if (trip.closedAt !== null) {
-      if (!context.isLate('trip', tripId)) throw new Refusal('already_closed', { id: tripId });
+    if (trip.closedAt !== null && !context.isLate('trip', tripId))
+      throw new Refusal('already_closed', { id: tripId });
+    if (trip.status === 'closed') {
       const hasOtherCounts = listLeftoverChanges(books, trip, returned).some(
         (change) => change.broughtBack !== 0 || change.damaged !== 0
       );
@@ -67,6 +69,8 @@ export const closeTrip = defineRecord({
     }
 
     resolveUnacceptedLoads(context, trip);
+    // A cancelled trip keeps its time, so that all of its shortage is booked at one cost.
+    const closedAt = trip.closedAt ?? at;
     const closedTrip = { ...trip, status: 'closed', closedAt } as const;
     books.putRow('trip', closedTrip);
     declareLeftovers(context, closedTrip, returned);

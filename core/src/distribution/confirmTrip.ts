@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { requireRow } from '../books/books';
 import { updateShift } from '../cash/shifts';
 import { defineRecord } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { idSchema, moneySchema } from '../schemas';
 import { declareLeftovers, leftoversSchema } from './leftovers';
+import { requireTrip } from './trips';
 
 /** Confirms the driver's declaration. Either figure, if given, replaces the driver's. */
 export const confirmTrip = defineRecord({
@@ -18,11 +18,11 @@ export const confirmTrip = defineRecord({
 
   checkAndMove(context, { tripId, returned, cashHandedIn }) {
     const { books, author, at } = context;
-    const trip = requireRow(books, 'trip', tripId);
+    const trip = requireTrip(books, tripId);
     const { closedAt } = trip;
     if (closedAt === null) throw new Refusal('not_closed', { id: tripId });
     books.putRow('trip', { ...trip, confirmedAt: at, confirmedBy: author.userId });
     if (returned) declareLeftovers(context, { ...trip, closedAt }, returned);
-    if (cashHandedIn !== undefined) updateShift(context, tripId, { countedCash: cashHandedIn });
+    if (cashHandedIn !== undefined) updateShift(context, trip.id, { countedCash: cashHandedIn });
   },
 });

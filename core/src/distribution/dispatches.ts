@@ -101,12 +101,8 @@ export function receiveDispatch(
   const lines = applyAcceptedCounts(dispatch, counts);
   for (const line of lines) receiveLine(context, dispatch, line);
   decideDispatch(context, { ...dispatch, lines }, 'accepted');
-  if (dispatch.tripId) {
-    context.books.putRow('trip', {
-      ...requireRow(context.books, 'trip', dispatch.tripId),
-      status: 'accepted',
-    });
-  }
+  const trip = dispatch.tripId ? requireRow(context.books, 'trip', dispatch.tripId) : null;
+  if (trip?.status === 'dispatched') context.books.putRow('trip', { ...trip, status: 'accepted' });
 }
 
 export function decideDispatch(

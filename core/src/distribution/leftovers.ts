@@ -7,7 +7,7 @@ import { convertUnitsToQuantity } from '../quantity';
 import type { RuleContext } from '../records/recordDefinition';
 import { createUniqueItemLinesSchema, idSchema, unitsSchema } from '../schemas';
 import { changeStock } from '../stock/adjustments';
-import { postMovement } from '../stock/movements';
+import { depositStock } from '../stock/deposits';
 import { requireProduct } from '../stock/products';
 import type { Trip } from './tables';
 import { addTripCounts } from './tripCounts';
@@ -29,8 +29,11 @@ export function listLeftoverChanges(
   trip: Trip,
   leftovers: readonly Leftover[]
 ): { itemId: string; broughtBack: number; damaged: number }[] {
+  const nonZeroLeftovers = leftovers.filter(({ units, damagedUnits }) => units + damagedUnits > 0);
   const itemIds = new Set(
-    [...books.findRows('tripLine', 'tripId', trip.id), ...leftovers].map(({ itemId }) => itemId)
+    [...books.findRows('tripLine', 'tripId', trip.id), ...nonZeroLeftovers].map(
+      ({ itemId }) => itemId
+    )
   );
   return sortBy([...itemIds], String).map((itemId) => {
     const line = getTripLine(books, trip, itemId);
@@ -55,7 +58,7 @@ export function declareLeftovers(
     const atVan = { item, outletId: trip.outletId, refId: trip.id, createdAt: trip.closedAt };
     addTripCounts(context, trip.id, itemId, { broughtBack, damaged });
     if (damaged !== 0) {
-      postMovement(context, {
+      depositStock(context, {
         ...atVan,
         key: `damaged:${itemId}`,
         qty: convertUnitsToQuantity(-damaged),
@@ -64,7 +67,7 @@ export function declareLeftovers(
       });
     }
     if (broughtBack !== 0) {
-      postMovement(context, {
+      depositStock(context, {
         ...atVan,
         key: `out:${itemId}`,
         qty: convertUnitsToQuantity(-broughtBack),

@@ -7,7 +7,8 @@ import { refuseUnlessOverridden } from '../records/override';
 import type { RuleContext } from '../records/recordDefinition';
 import { getFieldValueAt } from '../review/fieldVersions';
 import { flagRecord } from '../review/flagRecord';
-import { postMovement, type NewMovement } from '../stock/movements';
+import { depositStock } from '../stock/deposits';
+import type { NewMovement } from '../stock/movements';
 import type { Trip, TripCounts, TripLine } from './tables';
 import { calculateUnitsOnBoard, getTripLine } from './trips';
 
@@ -23,7 +24,7 @@ function settleShortage(context: RuleContext, trip: Trip, line: TripLine, closed
   if (shortage === line.shortage) return;
 
   const { userId } = requireRow(books, 'member', trip.driverMemberId);
-  postMovement(context, {
+  depositStock(context, {
     key: `shortage:${books.listWrittenRows('movement').length}`,
     item,
     outletId,
@@ -88,5 +89,5 @@ export function withdrawFromTrip(
   }
   const field = withdrawal.type === 'sale' ? 'sold' : 'wasted';
   addTripCounts(context, tripId, itemId, { [field]: convertQuantityToUnits(required) });
-  postMovement(context, { ...withdrawal, qty: toQuantity(-required) });
+  depositStock(context, { ...withdrawal, qty: toQuantity(-required) });
 }

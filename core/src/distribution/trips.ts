@@ -1,5 +1,6 @@
 // Reading trips.
-import type { Books } from '../books/books';
+import { requireRow, type Books } from '../books/books';
+import type { Instant } from '../calendar';
 import { sortBy } from '../collections';
 import { deriveRowId } from '../ids';
 import {
@@ -9,6 +10,18 @@ import {
   type TripCounts,
   type TripLine,
 } from './tables';
+
+/** `id` may be a reload's, because a device that missed the open trip takes its load for a new trip. */
+export function requireTrip(books: Books, id: string): Trip {
+  return (
+    books.getRow('trip', id) ??
+    requireRow(books, 'trip', books.getRow('dispatch', id)?.tripId ?? id)
+  );
+}
+
+export function isReloadAfter(load: Dispatch, at: Instant): boolean {
+  return load.id !== load.tripId && load.sentAt > at;
+}
 
 export function listOpenTrips(books: Books): Trip[] {
   return OPEN_TRIP_STATUSES.flatMap((status) => books.findRows('trip', 'status', status));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { requireRow } from '../books/books';
 import { addToTally, requireOpenShift } from '../cash/shifts';
+import { requireTrip } from '../distribution/trips';
 import { defineRecord, requirePermission } from '../records/recordDefinition';
 import { daySchema, idSchema, nameSchema, noteSchema, positiveMoneySchema } from '../schemas';
 
@@ -19,7 +20,7 @@ export const addExpense = defineRecord({
   }),
 
   checkAndMove(context, { tripId, ...expense }) {
-    const shiftId = tripId ?? expense.shiftId ?? null;
+    const shiftId = tripId ? requireTrip(context.books, tripId).id : (expense.shiftId ?? null);
     const shift = shiftId ? requireOpenShift(context, shiftId) : null;
     if (shift) addToTally(context, shift.id, 'paidOut', expense.amount);
     else requirePermission(context.author, 'addExpenses');

@@ -59,6 +59,7 @@ export interface RefusalDetails {
   dispatch_decided: { id: string };
   not_a_driver: { memberId: string };
   van_on_trip: { outletId: string };
+  van_count_outdated: { outletId: string };
   trip_required: { outletId: string };
   not_whole_units: { itemId: string };
 }
@@ -118,6 +119,7 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   dispatch_decided: 'The dispatch is already accepted or cancelled',
   not_a_driver: 'The driver must be an active driver, Manager or Owner',
   van_on_trip: 'The van has an open trip',
+  van_count_outdated: "The van's stock has changed since the count",
   trip_required: 'A van sale needs a trip',
   not_whole_units: "A trip's quantities must be whole pieces",
 };

@@ -27,6 +27,7 @@ export type FlagReason =
   | { code: 'dispatch_difference'; itemId: string; sentQty: Quantity; acceptedQty: Quantity }
   | { code: 'conflicting_count'; itemId: string; qty: Quantity }
   | { code: 'load_not_counted'; dispatchId: string }
+  | { code: 'cancelled_load_accepted'; dispatchId: string }
   | { code: 'van_surplus'; itemId: string; units: number }
   | {
       code: 'conflicting_trip_close';

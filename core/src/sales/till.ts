@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { requireRow } from '../books/books';
 import { findOpenShift, requireOpenShift } from '../cash/shifts';
-import { findOpenTrip } from '../distribution/trips';
+import { findDefaultTrip } from '../distribution/defaultTrip';
+import { requireTrip } from '../distribution/trips';
 import { requireOutlet, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { idSchema } from '../schemas';
@@ -11,7 +11,7 @@ export const tillSchema = z.object({
   outletId: idSchema,
   /** Defaults to the author's open shift at the outlet. Selling needs no shift. */
   shiftId: idSchema.nullish(),
-  /** Defaults to the open trip of a van. */
+  /** Defaults to the trip that the van was on. */
   tripId: idSchema.nullish(),
 });
 
@@ -31,8 +31,8 @@ export function requireTill(context: RuleContext, fields: z.output<typeof tillSc
   const { books } = context;
   const { outletId } = fields;
   const trip = fields.tripId
-    ? requireRow(books, 'trip', fields.tripId)
-    : findOpenTrip(books, outletId);
+    ? requireTrip(books, fields.tripId)
+    : findDefaultTrip(context, outletId);
   if (!trip) requireOutlet(context, outletId);
 
   const shiftId = trip?.id ?? fields.shiftId ?? findDefaultShiftId(context, outletId);

@@ -5,10 +5,11 @@ import { DAY_MS, getLaterInstant, toInstant } from '../calendar';
 import { deriveRowId } from '../ids';
 import { toQuantity } from '../quantity';
 import { defineRecord, requireOutlet } from '../records/recordDefinition';
+import { Refusal } from '../records/refusal';
 import { createUniqueItemLinesSchema, idSchema, quantitySchema } from '../schemas';
 import { requestAdjustment } from './adjustments';
 import { calculateStockAt } from './counts';
-import { getStockLevelId } from './levels';
+import { getOutletStock, getStockLevelId } from './levels';
 
 export const MAX_COUNT_LINE_AGE_MS = 7 * DAY_MS;
 
@@ -25,15 +26,20 @@ export const countStock = defineRecord({
 
   checkAndMove(context, { outletId, lines }) {
     const { books } = context;
-    requireOutlet(context, outletId);
+    const outlet = requireOutlet(context, outletId);
     for (const { itemId, countedQty, ageMs } of lines) {
       requireRow(books, 'item', itemId);
       const at = toInstant(Date.parse(context.at) - ageMs);
+      const expectedQty = calculateStockAt(books, { itemId, outletId, at });
+      // A trip that closed since has already booked any difference as its shortage.
+      if (outlet.kind === 'van' && expectedQty !== getOutletStock(books, itemId, outletId)) {
+        throw new Refusal('van_count_outdated', { outletId });
+      }
       requestAdjustment(context, {
         id: deriveRowId(context.recordId, `count:${itemId}`),
         itemId,
         outletId,
-        qty: toQuantity(countedQty - calculateStockAt(books, { itemId, outletId, at })),
+        qty: toQuantity(countedQty - expectedQty),
         countedQty,
         reason: null,
         createdAt: at,

@@ -7,6 +7,7 @@ import { getStockLevelId } from './levels';
 import { getMovementId, postMovement, type NewMovement } from './movements';
 import type { Movement } from './tables';
 
+/** Posts the signed `deposit.qty` without checking the stock level. */
 export function depositStock(context: RuleContext, deposit: NewMovement): Movement {
   correctLaterCount(context, deposit);
   return postMovement(context, deposit);

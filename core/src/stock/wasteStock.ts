@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { requireRow } from '../books/books';
+import { findDefaultTrip } from '../distribution/defaultTrip';
 import { withdrawFromTrip } from '../distribution/tripCounts';
-import { findOpenTrip } from '../distribution/trips';
 import { ONE_RECIPE_UNIT } from '../quantity';
 import { defineRecord, requireOutlet, requirePermission } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
@@ -22,7 +22,7 @@ export const wasteStock = defineRecord({
   checkAndMove(context, { itemId, ...waste }) {
     const item = requireRow(context.books, 'item', itemId);
     const withdrawal = { key: itemId, item, type: 'waste', ...waste } as const;
-    const trip = isProduct(item) ? findOpenTrip(context.books, waste.outletId) : undefined;
+    const trip = isProduct(item) ? findDefaultTrip(context, waste.outletId) : undefined;
     if (!trip) {
       requireOutlet(context, waste.outletId);
       withdrawStock(context, withdrawal);

@@ -47,6 +47,7 @@ export function getRefusalMessage(reason: SubmitFailure, books: Books, currency:
     case 'wrong_outlet':
     case 'invalid_destination':
     case 'van_on_trip':
+    case 'van_count_outdated':
     case 'trip_required':
       return t(`refusals.${reason.code}`, { outlet: getOutletName(books, reason.outletId) });
     case 'insufficient_stock':

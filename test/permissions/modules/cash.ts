@@ -74,6 +74,21 @@ export const cashPolicy: ModulePolicy = {
         return { shiftId, countedCash: FLOAT };
       },
     },
+    'staff.settle': {
+      roles: MANAGERS,
+      async buildData(bakery) {
+        const { cashier } = bakery.actors;
+        const shiftId = await openShift(bakery, cashier);
+        await bakery.owner.saveRecord('shift.close', { shiftId, countedCash: 0 });
+        return {
+          userId: cashier.userId,
+          debtKind: 'cash',
+          amount: FLOAT,
+          action: 'waiver',
+          reason: 'First time',
+        };
+      },
+    },
     'payment.confirm': {
       roles: MANAGERS,
       buildData: async (bakery) => ({

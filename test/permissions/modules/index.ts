@@ -8,6 +8,7 @@ import { alertsPolicy } from './alerts';
 import { approvalsPolicy } from './approvals';
 import { cashPolicy } from './cash';
 import { customersPolicy } from './customers';
+import { distributionPolicy } from './distribution';
 import { financePolicy } from './finance';
 import { historyPolicy } from './history';
 import { photosPolicy } from './photos';
@@ -33,6 +34,7 @@ export const MODULE_POLICIES = [
   salesPolicy,
   customersPolicy,
   cashPolicy,
+  distributionPolicy,
   financePolicy,
   historyPolicy,
   reviewPolicy,

@@ -27,8 +27,11 @@ export const salesPolicy: ModulePolicy = {
   rows: {
     sale: {
       roles: getSaleReaders,
-      fields: `id outletId mode customerId tripId total receiptNumber cashTendered userId deviceId
+      fields: `id outletId mode customerId total receiptNumber cashTendered userId deviceId
         originalSaleId discount receiptCounter balanceAfter createdAt`,
+      restrictedFields: {
+        tripId: (row, viewer) => (!row.tripId || row.userId === viewer.userId ? SELLERS : MANAGERS),
+      },
     },
     saleLine: {
       roles: getSaleReaders,

@@ -41,7 +41,7 @@ export const stockPolicy: ModulePolicy = {
     stockLevel: {
       roles: (row, viewer) =>
         row.isProduct && row.outletId === viewer.outletId ? ALL_ROLES : INGREDIENT_READERS,
-      fields: 'id itemId outletId isProduct qty shortfallQty lastMovedAt',
+      fields: 'id itemId outletId isProduct qty shortfallQty netDispatchedQty lastMovedAt',
     },
     movement: {
       roles: (row) => (row.type === 'production_output' ? MANAGERS : STORE_STAFF),

@@ -25,7 +25,8 @@ export type Actions = { [Type in RecordType]: Action<Type> };
 
 export function pickOutletId({ runtime, books, member }: ActionContext) {
   const outlets = books.listRows('outlet').filter(({ id }) => canAccessOutlet(member, id));
-  return runtime.random.pickone(outlets).id;
+  // A driver without an outlet has access to none.
+  return runtime.random.pickone(outlets.length > 0 ? outlets : books.listRows('outlet')).id;
 }
 
 /** Returns undefined instead of an empty list. */

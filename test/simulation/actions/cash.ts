@@ -1,17 +1,21 @@
 import { isBankPayment } from '@loafbook/core/cash/reverseUnreceivedPayment';
 import { calculateExpectedCash, findOpenShift } from '@loafbook/core/cash/shifts';
-import type { Shift } from '@loafbook/core/cash/tables';
+import { STAFF_DEBT_KINDS, type Shift } from '@loafbook/core/cash/tables';
+import { listOpenTrips } from '@loafbook/core/distribution/trips';
 
 import { fromNaira } from '../../support/testBakery';
+import type { Runtime } from '../runtime';
 import { pickIds, pickOutletId, type ActionContext, type Actions } from './action';
 
 export function pickShift({ runtime, books }: ActionContext, status: Shift['status']) {
   return runtime.pickElement(books.findRows('shift', 'status', status));
 }
 
-/** Prefers an outlet where the member has an open shift. */
+/** Prefers the member's open trip, then an outlet where they have an open shift. */
 export function pickTill(context: ActionContext) {
-  const { books, member } = context;
+  const { runtime, books, member } = context;
+  const trip = listOpenTrips(books).find(({ driverMemberId }) => driverMemberId === member.id);
+  if (trip) return { outletId: trip.outletId, tripId: runtime.pickBoolean(80) ? trip.id : null };
   const ownShift = books
     .findRows('shift', 'status', 'open')
     .find(({ userId }) => userId === member.userId);
@@ -19,11 +23,13 @@ export function pickTill(context: ActionContext) {
   return { outletId, shiftId: findOpenShift(books, member.userId, outletId)?.id };
 }
 
+export function pickCountedCash(runtime: Runtime, shift: Shift) {
+  return Math.max(0, calculateExpectedCash(shift) + fromNaira(500) * runtime.pickInteger(-2, 1));
+}
+
 function buildCashCount(context: ActionContext, status: Shift['status']) {
   const shift = pickShift(context, status);
-  if (!shift) return undefined;
-  const difference = fromNaira(500) * context.runtime.pickInteger(-2, 1);
-  return { shiftId: shift.id, countedCash: Math.max(0, calculateExpectedCash(shift) + difference) };
+  return shift && { shiftId: shift.id, countedCash: pickCountedCash(context.runtime, shift) };
 }
 
 export const cashActions = {
@@ -47,6 +53,25 @@ export const cashActions = {
   'shift.close': { weight: 6, buildData: (context) => buildCashCount(context, 'open') },
 
   'shift.correct': { weight: 12, buildData: (context) => buildCashCount(context, 'closed') },
+
+  'staff.settle': {
+    weight: 12,
+    buildData(context) {
+      const { runtime, books } = context;
+      const debts = books.listRows('staffAccount').flatMap((account) =>
+        STAFF_DEBT_KINDS.filter((debtKind) => account[debtKind] > 0).map((debtKind) => ({
+          userId: account.id,
+          debtKind,
+          amount: runtime.pickInteger(1, account[debtKind]),
+        }))
+      );
+      const debt = runtime.pickElement(debts);
+      if (!debt) return undefined;
+      return runtime.pickBoolean(50)
+        ? { ...debt, action: 'waiver', reason: 'First time' }
+        : { ...debt, ...pickTill(context), action: 'repayment', method: 'cash' };
+    },
+  },
 
   'payment.confirm': {
     weight: 2,

@@ -3,6 +3,7 @@ import type { Actions } from './action';
 import { alertActions } from './alerts';
 import { cashActions } from './cash';
 import { customerActions } from './customers';
+import { distributionActions } from './distribution';
 import { financeActions } from './finance';
 import { photoActions } from './photos';
 import { productionActions } from './production';
@@ -22,6 +23,7 @@ export const ACTIONS: Actions = {
   ...salesActions,
   ...customerActions,
   ...cashActions,
+  ...distributionActions,
   ...financeActions,
   ...alertActions,
 };

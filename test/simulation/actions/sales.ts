@@ -37,9 +37,11 @@ export const salesActions = {
       const discount = runtime.pickBoolean(15)
         ? runtime.pickInteger(0, Math.floor(subtotal / 5))
         : 0;
+      const till = pickTill(context);
+      const counterMode = isWholesale ? 'wholesale' : 'retail';
       return {
-        ...pickTill(context),
-        mode: isWholesale ? 'wholesale' : 'retail',
+        ...till,
+        mode: 'tripId' in till ? 'van' : counterMode,
         customerId,
         lines,
         discount: discount > 0 ? { amount: discount, reason: 'Regular' } : null,

@@ -16,8 +16,12 @@ export function checkCashLossesMatchShifts({ stored: { books } }: SimulatedBaker
   for (const shift of books.listRows('shift')) {
     const { id, countedCash } = shift;
     const cashShort = countedCash === null ? 0 : calculateExpectedCash(shift) - countedCash;
-    assert.equal(sumAmounts(books.findRows('loss', 'refId', id)), cashShort);
-    assert.equal(sumAmounts(books.findRows('staffEntry', 'refId', id)), Math.max(0, cashShort));
+    const losses = books.findRows('loss', 'refId', id).filter(({ kind }) => kind === 'cash');
+    const charges = books
+      .findRows('staffEntry', 'refId', id)
+      .filter(({ debtKind }) => debtKind === 'cash');
+    assert.equal(sumAmounts(losses), cashShort);
+    assert.equal(sumAmounts(charges), Math.max(0, cashShort));
   }
 }
 

@@ -2,6 +2,7 @@ import type { SimulatedBakery } from '../simulatedBakery';
 import { checkCashLossesMatchShifts, checkStaffAccountsMatchEntries } from './cash';
 import { checkBalancesMatchLedgers, checkBalancesMatchPayments } from './customers';
 import { checkDevicesMatchServer } from './devices';
+import { checkDispatchesMatchLedger, checkTripsMatchLedger } from './distribution';
 import { checkExpensesMatchRecords, checkTotalsMatchLedger } from './finance';
 import { checkMovementsMatchRuns, checkRunCostsAddUp } from './production';
 import {
@@ -47,6 +48,8 @@ export const FINAL_INVARIANTS: Invariant[] = [
   checkReceiptNumbersHaveNoGaps,
   checkBalancesMatchLedgers,
   checkBalancesMatchPayments,
+  checkTripsMatchLedger,
+  checkDispatchesMatchLedger,
   checkCashLossesMatchShifts,
   checkStaffAccountsMatchEntries,
   checkExpensesMatchRecords,

@@ -92,6 +92,7 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
       quantity: formatItemQuantity(books, itemId, qty),
     }),
   load_not_counted: () => t('review.flags.load_not_counted'),
+  cancelled_load_accepted: () => t('review.flags.cancelled_load_accepted'),
   van_surplus: (surplus, books) =>
     t('review.flags.van_surplus', { surplus: describeUnits(books, [surplus]) }),
   conflicting_trip_close: () => t('review.flags.conflicting_trip_close'),
