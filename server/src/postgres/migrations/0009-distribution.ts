@@ -17,6 +17,7 @@ CREATE TABLE trip (
   FOREIGN KEY (bakery_id, driver_member_id) REFERENCES member
 );
 CREATE INDEX ON trip (status, bakery_id);
+CREATE INDEX ON trip (outlet_id);
 CREATE INDEX ON trip (bakery_id, closed_at, id);
 CREATE INDEX ON trip (bakery_id, opened_at, id);
 
