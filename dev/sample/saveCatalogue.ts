@@ -1,4 +1,4 @@
-// Saves the catalogue's items, recipes and customers. Existing rows are skipped, so edits stay.
+// Saves the catalogue's items, recipes, customers and van. Existing rows are skipped, so edits stay.
 import { convertUnitsToQuantity, ONE_RECIPE_UNIT } from '@loafbook/core/quantity';
 
 import { receiveOpeningStock } from './activities/purchases';
@@ -8,6 +8,7 @@ import { CUSTOMERS } from './catalogue/customers';
 import { PRODUCTS } from './catalogue/products';
 import { RECIPES } from './catalogue/recipes';
 import { SUPPLIES } from './catalogue/supplies';
+import { VAN } from './outlets';
 
 function saveSupplies({ books, submitRecord }: TaskContext): void {
   for (const supply of Object.values(SUPPLIES)) {
@@ -68,10 +69,16 @@ function saveCustomers({ books, submitRecord }: TaskContext): void {
   }
 }
 
+function saveVan({ books, submitRecord }: TaskContext): void {
+  if (books.getRow('outlet', VAN.id)) return;
+  submitRecord('owner', 'outlet.save', { outletId: VAN.id, name: VAN.name, kind: 'van' });
+}
+
 export function saveCatalogue(context: TaskContext): void {
   saveSupplies(context);
   saveProducts(context);
   saveRecipes(context);
   saveCustomers(context);
+  saveVan(context);
   receiveOpeningStock(context);
 }

@@ -53,6 +53,13 @@ describe.each(['2026-03-02T00:05', '2026-05-16T06:55', '2026-08-09T13:30', '2026
       expect(bakery.books.findRows('sale', 'mode', 'return').length).toBeGreaterThan(2);
     });
 
+    test('has a shortage on some van trips but not all', () => {
+      const shortLines = bakery.listRows('tripLine').filter((line) => line.shortage > 0);
+      const shortTripCount = new Set(shortLines.map((line) => line.tripId)).size;
+      expect(shortTripCount).toBeGreaterThan(0);
+      expect(shortTripCount).toBeLessThan(bakery.books.findRows('trip', 'status', 'closed').length);
+    });
+
     test('has a margin alert', () => {
       // Only full books raise alerts, so the cost records are replayed on them.
       const fullBakery = new TestBakery();

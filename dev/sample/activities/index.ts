@@ -1,5 +1,6 @@
 // The registry of activities. A key seeds its activity's randomness and record ids.
 import type { Activity } from '../activity';
+import { planDistribution } from './distribution';
 import { planExpenses } from './expenses';
 import { planProduction } from './production';
 import { planPurchases } from './purchases';
@@ -15,6 +16,7 @@ export const ACTIVITIES: Record<string, Activity> = {
   production: planProduction,
   retailSales: planRetailSales,
   wholesale: planWholesale,
+  distribution: planDistribution,
   expenses: planExpenses,
   returns: planReturns,
   review: planReview,

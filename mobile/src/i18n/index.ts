@@ -41,6 +41,7 @@ import sync from './en/sync.json';
 import team from './en/team.json';
 import trip from './en/trip.json';
 import valuation from './en/valuation.json';
+import vans from './en/vans.json';
 
 const translation = {
   account,
@@ -79,6 +80,7 @@ const translation = {
   team,
   trip,
   valuation,
+  vans,
 };
 
 declare module 'i18next' {

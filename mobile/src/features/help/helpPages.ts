@@ -28,6 +28,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   photos: { icon: 'camera', permission: 'manageStock' },
   shift: { icon: 'inbox', permission: 'sellAtCounter' },
   bankCheck: { icon: 'check-circle', permission: 'supervise' },
+  vans: { icon: 'truck', permission: 'supervise' },
   expenses: { icon: 'credit-card', permission: 'readFinance' },
   review: { icon: 'check-square', permission: 'supervise' },
   team: { icon: 'user-check', permission: 'manageTeam' },

@@ -18,6 +18,7 @@ test('modules that exceed five tabs move under More', () => {
     'sales',
     'customers',
     'shift',
+    'vans',
     'recipes',
     'expenses',
     'review',

@@ -29,6 +29,7 @@ const MODULES: AppModule[] = [
   { name: 'sales', href: '/sales', icon: 'file-text', permission: 'sell' },
   { name: 'customers', href: '/customers', icon: 'users', permission: 'sell' },
   { name: 'shift', href: '/shift', icon: 'inbox', permission: 'sellAtCounter' },
+  { name: 'vans', href: '/vans', icon: 'truck', permission: 'supervise' },
   { name: 'recipes', href: '/recipes', icon: 'book-open', permission: 'readRecipes' },
   { name: 'expenses', href: '/expenses', icon: 'credit-card', permission: 'readFinance' },
   { name: 'review', href: '/review', icon: 'check-square', permission: 'supervise' },

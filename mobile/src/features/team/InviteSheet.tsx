@@ -1,5 +1,6 @@
 // Creates an invite for a role and an outlet, then shows its code.
-import type { Access } from '@loafbook/core/permissions';
+import { ROLES, type Access } from '@loafbook/core/permissions';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +18,9 @@ import { useAccessForm } from './useAccessForm';
 export function InviteSheet(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const form = useAccessForm({ role: 'cashier', outletId: null });
+  const params = useLocalSearchParams<{ role?: string }>();
+  const initialRole = ROLES.find((role) => role === params.role) ?? 'cashier';
+  const form = useAccessForm({ role: initialRole, outletId: null });
   const creation = useServerMutation((api, access: Access) => api.createInvite(access));
 
   if (creation.isSuccess) {

@@ -1,6 +1,7 @@
 // Adds an outlet, or edits the name and kind of `outlet`.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { OUTLET_KINDS, type Outlet } from '@loafbook/core/team/tables';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,9 +21,11 @@ export function OutletForm({ outlet }: { outlet?: Outlet }): ReactElement {
   const { t } = useTranslation();
   const [outletId] = useState(() => outlet?.id ?? createId());
   const { submit, errorMessage } = useRecordSubmission('outlet.save');
+  const params = useLocalSearchParams<{ kind?: string }>();
+  const initialKind = OUTLET_KINDS.find((kind) => kind === params.kind) ?? 'shop';
   const form = useForm({
     resolver: zodResolver(outletFormSchema),
-    defaultValues: { name: outlet?.name ?? '', kind: outlet?.kind ?? 'shop' },
+    defaultValues: { name: outlet?.name ?? '', kind: outlet?.kind ?? initialKind },
   });
   const { field: kindField } = useController({ control: form.control, name: 'kind' });
   const { isDirty, isSubmitting } = form.formState;

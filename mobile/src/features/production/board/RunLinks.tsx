@@ -5,11 +5,15 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePermission } from '@/state/books';
+import { useOutlets } from '@/state/outlets';
 import { Button, Row } from '@/ui';
 
 export function RunLinks({ run }: { run: ProductionRun }): ReactElement {
   const { t } = useTranslation();
-  const canCorrect = usePermission('supervise') && run.packedAt !== null;
+  const canSupervise = usePermission('supervise');
+  const hasVan = useOutlets().some(({ kind }) => kind === 'van');
+  const canLoadVan = canSupervise && hasVan && run.stage === 'ready';
+  const canCorrect = canSupervise && run.packedAt !== null;
   return (
     <Row gap="xs" wrap>
       {run.stage === 'mixing' && (
@@ -18,6 +22,15 @@ export function RunLinks({ run }: { run: ProductionRun }): ReactElement {
           size="small"
           label={t('production.weigh.title')}
           onPress={() => router.navigate(`/bake/${run.id}/weigh`)}
+        />
+      )}
+      {canLoadVan && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="truck"
+          label={t('vans.load.title')}
+          onPress={() => router.navigate(`/vans/load?runId=${run.id}`)}
         />
       )}
       {canCorrect && (

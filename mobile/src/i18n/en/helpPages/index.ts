@@ -21,6 +21,7 @@ import team from './team.json';
 import till from './till.json';
 import trip from './trip.json';
 import valuation from './valuation.json';
+import vans from './vans.json';
 
 export const helpPages = {
   alerts,
@@ -46,4 +47,5 @@ export const helpPages = {
   till,
   trip,
   valuation,
+  vans,
 };

@@ -1,0 +1,1 @@
+export { LoadVanSheet as default } from '@/features/distribution/hub/load/LoadVanSheet';
