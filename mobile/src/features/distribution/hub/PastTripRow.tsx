@@ -1,7 +1,7 @@
 // A closed trip in a list, with what it was short of in bread and cash together.
-import { calculateCashShort } from '@loafbook/core/cash/shifts';
+import { calculateTripResult } from '@loafbook/core/distribution/tripResult';
 import type { HistoryEntry } from '@loafbook/core/history/entries';
-import { sumMoney, toMoney } from '@loafbook/core/money';
+import { ZERO_MONEY } from '@loafbook/core/money';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,12 +20,9 @@ export function PastTripRow({ entry }: { entry: HistoryEntry<'trip'> }): ReactEl
   const driverName = useBooks(getRowName, 'member', trip.driverMemberId);
   const shift = children.shift?.[0];
   const isCashCounted = typeof shift?.countedCash === 'number';
-  const totalShort = toMoney(
-    sumMoney(
-      children.tripLine ?? [],
-      (line) => Math.max(line.shortage, 0) * (line.retailPrice ?? 0)
-    ) + (shift ? Math.max(calculateCashShort(shift), 0) : 0)
-  );
+  const totalShort = shift
+    ? calculateTripResult(children.tripLine ?? [], shift).totalShort
+    : ZERO_MONEY;
   return (
     <ListRow
       title={joinDetails(vanName, driverName)}
@@ -37,15 +34,15 @@ export function PastTripRow({ entry }: { entry: HistoryEntry<'trip'> }): ReactEl
         {totalShort > 0 && (
           <StatusBadge
             status="error"
-            label={t('vans.trip.short', { amount: formatMoney(totalShort) })}
+            label={t('cash.outcome.short', { amount: formatMoney(totalShort) })}
           />
         )}
         {totalShort === 0 && isCashCounted && (
-          <StatusBadge status="success" label={t('vans.trip.nothingShort')} />
+          <StatusBadge status="success" label={t('trip.result.nothingShort')} />
         )}
-        {!isCashCounted && <StatusBadge status="warning" label={t('vans.trip.cashUncounted')} />}
+        {!isCashCounted && <StatusBadge status="warning" label={t('vans.cashUncounted')} />}
         {trip.confirmedAt === null && (
-          <StatusBadge status="neutral" icon="clock" label={t('vans.trip.unconfirmed')} />
+          <StatusBadge status="neutral" icon="clock" label={t('trip.confirm.pendingBadge')} />
         )}
       </Row>
     </ListRow>

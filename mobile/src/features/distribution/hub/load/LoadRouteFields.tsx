@@ -20,11 +20,10 @@ interface LoadRouteFieldsProps {
 
 export function LoadRouteFields({ form, isReload }: LoadRouteFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const outlets = useOutlets();
   const drivers = useBooks(listDrivers);
   const { field: vanField } = useController({ control: form.control, name: 'vanId' });
-  const vans = outlets.filter(({ kind }) => kind === 'van');
-  const sources = outlets.filter(({ kind }) => kind !== 'van');
+  const vans = useOutlets().filter(({ kind }) => kind === 'van');
+  const sources = useOutlets('counter');
 
   function selectVan(vanId: string): void {
     vanField.onChange(vanId);
