@@ -10,6 +10,9 @@ import { findLeakedMarkers, findMarkers } from './markers';
 import { MARKERS, ROW_POLICIES } from './modules';
 import { ALL_ROLES, type Audience } from './policy';
 
+/** The setup saves every example once for each role. */
+const SETUP_TIMEOUT_MS = 180_000;
+
 const storedBooks = new MemoryBooks();
 let server: TestServer;
 let bakery: FullBakery;
@@ -53,7 +56,7 @@ beforeAll(async () => {
     const rows = await reader.scanRows({ kind, range: { type: 'all' }, limit: 10_000 });
     for (const row of rows) storedBooks.putRow(kind, row);
   }
-});
+}, SETUP_TIMEOUT_MS);
 afterAll(() => server.close());
 
 describe('the policies in test/permissions/modules', () => {
