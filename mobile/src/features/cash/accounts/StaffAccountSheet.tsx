@@ -1,4 +1,5 @@
 // What stands against the person whom the route's `userId` names, entry by entry, and their trips.
+import type { Books } from '@loafbook/core/books/books';
 import {
   getSettlePermission,
   getStaffAccount,
@@ -11,15 +12,20 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks, useFormatMoney, useMember } from '@/state/books';
-import { LeadCard, Segments, Sheet } from '@/ui';
+import { LeadCard, Notice, Segments, Sheet } from '@/ui';
 
-import { DriverTripList, selectClosedTrips } from '../../distribution/trip/DriverTripList';
+import { DriverTripList } from '../../distribution/trip/DriverTripList';
 import { getUserName, joinDetails } from '../../shared/names';
 import { UnavailableSheet } from '../../shared/UnavailableSheet';
 import { SettleDebtButtons } from './SettleDebtButtons';
 import { StaffEntryList } from './StaffEntryList';
 
 const VIEWS = ['entries', 'trips'] as const;
+
+function selectDriverMemberId(books: Books, userId: string): string | undefined {
+  return books.findRows('member', 'userId', userId).find((member) => hasPermission(member, 'drive'))
+    ?.id;
+}
 
 export function StaffAccountSheet(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +34,7 @@ export function StaffAccountSheet(): ReactElement {
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const name = useBooks(getUserName, userId);
   const account = useBooks(getStaffAccount, userId);
-  const hasTrips = useBooks(selectClosedTrips, userId).length > 0;
+  const driverMemberId = useBooks(selectDriverMemberId, userId);
   const [view, setView] = useState<(typeof VIEWS)[number]>('entries');
   if (!name || !isOwnOrSupervised(viewer, { userId })) {
     return <UnavailableSheet title={t('cash.accounts.overline')} message={t('cash.notFound')} />;
@@ -52,7 +58,7 @@ export function StaffAccountSheet(): ReactElement {
         figure={formatMoney(total)}
         caption={joinDetails(...debtLabels) || undefined}
       />
-      {hasTrips && (
+      {driverMemberId !== undefined && (
         <Segments
           label={t('cash.accounts.view')}
           options={VIEWS.map((value) => ({ value, label: t(`cash.accounts.views.${value}`) }))}
@@ -69,8 +75,12 @@ export function StaffAccountSheet(): ReactElement {
       isScrollable={false}
       footer={canSettle && <SettleDebtButtons userId={userId} />}
     >
-      {view === 'trips' ? (
-        <DriverTripList userId={userId} header={header} />
+      {view === 'trips' && driverMemberId ? (
+        <DriverTripList
+          driverMemberId={driverMemberId}
+          header={header}
+          empty={<Notice message={t('trip.noPastTrips')} />}
+        />
       ) : (
         <StaffEntryList userId={userId} header={header} />
       )}

@@ -6,22 +6,24 @@ import { useTranslation } from 'react-i18next';
 import { useBooks, useFormatMoney, usePermission } from '@/state/books';
 import { closeSheet, showToast } from '@/ui';
 
+import { MissingEntrySheet } from '../../cash/MissingEntrySheet';
 import { UnavailableSheet } from '../../shared/UnavailableSheet';
 import { useRecordSubmission } from '../../shared/useRecordSubmission';
 import type { TripCount } from './tripCountForm';
 import { TripCountSheet } from './TripCountSheet';
-import { selectTripDetails } from './tripDetails';
+import { useTripDetails } from './useTripDetails';
 
 export function CorrectTripSheet(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const canSupervise = usePermission('supervise');
   const { tripId } = useLocalSearchParams<{ tripId: string }>();
-  const details = useBooks(selectTripDetails, tripId);
+  const { details, history, ...lookup } = useTripDetails(tripId);
   const { submit, errorMessage } = useRecordSubmission('trip.confirm');
   const title = t('trip.correct.title');
   if (!canSupervise) return <UnavailableSheet title={title} message={t('cash.managersOnly')} />;
-  if (details?.trip.status !== 'closed')
+  if (!details) return <MissingEntrySheet title={title} {...lookup} />;
+  if (details.trip.status !== 'closed')
     return <UnavailableSheet title={title} message={t('trip.correct.unavailable')} />;
 
   const { lines, shift } = details;
@@ -32,7 +34,7 @@ export function CorrectTripSheet(): ReactElement {
   }
 
   async function correctTrip(count: TripCount): Promise<void> {
-    const result = await submit({ tripId, ...count });
+    const result = await submit({ tripId, ...count }, { history });
     if (!result.ok) return;
     showToast(t('trip.correct.saved'));
     closeSheet();

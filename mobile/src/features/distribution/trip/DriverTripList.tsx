@@ -1,40 +1,46 @@
 // One driver's closed trips, newest first. It scrolls itself, beneath `header`.
-import type { Books } from '@loafbook/core/books/books';
-import { sortBy } from '@loafbook/core/collections';
-import type { Trip } from '@loafbook/core/distribution/tables';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBooks } from '@/state/books';
+import { useHistory } from '@/state/history';
 import { SectionLabel, VirtualList } from '@/ui';
 
+import { HistoryFooter } from '../../shared/history/HistoryFooter';
+import { HistoryOfflineNotice } from '../../shared/history/HistoryOfflineNotice';
 import { TripRow } from './TripRow';
 
 interface DriverTripListProps {
-  userId: string;
+  driverMemberId: string;
   header: ReactNode;
+  empty?: ReactNode;
 }
 
-export function selectClosedTrips(books: Books, userId: string): Trip[] {
-  const memberId = books.findRows('member', 'userId', userId)[0]?.id;
-  const trips = books
-    .findRows('trip', 'status', 'closed')
-    .filter((trip) => trip.driverMemberId === memberId);
-  return sortBy(trips, (trip) => trip.openedAt).reverse();
-}
-
-export function DriverTripList({ userId, header }: DriverTripListProps): ReactElement {
+export function DriverTripList({
+  driverMemberId,
+  header,
+  empty,
+}: DriverTripListProps): ReactElement {
   const { t } = useTranslation();
-  const trips = useBooks(selectClosedTrips, userId);
+  const { entries, ...progress } = useHistory('trip', { driverMemberId });
+  const closedEntries = entries.filter(({ row }) => row.status === 'closed');
+  const hasTrips = closedEntries.length > 0;
   return (
     <VirtualList
-      items={trips}
-      getKey={(trip) => trip.id}
-      renderRow={(trip) => <TripRow tripId={trip.id} />}
+      items={closedEntries}
+      getKey={({ row }) => row.id}
+      renderRow={(entry) => <TripRow entry={entry} />}
+      onEndReached={progress.loadMore}
       header={
         <>
           {header}
-          {trips.length > 0 && <SectionLabel>{t('trip.recentTrips')}</SectionLabel>}
+          {hasTrips && <SectionLabel>{t('trip.pastTrips')}</SectionLabel>}
+        </>
+      }
+      empty={progress.status === 'complete' && empty}
+      footer={
+        <>
+          {hasTrips && <HistoryOfflineNotice {...progress} />}
+          <HistoryFooter {...progress} />
         </>
       }
     />

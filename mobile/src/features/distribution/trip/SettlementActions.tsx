@@ -1,4 +1,5 @@
 // The buttons beneath a settlement. A Manager confirms or corrects the counts.
+import type { ReferencedEntries } from '@loafbook/core/history/referencedEntries';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,12 @@ import { useRecordSubmission } from '../../shared/useRecordSubmission';
 import { ShareSettlementButton } from './ShareSettlementButton';
 import type { TripDetails } from './tripDetails';
 
-export function SettlementActions({ details }: { details: TripDetails }): ReactElement {
+interface SettlementActionsProps {
+  details: TripDetails;
+  history: ReferencedEntries;
+}
+
+export function SettlementActions({ details, history }: SettlementActionsProps): ReactElement {
   const { t } = useTranslation();
   const canSupervise = usePermission('supervise');
   const { submit, errorMessage } = useRecordSubmission('trip.confirm');
@@ -18,7 +24,7 @@ export function SettlementActions({ details }: { details: TripDetails }): ReactE
   const canConfirm = canSupervise && !trip.confirmedAt && shift.countedCash !== null;
 
   async function confirmTrip(): Promise<void> {
-    const result = await submit({ tripId: trip.id });
+    const result = await submit({ tripId: trip.id }, { history });
     if (result.ok) showToast(t('trip.confirm.saved'));
   }
 

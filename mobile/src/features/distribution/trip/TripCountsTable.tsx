@@ -11,7 +11,7 @@ import type { NamedTripLine } from './tripDetails';
 
 const OPEN_COLUMNS = ['accepted', 'sold'] as const;
 const CLOSED_COLUMNS = [...OPEN_COLUMNS, 'broughtBack', 'shortage'] as const;
-const NAME_FLEX = 1.6;
+const COLUMN_FLEX = { name: 1.8, accepted: 1, sold: 1, broughtBack: 1, shortage: 1.3 };
 
 interface TripCountsTableProps {
   lines: readonly NamedTripLine[];
@@ -34,9 +34,9 @@ export function TripCountsTable({ lines, isClosed }: TripCountsTableProps): Reac
   return (
     <ListCard aria-label={t('trip.table.label')}>
       <Row aria-hidden style={[styles.line, styles.cells]}>
-        <Column flex={NAME_FLEX} />
+        <Column flex={COLUMN_FLEX.name} />
         {columns.map((column) => (
-          <Column key={column} flex={1}>
+          <Column key={column} flex={COLUMN_FLEX[column]}>
             <Text variant="overline" color="tertiary" align="right">
               {t(`trip.table.${column}`)}
             </Text>
@@ -53,11 +53,11 @@ export function TripCountsTable({ lines, isClosed }: TripCountsTableProps): Reac
           style={styles.line}
         >
           <Row style={styles.cells}>
-            <Column flex={NAME_FLEX}>
+            <Column flex={COLUMN_FLEX.name}>
               <Text variant="rowTitle">{line.name}</Text>
             </Column>
             {columns.map((column) => (
-              <Row key={column} flex={1} justify="flex-end">
+              <Row key={column} flex={COLUMN_FLEX[column]} justify="flex-end">
                 {renderCount(column, line[column])}
               </Row>
             ))}

@@ -1,5 +1,6 @@
 // One closed trip in a list, with its result.
 import { calculateTripResult } from '@loafbook/core/distribution/tripResult';
+import type { HistoryEntry } from '@loafbook/core/history/entries';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +11,11 @@ import { ListRow, Row, StatusBadge } from '@/ui';
 import { useDateFormat } from '../../shared/useDateFormat';
 import { selectTripDetails } from './tripDetails';
 
-export function TripRow({ tripId }: { tripId: string }): ReactElement | null {
+export function TripRow({ entry }: { entry: HistoryEntry<'trip'> }): ReactElement | null {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { formatInstant } = useDateFormat();
-  const details = useBooks(selectTripDetails, tripId);
+  const details = useBooks(selectTripDetails, entry.row.id, entry);
   if (!details) return null;
   const { trip, lines, shift, vanName } = details;
   const { totalShort } = calculateTripResult(lines, shift);

@@ -15,7 +15,7 @@ import { selectTripDetails } from './tripDetails';
 
 export function TripScreen(): ReactElement {
   const { t } = useTranslation();
-  const { userId, name } = useMember();
+  const { id: memberId, userId, name } = useMember();
   const details = useBooks(selectTripDetails, useOwnTrip()?.id);
   return (
     <Screen
@@ -24,7 +24,7 @@ export function TripScreen(): ReactElement {
       isScrollable={false}
     >
       <DriverTripList
-        userId={userId}
+        driverMemberId={memberId}
         header={
           <>
             <NextStepCard details={details} />

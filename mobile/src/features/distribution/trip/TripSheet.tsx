@@ -3,10 +3,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBooks } from '@/state/books';
 import { Button, Notice, Sheet } from '@/ui';
 
 import { CashSummary } from '../../cash/CashSummary';
+import { MissingEntrySheet } from '../../cash/MissingEntrySheet';
 import { PayOutList } from '../../cash/PayOutList';
 import { ShiftTimes } from '../../cash/ShiftTimes';
 import { joinDetails } from '../../shared/names';
@@ -15,14 +15,14 @@ import { AccountLink } from './AccountLink';
 import { ConfirmationNotice } from './ConfirmationNotice';
 import { SettlementActions } from './SettlementActions';
 import { TripCountsTable } from './TripCountsTable';
-import { selectTripDetails } from './tripDetails';
 import { TripResultCard } from './TripResultCard';
+import { useTripDetails } from './useTripDetails';
 
 export function TripSheet(): ReactElement {
   const { t } = useTranslation();
   const { tripId } = useLocalSearchParams<{ tripId: string }>();
-  const details = useBooks(selectTripDetails, tripId);
-  if (!details) return <UnavailableSheet title={t('trip.title')} message={t('cash.notFound')} />;
+  const { details, history, ...lookup } = useTripDetails(tripId);
+  if (!details) return <MissingEntrySheet title={t('trip.title')} {...lookup} />;
 
   const { trip, shift, lines, unacceptedLoads } = details;
   const title = t(`trip.status.${trip.status}`);
@@ -37,7 +37,7 @@ export function TripSheet(): ReactElement {
       overlineColor="teal"
       footer={
         isClosed ? (
-          <SettlementActions details={details} />
+          <SettlementActions details={details} history={history} />
         ) : (
           <Button
             label={t('trip.close.title')}

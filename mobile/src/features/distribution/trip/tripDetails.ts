@@ -4,6 +4,8 @@ import type { Shift } from '@loafbook/core/cash/tables';
 import { sortBy } from '@loafbook/core/collections';
 import type { Dispatch, Trip, TripLine } from '@loafbook/core/distribution/tables';
 import { listUnacceptedLoads } from '@loafbook/core/distribution/trips';
+import type { HistoryEntry } from '@loafbook/core/history/entries';
+import { includeEntries } from '@loafbook/core/history/referencedEntries';
 
 import { getRowName } from '../../shared/names';
 
@@ -20,7 +22,13 @@ export interface TripDetails {
   driverName: string;
 }
 
-export function selectTripDetails(books: Books, tripId: string | undefined): TripDetails | null {
+/** `entry` supplies the rows of a trip that `deviceBooks` has pruned. */
+export function selectTripDetails(
+  deviceBooks: Books,
+  tripId: string | undefined,
+  entry?: HistoryEntry<'trip'>
+): TripDetails | null {
+  const books = includeEntries(deviceBooks, entry && { trip: [entry] });
   const trip = tripId && books.getRow('trip', tripId);
   const shift = tripId && books.getRow('shift', tripId);
   if (!trip || !shift) return null;
