@@ -92,7 +92,7 @@ test.describe('a run beyond stock', () => {
     await inviteMember(server, bakery.owner, 'manager', { memberName: 'Bisi' });
     await bakery.owner.post('/auth/pin', { pin: PIN });
     const page = await openAsRole('production', { path, viewport: WIDE_VIEWPORT });
-    await expect(page.getByText('Flour is 25 kg short.')).toBeVisible();
+    await expect(page.getByText('Flour: 25 kg short.')).toBeVisible();
     await getButton(page, 'Start anyway').click();
     await page.getByRole('combobox', { name: 'Who approves' }).click();
     await page.getByRole('option', { name: 'Ada' }).click();

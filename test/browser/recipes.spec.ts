@@ -37,7 +37,7 @@ test('a recipe with two outputs shows live costs', async ({ bakery, openAsRole }
   await expect(getGroup(page, 'Bun')).toHaveText(/₦100each.*Retail 50%/);
 
   await page.getByRole('button', { name: 'Save recipe' }).click();
-  await expect(page.getByRole('button', { name: /^White dough/ })).toContainText('100 Loaf₦500');
+  await expect(page.getByRole('button', { name: /^White dough/ })).toContainText('100 × Loaf₦500');
 });
 
 test('an ingredient without a price makes the cost unknown', async ({ bakery, openAsRole }) => {
@@ -73,7 +73,7 @@ test('a scaled recipe starts a run of that size', async ({ bakery, openAsRole })
   await expect(page.getByRole('list', { name: 'Ingredients' })).toContainText('400 kg');
   await page.getByRole('radio', { name: 'Flour' }).click();
   await page.getByRole('textbox', { name: 'Flour I have (kg)' }).fill('30');
-  await expect(page.getByRole('list', { name: 'Products' })).toContainText('30 Loaf');
+  await expect(page.getByRole('list', { name: 'Products' })).toContainText('30 × Loaf');
   await page.getByRole('textbox', { name: 'Batches' }).fill('0,5');
   await expect(page.getByRole('list', { name: 'Ingredients' })).toHaveText(
     '25 kgFlour100% of flour₦30,000'
@@ -81,7 +81,7 @@ test('a scaled recipe starts a run of that size', async ({ bakery, openAsRole })
 
   await page.getByRole('button', { name: 'Start run' }).click();
   await page.getByRole('button', { name: 'Start mixing' }).click();
-  await expect(page.getByRole('article')).toHaveText(/0\.5 mixes.*25 Loaf10 Bun/);
+  await expect(page.getByRole('article')).toHaveText(/0\.5 mixes.*25 × Loaf10 × Bun/);
 });
 
 test('a recipe is deactivated, reactivated and duplicated', async ({ bakery, openAsRole }) => {

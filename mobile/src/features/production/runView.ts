@@ -33,7 +33,8 @@ export function selectRunView(
     starterName: getUserName(books, run.startedBy),
     outletName: hasSeveralOutlets ? getRowName(books, 'outlet', run.outletId) : null,
     outputs: sortBy(outputs, ({ ordinal }) => ordinal).map((output) => ({
-      ...output,
+      // A correction to a pruned run reaches the device's books, but not a page already fetched.
+      ...(books.getRow('runOutput', output.id) ?? output),
       name: getRowName(books, 'item', output.productItemId),
     })),
   };

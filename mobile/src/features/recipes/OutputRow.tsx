@@ -23,7 +23,7 @@ export function OutputRow({ product, expectedUnits, cost }: OutputRowProps): Rea
     <Column gap="xxs" style={styles.row}>
       <Row justify="space-between">
         <Text variant="rowTitle">
-          {formatDecimal(expectedUnits)} {product.name}
+          {formatDecimal(expectedUnits)} × {product.name}
         </Text>
         {cost && <UnitCostLabel unitCost={unitCost} />}
       </Row>

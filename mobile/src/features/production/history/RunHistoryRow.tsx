@@ -16,7 +16,11 @@ export function RunHistoryRow({ entry }: { entry: HistoryEntry<'productionRun'> 
   const { t } = useTranslation();
   const { row: run, children } = entry;
   const { formatInstant } = useDateFormat();
-  const { recipeName, batchesLabel, starterName, outletName } = useBooks(selectRunView, run);
+  const { recipeName, batchesLabel, starterName, outletName, outputs } = useBooks(
+    selectRunView,
+    run,
+    children.runOutput
+  );
   const canOpen = run.stage !== 'cancelled';
   return (
     <ListRow
@@ -31,9 +35,7 @@ export function RunHistoryRow({ entry }: { entry: HistoryEntry<'productionRun'> 
       hasChevron={canOpen}
       onPress={canOpen ? () => router.push(`/bake/${run.id}`) : undefined}
     >
-      {run.packedAt !== null && run.stage !== 'cancelled' && (
-        <RunYield outputs={children.runOutput ?? []} />
-      )}
+      {run.packedAt !== null && run.stage !== 'cancelled' && <RunYield outputs={outputs} />}
     </ListRow>
   );
 }

@@ -55,7 +55,7 @@ export function StartRunForm({
   const archivedNames = useBooks(listArchivedItemNames, recipeId);
   const hasArchivedItems = archivedNames.length > 0;
   const shortages = requirements.filter(({ shortfall }) => shortfall > 0);
-  const isShort = shortages.length > 0;
+  const isShort = shortages.length > 0 && !hasArchivedItems;
   const isTooSmall = outputs.some(({ expectedUnits }) => expectedUnits === 0);
   const productIds = outputs.map(({ itemId }) => itemId);
   const form = useCountsForm(productIds);
