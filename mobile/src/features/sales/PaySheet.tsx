@@ -53,7 +53,10 @@ export function PaySheet(): ReactElement {
   const submitSale = form.handleSubmit(finishSale);
   const focusCashField = useCallback(() => form.setFocus('amounts.cash'), [form]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const askForCustomer = useCallback(() => setIsPickerOpen(isCustomerMissing(getCart(), [])), []);
+  const askForCustomer = useCallback(
+    () => setIsPickerOpen(isCustomerMissing(getCart(), [])),
+    [setIsPickerOpen]
+  );
   const tenderError = form.formState.errors.cashTendered?.message;
 
   function describeError(): string | undefined {
