@@ -62,5 +62,6 @@ CREATE TABLE dispatch (
   FOREIGN KEY (bakery_id, trip_id) REFERENCES trip
 );
 CREATE INDEX ON dispatch (status, bakery_id);
+CREATE INDEX ON dispatch (to_outlet_id);
 CREATE INDEX ON dispatch (bakery_id, decided_at, id);
 `;
