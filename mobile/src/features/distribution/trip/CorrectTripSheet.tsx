@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBooks, useFormatMoney, usePermission } from '@/state/books';
+import { useFormatMoney, usePermission } from '@/state/books';
 import { closeSheet, showToast } from '@/ui';
 
 import { MissingEntrySheet } from '../../cash/MissingEntrySheet';
