@@ -22,6 +22,9 @@ export const confirmTrip = defineRecord({
     const { closedAt } = trip;
     if (closedAt === null) throw new Refusal('not_closed', { id: tripId });
     books.putRow('trip', { ...trip, confirmedAt: at, confirmedBy: author.userId });
+    // A device that has pruned the trip receives it again, and needs its lines with it.
+    for (const line of books.findRows('tripLine', 'tripId', trip.id))
+      books.putRow('tripLine', line);
     if (returned) declareLeftovers(context, { ...trip, closedAt }, returned);
     if (cashHandedIn !== undefined) updateShift(context, trip.id, { countedCash: cashHandedIn });
   },

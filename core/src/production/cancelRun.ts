@@ -78,6 +78,9 @@ export const cancelRun = defineRecord({
 
     if (packedAt === null) reverseInputs(context, run, reason);
     else wasteOutputs(context, run, reason);
+    // A device that has pruned the run receives it again, and needs its outputs with it.
+    for (const output of books.findRows('runOutput', 'runId', run.id))
+      books.putRow('runOutput', output);
     books.putRow('productionRun', {
       ...run,
       stage: 'cancelled',
