@@ -31,6 +31,7 @@ export const addExpense = defineRecord({
       ...expense,
       outletId,
       shiftId,
+      reversesId: null,
       userId: context.author.userId,
       createdAt: context.at,
     });

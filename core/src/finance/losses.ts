@@ -16,12 +16,12 @@ const LOSS_KIND_BY_MOVEMENT_TYPE: Partial<Record<MovementType, LossKind>> = {
 export function postLoss(
   context: RuleContext,
   key: string,
-  loss: Omit<Loss, 'id' | 'createdAt'>,
+  loss: Omit<Loss, 'id' | 'cause' | 'createdAt'> & Partial<Pick<Loss, 'cause'>>,
   createdAt = context.at
 ): void {
   if (loss.amount === 0) return;
   const id = deriveRowId(context.recordId, `loss:${key}`);
-  context.books.putRow('loss', { id, ...loss, createdAt });
+  context.books.putRow('loss', { id, cause: loss.kind, ...loss, createdAt });
 }
 
 export function postMovementLoss(context: RuleContext, movement: StampedMovement): void {
@@ -33,5 +33,12 @@ export function postMovementLoss(context: RuleContext, movement: StampedMovement
   // A reversal clears the loss of the person who was charged with it.
   const { userId } = reversesId ? requireRow(context.books, 'movement', reversesId) : movement;
   const amount = toMoney(-movement.value);
-  postLoss(context, movement.id, { kind, amount, outletId, itemId, refId, userId }, createdAt);
+  const cause =
+    movement.cause === 'cancelled_run' || movement.cause === 'stale' ? movement.cause : kind;
+  postLoss(
+    context,
+    movement.id,
+    { kind, cause, amount, outletId, itemId, refId, userId },
+    createdAt
+  );
 }

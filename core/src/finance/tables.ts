@@ -3,6 +3,7 @@ import type { Day, Instant } from '../calendar';
 import { isOwnOrSupervised } from '../cash/tables';
 import type { Money } from '../money';
 import { hasPermission } from '../permissions';
+import type { SaleMode } from '../sales/tables';
 
 export interface Expense {
   id: string;
@@ -13,6 +14,8 @@ export interface Expense {
   outletId: string | null;
   /** The shift whose cash paid it. */
   shiftId: string | null;
+  /** The expense that this negative one cancels. */
+  reversesId: string | null;
   userId: string;
   createdAt: Instant;
 }
@@ -28,10 +31,14 @@ export const LOSS_KINDS = [
 ] as const;
 export type LossKind = (typeof LOSS_KINDS)[number];
 
+/** Waste from cancelled runs and stale returns is reported apart from other waste. */
+export type LossCause = LossKind | 'cancelled_run' | 'stale';
+
 /** Value that left the bakery without being sold. A negative `amount` is value recovered. */
 export interface Loss {
   id: string;
   kind: LossKind;
+  cause: LossCause;
   amount: Money;
   outletId: string | null;
   itemId: string | null;
@@ -59,6 +66,10 @@ export const TOTAL_MEASURES = {
   hourlyTotal: ['count', 'revenue'],
   productTotal: ['units', 'revenue', 'cogs'],
   stockTotal: ['netQty', 'usedQty', 'netDispatchedQty'],
+  sellerTotal: ['count', 'revenue'],
+  lossTotal: ['amount'],
+  expenseTotal: ['amount'],
+  supplierTotal: ['amount'],
 } as const;
 
 export type TotalKind = keyof typeof TOTAL_MEASURES;
@@ -85,6 +96,24 @@ export interface ProductTotal extends Total, Measures<'productTotal'> {
   itemId: string;
 }
 
+export interface SellerTotal extends Total, Measures<'sellerTotal'> {
+  userId: string;
+  mode: SaleMode;
+}
+
+export interface LossTotal extends Total, Measures<'lossTotal'> {
+  userId: string;
+  cause: LossCause;
+}
+
+export interface ExpenseTotal extends Total, Measures<'expenseTotal'> {
+  category: string;
+}
+
+export interface SupplierTotal extends Total, Measures<'supplierTotal'> {
+  supplier: string | null;
+}
+
 export const DAILY_TOTAL_RETENTION_DAYS = 62;
 
 /** Covers every movement except sales and returns, whose units `ProductTotal` already holds. */
@@ -108,23 +137,26 @@ const loss: TableDefinition<Loss> = {
 };
 
 // Totals have no row cap, because part of a day would add up to a wrong figure.
-const dailyTotal: TableDefinition<DailyTotal> = {
+const summaryTable = {
   isAppendOnly: false,
   retention: { type: 'recent', field: 'day', days: DAILY_TOTAL_RETENTION_DAYS },
   isVisible,
-};
+} as const;
 
-const hourlyTotal: TableDefinition<HourlyTotal> = {
+const dailyTotal: TableDefinition<DailyTotal> = summaryTable;
+const lossTotal: TableDefinition<LossTotal> = summaryTable;
+const expenseTotal: TableDefinition<ExpenseTotal> = summaryTable;
+const supplierTotal: TableDefinition<SupplierTotal> = summaryTable;
+
+const breakdownTable = {
   isAppendOnly: false,
   retention: { type: 'recent', field: 'day', days: 8 },
   isVisible,
-};
+} as const;
 
-const productTotal: TableDefinition<ProductTotal> = {
-  isAppendOnly: false,
-  retention: { type: 'recent', field: 'day', days: 8 },
-  isVisible,
-};
+const hourlyTotal: TableDefinition<HourlyTotal> = breakdownTable;
+const productTotal: TableDefinition<ProductTotal> = breakdownTable;
+const sellerTotal: TableDefinition<SellerTotal> = breakdownTable;
 
 const stockTotal: TableDefinition<StockTotal> = {
   isAppendOnly: false,
@@ -132,4 +164,15 @@ const stockTotal: TableDefinition<StockTotal> = {
   isVisible: (viewer, row) => hasPermission(viewer, row.isProduct ? 'readFinance' : 'manageStock'),
 };
 
-export const financeTables = { expense, loss, dailyTotal, hourlyTotal, productTotal, stockTotal };
+export const financeTables = {
+  expense,
+  loss,
+  dailyTotal,
+  hourlyTotal,
+  productTotal,
+  stockTotal,
+  sellerTotal,
+  lossTotal,
+  expenseTotal,
+  supplierTotal,
+};

@@ -45,19 +45,17 @@ const ACCUMULATORS: {
   sale(books, sale, timeZone) {
     const dimensions = getDayAndOutlet(sale, timeZone);
     const hour = getLocalHour(sale.createdAt, timeZone);
-    const isReturn = sale.mode === 'return';
+    const { userId, mode } = sale;
+    const isReturn = mode === 'return';
     addToTotal(
       books,
       'dailyTotal',
       dimensions,
       isReturn ? { returns: -sale.total } : { sales: sale.total }
     );
-    addToTotal(
-      books,
-      'hourlyTotal',
-      { ...dimensions, hour },
-      { count: isReturn ? 0 : 1, revenue: sale.total }
-    );
+    const increments = { count: isReturn ? 0 : 1, revenue: sale.total };
+    addToTotal(books, 'hourlyTotal', { ...dimensions, hour }, increments);
+    addToTotal(books, 'sellerTotal', { ...dimensions, userId, mode }, increments);
   },
 
   saleLine(books, line, timeZone) {
@@ -79,7 +77,7 @@ const ACCUMULATORS: {
   },
 
   movement(books, movement, timeZone) {
-    const { type, itemId, isProduct, qty } = movement;
+    const { type, itemId, isProduct, qty, supplier } = movement;
     if (type === 'sale' || type === 'return') return;
     const dimensions = getDayAndOutlet(movement, timeZone);
     const usedQty = type === 'production_use' || type === 'issue' ? -qty : 0;
@@ -92,16 +90,20 @@ const ACCUMULATORS: {
     );
     if (type === 'receive' && movement.cause !== 'opening') {
       addToTotal(books, 'dailyTotal', dimensions, { purchases: movement.value });
+      addToTotal(books, 'supplierTotal', { ...dimensions, supplier }, { amount: movement.value });
     }
   },
 
-  expense(books, { date, outletId, amount }) {
+  expense(books, { date, outletId, category, amount }) {
     addToTotal(books, 'dailyTotal', { day: date, outletId }, { expenses: amount });
+    addToTotal(books, 'expenseTotal', { day: date, outletId, category }, { amount });
   },
 
   loss(books, loss, timeZone) {
-    const increments = { [`${loss.kind}Loss`]: loss.amount };
-    addToTotal(books, 'dailyTotal', getDayAndOutlet(loss, timeZone), increments);
+    const { kind, cause, userId, amount } = loss;
+    const dimensions = getDayAndOutlet(loss, timeZone);
+    addToTotal(books, 'dailyTotal', dimensions, { [`${kind}Loss`]: amount });
+    addToTotal(books, 'lossTotal', { ...dimensions, userId, cause }, { amount });
   },
 };
 

@@ -62,6 +62,7 @@ export interface RefusalDetails {
   van_count_outdated: { outletId: string };
   trip_required: { outletId: string };
   not_whole_units: { itemId: string };
+  expense_voided: { expenseId: string };
 }
 
 export type RefusalCode = keyof RefusalDetails;
@@ -122,6 +123,7 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   van_count_outdated: "The van's stock has changed since the count",
   trip_required: 'A van sale needs a trip',
   not_whole_units: "A trip's quantities must be whole pieces",
+  expense_voided: 'The expense is already voided, or is itself a reversal',
 };
 
 /** Describes a refusal for API clients. The app words it for people from the code and details. */

@@ -21,6 +21,7 @@ import { confirmTrip } from '../distribution/confirmTrip';
 import { dispatchTrip } from '../distribution/dispatchTrip';
 import { sendStock } from '../distribution/sendStock';
 import { addExpense } from '../finance/addExpense';
+import { voidExpense } from '../finance/voidExpense';
 import { setItemPhoto } from '../photos/setItemPhoto';
 import { setPrices } from '../prices/setPrices';
 import { advanceRun } from '../production/advanceRun';
@@ -100,6 +101,7 @@ export const RECORD_DEFINITIONS = {
   'trip.close': closeTrip,
   'trip.confirm': confirmTrip,
   'expense.add': addExpense,
+  'expense.void': voidExpense,
   'alert.read': readAlerts,
 };
 

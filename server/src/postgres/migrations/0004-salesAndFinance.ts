@@ -77,6 +77,7 @@ CREATE TABLE expense (
   date date NOT NULL,
   note text,
   shift_id uuid,
+  reverses_id uuid CHECK ((reverses_id IS NULL) = (amount > 0)),
   outlet_id uuid,
   user_id uuid NOT NULL,
   created_at timestamptz NOT NULL,
@@ -90,6 +91,7 @@ CREATE TABLE loss (
   bakery_id uuid NOT NULL,
   id uuid NOT NULL,
   kind text NOT NULL CHECK (kind IN ('yield', 'waste', 'issued', 'shortage', 'count', 'cash', 'badDebt')),
+  cause text NOT NULL,
   amount bigint NOT NULL CHECK (amount <> 0),
   outlet_id uuid,
   item_id uuid,
@@ -102,11 +104,20 @@ CREATE TABLE loss (
 CREATE INDEX ON loss (bakery_id, created_at, id);
 CALL make_append_only('loss');
 
-CREATE TABLE daily_total (
-  bakery_id uuid NOT NULL REFERENCES bakery_head,
-  id text COLLATE "C" NOT NULL,
-  day date NOT NULL,
-  outlet_id uuid,
+CREATE PROCEDURE create_total_table(table_name text, columns text) LANGUAGE plpgsql AS $$
+BEGIN
+  EXECUTE format('CREATE TABLE %I (
+    bakery_id uuid NOT NULL REFERENCES bakery_head,
+    id text COLLATE "C" NOT NULL,
+    day date NOT NULL,
+    outlet_id uuid,
+    %s,
+    revision jsonb NOT NULL,
+    PRIMARY KEY (bakery_id, id))', table_name, columns);
+  EXECUTE format('CREATE INDEX ON %I (bakery_id, day, id)', table_name);
+END $$;
+
+CALL create_total_table('daily_total', $$
   sales bigint NOT NULL,
   returns bigint NOT NULL,
   cogs bigint NOT NULL,
@@ -123,36 +134,35 @@ CREATE TABLE daily_total (
   shortage_loss bigint NOT NULL,
   count_loss bigint NOT NULL,
   cash_loss bigint NOT NULL,
-  bad_debt_loss bigint NOT NULL,
-  revision jsonb NOT NULL,
-  PRIMARY KEY (bakery_id, id)
-);
-CREATE INDEX ON daily_total (bakery_id, day, id);
+  bad_debt_loss bigint NOT NULL
+$$);
 
-CREATE TABLE hourly_total (
-  bakery_id uuid NOT NULL REFERENCES bakery_head,
-  id text COLLATE "C" NOT NULL,
-  day date NOT NULL,
-  outlet_id uuid,
+CALL create_total_table('hourly_total', $$
   hour smallint NOT NULL CHECK (hour BETWEEN 0 AND 23),
   count bigint NOT NULL,
-  revenue bigint NOT NULL,
-  revision jsonb NOT NULL,
-  PRIMARY KEY (bakery_id, id)
-);
-CREATE INDEX ON hourly_total (bakery_id, day, id);
+  revenue bigint NOT NULL
+$$);
 
-CREATE TABLE product_total (
-  bakery_id uuid NOT NULL REFERENCES bakery_head,
-  id text COLLATE "C" NOT NULL,
-  day date NOT NULL,
-  outlet_id uuid,
+CALL create_total_table('product_total', $$
   item_id uuid NOT NULL,
   units bigint NOT NULL,
   revenue bigint NOT NULL,
-  cogs bigint NOT NULL,
-  revision jsonb NOT NULL,
-  PRIMARY KEY (bakery_id, id)
-);
-CREATE INDEX ON product_total (bakery_id, day, id);
+  cogs bigint NOT NULL
+$$);
+
+CALL create_total_table('seller_total', $$
+  user_id uuid NOT NULL,
+  mode text NOT NULL,
+  count bigint NOT NULL,
+  revenue bigint NOT NULL
+$$);
+
+CALL create_total_table('loss_total', $$
+  user_id uuid NOT NULL,
+  cause text NOT NULL,
+  amount bigint NOT NULL
+$$);
+
+CALL create_total_table('expense_total', 'category text NOT NULL, amount bigint NOT NULL');
+CALL create_total_table('supplier_total', 'supplier text, amount bigint NOT NULL');
 `;
