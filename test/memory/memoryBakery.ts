@@ -5,7 +5,13 @@ import { applyChanges, MemoryBooks } from '@loafbook/core/books/memoryBooks';
 import type { StringField } from '@loafbook/core/books/tableDefinition';
 import { isDayInRange, type DayRange, type Instant } from '@loafbook/core/calendar';
 import { groupBy, sortBy } from '@loafbook/core/collections';
-import { TOTAL_MEASURES, type Measures, type TotalKind } from '@loafbook/core/finance/tables';
+import type { TotalKind } from '@loafbook/core/finance/tables';
+import {
+  sumTotals,
+  type Dimension,
+  type TotalsQuery,
+  type TotalSum,
+} from '@loafbook/core/finance/totalsQuery';
 import type { DayEnd, StockHistory } from '@loafbook/core/stock/pastValuation';
 import { getRowKey } from '@loafbook/server/books/revisions';
 import type {
@@ -156,21 +162,10 @@ export class MemoryBakery implements BakeryReader {
     };
   }
 
-  async sumTotals<Kind extends TotalKind, Field extends keyof Row<Kind> & string>(
-    kind: Kind,
-    range: DayRange,
-    groupField: Field
-  ): Promise<(Measures<Kind> & Pick<Row<Kind>, Field>)[]> {
-    const rows = this.books
-      .listRows(kind)
-      .filter((row) => isDayInRange((row as Row<TotalKind>).day, range));
-    return [...groupBy(rows, (row) => row[groupField])].map(([value, group]) => {
-      const sums = TOTAL_MEASURES[kind].map((measure) => [
-        measure,
-        group.reduce((sum, row) => sum + Number(Reflect.get(row, measure)), 0),
-      ]);
-      return Object.fromEntries([[groupField, value], ...sums]);
-    });
+  async sumTotals<Kind extends TotalKind, Field extends Dimension<Kind>>(
+    query: TotalsQuery<Kind, Field>
+  ): Promise<TotalSum<Kind, Field>[]> {
+    return sumTotals(this.books, query);
   }
 
   private selectRows({ kind, filter }: RowQuery) {

@@ -1,6 +1,8 @@
 // The server's API as the app sees it. Every call rejects with an ApiError.
 import type { Day, DayRange } from '@loafbook/core/calendar';
 import type { ApiErrorCode } from '@loafbook/core/sync/apiErrors';
+import type { TotalKind } from '@loafbook/core/finance/tables';
+import type { Dimension, TotalsQuery, TotalSum } from '@loafbook/core/finance/totalsQuery';
 import type { HistoryPage, HistoryQuery } from '@loafbook/core/history/entries';
 import type { HistoryKind } from '@loafbook/core/history/kinds';
 import type { Access } from '@loafbook/core/permissions';
@@ -62,6 +64,9 @@ export interface Api extends SyncTransport {
     query: HistoryQuery<Kind>
   ): Promise<HistoryPage<Kind>>;
   getPastStockReport(day: Day): Promise<PastStockReport>;
+  getTotals<Kind extends TotalKind, Field extends Dimension<Kind>>(
+    query: TotalsQuery<Kind, Field>
+  ): Promise<{ sums: TotalSum<Kind, Field>[] }>;
   getYieldReport(range: DayRange): Promise<YieldReport>;
   listMemberships(): Promise<{ memberships: Membership[] }>;
   listSyncTimes(): Promise<{ syncTimes: SyncTime[] }>;

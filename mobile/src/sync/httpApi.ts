@@ -59,6 +59,11 @@ export function createHttpApi(serverUrl: string, { token, bakeryId }: Credential
     setPin: (pin) => postJson('/auth/pin', { pin }),
     getHistory: (kind, params) => sendRequest({ url: `/history/${kind}`, params }),
     getPastStockReport: (day) => sendRequest({ url: '/reports/stock', params: { day } }),
+    getTotals: (query) =>
+      sendRequest({
+        url: '/reports/totals',
+        params: { ...query, groupFields: query.groupFields.join() },
+      }),
     getYieldReport: ({ from, to }) => sendRequest({ url: '/reports/yield', params: { from, to } }),
     listMemberships: () => sendRequest({ url: '/memberships' }),
     listSyncTimes: () => sendRequest({ url: '/members/sync-times' }),

@@ -1,6 +1,7 @@
 import type { Row, RowKind } from '@loafbook/core/books/tables';
 import type { DayRange } from '@loafbook/core/calendar';
-import { TOTAL_MEASURES, type Measures, type TotalKind } from '@loafbook/core/finance/tables';
+import { TOTAL_MEASURES, type TotalKind } from '@loafbook/core/finance/tables';
+import type { Dimension, TotalsQuery, TotalSum } from '@loafbook/core/finance/totalsQuery';
 import type { DayEnd, StockHistory } from '@loafbook/core/stock/pastValuation';
 import { escapeIdentifier, escapeLiteral } from 'pg';
 
@@ -152,20 +153,24 @@ export class PostgresBakeryReader implements BakeryReader {
     return readStockHistory(this.connection, this.tables, this.bakeryId, dayEnd);
   }
 
-  sumTotals<Kind extends TotalKind, Field extends keyof Row<Kind> & string>(
-    kind: Kind,
-    range: DayRange,
-    groupField: Field
-  ): Promise<(Measures<Kind> & Pick<Row<Kind>, Field>)[]> {
-    const sums = TOTAL_MEASURES[kind].map(
-      (measure) => `sum(${toIdentifier(measure)}) AS ${escapeIdentifier(measure)}`
-    );
+  sumTotals<Kind extends TotalKind, Field extends Dimension<Kind>>(
+    query: TotalsQuery<Kind, Field>
+  ): Promise<TotalSum<Kind, Field>[]> {
+    const { kind, from, to, outletId, groupFields } = query;
+    const parameters = new ParameterList(this.bakeryId);
+    const columns = [
+      ...groupFields.map((field) => `${toIdentifier(field)} AS ${escapeIdentifier(field)}`),
+      ...TOTAL_MEASURES[kind].map(
+        (field) => `sum(${toIdentifier(field)}) AS ${escapeIdentifier(field)}`
+      ),
+    ];
     return this.connection.query(
-      `SELECT ${toIdentifier(groupField)} AS ${escapeIdentifier(groupField)}, ${sums.join(', ')}
-       FROM ${this.tables[kind].identifier}
-       WHERE bakery_id = $1 AND day BETWEEN $2 AND $3
-       GROUP BY 1`,
-      [this.bakeryId, range.from, range.to]
+      `SELECT ${columns.join(', ')} FROM ${this.tables[kind].identifier}
+       WHERE bakery_id = $1
+         AND day BETWEEN ${parameters.addValue(from)} AND ${parameters.addValue(to)}
+         ${outletId ? `AND outlet_id = ${parameters.addValue(outletId)}` : ''}
+       GROUP BY (${groupFields.map(toIdentifier).join(', ')}) HAVING count(*) > 0`,
+      parameters.values
     );
   }
 }

@@ -1,6 +1,8 @@
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import { buildSalesReport } from '@loafbook/core/finance/salesReport';
-import { daySchema } from '@loafbook/core/schemas';
+import type { TotalKind } from '@loafbook/core/finance/tables';
+import { TOTAL_DIMENSIONS, type TotalsQuery } from '@loafbook/core/finance/totalsQuery';
+import { daySchema, idSchema } from '@loafbook/core/schemas';
 import { buildPastStockReport, getDayEnd } from '@loafbook/core/stock/pastValuation';
 import { buildStockReport } from '@loafbook/core/stock/valuation';
 import type { FastifyInstance } from 'fastify';
@@ -19,18 +21,38 @@ const dayRangeSchema = z
 
 const stockQuerySchema = z.object({ day: daySchema.optional() });
 
+const totalsQuerySchema = dayRangeSchema
+  .safeExtend({
+    kind: z.enum(Object.keys(TOTAL_DIMENSIONS) as TotalKind[]),
+    outletId: idSchema.optional(),
+    groupFields: z
+      .string()
+      .default('')
+      .transform((text) => [...new Set(text.split(',').filter(Boolean))]),
+  })
+  .refine(({ kind, groupFields }) => {
+    const dimensions: readonly string[] = TOTAL_DIMENSIONS[kind];
+    return groupFields.every((field) => dimensions.includes(field));
+  }, '"groupFields" must list dimensions of "kind"');
+
 const RANGE_REPORTS: Record<string, (reader: BakeryReader, query: unknown) => Promise<object>> = {
+  async totals(reader, query) {
+    return { sums: await reader.sumTotals(parseRequest(totalsQuerySchema, query) as TotalsQuery) };
+  },
+
   async profit(reader, query) {
     const range = parseRequest(dayRangeSchema, query);
-    return buildProfitReport(await reader.sumTotals('dailyTotal', range, 'outletId'));
+    return buildProfitReport(
+      await reader.sumTotals({ kind: 'dailyTotal', ...range, groupFields: [] })
+    );
   },
 
   async sales(reader, query) {
     const range = parseRequest(dayRangeSchema, query);
     return buildSalesReport({
-      daily: await reader.sumTotals('dailyTotal', range, 'outletId'),
-      hourly: await reader.sumTotals('hourlyTotal', range, 'hour'),
-      products: await reader.sumTotals('productTotal', range, 'itemId'),
+      daily: await reader.sumTotals({ kind: 'dailyTotal', ...range, groupFields: [] }),
+      hourly: await reader.sumTotals({ kind: 'hourlyTotal', ...range, groupFields: ['hour'] }),
+      products: await reader.sumTotals({ kind: 'productTotal', ...range, groupFields: ['itemId'] }),
     });
   },
 };

@@ -1,6 +1,7 @@
 import type { Row, RowKind } from '@loafbook/core/books/tables';
-import type { Day, DayRange } from '@loafbook/core/calendar';
-import type { Measures, TotalKind } from '@loafbook/core/finance/tables';
+import type { Day } from '@loafbook/core/calendar';
+import type { TotalKind } from '@loafbook/core/finance/tables';
+import type { Dimension, TotalsQuery, TotalSum } from '@loafbook/core/finance/totalsQuery';
 import type { HistoryConditions } from '@loafbook/core/history/filter';
 import type { HistoryKind } from '@loafbook/core/history/kinds';
 import type { HistoryKey } from '@loafbook/core/history/order';
@@ -89,12 +90,10 @@ export interface BakeryReader {
   readLog(fromSequence: number, toSequence: number, maxBytes: number): Promise<LogEntry[]>;
   /** Call it within `readConsistently`. */
   readStockHistory(dayEnd: DayEnd): Promise<StockHistory>;
-  /** Sums the measures over `range`, with one result per value of `groupField`. */
-  sumTotals<Kind extends TotalKind, Field extends keyof Row<Kind> & string>(
-    kind: Kind,
-    range: DayRange,
-    groupField: Field
-  ): Promise<(Measures<Kind> & Pick<Row<Kind>, Field>)[]>;
+  /** Gives the same sums as core's `sumTotals`. */
+  sumTotals<Kind extends TotalKind, Field extends Dimension<Kind>>(
+    query: TotalsQuery<Kind, Field>
+  ): Promise<TotalSum<Kind, Field>[]>;
 }
 
 export interface BakeryTransaction extends BakeryReader {

@@ -1,0 +1,60 @@
+// Report figures: recent days from the device, unsent records included, and older days from the server.
+import type { Books } from '@loafbook/core/books/books';
+import type { Day } from '@loafbook/core/calendar';
+import type { TotalKind } from '@loafbook/core/finance/tables';
+import {
+  mergeTotalSums,
+  splitAtRetention,
+  sumTotals,
+  type Dimension,
+  type TotalsQuery,
+  type TotalsScope,
+  type TotalSum,
+} from '@loafbook/core/finance/totalsQuery';
+import { useCallback, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useBooks, useToday } from './books';
+import { useServerQuery } from './serverData';
+
+export interface TotalsResult<Sum> {
+  sums: Sum[];
+  /** Unless it is `complete`, `sums` covers only the days from `firstDeviceDay`. */
+  status: 'complete' | 'loading' | 'unavailable';
+  firstDeviceDay: Day;
+}
+
+export function useTotals<Kind extends TotalKind, Field extends Dimension<Kind> = never>(
+  kind: Kind,
+  scope: TotalsScope,
+  fields: readonly Field[] = []
+): TotalsResult<TotalSum<Kind, Field>> {
+  const { outletId } = scope;
+  const stabilizeFields = useShallow((currentFields: readonly Field[]) => currentFields);
+  const groupFields = stabilizeFields(fields);
+  const { recent, older } = splitAtRetention(kind, scope, useToday());
+  const { from, to } = recent;
+  const recentSums = useBooks(
+    useCallback(
+      (books: Books) => sumTotals(books, { kind, from, to, outletId, groupFields }),
+      [kind, from, to, outletId, groupFields]
+    )
+  );
+
+  const olderQuery: TotalsQuery<Kind, Field> | null = older && {
+    kind,
+    ...older,
+    outletId,
+    groupFields,
+  };
+  const { data: olderSums, isFetching } = useServerQuery(
+    `totals:${JSON.stringify(olderQuery)}`,
+    async (api) => (olderQuery ? (await api.getTotals(olderQuery)).sums : [])
+  );
+  const sums = useMemo(
+    () => mergeTotalSums({ kind, groupFields }, [...(olderSums ?? []), ...recentSums]),
+    [kind, groupFields, olderSums, recentSums]
+  );
+  if (!olderQuery || olderSums) return { sums, status: 'complete', firstDeviceDay: from };
+  return { sums, status: isFetching ? 'loading' : 'unavailable', firstDeviceDay: from };
+}
