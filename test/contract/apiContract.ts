@@ -17,6 +17,7 @@ import { describeReports } from './reports';
 import { describeSignIn } from './signIn';
 import { describeSnapshot } from './snapshot';
 import { describeOpenInvites, describeSyncTimes, describeTimeZoneChange } from './team';
+import { describeTotals } from './totals';
 import { describeWorkedDay } from './workedDay';
 
 export function describeApiContract(openStore: () => Promise<Store>) {
@@ -48,6 +49,7 @@ export function describeApiContract(openStore: () => Promise<Store>) {
   describe('snapshot', () => describeSnapshot(getServer));
   describe('history', () => describeHistory(getServer));
   describe('reports', () => describeReports(getServer));
+  describe('sums of totals', () => describeTotals(getServer));
   describe('stock on a past day', () => describePastStock(getServer));
   describe('a worked day', () => describeWorkedDay(getServer));
 }

@@ -17,9 +17,9 @@ export const financePolicy: ModulePolicy = {
   rows: {
     expense: {
       roles: (row, viewer) => (row.shiftId ? getOwnRowReaders(row, viewer) : roles),
-      fields: 'id category amount date note outletId shiftId userId createdAt',
+      fields: 'id category amount date note outletId shiftId reversesId userId createdAt',
     },
-    loss: { roles, fields: 'id kind amount outletId itemId refId userId createdAt' },
+    loss: { roles, fields: 'id kind cause amount outletId itemId refId userId createdAt' },
     dailyTotal: {
       roles,
       fields: `id day outletId sales returns cogs cash transfer card credit cashIn expenses purchases
@@ -27,6 +27,10 @@ export const financePolicy: ModulePolicy = {
     },
     hourlyTotal: { roles, fields: 'id day outletId hour count revenue' },
     productTotal: { roles, fields: 'id day outletId itemId units revenue cogs' },
+    sellerTotal: { roles, fields: 'id day outletId userId mode count revenue' },
+    lossTotal: { roles, fields: 'id day outletId userId cause amount' },
+    expenseTotal: { roles, fields: 'id day outletId category amount' },
+    supplierTotal: { roles, fields: 'id day outletId supplier amount' },
     stockTotal: {
       roles: (row) => (row.isProduct ? MANAGERS : STORE_STAFF),
       fields: 'id day outletId itemId isProduct netQty usedQty netDispatchedQty',
@@ -42,8 +46,25 @@ export const financePolicy: ModulePolicy = {
         shiftId: await openShift(bakery, author),
       }),
     },
+    'expense.void': {
+      roles,
+      async buildData(bakery) {
+        const expense = bakery.owner.createRecord('expense.add', buildExpense(bakery));
+        await bakery.owner.saveRecords([expense]);
+        return { expenseId: expense.id, replacement: buildExpense(bakery) };
+      },
+    },
   },
   routes: {
+    'GET /reports/totals': {
+      roles,
+      sendRequest: ({ client }) =>
+        client.get('/reports/totals', {
+          ...ALL_DAYS,
+          kind: 'expenseTotal',
+          groupFields: 'category',
+        }),
+    },
     'GET /reports/profit': {
       roles,
       sendRequest: ({ client }) => client.get('/reports/profit', ALL_DAYS),

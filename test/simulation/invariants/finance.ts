@@ -14,8 +14,17 @@ export async function checkTotalsMatchLedger({ id, server, runtime }: SimulatedB
 }
 
 export function checkExpensesMatchRecords(bakery: SimulatedBakery) {
+  const expectedAmounts = new Map<string, number>(
+    listAppliedRecords(bakery, 'expense.add').map(({ id, data }) => [id, data.amount])
+  );
+  const corrections = listAppliedRecords(bakery, 'expense.void');
+  for (const { id, data } of corrections) {
+    if (data.replacement) expectedAmounts.set(id, data.replacement.amount);
+  }
+  for (const { data } of corrections) expectedAmounts.set(data.expenseId, 0);
+  const expenses = bakery.stored.books.listRows('expense');
   assert.deepEqual(
-    sumByKey(bakery.stored.books.listRows('expense').map(({ id, amount }) => [id, amount])),
-    sumByKey(listAppliedRecords(bakery, 'expense.add').map(({ id, data }) => [id, data.amount]))
+    sumByKey(expenses.map(({ id, reversesId, amount }) => [reversesId ?? id, amount])),
+    sumByKey([...expectedAmounts])
   );
 }

@@ -1,12 +1,16 @@
+import type { Books } from '@loafbook/core/books/books';
 import { formatDay } from '@loafbook/core/calendar';
 
 import { i18next } from '@/i18n';
 
 import { createOutletLine, omitEmptyLines } from './lines';
-import type { DetailBuilders } from './types';
+import type { DetailBuilders, ParsedData, RecordDetails } from './types';
 
-export const financeDetails = {
-  'expense.add': ({ category, amount, date, note, outletId }, books) => ({
+function describeExpense(
+  { category, amount, date, note, outletId }: Omit<ParsedData<'expense.add'>, 'shiftId' | 'tripId'>,
+  books: Books
+): RecordDetails {
+  return {
     subtitle: category,
     amount,
     lines: omitEmptyLines([
@@ -14,5 +18,25 @@ export const financeDetails = {
       { label: i18next.t('sync.fields.date'), detail: formatDay(date, 'withYear') },
       createOutletLine(books, outletId),
     ]),
-  }),
+  };
+}
+
+export const financeDetails = {
+  'expense.add': describeExpense,
+  'expense.void': ({ expenseId, replacement }, books) => {
+    const original = books.getRow('expense', expenseId);
+    const details = replacement && describeExpense(replacement, books);
+    return {
+      subtitle: original?.category,
+      ...details,
+      lines: [
+        {
+          label: i18next.t('finance.removed'),
+          detail: original?.category,
+          amount: original?.amount,
+        },
+        ...(details?.lines ?? []),
+      ],
+    };
+  },
 } satisfies Partial<DetailBuilders>;
