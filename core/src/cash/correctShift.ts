@@ -1,8 +1,18 @@
-import { defineRecord } from '../records/recordDefinition';
+import type { Money } from '../money';
+import { defineRecord, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { flagRecord } from '../review/flagRecord';
 import { closeShift } from './closeShift';
 import { requireShift, updateShift } from './shifts';
+
+/** Sets a closed shift's `countedCash`, and flags the record if that changes an earlier count. */
+export function replaceCashCount(context: RuleContext, shiftId: string, countedCash: Money): void {
+  const previousCash = requireShift(context, shiftId).countedCash;
+  updateShift(context, shiftId, { countedCash });
+  // A correction is not blind, and can clear its author's own shortage.
+  if (previousCash !== null && previousCash !== countedCash)
+    flagRecord(context, { code: 'cash_count_corrected', shiftId, previousCash });
+}
 
 /** Replaces a mistyped count. The difference is booked as a correcting loss and charge. */
 export const correctShift = defineRecord({
@@ -10,11 +20,8 @@ export const correctShift = defineRecord({
   schema: closeShift.schema,
 
   checkAndMove(context, { shiftId, countedCash }) {
-    const previousCash = requireShift(context, shiftId).countedCash;
-    if (previousCash === null) throw new Refusal('not_closed', { id: shiftId });
-    if (countedCash === previousCash) return;
-    updateShift(context, shiftId, { countedCash });
-    // A correction is not blind, and can clear its author's own shortage.
-    flagRecord(context, { code: 'cash_count_corrected', shiftId, previousCash });
+    if (requireShift(context, shiftId).countedCash === null)
+      throw new Refusal('not_closed', { id: shiftId });
+    replaceCashCount(context, shiftId, countedCash);
   },
 });

@@ -82,6 +82,27 @@ describe('a driver who takes 30, sells 25, returns 4 and hands in ₦23,500', ()
     expect(getDriverAccount()).toMatchObject({ shortage: 0, cash: 0 });
   });
 
+  test('flags the counts that a Manager replaces', () => {
+    bakery.submitRecord('trip.confirm', {
+      tripId,
+      returned: [{ itemId, units: 5 }],
+      cashHandedIn: fromNaira(25_000),
+    });
+    expect(bakery.listFlagReasons()).toEqual([
+      { code: 'leftovers_corrected', itemId, previousUnits: 4, previousDamagedUnits: 0 },
+      { code: 'cash_count_corrected', shiftId: tripId, previousCash: fromNaira(23_500) },
+    ]);
+  });
+
+  test('flags nothing when a Manager confirms the same counts', () => {
+    bakery.submitRecord('trip.confirm', {
+      tripId,
+      returned: [{ itemId, units: 4 }],
+      cashHandedIn: fromNaira(23_500),
+    });
+    expect(bakery.listFlagReasons()).toEqual([]);
+  });
+
   test('keeps the first close when a late one differs', () => {
     closeTrip(5, 23_500, { isLate: true });
     expect(getShortage()).toBe(1);

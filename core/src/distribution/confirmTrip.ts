@@ -1,11 +1,31 @@
 import { z } from 'zod';
 
-import { updateShift } from '../cash/shifts';
-import { defineRecord } from '../records/recordDefinition';
+import { replaceCashCount } from '../cash/correctShift';
+import { defineRecord, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
+import { flagRecord } from '../review/flagRecord';
 import { idSchema, moneySchema } from '../schemas';
-import { declareLeftovers, leftoversSchema } from './leftovers';
-import { requireTrip } from './trips';
+import { declareLeftovers, leftoversSchema, listLeftoverChanges, type Leftover } from './leftovers';
+import type { Trip } from './tables';
+import { getTripLine, requireTrip } from './trips';
+
+/** A correction is not blind, and can clear its author's own shortage. */
+function flagCorrectedLeftovers(context: RuleContext, trip: Trip, leftovers: Leftover[]): void {
+  for (const { itemId, ...change } of listLeftoverChanges(context.books, trip, leftovers)) {
+    if (change.broughtBack === 0 && change.damaged === 0) continue;
+    const line = getTripLine(context.books, trip, itemId);
+    flagRecord(
+      context,
+      {
+        code: 'leftovers_corrected',
+        itemId,
+        previousUnits: line.broughtBack,
+        previousDamagedUnits: line.damaged,
+      },
+      itemId
+    );
+  }
+}
 
 /** Confirms the driver's declaration. Either figure, if given, replaces the driver's. */
 export const confirmTrip = defineRecord({
@@ -25,7 +45,10 @@ export const confirmTrip = defineRecord({
     // A device that has pruned the trip receives it again, and needs its lines with it.
     for (const line of books.findRows('tripLine', 'tripId', trip.id))
       books.putRow('tripLine', line);
-    if (returned) declareLeftovers(context, { ...trip, closedAt }, returned);
-    if (cashHandedIn !== undefined) updateShift(context, trip.id, { countedCash: cashHandedIn });
+    if (returned) {
+      flagCorrectedLeftovers(context, trip, returned);
+      declareLeftovers(context, { ...trip, closedAt }, returned);
+    }
+    if (cashHandedIn !== undefined) replaceCashCount(context, trip.id, cashHandedIn);
   },
 });

@@ -21,7 +21,7 @@ const leftoverSchema = z.object({
 
 export const leftoversSchema = createUniqueItemLinesSchema(leftoverSchema, { allowEmpty: true });
 
-type Leftover = z.output<typeof leftoverSchema>;
+export type Leftover = z.output<typeof leftoverSchema>;
 
 /** How a declaration differs from the trip's counts. A product that it omits has no leftovers. */
 export function listLeftoverChanges(

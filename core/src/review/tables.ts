@@ -28,6 +28,12 @@ export type FlagReason =
   | { code: 'conflicting_count'; itemId: string; qty: Quantity }
   | { code: 'load_not_counted'; dispatchId: string }
   | { code: 'cancelled_load_accepted'; dispatchId: string }
+  | {
+      code: 'leftovers_corrected';
+      itemId: string;
+      previousUnits: number;
+      previousDamagedUnits: number;
+    }
   | { code: 'van_surplus'; itemId: string; units: number }
   | {
       code: 'conflicting_trip_close';

@@ -1,7 +1,7 @@
 // One shift: its buttons while open, and the result of its count once closed.
 import type { Books } from '@loafbook/core/books/books';
 import type { Shift } from '@loafbook/core/cash/tables';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,12 +23,19 @@ function selectOverline(books: Books, shift: Shift | undefined): string | undefi
   return shift && joinDetails(selectOutletName(books, shift), getUserName(books, shift.userId));
 }
 
+function selectIsClosedTrip(books: Books, shift: Shift | undefined): boolean {
+  return shift?.status === 'closed' && books.getRow('outlet', shift.outletId)?.kind === 'van';
+}
+
 export function ShiftSheet(): ReactElement {
   const { t } = useTranslation();
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
   const { entry, ...lookup } = useHistoryEntry('shift', shiftId);
   const shift = entry?.row;
   const overline = useBooks(selectOverline, shift);
+  const isClosedTrip = useBooks(selectIsClosedTrip, shift);
+  // A link to a pruned trip arrives here, since only the fetched shift identifies it as a trip.
+  if (isClosedTrip) return <Redirect href={`/trip/${shiftId}`} />;
   if (!shift) {
     return <MissingEntrySheet title={t('cash.title')} {...lookup} />;
   }

@@ -3,9 +3,9 @@ import { formatDay } from '@loafbook/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { shareText } from '@/device/shareText';
+import { shareMessage } from '@/features/shared/shareMessage';
 import { useBakery, useFormatMoney, useToday } from '@/state/books';
-import { Button, showToast } from '@/ui';
+import { Button } from '@/ui';
 
 import type { CustomerProps } from './createCustomerRoute';
 
@@ -22,11 +22,10 @@ export function ReminderButton({ customer }: CustomerProps): ReactElement {
       day: formatDay(today, 'withYear'),
       amount: formatMoney(customer.balance),
     });
-    try {
-      if ((await shareText(text)) === 'copied') showToast(t('customers.reminder.copied'));
-    } catch {
-      showToast(t('customers.reminder.failed'), { status: 'error' });
-    }
+    await shareMessage(text, {
+      copied: t('customers.reminder.copied'),
+      failed: t('customers.reminder.failed'),
+    });
   }
 
   return (

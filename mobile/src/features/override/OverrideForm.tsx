@@ -15,6 +15,7 @@ import { useIsOnline } from '@/state/syncStatus';
 import { Button, FormPickerField, FormTextField, Notice, Sheet } from '@/ui';
 
 import { ApproverPinPad } from './ApproverPinPad';
+import { getDefaultReason } from './defaultReason';
 import { canApproveOffline } from './obtainApproval';
 import { grantRequest, type OverrideRequest } from './overrideRequest';
 import { OverrideSummary } from './OverrideSummary';
@@ -40,7 +41,10 @@ export function OverrideForm({ request }: { request: OverrideRequest }): ReactEl
 
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { reason: '', approverId: getDefaultApproverId(author, availableApprovers) },
+    defaultValues: {
+      reason: getDefaultReason(request) ?? '',
+      approverId: getDefaultApproverId(author, availableApprovers),
+    },
   });
   const approverId = useWatch({ control: form.control, name: 'approverId' });
   const approver = allApprovers.find(({ id }) => id === approverId);

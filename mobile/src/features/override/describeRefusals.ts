@@ -52,7 +52,10 @@ function summarizeRefusal(books: Books, reason: OverridableReason): RefusalSumma
       return {
         title: t('override.discount_over_limit.title'),
         figure: formatMoney(reason.discount, currency),
-        detail: t('override.discount_over_limit.detail', { maxPercent: reason.maxPercent }),
+        detail:
+          reason.maxPercent === 0
+            ? t('override.discount_over_limit.noAllowance')
+            : t('override.discount_over_limit.detail', { maxPercent: reason.maxPercent }),
       };
     case 'return_needs_manager':
       return {

@@ -93,6 +93,12 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
     }),
   load_not_counted: () => t('review.flags.load_not_counted'),
   cancelled_load_accepted: () => t('review.flags.cancelled_load_accepted'),
+  leftovers_corrected: ({ itemId, previousUnits, previousDamagedUnits }, books) =>
+    t('review.flags.leftovers_corrected', {
+      item: getRowName(books, 'item', itemId),
+      previousUnits,
+      previousDamagedUnits,
+    }),
   van_surplus: (surplus, books) =>
     t('review.flags.van_surplus', { surplus: describeUnits(books, [surplus]) }),
   conflicting_trip_close: () => t('review.flags.conflicting_trip_close'),
