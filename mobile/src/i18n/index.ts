@@ -31,6 +31,7 @@ import production from './en/production.json';
 import receipts from './en/receipts.json';
 import recipes from './en/recipes.json';
 import refusals from './en/refusals.json';
+import reports from './en/reports.json';
 import returns from './en/returns.json';
 import review from './en/review.json';
 import sales from './en/sales.json';
@@ -70,6 +71,7 @@ const translation = {
   receipts,
   recipes,
   refusals,
+  reports,
   returns,
   review,
   sales,

@@ -14,6 +14,7 @@ import { PersistedValues } from './persistedValues';
 import type { SessionServices } from './sessionServices';
 import { sessionStore } from './sessionStore';
 import { syncStore } from './syncStatus';
+import { saveSyncTime } from './syncTime';
 import { workspaceStore } from './workspace';
 
 export interface ActiveMember {
@@ -43,6 +44,8 @@ export async function startActiveMember(
   function publishState(state: SyncState, previous?: SyncState): void {
     const { view, failure } = state;
     syncStore.setState(state);
+    if (state.isOnline && state.isCaughtUp && !failure)
+      saveSyncTime(memberValues, engine.clock.getTime());
     if (!view) {
       sessionStore.setState({
         status: 'firstSync',

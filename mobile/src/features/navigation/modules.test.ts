@@ -21,6 +21,7 @@ test('modules that exceed five tabs move under More', () => {
     'vans',
     'recipes',
     'expenses',
+    'reports',
     'review',
     'team',
     'help',

@@ -32,6 +32,7 @@ const MODULES: AppModule[] = [
   { name: 'vans', href: '/vans', icon: 'truck', permission: 'supervise' },
   { name: 'recipes', href: '/recipes', icon: 'book-open', permission: 'readRecipes' },
   { name: 'expenses', href: '/expenses', icon: 'credit-card', permission: 'readFinance' },
+  { name: 'reports', href: '/reports', icon: 'bar-chart-2', permission: 'readFinance' },
   { name: 'review', href: '/review', icon: 'check-square', permission: 'supervise' },
   { name: 'team', href: '/team', icon: 'user-check', permission: 'manageTeam' },
   HELP_MODULE,

@@ -1,0 +1,38 @@
+// A report's days and outlet live in the URL, so that other screens can link to them.
+import { createDayRange } from '@loafbook/core/dayRanges';
+import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
+import { daySchema } from '@loafbook/core/schemas';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+
+import { joinDetails } from '@/features/shared/names';
+import { useDateFormat } from '@/features/shared/useDateFormat';
+import { useToday } from '@/state/books';
+import { useOutlets } from '@/state/outlets';
+
+export interface ReportScope {
+  /** Memoised. It defaults to today and the whole bakery. */
+  scope: TotalsScope;
+  setScope: (scope: TotalsScope) => void;
+  /** "2 Mar 2025 to 9 Mar 2025 · Yaba shop". */
+  scopeLabel: string;
+}
+
+export function useReportScope(): ReportScope {
+  const params = useLocalSearchParams();
+  const today = useToday();
+  const { formatDayRange } = useDateFormat();
+  const from = daySchema.catch(today).parse(params.from);
+  const to = daySchema.catch(today).parse(params.to);
+  const outlet = useOutlets().find(({ id }) => id === params.outletId);
+  const outletId = outlet?.id;
+  const scope = useMemo(
+    () => ({ ...createDayRange(from, to), ...(outletId && { outletId }) }),
+    [from, to, outletId]
+  );
+  return {
+    scope,
+    setScope: (nextScope) => router.setParams({ outletId: undefined, ...nextScope }),
+    scopeLabel: joinDetails(formatDayRange(scope), outlet?.name),
+  };
+}
