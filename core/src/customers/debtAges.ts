@@ -9,7 +9,7 @@ export type AgeBand = (typeof AGE_BANDS)[number];
 const MAX_CURRENT_DAYS = 7;
 const MAX_LATE_DAYS = 30;
 
-function createBandLookup(today: Day): (debtDay: Day) => AgeBand {
+export function createBandLookup(today: Day): (debtDay: Day) => AgeBand {
   const firstCurrentDay = addDays(today, -MAX_CURRENT_DAYS);
   const firstLateDay = addDays(today, -MAX_LATE_DAYS);
   return (debtDay) => {

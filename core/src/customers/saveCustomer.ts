@@ -25,6 +25,7 @@ function createCustomer({ author, bakery }: RuleContext, edit: unknown): Custome
     openingBalance: ZERO_MONEY,
     refundDue: ZERO_MONEY,
     purchaseCount: 0,
+    purchaseTotal: ZERO_MONEY,
     firstPurchaseAt: null,
     lastPurchaseAt: null,
   };

@@ -22,6 +22,8 @@ export interface Customer {
   /** What the bakery owes back, after a late payment or return that exceeded the balance. */
   refundDue: Money;
   purchaseCount: number;
+  /** The sum of those purchases, after discounts and before returns. */
+  purchaseTotal: Money;
   firstPurchaseAt: Instant | null;
   lastPurchaseAt: Instant | null;
 }

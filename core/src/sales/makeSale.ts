@@ -5,7 +5,7 @@ import { getLaterInstant } from '../calendar';
 import { checkCreditLimit } from '../customers/credit';
 import type { Customer } from '../customers/tables';
 import { withdrawFromTrip } from '../distribution/tripCounts';
-import { toMoney, ZERO_MONEY } from '../money';
+import { toMoney, ZERO_MONEY, type Money } from '../money';
 import { convertUnitsToQuantity } from '../quantity';
 import { defineRecord, requirePermission, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
@@ -41,11 +41,12 @@ const schema = saleHeaderSchema.extend({
   cashTendered: moneySchema.nullable().default(null),
 });
 
-function countPurchase({ books, at }: RuleContext, customer: Customer): void {
+function countPurchase({ books, at }: RuleContext, customer: Customer, total: Money): void {
   const { firstPurchaseAt } = customer;
   books.putRow('customer', {
     ...customer,
     purchaseCount: customer.purchaseCount + 1,
+    purchaseTotal: toMoney(customer.purchaseTotal + total),
     firstPurchaseAt: firstPurchaseAt && firstPurchaseAt < at ? firstPurchaseAt : at,
     lastPurchaseAt: getLaterInstant(customer.lastPurchaseAt ?? at, at),
   });
@@ -66,14 +67,15 @@ export const makeSale = defineRecord({
     const subtotal = calculateSaleTotal(lines);
     const discountAmount = discount?.amount ?? ZERO_MONEY;
     checkDiscount(context, discountAmount, subtotal);
-    checkPaymentsTotal(payments, toMoney(subtotal - discountAmount));
+    const total = toMoney(subtotal - discountAmount);
+    checkPaymentsTotal(payments, total);
     if (cashTendered !== null && calculateChange(cashTendered, payments) < 0) {
       throw new Refusal('tender_too_low', { cashTendered, cashDue: sumPayments(payments, 'cash') });
     }
     if (customerId) {
       const customer = requireRow(context.books, 'customer', customerId);
       checkCreditLimit(context, customer, sumPayments(payments, 'credit'));
-      countPurchase(context, customer);
+      countPurchase(context, customer, total);
     }
 
     postSale(context, till, {

@@ -20,6 +20,7 @@ import forms from './en/forms.json';
 import help from './en/help.json';
 import { helpPages } from './en/helpPages';
 import history from './en/history.json';
+import insights from './en/insights.json';
 import lock from './en/lock.json';
 import movements from './en/movements.json';
 import navigation from './en/navigation.json';
@@ -60,6 +61,7 @@ const translation = {
   help,
   helpPages,
   history,
+  insights,
   lock,
   movements,
   navigation,

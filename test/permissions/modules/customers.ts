@@ -31,7 +31,7 @@ export const customersPolicy: ModulePolicy = {
     customer: {
       roles: SELLERS,
       fields: `id name phone creditLimit balance debts openingBalance refundDue purchaseCount
-        firstPurchaseAt lastPurchaseAt`,
+        purchaseTotal firstPurchaseAt lastPurchaseAt`,
     },
     customerEntry: {
       roles: SELLERS,

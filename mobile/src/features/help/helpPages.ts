@@ -30,6 +30,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   bankCheck: { icon: 'check-circle', permission: 'supervise' },
   vans: { icon: 'truck', permission: 'supervise' },
   expenses: { icon: 'credit-card', permission: 'readFinance' },
+  insights: { icon: 'zap', permission: 'readFinance' },
   review: { icon: 'check-square', permission: 'supervise' },
   team: { icon: 'user-check', permission: 'manageTeam' },
   override: { icon: 'key' },

@@ -22,6 +22,7 @@ test('modules that exceed five tabs move under More', () => {
     'recipes',
     'expenses',
     'reports',
+    'insights',
     'review',
     'team',
     'help',

@@ -33,6 +33,7 @@ const MODULES: AppModule[] = [
   { name: 'recipes', href: '/recipes', icon: 'book-open', permission: 'readRecipes' },
   { name: 'expenses', href: '/expenses', icon: 'credit-card', permission: 'readFinance' },
   { name: 'reports', href: '/reports', icon: 'bar-chart-2', permission: 'readFinance' },
+  { name: 'insights', href: '/insights', icon: 'zap', permission: 'readFinance' },
   { name: 'review', href: '/review', icon: 'check-square', permission: 'supervise' },
   { name: 'team', href: '/team', icon: 'user-check', permission: 'manageTeam' },
   HELP_MODULE,

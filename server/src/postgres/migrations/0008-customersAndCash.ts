@@ -10,6 +10,7 @@ CREATE TABLE customer (
   opening_balance bigint NOT NULL CHECK (opening_balance >= 0),
   refund_due bigint NOT NULL CHECK (refund_due >= 0),
   purchase_count bigint NOT NULL,
+  purchase_total bigint NOT NULL,
   first_purchase_at timestamptz,
   last_purchase_at timestamptz,
   revision jsonb NOT NULL,

@@ -4,6 +4,7 @@ import bankCheck from './bankCheck.json';
 import customers from './customers.json';
 import deliveries from './deliveries.json';
 import expenses from './expenses.json';
+import insights from './insights.json';
 import movements from './movements.json';
 import offline from './offline.json';
 import override from './override.json';
@@ -30,6 +31,7 @@ export const helpPages = {
   customers,
   deliveries,
   expenses,
+  insights,
   movements,
   offline,
   override,
