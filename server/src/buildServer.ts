@@ -2,19 +2,22 @@ import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyHelmet from '@fastify/helmet';
 import fastifyRateLimit from '@fastify/rate-limit';
+import { HOUR_MS, MINUTE_MS } from '@loafbook/core/calendar';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import { registerAccountRoutes } from './accounts/routes';
 import { registerTeamRoutes } from './accounts/teamRoutes';
 import { registerApprovalRoutes } from './approvals/routes';
-import { scheduleCleanup } from './cleanup';
+import { deleteExpiredData } from './cleanup';
 import { registerHistoryRoutes } from './history/routes';
 import { ApiError } from './http/apiError';
 import { handleError } from './http/handleError';
 import { registerWebApp } from './http/webApp';
 import { registerPhotoRoutes } from './photos/routes';
 import { registerReportRoutes } from './reports/routes';
+import { scheduleJob } from './scheduleJob';
 import type { Services } from './services';
+import { sendDueSummaries } from './summaries/sendDueSummaries';
 import { registerSyncRoutes } from './sync/routes';
 
 export interface ServerOptions extends Services {
@@ -90,6 +93,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     registerHistoryRoutes(api, services);
     registerTeamRoutes(api, services);
   });
-  scheduleCleanup(app, services);
+  scheduleJob(app, { name: 'Deleting expired data', intervalMs: HOUR_MS, run: () => deleteExpiredData(services) });
+  scheduleJob(app, { name: 'Sending daily summaries', intervalMs: MINUTE_MS, run: (context) => sendDueSummaries(services, context) });
   return app;
 }

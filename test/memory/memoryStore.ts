@@ -6,12 +6,14 @@ import type { Store } from '@loafbook/server/store/store';
 import { MemoryAccountStore } from './memoryAccountStore';
 import { MemoryApprovalStore } from './memoryApprovalStore';
 import { MemoryBakeryStore } from './memoryBakeryStore';
+import { MemorySummaryStore } from './memorySummaryStore';
 
 export class MemoryStore implements Store {
   private readonly invitesById = new Map<string, Invite>();
   readonly bakeries = new MemoryBakeryStore(this.invitesById);
   readonly accounts = new MemoryAccountStore(this.invitesById, this.bakeries);
   readonly approvals = new MemoryApprovalStore();
+  readonly summaries = new MemorySummaryStore(this.bakeries);
 
   async checkHealth() {}
 

@@ -42,7 +42,7 @@ export const reverseUnreceivedPayment = defineRecord({
       return;
     }
     const refId = payment.saleId ?? paymentId;
-    postLoss(context, paymentId, { kind: 'cash', amount, outletId, itemId: null, refId, userId });
+    postLoss(context, paymentId, { kind: 'cash', amount, outletId, itemId: null, refId, source: { kind: 'payment', id: paymentId }, userId });
     postStaffEntry(context, { userId, debtKind: 'cash', action: 'unreceived', amount, refId });
   },
 });

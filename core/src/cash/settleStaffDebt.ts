@@ -54,6 +54,7 @@ export const settleStaffDebt = defineRecord({
       kind: debtKind,
       outletId: till.outletId,
       itemId: null,
+      source: { kind: 'staffAccount', id: userId },
     });
   },
 });

@@ -29,6 +29,7 @@ export const writeOffDebt = defineRecord({
       outletId: null,
       itemId: null,
       refId: customerId,
+      source: { kind: 'customer', id: customerId },
       userId: context.author.userId,
     });
   },

@@ -3,6 +3,7 @@ import type { Day, Instant } from '../calendar';
 import { isOwnOrSupervised } from '../cash/tables';
 import type { Money } from '../money';
 import { hasPermission } from '../permissions';
+import type { Quantity } from '../quantity';
 import type { SaleMode } from '../sales/tables';
 
 export interface Expense {
@@ -32,7 +33,13 @@ export const LOSS_KINDS = [
 export type LossKind = (typeof LOSS_KINDS)[number];
 
 /** Waste from cancelled runs and stale returns is reported apart from other waste. */
-export type LossCause = LossKind | 'cancelled_run' | 'stale';
+export const LOSS_CAUSES = [...LOSS_KINDS, 'cancelled_run', 'stale'] as const;
+export type LossCause = (typeof LOSS_CAUSES)[number];
+
+export interface LossSource {
+  kind: 'productionRun' | 'trip' | 'shift' | 'sale' | 'payment' | 'movement' | 'customer' | 'staffAccount';
+  id: string;
+}
 
 /** Value that left the bakery without being sold. A negative `amount` is value recovered. */
 export interface Loss {
@@ -42,7 +49,11 @@ export interface Loss {
   amount: Money;
   outletId: string | null;
   itemId: string | null;
+  /** How much of the item was lost. It has the sign of `amount`. */
+  qty: Quantity | null;
   refId: string;
+  /** The row that explains the loss. */
+  source: LossSource;
   /** Who held the stock or cash. */
   userId: string;
   createdAt: Instant;

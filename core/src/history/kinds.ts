@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { StringField } from '../books/tableDefinition';
 import type { Row, RowKind } from '../books/tables';
 import type { Day } from '../calendar';
+import { LOSS_CAUSES } from '../finance/tables';
 import { LIMITS } from '../limits';
 import type { Permission } from '../permissions';
 import { PAYMENT_METHODS } from '../sales/tables';
@@ -87,6 +88,12 @@ const definitions = {
     timeType: 'instant',
     filters: { driverMemberId: idSchema },
     joinedKinds: ['shift'],
+  },
+  loss: {
+    permission: 'readFinance',
+    timeField: 'createdAt',
+    timeType: 'instant',
+    filters: { cause: z.enum(LOSS_CAUSES), userId: idSchema, outletId: idSchema },
   },
   staffEntry: {
     permission: 'sell',

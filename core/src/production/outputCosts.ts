@@ -24,7 +24,7 @@ export function applyOutputCosts(context: RuleContext): void {
     postLoss(
       context,
       itemId,
-      { kind: 'yield', amount, outletId, itemId, refId, userId },
+      { kind: 'yield', amount, outletId, itemId, refId, source: { kind: 'productionRun', id: refId }, userId },
       packedAt ?? context.at
     );
   }

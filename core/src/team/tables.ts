@@ -1,5 +1,5 @@
 import { allowEveryone, restrictFields, type TableDefinition } from '../books/tableDefinition';
-import { DEFAULT_TIME_ZONE, type Instant } from '../calendar';
+import { DEFAULT_TIME_ZONE, type Day, type Instant } from '../calendar';
 import { ZERO_MONEY, type Currency, type Money } from '../money';
 import { hasPermission, type Access } from '../permissions';
 
@@ -16,6 +16,10 @@ export interface Bakery {
   maxDiscountPercent?: number;
   /** The limit of a customer whom a cashier or driver adds. */
   defaultCreditLimit?: Money;
+  /** The local hour at which Owners are mailed the day's summary. Null turns the mail off. */
+  summaryHour?: number | null;
+  /** The day on which the mail was last turned on. No earlier day is mailed. */
+  summaryStartDay?: Day | null;
   createdAt: Instant;
 }
 
@@ -27,6 +31,8 @@ export const DEFAULT_BAKERY_SETTINGS = {
   minMarginPercent: 15,
   maxDiscountPercent: 0,
   defaultCreditLimit: ZERO_MONEY,
+  summaryHour: null,
+  summaryStartDay: null,
 } satisfies Required<Omit<Bakery, 'id' | 'name' | 'createdAt'>>;
 
 export const OUTLET_KINDS = ['store', 'shop', 'van'] as const;
@@ -52,7 +58,7 @@ const bakery: TableDefinition<Bakery> = {
   retention: { type: 'all' },
   isVisible: allowEveryone,
   getHiddenFields: (viewer) => [
-    ...restrictFields('readFinance', ['minMarginPercent'])(viewer),
+    ...restrictFields('readFinance', ['minMarginPercent', 'summaryHour', 'summaryStartDay'])(viewer),
     ...restrictFields('sell', ['maxDiscountPercent', 'defaultCreditLimit'])(viewer),
   ],
 };

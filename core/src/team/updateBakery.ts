@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isValidTimeZone } from '../calendar';
+import { getLocalDay, isValidTimeZone } from '../calendar';
 import { omitUndefined } from '../collections';
 import { LIMITS } from '../limits';
 import { CURRENCIES } from '../money';
@@ -20,10 +20,15 @@ export const updateBakery = defineRecord({
       minMarginPercent: z.int().min(0).max(LIMITS.marginPercent),
       maxDiscountPercent: z.int().min(0).max(100),
       defaultCreditLimit: moneySchema,
+      summaryHour: z.int().min(0).max(23).nullable(),
     })
     .partial(),
 
-  checkAndMove({ books, bakery }, edit) {
-    books.putRow('bakery', { ...bakery, ...omitUndefined(edit) });
+  checkAndMove({ books, bakery, at }, edit) {
+    const updated = { ...bakery, ...omitUndefined(edit) };
+    if (bakery.summaryHour === null && updated.summaryHour !== null) {
+      updated.summaryStartDay = getLocalDay(at, updated.timeZone);
+    }
+    books.putRow('bakery', updated);
   },
 });

@@ -4,6 +4,7 @@ import { formatInviteCode, type mailInviteRequestSchema } from '@loafbook/core/t
 import type { z } from 'zod';
 
 import { ApiError } from '../http/apiError';
+import { quoteName } from '../mail/quoteName';
 import type { Services } from '../services';
 import type { Invite, MemberContext } from '../store/accountStore';
 import { createInvalidInviteError, requireUnexpiredInvite } from './invites';
@@ -16,11 +17,6 @@ const RECIPIENT_RATE_LIMIT: RateLimit = {
   maxCount: 5,
   windowMs: DAY_MS,
 };
-
-/** Keeps a user's text on one line, so that it cannot pass for a paragraph of the message. */
-function quoteName(name: string): string {
-  return `"${name.replace(/\s+/g, ' ')}"`;
-}
 
 function composeText({ bakery, member }: MemberContext, invite: Invite, code: string): string {
   const expiryDay = formatDay(getLocalDay(invite.expiresAt, bakery.timeZone), 'withYear');

@@ -7,6 +7,7 @@ import { CommitNotifier } from './commitNotifier';
 import { Database } from './database';
 import { migrateToLatest } from './migrate';
 import { loadTables, type Tables } from './rowTables';
+import { createSummaryStore } from './summaryStore';
 
 const EXPIRING_TABLES = ['session', 'sign_in_code', 'rate_counter', 'invite', 'approval_key'];
 
@@ -39,6 +40,7 @@ export async function openPostgresStore(
     accounts: createAccountStore(database, tables),
     approvals: createApprovalStore(database),
     bakeries: createBakeryStore(database, tables, notifier),
+    summaries: createSummaryStore(database),
     checkHealth: () => checkConnection(database),
 
     async deleteExpired(now, logCutoff) {

@@ -4,11 +4,13 @@ import type { Instant } from '@loafbook/core/calendar';
 import type { AccountStore } from './accountStore';
 import type { ApprovalStore } from './approvalStore';
 import type { BakeryStore } from './bakeryStore';
+import type { SummaryStore } from './summaryStore';
 
 export interface Store {
   accounts: AccountStore;
   approvals: ApprovalStore;
   bakeries: BakeryStore;
+  summaries: SummaryStore;
   /** Rejects with `StoreUnavailableError` unless the storage answers. */
   checkHealth(): Promise<void>;
   /** Deletes whatever expired before `now`, and log entries committed before `logCutoff`. */

@@ -26,6 +26,7 @@ export const historyPolicy: ModulePolicy = {
     'GET /history/expense': createRoutePolicy('expense', MANAGERS),
     'GET /history/shift': createRoutePolicy('shift', SELLERS),
     'GET /history/trip': createRoutePolicy('trip', [...MANAGERS, 'driver']),
+    'GET /history/loss': createRoutePolicy('loss', MANAGERS),
     'GET /history/staffEntry': createRoutePolicy('staffEntry', SELLERS),
     'GET /history/payment': createRoutePolicy('payment', MANAGERS),
   },

@@ -16,7 +16,7 @@ export const teamPolicy: ModulePolicy = {
       roles: ALL_ROLES,
       fields: 'id name address phone currency timeZone createdAt',
       restrictedFields: {
-        minMarginPercent: MANAGERS,
+        'minMarginPercent summaryHour summaryStartDay': MANAGERS,
         'maxDiscountPercent defaultCreditLimit': SELLERS,
       },
     },

@@ -60,6 +60,8 @@ CREATE TABLE bakery (
   min_margin_percent smallint NOT NULL CHECK (min_margin_percent BETWEEN 0 AND 99),
   max_discount_percent smallint NOT NULL CHECK (max_discount_percent BETWEEN 0 AND 100),
   default_credit_limit bigint NOT NULL CHECK (default_credit_limit >= 0),
+  summary_hour smallint CHECK (summary_hour BETWEEN 0 AND 23),
+  summary_start_day date,
   created_at timestamptz NOT NULL,
   revision jsonb NOT NULL,
   PRIMARY KEY (bakery_id, id)

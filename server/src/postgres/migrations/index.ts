@@ -8,6 +8,7 @@ import { approvals } from './0006-approvals';
 import { photos } from './0007-photos';
 import { customersAndCash } from './0008-customersAndCash';
 import { distribution } from './0009-distribution';
+import { summaries } from './0010-summaries';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accountsAndSync': accountsAndSync,
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0007-photos': photos,
   '0008-customersAndCash': customersAndCash,
   '0009-distribution': distribution,
+  '0010-summaries': summaries,
 };
