@@ -93,7 +93,15 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     registerHistoryRoutes(api, services);
     registerTeamRoutes(api, services);
   });
-  scheduleJob(app, { name: 'Deleting expired data', intervalMs: HOUR_MS, run: () => deleteExpiredData(services) });
-  scheduleJob(app, { name: 'Sending daily summaries', intervalMs: MINUTE_MS, run: (context) => sendDueSummaries(services, context) });
+  scheduleJob(app, {
+    name: 'Deleting expired data',
+    intervalMs: HOUR_MS,
+    run: () => deleteExpiredData(services),
+  });
+  scheduleJob(app, {
+    name: 'Sending daily summaries',
+    intervalMs: MINUTE_MS,
+    run: (context) => sendDueSummaries(services, context),
+  });
   return app;
 }

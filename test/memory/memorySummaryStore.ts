@@ -7,16 +7,25 @@ import type { MemoryBakeryStore } from './memoryBakeryStore';
 const getKey = ({ bakeryId, day, memberId }: SummaryDelivery) => `${bakeryId}:${day}:${memberId}`;
 
 export class MemorySummaryStore implements SummaryStore {
-  private readonly entries = new Map<string, { delivery: SummaryDelivery; nextAttemptAt: Instant | null }>();
+  private readonly entries = new Map<
+    string,
+    { delivery: SummaryDelivery; nextAttemptAt: Instant | null }
+  >();
 
   constructor(private readonly bakeries: MemoryBakeryStore) {}
 
   async listSchedules() {
     return (await this.bakeries.listBakeryIds()).flatMap((bakeryId) => {
       const { books } = this.bakeries.getReader(bakeryId);
-      const { timeZone, summaryHour: hour, summaryStartDay: startDay } = requireRow(books, 'bakery', bakeryId);
+      const {
+        timeZone,
+        summaryHour: hour,
+        summaryStartDay: startDay,
+      } = requireRow(books, 'bakery', bakeryId);
       if (typeof hour !== 'number' || !startDay) return [];
-      const days = [...this.entries.values()].flatMap(({ delivery }) => delivery.bakeryId === bakeryId ? delivery.day : []);
+      const days = [...this.entries.values()].flatMap(({ delivery }) =>
+        delivery.bakeryId === bakeryId ? delivery.day : []
+      );
       return { bakeryId, timeZone, hour, startDay, lastQueuedDay: days.sort().at(-1) ?? null };
     });
   }
@@ -30,7 +39,9 @@ export class MemorySummaryStore implements SummaryStore {
   }
 
   async claimDelivery(now: Instant, retryAt: Instant) {
-    const entry = [...this.entries.values()].find(({ nextAttemptAt }) => nextAttemptAt !== null && nextAttemptAt <= now);
+    const entry = [...this.entries.values()].find(
+      ({ nextAttemptAt }) => nextAttemptAt !== null && nextAttemptAt <= now
+    );
     if (entry) entry.nextAttemptAt = retryAt;
     return entry?.delivery;
   }

@@ -1,4 +1,12 @@
-import { addDays, DAY_MS, DEFAULT_TIME_ZONE, getDayStart, getLocalDay, HOUR_MS, toInstant } from '@loafbook/core/calendar';
+import {
+  addDays,
+  DAY_MS,
+  DEFAULT_TIME_ZONE,
+  getDayStart,
+  getLocalDay,
+  HOUR_MS,
+  toInstant,
+} from '@loafbook/core/calendar';
 import type { Mail } from '@loafbook/server/mail/mailer';
 import { openPostgresStore } from '@loafbook/server/postgres/postgresStore';
 import { buildServer } from '@loafbook/server/buildServer';
@@ -6,7 +14,12 @@ import type { Store } from '@loafbook/server/store/store';
 import { RETRY_DELAY_MS, sendDueSummaries } from '@loafbook/server/summaries/sendDueSummaries';
 
 import { inviteMember } from '../../dev/api/accounts';
-import { createBakeRecords, createStockedBakery, updateMember, type StockedBakery } from '../support/stockedBakery';
+import {
+  createBakeRecords,
+  createStockedBakery,
+  updateMember,
+  type StockedBakery,
+} from '../support/stockedBakery';
 import { startTestServer, type PostgresTestServer } from '../support/testServer';
 
 const SUMMARY_HOUR = 20;
@@ -18,14 +31,17 @@ let secondStore: Store;
 let bakery: StockedBakery;
 
 const listMails = () => sendMail.mock.calls.map(([mail]) => mail);
-const setSummaryHour = (summaryHour: number | null) => bakery.owner.saveRecord('bakery.update', { summaryHour });
+const setSummaryHour = (summaryHour: number | null) =>
+  bakery.owner.saveRecord('bakery.update', { summaryHour });
 
 /** Advances the clock, then runs the job concurrently on two connection pools. */
 async function runJobsAfter(durationMs: number) {
   const { clock } = server;
   clock.advanceTime(durationMs);
   const context = { logError: jest.fn(), signal: new AbortController().signal };
-  await Promise.all([server.store, secondStore].map((store) => sendDueSummaries({ store, mailer, clock }, context)));
+  await Promise.all(
+    [server.store, secondStore].map((store) => sendDueSummaries({ store, mailer, clock }, context))
+  );
 }
 
 async function failFirstAttempt() {
@@ -83,16 +99,26 @@ it("sends a missed day's figures once when two servers start the next morning", 
   await setSummaryHour(SUMMARY_HOUR);
   const { clock } = server;
   clock.advanceTime(DAY_MS + 6 * HOUR_MS);
-  const firstSend = new Promise((resolve) => sendMail.mockImplementation(async (mail) => resolve(mail)));
+  const firstSend = new Promise((resolve) =>
+    sendMail.mockImplementation(async (mail) => resolve(mail))
+  );
 
-  const apps = await Promise.all([server.store, secondStore].map((store) => buildServer({ store, mailer, clock })));
+  const apps = await Promise.all(
+    [server.store, secondStore].map((store) => buildServer({ store, mailer, clock }))
+  );
   await Promise.all(apps.map((app) => app.ready()));
   await firstSend;
   await Promise.all(apps.map((app) => app.close()));
 
   expect(listMails()).toHaveLength(1);
   expect(listMails()[0]!.text.split('\n')).toEqual(
-    expect.arrayContaining(['Revenue: ₦3,000', 'Expenses: ₦500', 'Losses: ₦6,000', '  Short yield: ₦6,000', 'Net cash after expenses: ₦2,500'])
+    expect.arrayContaining([
+      'Revenue: ₦3,000',
+      'Expenses: ₦500',
+      'Losses: ₦6,000',
+      '  Short yield: ₦6,000',
+      'Net cash after expenses: ₦2,500',
+    ])
   );
 });
 
@@ -101,13 +127,22 @@ it('mails only active Owners', async () => {
   await inviteMember(server, owner, 'manager');
   const partner = await inviteMember(server, owner, 'manager');
   await updateMember(server, partner, { role: 'owner' });
-  await updateMember(server, await inviteMember(server, owner, 'manager'), { role: 'owner', active: false });
+  await updateMember(server, await inviteMember(server, owner, 'manager'), {
+    role: 'owner',
+    active: false,
+  });
   await setSummaryHour(SUMMARY_HOUR);
   const { books } = await owner.pullAll();
   await runJobsAfter(SUMMARY_HOUR * HOUR_MS);
 
-  const expected = [owner, partner].map(({ identity }) => books.getRow('member', identity.memberId)!.email);
-  expect(listMails().map(({ to }) => to).sort()).toEqual(expected.sort());
+  const expected = [owner, partner].map(
+    ({ identity }) => books.getRow('member', identity.memberId)!.email
+  );
+  expect(
+    listMails()
+      .map(({ to }) => to)
+      .sort()
+  ).toEqual(expected.sort());
 });
 
 it('retries a failed mail until it is sent', async () => {
@@ -132,7 +167,10 @@ it('does not retry after the mail is turned off', async () => {
 });
 
 it("keeps the bakery's name as one line of text", async () => {
-  await bakery.owner.saveRecord('bakery.update', { name: '<b>Ada</b>\nRevenue: 1', summaryHour: SUMMARY_HOUR });
+  await bakery.owner.saveRecord('bakery.update', {
+    name: '<b>Ada</b>\nRevenue: 1',
+    summaryHour: SUMMARY_HOUR,
+  });
   await runJobsAfter(SUMMARY_HOUR * HOUR_MS);
   const quotedName = expect.stringContaining('"<b>Ada</b> Revenue: 1"');
   expect(listMails()).toEqual([{ to: expect.any(String), subject: quotedName, text: quotedName }]);

@@ -42,7 +42,17 @@ export const reverseUnreceivedPayment = defineRecord({
       return;
     }
     const refId = payment.saleId ?? paymentId;
-    postLoss(context, paymentId, { kind: 'cash', amount, outletId, itemId: null, refId, source: { kind: 'payment', id: paymentId }, userId });
+    postLoss(context, paymentId, {
+      kind: 'cash',
+      amount,
+      outletId,
+      itemId: null,
+      refId,
+      source: payment.saleId
+        ? { kind: 'sale', id: payment.saleId }
+        : { kind: 'staffAccount', id: userId },
+      userId,
+    });
     postStaffEntry(context, { userId, debtKind: 'cash', action: 'unreceived', amount, refId });
   },
 });

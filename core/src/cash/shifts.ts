@@ -86,7 +86,15 @@ export function updateShift(context: RuleContext, shiftId: string, changes: Part
   postLoss(
     context,
     lossKey,
-    { kind: 'cash', amount: toMoney(short - shortBefore), outletId, itemId: null, refId, source: { kind: books.getRow('trip', refId) ? 'trip' : 'shift', id: refId }, userId },
+    {
+      kind: 'cash',
+      amount: toMoney(short - shortBefore),
+      outletId,
+      itemId: null,
+      refId,
+      source: { kind: books.getRow('trip', refId) ? 'trip' : 'shift', id: refId },
+      userId,
+    },
     closedAt
   );
   const charge = toMoney(Math.max(short, 0) - Math.max(shortBefore, 0));

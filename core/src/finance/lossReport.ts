@@ -32,7 +32,10 @@ function compareAmounts(left: { amount: number }, right: { amount: number }): nu
   return right.amount - left.amount;
 }
 
-function rankGroups<Key extends string>(sums: readonly LossSum[], getKey: (sum: LossSum) => Key): LossGroup<Key>[] {
+function rankGroups<Key extends string>(
+  sums: readonly LossSum[],
+  getKey: (sum: LossSum) => Key
+): LossGroup<Key>[] {
   return [...groupBy(sums, getKey)]
     .map(([key, parts]) => ({
       key,

@@ -15,7 +15,10 @@ export function getOldestSummaryDay(now: Instant, timeZone: string): Day {
   return addDays(getLocalDay(now, timeZone), -MAX_SUMMARY_AGE_DAYS);
 }
 
-export function listDueSummaryDays({ timeZone, hour, startDay, lastQueuedDay }: SummarySchedule, now: Instant): Day[] {
+export function listDueSummaryDays(
+  { timeZone, hour, startDay, lastQueuedDay }: SummarySchedule,
+  now: Instant
+): Day[] {
   const today = getLocalDay(now, timeZone);
   const to = getLocalHour(now, timeZone) >= hour ? today : addDays(today, -1);
   return listDays({ from: getOldestSummaryDay(now, timeZone), to }).filter(

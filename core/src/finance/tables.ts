@@ -37,7 +37,7 @@ export const LOSS_CAUSES = [...LOSS_KINDS, 'cancelled_run', 'stale'] as const;
 export type LossCause = (typeof LOSS_CAUSES)[number];
 
 export interface LossSource {
-  kind: 'productionRun' | 'trip' | 'shift' | 'sale' | 'payment' | 'movement' | 'customer' | 'staffAccount';
+  kind: 'productionRun' | 'trip' | 'shift' | 'sale' | 'movement' | 'customer' | 'staffAccount';
   id: string;
 }
 

@@ -1,6 +1,7 @@
 import { requireRow } from '../books/books';
 import { postLoss } from '../finance/losses';
 import { toMoney } from '../money';
+import { convertUnitsToQuantity } from '../quantity';
 import type { RuleContext } from '../records/recordDefinition';
 import { stampMovement } from '../stock/movements';
 import { getFrozenUnitCost } from './outputs';
@@ -20,11 +21,23 @@ export function applyOutputCosts(context: RuleContext): void {
     // A correction offsets its own movement, so that outputs and losses add up despite rounding.
     const amount =
       previous && previous.actual !== null ? toMoney(-value) : calculateYieldLoss(output);
+    const qty = convertUnitsToQuantity(
+      (previous?.actual ?? output.expected) - (output.actual ?? 0)
+    );
     const { outletId, startedBy: userId, packedAt } = requireRow(books, 'productionRun', refId);
     postLoss(
       context,
       itemId,
-      { kind: 'yield', amount, outletId, itemId, refId, source: { kind: 'productionRun', id: refId }, userId },
+      {
+        kind: 'yield',
+        amount,
+        outletId,
+        itemId,
+        qty,
+        refId,
+        source: { kind: 'productionRun', id: refId },
+        userId,
+      },
       packedAt ?? context.at
     );
   }

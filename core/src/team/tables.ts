@@ -58,7 +58,9 @@ const bakery: TableDefinition<Bakery> = {
   retention: { type: 'all' },
   isVisible: allowEveryone,
   getHiddenFields: (viewer) => [
-    ...restrictFields('readFinance', ['minMarginPercent', 'summaryHour', 'summaryStartDay'])(viewer),
+    ...restrictFields('readFinance', ['minMarginPercent', 'summaryHour', 'summaryStartDay'])(
+      viewer
+    ),
     ...restrictFields('sell', ['maxDiscountPercent', 'defaultCreditLimit'])(viewer),
   ],
 };

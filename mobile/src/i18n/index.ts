@@ -21,6 +21,7 @@ import help from './en/help.json';
 import { helpPages } from './en/helpPages';
 import history from './en/history.json';
 import insights from './en/insights.json';
+import losses from './en/losses.json';
 import lock from './en/lock.json';
 import movements from './en/movements.json';
 import navigation from './en/navigation.json';
@@ -62,6 +63,7 @@ const translation = {
   helpPages,
   history,
   insights,
+  losses,
   lock,
   movements,
   navigation,

@@ -13,7 +13,12 @@ export interface SummaryStore {
   /** Lists the bakeries that have the mail turned on. */
   listSchedules(): Promise<(SummarySchedule & { bakeryId: string })[]>;
   /** Skips any delivery that exists, complete or not. */
-  enqueueDeliveries(bakeryId: string, day: Day, memberIds: readonly string[], now: Instant): Promise<void>;
+  enqueueDeliveries(
+    bakeryId: string,
+    day: Day,
+    memberIds: readonly string[],
+    now: Instant
+  ): Promise<void>;
   /** Returns a delivery that is due at `now`, and hides it from other callers until `retryAt`. */
   claimDelivery(now: Instant, retryAt: Instant): Promise<SummaryDelivery | undefined>;
   completeDelivery(delivery: SummaryDelivery): Promise<void>;

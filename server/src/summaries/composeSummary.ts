@@ -1,5 +1,11 @@
 // The plain-text mail that summarises one day.
-import { formatDay, formatTime, getLocalDay, type Day, type Instant } from '@loafbook/core/calendar';
+import {
+  formatDay,
+  formatTime,
+  getLocalDay,
+  type Day,
+  type Instant,
+} from '@loafbook/core/calendar';
 import { buildLossReport, LOSS_GROUP_FIELDS } from '@loafbook/core/finance/lossReport';
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import type { LossCause } from '@loafbook/core/finance/tables';
@@ -22,11 +28,21 @@ const CAUSE_LABELS: Record<LossCause, string> = {
   badDebt: 'Debts written off',
 };
 
-export async function composeSummary(reader: BakeryReader, { name, currency, timeZone }: Bakery, day: Day, now: Instant): Promise<Omit<Mail, 'to'>> {
+export async function composeSummary(
+  reader: BakeryReader,
+  { name, currency, timeZone }: Bakery,
+  day: Day,
+  now: Instant
+): Promise<Omit<Mail, 'to'>> {
   const range = { from: day, to: day };
-  const profit = buildProfitReport(await reader.sumTotals({ kind: 'dailyTotal', ...range, groupFields: [] }));
-  const losses = buildLossReport(await reader.sumTotals({ kind: 'lossTotal', ...range, groupFields: LOSS_GROUP_FIELDS }));
-  const formatLine = (label: string, amount: Money): string => `${label}: ${formatMoney(amount, currency)}`;
+  const profit = buildProfitReport(
+    await reader.sumTotals({ kind: 'dailyTotal', ...range, groupFields: [] })
+  );
+  const losses = buildLossReport(
+    await reader.sumTotals({ kind: 'lossTotal', ...range, groupFields: LOSS_GROUP_FIELDS })
+  );
+  const formatLine = (label: string, amount: Money): string =>
+    `${label}: ${formatMoney(amount, currency)}`;
   const subject = `Summary of ${formatDay(day, 'withWeekday')} at ${quoteName(name)}`;
   const timestamp = `${formatTime(now, timeZone)} on ${formatDay(getLocalDay(now, timeZone), 'withYear')}`;
   const lines = [
@@ -36,7 +52,9 @@ export async function composeSummary(reader: BakeryReader, { name, currency, tim
     formatLine('Cost of goods sold', profit.cogs),
     formatLine('Expenses', profit.expenses),
     formatLine('Losses', losses.total),
-    ...losses.byCause.map(({ key, amount }) => formatLine(`  ${CAUSE_LABELS[key]}${amount < 0 ? ' (recovered)' : ''}`, amount)),
+    ...losses.byCause.map(({ key, amount }) =>
+      formatLine(`  ${CAUSE_LABELS[key]}${amount < 0 ? ' (recovered)' : ''}`, amount)
+    ),
     formatLine('Net profit', profit.netProfit),
     '',
     formatLine('Cash in, with transfers and cards', profit.cashIn),

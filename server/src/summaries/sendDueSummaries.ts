@@ -21,14 +21,19 @@ async function enqueueDueSummaries({ store, clock }: Services): Promise<void> {
   const now = toInstant(clock.now());
   for (const { bakeryId, ...schedule } of await store.summaries.listSchedules()) {
     for (const day of listDueSummaryDays(schedule, now)) {
-      const members = await queryBooks(store.bakeries.getReader(bakeryId), (books) => books.listRows('member'));
+      const members = await queryBooks(store.bakeries.getReader(bakeryId), (books) =>
+        books.listRows('member')
+      );
       const ownerIds = members.filter(isActiveOwner).map(({ id }) => id);
       await store.summaries.enqueueDeliveries(bakeryId, day, ownerIds, now);
     }
   }
 }
 
-async function sendSummary({ store, mailer, clock }: Services, { bakeryId, day, memberId }: SummaryDelivery): Promise<void> {
+async function sendSummary(
+  { store, mailer, clock }: Services,
+  { bakeryId, day, memberId }: SummaryDelivery
+): Promise<void> {
   const now = toInstant(clock.now());
   const mail = await store.bakeries.readConsistently(bakeryId, async (reader) => {
     const bakery = await queryBooks(reader, (books) => requireRow(books, 'bakery', bakeryId));
@@ -41,18 +46,27 @@ async function sendSummary({ store, mailer, clock }: Services, { bakeryId, day, 
   if (mail) await mailer.sendMail(mail);
 }
 
-export async function sendDueSummaries(services: Services, { logError, signal }: JobContext): Promise<void> {
+export async function sendDueSummaries(
+  services: Services,
+  { logError, signal }: JobContext
+): Promise<void> {
   const { store, clock } = services;
   await enqueueDueSummaries(services);
   while (!signal.aborted) {
     const nowMs = clock.now();
-    const delivery = await store.summaries.claimDelivery(toInstant(nowMs), toInstant(nowMs + RETRY_DELAY_MS));
+    const delivery = await store.summaries.claimDelivery(
+      toInstant(nowMs),
+      toInstant(nowMs + RETRY_DELAY_MS)
+    );
     if (!delivery) return;
     try {
       await sendSummary(services, delivery);
       await store.summaries.completeDelivery(delivery);
     } catch (error) {
-      logError(error, `Sending the summary of ${delivery.day} to member ${delivery.memberId} failed`);
+      logError(
+        error,
+        `Sending the summary of ${delivery.day} to member ${delivery.memberId} failed`
+      );
     }
   }
 }

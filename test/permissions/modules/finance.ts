@@ -19,7 +19,10 @@ export const financePolicy: ModulePolicy = {
       roles: (row, viewer) => (row.shiftId ? getOwnRowReaders(row, viewer) : roles),
       fields: 'id category amount date note outletId shiftId reversesId userId createdAt',
     },
-    loss: { roles, fields: 'id kind cause amount outletId itemId refId userId createdAt' },
+    loss: {
+      roles,
+      fields: 'id kind cause amount outletId itemId qty refId source userId createdAt',
+    },
     dailyTotal: {
       roles,
       fields: `id day outletId sales returns cogs cash transfer card credit cashIn expenses purchases

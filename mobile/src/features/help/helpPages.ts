@@ -31,6 +31,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   vans: { icon: 'truck', permission: 'supervise' },
   expenses: { icon: 'credit-card', permission: 'readFinance' },
   insights: { icon: 'zap', permission: 'readFinance' },
+  losses: { icon: 'trending-down', permission: 'readFinance' },
   review: { icon: 'check-square', permission: 'supervise' },
   team: { icon: 'user-check', permission: 'manageTeam' },
   override: { icon: 'key' },

@@ -1,5 +1,6 @@
 import { i18next } from '@/i18n';
 
+import { formatHour } from '../../dashboard/formatHour';
 import { getRowName, joinDetails } from '../../shared/names';
 import type { DetailBuilders } from './types';
 
@@ -7,14 +8,25 @@ const { t } = i18next;
 
 export const teamDetails = {
   'outlet.save': ({ name }) => ({ subtitle: name }),
-  'bakery.update': ({ name, address, phone, currency, timeZone, minMarginPercent: percent }) => ({
+  'bakery.update': ({
+    name,
+    address,
+    phone,
+    currency,
+    timeZone,
+    minMarginPercent: percent,
+    summaryHour,
+  }) => ({
     subtitle: joinDetails(
       name,
       address,
       phone,
       currency,
       timeZone,
-      percent !== undefined && t('sync.fields.minMargin', { percent })
+      percent !== undefined && t('sync.fields.minMargin', { percent }),
+      summaryHour === null && t('losses.summaryMail.details.off'),
+      typeof summaryHour === 'number' &&
+        t('losses.summaryMail.details.on', { hour: formatHour(summaryHour) })
     ),
   }),
   'member.update': ({ memberId, role, outletId, active }, books) => ({

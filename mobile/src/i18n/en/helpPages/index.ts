@@ -5,6 +5,7 @@ import customers from './customers.json';
 import deliveries from './deliveries.json';
 import expenses from './expenses.json';
 import insights from './insights.json';
+import losses from './losses.json';
 import movements from './movements.json';
 import offline from './offline.json';
 import override from './override.json';
@@ -32,6 +33,7 @@ export const helpPages = {
   deliveries,
   expenses,
   insights,
+  losses,
   movements,
   offline,
   override,

@@ -1,0 +1,1 @@
+export { LossesSheet as default } from '@/features/losses/LossesSheet';

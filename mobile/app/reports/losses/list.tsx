@@ -1,0 +1,1 @@
+export { LossListSheet as default } from '@/features/losses/LossListSheet';

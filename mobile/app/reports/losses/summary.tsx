@@ -1,0 +1,1 @@
+export { SummaryMailSheet as default } from '@/features/losses/SummaryMailSheet';

@@ -1,0 +1,54 @@
+// One loss or recovery. It opens the record that explains it.
+import type { Books } from '@loafbook/core/books/books';
+import type { Loss, LossSource } from '@loafbook/core/finance/tables';
+import { toQuantity } from '@loafbook/core/quantity';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatItemQuantity, getRowName, getUserName, joinDetails } from '@/features/shared/names';
+import { useDateFormat } from '@/features/shared/useDateFormat';
+import { useBooks, useFormatMoney } from '@/state/books';
+import { ListRow } from '@/ui';
+
+const SOURCE_ROUTES: Record<LossSource['kind'], (id: string) => Href> = {
+  productionRun: (id) => `/bake/${id}`,
+  trip: (id) => `/trip/${id}`,
+  shift: (id) => `/shift/${id}`,
+  sale: (id) => `/sales/${id}`,
+  movement: (id) => `/stock/movement/${id}`,
+  customer: (id) => `/customers/${id}`,
+  staffAccount: (id) => `/shift/accounts/${id}`,
+};
+
+function selectSubject(books: Books, { itemId, qty, source }: Loss): string {
+  if (source.kind === 'customer') return getRowName(books, 'customer', source.id);
+  if (!itemId) return '';
+  return joinDetails(
+    getRowName(books, 'item', itemId),
+    qty !== null && formatItemQuantity(books, itemId, toQuantity(Math.abs(qty)))
+  );
+}
+
+function selectHolder(books: Books, { userId, outletId }: Loss): string {
+  return joinDetails(getUserName(books, userId), outletId && getRowName(books, 'outlet', outletId));
+}
+
+export function LossRow({ loss }: { loss: Loss }): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const { formatInstant } = useDateFormat();
+  const subject = useBooks(selectSubject, loss);
+  const holder = useBooks(selectHolder, loss);
+  const { amount, cause, source, createdAt } = loss;
+  return (
+    <ListRow
+      title={subject || t(`losses.sources.${source.kind}`)}
+      subtitle={joinDetails(t(`losses.causes.${cause}`), holder, formatInstant(createdAt))}
+      value={formatMoney(amount)}
+      valueCaption={amount < 0 ? t('losses.netRecovery') : undefined}
+      hasChevron
+      onPress={() => router.push(SOURCE_ROUTES[source.kind](source.id))}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+// Answers "where did my money go?": the period's losses, ranked by cause or by person.
+import {
+  buildLossReport,
+  calculateLossRate,
+  LOSS_GROUP_FIELDS,
+  LOSS_RATE_BASE,
+  type LossGroupField,
+} from '@loafbook/core/finance/lossReport';
+import { buildProfitReport } from '@loafbook/core/finance/profitReport';
+import { router } from 'expo-router';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { mergeCoverage, useOfflineMessage } from '@/features/reports/freshness';
+import { FreshnessNotice } from '@/features/reports/FreshnessNotice';
+import { ScopeBar } from '@/features/reports/ScopeBar';
+import { useReportScope } from '@/features/reports/useReportScope';
+import { ExportPdfButton } from '@/features/shared/pdf/ExportPdfButton';
+import type { PdfContent } from '@/features/shared/pdf/usePdfExport';
+import { useBooks, useFormatMoney, usePermission, useToday } from '@/state/books';
+import { useTotals } from '@/state/totals';
+import { EmptyState, LeadCard, Segments, Sheet, Text } from '@/ui';
+
+import { buildLossBlocks } from './buildLossBlocks';
+import { LossRanking } from './LossRanking';
+import { selectLossRows } from './lossRows';
+import { SummaryMailRow } from './SummaryMailRow';
+
+export function LossesSheet(): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const today = useToday();
+  const canManageBakery = usePermission('manageBakery');
+  const offlineMessage = useOfflineMessage();
+  const [groupField, setGroupField] = useState<LossGroupField>('cause');
+  const { scope, setScope, scopeLabel } = useReportScope();
+
+  const lossTotals = useTotals('lossTotal', scope, LOSS_GROUP_FIELDS);
+  const dailyTotals = useTotals('dailyTotal', scope);
+  const coverage = mergeCoverage(lossTotals, dailyTotals);
+  const report = useMemo(() => buildLossReport(lossTotals.sums), [lossTotals.sums]);
+  const rows = useBooks(selectLossRows, report);
+  const { total } = report;
+  const { revenue } = buildProfitReport(dailyTotals.sums);
+  const rate = calculateLossRate(total, revenue);
+  const isComplete = coverage.status === 'complete';
+  const hasLosses = rows.cause.length > 0;
+  const isToday = scope.from === today && scope.to === today;
+
+  function buildPdfContent(): PdfContent {
+    const blocks = buildLossBlocks({ rows, total, revenue }, formatMoney);
+    if (offlineMessage) blocks.push({ type: 'text', text: offlineMessage });
+    return { title: t('losses.title'), subtitle: scopeLabel, day: scope.to, blocks };
+  }
+
+  return (
+    <Sheet title={t('losses.title')} overline={t('navigation.modules.reports')}>
+      <ScopeBar scope={scope} onChange={setScope} />
+      <FreshnessNotice
+        scope={scope}
+        coverage={coverage}
+        onNarrow={(range) => setScope({ ...scope, ...range })}
+      />
+      {isComplete && !hasLosses && (
+        <EmptyState title={t('losses.empty.title')} message={t('losses.empty.message')} />
+      )}
+      {isComplete && hasLosses && (
+        <>
+          <LeadCard
+            color={total > 0 ? 'orange' : undefined}
+            overline={
+              total < 0 ? t('losses.recovered') : t(isToday ? 'losses.lostToday' : 'losses.lost')
+            }
+            figure={formatMoney(total)}
+            caption={
+              rate
+                ? t('losses.rate', { rate: formatMoney(rate), base: formatMoney(LOSS_RATE_BASE) })
+                : undefined
+            }
+          />
+          <Segments
+            label={t('losses.groupBy.label')}
+            options={LOSS_GROUP_FIELDS.map((value) => ({
+              value,
+              label: t(`losses.groupBy.${value}`),
+            }))}
+            value={groupField}
+            onChange={setGroupField}
+          />
+          {groupField === 'userId' && (
+            <Text variant="caption" color="secondary">
+              {t('losses.personNote')}
+            </Text>
+          )}
+          <LossRanking
+            rows={rows[groupField]}
+            onOpen={(key) =>
+              router.push({
+                pathname: '/reports/losses/list',
+                params: { ...scope, [groupField]: key },
+              })
+            }
+          />
+          <ExportPdfButton variant="secondary" buildContent={buildPdfContent} />
+        </>
+      )}
+      {canManageBakery && <SummaryMailRow />}
+    </Sheet>
+  );
+}
