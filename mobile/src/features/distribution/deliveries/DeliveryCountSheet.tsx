@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
-import { Sheet, Text } from '@/ui';
+import { Card, Sheet, Text } from '@/ui';
 
 import { DeliveryLeadCard } from './DeliveryLeadCard';
+import { FloatNotice } from './FloatNotice';
+import { LineQuantityField } from './LineQuantityField';
 import { createBlankLine, useQuantitiesForm } from './quantitiesForm';
-import { QuantityFields } from './QuantityFields';
 
 export function DeliveryCountSheet({ dispatch }: { dispatch: Dispatch }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +34,18 @@ export function DeliveryCountSheet({ dispatch }: { dispatch: Dispatch }): ReactE
     >
       <DeliveryLeadCard dispatch={dispatch} />
       <Text color="secondary">{t('deliveries.count.hint')}</Text>
-      <QuantityFields form={form} items={dispatch.lines} />
+      <Card gap="md">
+        {dispatch.lines.map((line, index) => (
+          <LineQuantityField
+            key={line.itemId}
+            form={form}
+            item={line}
+            index={index}
+            lineCount={dispatch.lines.length}
+          />
+        ))}
+      </Card>
+      <FloatNotice dispatch={dispatch} />
     </Sheet>
   );
 }

@@ -14,6 +14,7 @@ import { Button, closeSheet, ListCard, Notice, requestConfirmation, Sheet } from
 import { DispatchNoteButton } from '../DispatchNoteButton';
 import { DeliveryLeadCard } from './DeliveryLeadCard';
 import { DeliveryLineRow } from './DeliveryLineRow';
+import { FloatNotice } from './FloatNotice';
 
 interface DeliveryDetailsSheetProps {
   dispatch: Dispatch;
@@ -59,6 +60,7 @@ export function DeliveryDetailsSheet({
           <DeliveryLineRow key={line.itemId} line={line} />
         ))}
       </ListCard>
+      <FloatNotice dispatch={dispatch} />
       {hasCountDifference(dispatch) && (
         <Notice status="warning" message={t('deliveries.detail.difference')} />
       )}

@@ -11,20 +11,23 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getRowName } from '@/features/shared/names';
 import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { getBooks, useBooks, useMember } from '@/state/books';
-import { Button, Notice, Picker, PickerField, Sheet } from '@/ui';
+import { spacing } from '@/theme';
+import { Button, Column, Notice, Picker, PickerField, Sheet, VirtualList } from '@/ui';
 
+import { LineQuantityField } from './LineQuantityField';
 import {
   createBlankLine,
   useQuantitiesForm,
+  type LineItem,
   type LineValues,
   type Quantities,
 } from './quantitiesForm';
-import { QuantityFields } from './QuantityFields';
 
 interface SendFormSheetProps {
   outlets: Outlet[];
@@ -97,7 +100,9 @@ export function SendFormSheet({
     append(lines, { focusName: `lines.${fields.length}.quantity` });
   }
 
-  function showError(name: 'noDestination' | 'noQuantity' | 'tooManyLines'): void {
+  function showError(
+    name: 'invalidQuantity' | 'noDestination' | 'noQuantity' | 'tooManyLines'
+  ): void {
     form.setError('root', {
       message: t(`deliveries.send.${name}`, { limit: LIMITS.linesPerRecord }),
     });
@@ -113,57 +118,76 @@ export function SendFormSheet({
     router.replace(`/deliveries/${result.id}`);
   }
 
+  function renderLine({ item, index }: { item: LineItem; index: number }): ReactElement {
+    const quantity = formatExactQuantity(stockByItem.get(item.itemId) ?? ZERO_QUANTITY, item);
+    return (
+      // The key remounts a recycled row, because a form field must keep one name.
+      <Column key={item.itemId} style={styles.line}>
+        <LineQuantityField
+          form={form}
+          item={item}
+          index={index}
+          lineCount={fields.length}
+          hint={t('deliveries.send.available', { quantity })}
+        />
+      </Column>
+    );
+  }
+
   return (
     <Sheet
       title={t('deliveries.send.title')}
       overline={sourceName}
       isDirty={isDirty}
+      isScrollable={false}
       footer={
         <SubmitFooter
           label={t('deliveries.send.submit')}
           errorMessage={errors.root?.message ?? errorMessage}
           isLoading={isSubmitting}
-          onPress={form.handleSubmit(sendStock)}
+          onPress={form.handleSubmit(sendStock, () => showError('invalidQuantity'))}
         />
       }
     >
-      {sources.length > 1 && (
-        <PickerField
-          label={t('deliveries.send.from')}
-          options={sources.map(createOption)}
-          value={fromOutletId}
-          onChange={changeSource}
-        />
-      )}
-      <PickerField
-        label={t('deliveries.send.to')}
-        placeholder={t('deliveries.send.chooseOutlet')}
-        options={destinations.map(createOption)}
-        value={destination?.id ?? null}
-        onChange={changeDestination}
+      <VirtualList
+        items={fields.map(({ item }, index) => ({ item, index }))}
+        getKey={({ item }) => item.itemId}
+        renderRow={renderLine}
+        header={
+          <>
+            {sources.length > 1 && (
+              <PickerField
+                label={t('deliveries.send.from')}
+                options={sources.map(createOption)}
+                value={fromOutletId}
+                onChange={changeSource}
+              />
+            )}
+            <PickerField
+              label={t('deliveries.send.to')}
+              placeholder={t('deliveries.send.chooseOutlet')}
+              options={destinations.map(createOption)}
+              value={destination?.id ?? null}
+              onChange={changeDestination}
+            />
+          </>
+        }
+        footer={
+          <>
+            {sendableItems.length === 0 && (
+              <Notice message={t('deliveries.send.noStock', { outlet: sourceName })} />
+            )}
+            {unlistedItems.length > 0 && (
+              <Button
+                variant="dashed"
+                icon="plus"
+                label={t('deliveries.send.addItem')}
+                onPress={() => setIsPickerOpen(true)}
+              />
+            )}
+          </>
+        }
       />
-      {fields.length > 0 && (
-        <QuantityFields
-          form={form}
-          items={fields.map(({ item }) => item)}
-          getHint={(item) =>
-            t('deliveries.send.available', {
-              quantity: formatExactQuantity(stockByItem.get(item.itemId) ?? ZERO_QUANTITY, item),
-            })
-          }
-        />
-      )}
-      {sendableItems.length === 0 && (
-        <Notice message={t('deliveries.send.noStock', { outlet: sourceName })} />
-      )}
-      {unlistedItems.length > 0 && (
-        <Button
-          variant="dashed"
-          icon="plus"
-          label={t('deliveries.send.addItem')}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      )}
       {isPickerOpen && (
         <Picker
           title={t('deliveries.send.addItem')}
@@ -175,3 +199,5 @@ export function SendFormSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ line: { paddingVertical: spacing.sm } });

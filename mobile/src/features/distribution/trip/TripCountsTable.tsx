@@ -37,7 +37,7 @@ export function TripCountsTable({ lines, isClosed }: TripCountsTableProps): Reac
         <Column flex={COLUMN_FLEX.name} />
         {columns.map((column) => (
           <Column key={column} flex={COLUMN_FLEX[column]}>
-            <Text variant="overline" color="tertiary" align="right">
+            <Text variant="captionBold" color="tertiary" align="right">
               {t(`trip.table.${column}`)}
             </Text>
           </Column>
