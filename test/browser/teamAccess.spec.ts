@@ -8,6 +8,9 @@ const FORBIDDEN_PATHS = [
   '/',
   '/expenses',
   '/expenses/new',
+  '/insights',
+  '/reports',
+  '/reports/hourly',
   '/recipes',
   '/recipes/new',
   '/team',
@@ -16,7 +19,7 @@ const FORBIDDEN_PATHS = [
 
 async function expectCashierHome(page: Page) {
   await expect(page).toHaveURL('/till');
-  await expect(page.getByRole('tab')).toHaveText([/Till/, /Help/]);
+  await expect(page.getByRole('tab')).toHaveText([/Till/, /Sales/, /Customers/, /Shift/, /Help/]);
 }
 
 test('a cashier reaches neither finance nor recipes, by tab or by URL', async ({ openAsRole }) => {

@@ -18,5 +18,10 @@ export function findBestSeller(books: Books, today: Day): BestSellerInsight | nu
     ({ itemId }) => itemId
   );
   if (!best || best.units <= 0) return null;
-  return { kind: 'bestSeller', amount: toMoney(best.revenue), itemId: best.itemId, units: best.units };
+  return {
+    kind: 'bestSeller',
+    amount: toMoney(best.revenue),
+    itemId: best.itemId,
+    units: best.units,
+  };
 }

@@ -17,8 +17,15 @@ export const MIN_SALES_DAYS = 7;
 const MAX_INSIGHTS_PER_RULE = 5;
 
 export type Insight =
-  | AgeingDebtInsight | BestSellerInsight | LapsedCustomerInsight | LowMarginInsight | PeakHourInsight
-  | RedRunInsight | RepeatedShortageInsight | StockoutInsight | TopPaymentMethodInsight;
+  | AgeingDebtInsight
+  | BestSellerInsight
+  | LapsedCustomerInsight
+  | LowMarginInsight
+  | PeakHourInsight
+  | RedRunInsight
+  | RepeatedShortageInsight
+  | StockoutInsight
+  | TopPaymentMethodInsight;
 
 /** Both lists are empty while `salesDayCount` is under `MIN_SALES_DAYS`. */
 export interface InsightReport {

@@ -18,7 +18,11 @@ export interface LapsedCustomerInsight extends BaseInsight<'lapsedCustomer'> {
 }
 
 /** Lists regular buyers who are absent for three of their usual intervals, at their weekly spend. */
-export function listLapsedCustomers(books: Books, today: Day, timeZone: string): LapsedCustomerInsight[] {
+export function listLapsedCustomers(
+  books: Books,
+  today: Day,
+  timeZone: string
+): LapsedCustomerInsight[] {
   // Comparing instants first spares most customers a time zone lookup.
   const windowStart = getDayStart(addDays(today, -MAX_ABSENT_DAYS), timeZone);
   const windowEnd = getDayStart(addDays(today, 1 - MIN_ABSENT_DAYS), timeZone);
@@ -37,6 +41,13 @@ export function listLapsedCustomers(books: Books, today: Day, timeZone: string):
     // The last purchase supplied one more interval.
     const suppliedDayCount = activeDayCount - 1 + intervalDays;
     const amount = toMoney(scaleInteger(customer.purchaseTotal, WEEK_DAYS, suppliedDayCount));
-    return { kind: 'lapsedCustomer', amount, customerId, absentDayCount, purchaseCount, activeDayCount };
+    return {
+      kind: 'lapsedCustomer',
+      amount,
+      customerId,
+      absentDayCount,
+      purchaseCount,
+      activeDayCount,
+    };
   });
 }

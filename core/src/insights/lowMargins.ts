@@ -30,7 +30,11 @@ export function listLowMargins(
   bakery: Pick<Bakery, 'minMarginPercent'>
 ): LowMarginInsight[] {
   const { minMarginPercent = DEFAULT_BAKERY_SETTINGS.minMarginPercent } = bakery;
-  const products = sumTotals(books, { kind: 'productTotal', ...getPastWeek(today), groupFields: ['itemId'] });
+  const products = sumTotals(books, {
+    kind: 'productTotal',
+    ...getPastWeek(today),
+    groupFields: ['itemId'],
+  });
   return products.flatMap(({ itemId, units, revenue }) => {
     if (units <= 0 || books.getRow('item', itemId)?.archived) return [];
     const averagePrice = toMoney(scaleInteger(revenue, 1, units));
@@ -44,6 +48,15 @@ export function listLowMargins(
 
     const cost = calculateValue(ONE_RECIPE_UNIT, unitCost);
     const { percent } = calculateMargin(averagePrice, unitCost, bakery);
-    return { kind: 'lowMargin', amount, itemId, recipeId, averagePrice, cost, percent, minMarginPercent };
+    return {
+      kind: 'lowMargin',
+      amount,
+      itemId,
+      recipeId,
+      averagePrice,
+      cost,
+      percent,
+      minMarginPercent,
+    };
   });
 }

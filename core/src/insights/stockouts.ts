@@ -22,7 +22,11 @@ export interface StockoutInsight extends BaseInsight<'stockout'> {
  * sell out. The amount is the past week's use at today's cost.
  */
 export function listStockouts(books: Books, today: Day): StockoutInsight[] {
-  const totals = sumTotals(books, { kind: 'stockTotal', ...getPastWeek(today), groupFields: ['itemId'] });
+  const totals = sumTotals(books, {
+    kind: 'stockTotal',
+    ...getPastWeek(today),
+    groupFields: ['itemId'],
+  });
   return totals.flatMap((total) => {
     const { itemId } = total;
     const usedQty = toQuantity(total.usedQty);

@@ -1,17 +1,22 @@
-// One help page.
-import { Redirect, useLocalSearchParams } from 'expo-router';
+// One help page, with links to the other pages of its module.
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Sheet, Text } from '@/ui';
+import { Card, SectionLabel, Sheet, Text } from '@/ui';
 
+import { HelpPageList } from './HelpPageList';
 import { useHelpPages } from './helpPages';
+import { listRelatedPageNames } from './modulePages';
 
 export function HelpPageSheet(): ReactElement {
   const { t } = useTranslation();
   const { pageName } = useLocalSearchParams<'/help/[pageName]'>();
-  const page = useHelpPages().find(({ name }) => name === pageName);
+  const pages = useHelpPages();
+  const page = pages.find(({ name }) => name === pageName);
   if (!page) return <Redirect href="/help" />;
+  const relatedNames = listRelatedPageNames(page.name);
+  const relatedPages = pages.filter(({ name }) => relatedNames.includes(name));
   return (
     <Sheet title={page.title} overline={t('help.title')}>
       {page.sections.map(({ heading, body }) => (
@@ -22,6 +27,12 @@ export function HelpPageSheet(): ReactElement {
           <Text>{body}</Text>
         </Card>
       ))}
+      {relatedPages.length > 0 && (
+        <>
+          <SectionLabel>{t('help.related')}</SectionLabel>
+          <HelpPageList pages={relatedPages} onSelect={(name) => router.replace(`/help/${name}`)} />
+        </>
+      )}
     </Sheet>
   );
 }

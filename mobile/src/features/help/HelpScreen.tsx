@@ -4,8 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '@/hooks/useSearch';
-import { ListCard, ListRow, Screen, SearchField, Text } from '@/ui';
+import { Screen, SearchField, Text } from '@/ui';
 
+import { HelpPageList } from './HelpPageList';
 import { useHelpPages, type HelpPage } from './helpPages';
 
 function getPageText({ title, summary, sections }: HelpPage): string {
@@ -22,18 +23,7 @@ export function HelpScreen(): ReactElement {
       {pages.length === 0 ? (
         <Text color="secondary">{t('help.noMatches', { query })}</Text>
       ) : (
-        <ListCard>
-          {pages.map((page) => (
-            <ListRow
-              key={page.name}
-              icon={page.icon}
-              title={page.title}
-              subtitle={page.summary}
-              hasChevron
-              onPress={() => router.push(`/help/${page.name}`)}
-            />
-          ))}
-        </ListCard>
+        <HelpPageList pages={pages} onSelect={(pageName) => router.push(`/help/${pageName}`)} />
       )}
     </Screen>
   );

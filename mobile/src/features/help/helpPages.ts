@@ -7,7 +7,7 @@ import type { helpPages } from '@/i18n/en/helpPages';
 import { useMember } from '@/state/books';
 import type { IconName } from '@/ui';
 
-type HelpPageName = keyof typeof helpPages;
+export type HelpPageName = keyof typeof helpPages;
 
 /** A page without a permission is for every role. */
 const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission }> = {

@@ -31,11 +31,15 @@ export function InsightCard({ insight, isLead }: InsightCardProps): ReactElement
       </Row>
       <Column gap="none">
         <Figure size={isLead ? 'lead' : 'medium'}>{formatMoney(amount)}</Figure>
-        <Text variant="overline" color="tertiary">{t(`insights.${kind}.amountLabel`)}</Text>
+        <Text variant="overline" color="tertiary">
+          {t(`insights.${kind}.amountLabel`)}
+        </Text>
       </Column>
       <Text color="secondary">{evidence}</Text>
       <Row gap="xxs">
-        <Text variant="chip" color={actionColor}>{t(`insights.${kind}.action`)}</Text>
+        <Text variant="chip" color={actionColor}>
+          {t(`insights.${kind}.action`)}
+        </Text>
         <Icon name="arrow-right" size="small" color={actionColor} />
       </Row>
     </Container>

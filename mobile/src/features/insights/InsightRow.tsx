@@ -13,6 +13,12 @@ export function InsightRow({ insight }: { insight: Insight }): ReactElement {
   const today = useToday();
   const { headline } = useBooks(describeInsight, insight);
   return (
-    <ListRow icon={INSIGHT_ICONS[insight.kind]} title={headline} titleVariant="body" hasChevron onPress={() => router.push(getInsightHref(insight, today))} />
+    <ListRow
+      icon={INSIGHT_ICONS[insight.kind]}
+      title={headline}
+      titleVariant="body"
+      hasChevron
+      onPress={() => router.push(getInsightHref(insight, today))}
+    />
   );
 }

@@ -17,7 +17,10 @@ export function InsightsScreen(): ReactElement {
   const { salesDayCount, problems, patterns } = useInsightReport();
   const insights = [...problems, ...patterns];
   return (
-    <Screen title={t('insights.title')} overline={t('insights.overline', { count: problems.length })}>
+    <Screen
+      title={t('insights.title')}
+      overline={t('insights.overline', { count: problems.length })}
+    >
       {insights.map((insight, index) => (
         <Fragment key={getInsightKey(insight, today)}>
           {index === problems.length && <SectionLabel>{t('insights.patterns')}</SectionLabel>}
@@ -25,7 +28,11 @@ export function InsightsScreen(): ReactElement {
         </Fragment>
       ))}
       {insights.length === 0 && (
-        <EmptyState drawing="pie" {...describeEmptyReport(salesDayCount)} action={{ label: t('insights.openTill'), onPress: () => router.navigate('/till') }} />
+        <EmptyState
+          drawing="pie"
+          {...describeEmptyReport(salesDayCount)}
+          action={{ label: t('insights.openTill'), onPress: () => router.navigate('/till') }}
+        />
       )}
     </Screen>
   );

@@ -30,9 +30,13 @@ export function TopInsights(): ReactElement {
         {insights.map((insight) => (
           <InsightRow key={getInsightKey(insight, today)} insight={insight} />
         ))}
-        {insights.length === 0 && <ListRow icon="zap" title={title} subtitle={message} hasChevron onPress={openInsights} />}
+        {insights.length === 0 && (
+          <ListRow icon="zap" title={title} subtitle={message} hasChevron onPress={openInsights} />
+        )}
       </ListCard>
-      {insights.length > 0 && <Button label={t('insights.seeAll')} variant="dashed" size="small" onPress={openInsights} />}
+      {insights.length > 0 && (
+        <Button label={t('insights.seeAll')} variant="dashed" size="small" onPress={openInsights} />
+      )}
     </>
   );
 }

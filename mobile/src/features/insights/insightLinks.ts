@@ -18,7 +18,6 @@ export const INSIGHT_ICONS: Record<Insight['kind'], IconName> = {
   repeatedShortage: 'repeat',
 };
 
-/** No two insights of one kind share a link. */
 export function getInsightHref(insight: Insight, today: Day): Extract<Href, string> {
   const { from, to } = getPastWeek(today);
   switch (insight.kind) {
@@ -42,6 +41,7 @@ export function getInsightHref(insight: Insight, today: Day): Extract<Href, stri
   }
 }
 
+/** Products of one recipe share a link, so the link alone is not unique. */
 export function getInsightKey(insight: Insight, today: Day): string {
-  return `${insight.kind}:${getInsightHref(insight, today)}`;
+  return `${insight.kind}:${'itemId' in insight ? insight.itemId : getInsightHref(insight, today)}`;
 }

@@ -30,7 +30,8 @@ export function useInsightReport(): InsightReport {
   const bakery = useBakery();
   const today = useToday();
   const { subscribe, getSnapshot } = useMemo(
-    () => createPolledStore(createTrackedSelector((books) => buildInsightReport(books, bakery, today))),
+    () =>
+      createPolledStore(createTrackedSelector((books) => buildInsightReport(books, bakery, today))),
     [bakery, today]
   );
   return useSyncExternalStore(subscribe, getSnapshot);

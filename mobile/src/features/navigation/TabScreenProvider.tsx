@@ -1,4 +1,4 @@
-// Adds the header buttons and the sync capsule to every tab's screen.
+// Adds the header buttons, the help link and the sync capsule to every tab's screen.
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 
 import { useSyncStatus } from '@/state/syncStatus';
@@ -7,6 +7,7 @@ import { TabScreenContext } from '@/ui';
 import { SwitchPersonButton } from '../account/lock/SwitchPersonButton';
 import { SettingsButton } from '../account/SettingsButton';
 import { AlertsButton } from '../alerts/AlertsButton';
+import { HelpLink } from '../help/HelpLink';
 import { SyncCapsule } from '../sync/SyncCapsule';
 import { useIsCapsuleVisible } from '../sync/useIsCapsuleVisible';
 
@@ -22,6 +23,7 @@ export function TabScreenProvider({ children }: PropsWithChildren): ReactElement
         </>
       ),
       banner: isCapsuleVisible && <SyncCapsule />,
+      helpLink: <HelpLink isCompact={isCapsuleVisible} />,
     }),
     [isCapsuleVisible]
   );

@@ -13,10 +13,15 @@ import { Body, BodyBottomInsetContext, type BodyProps } from './Body';
 import { Header, type HeaderContent } from './Header';
 import { Surface } from './Surface';
 
-/** Provided by the tab layout: a banner above, and buttons in, the header of every tab's screen. */
-export const TabScreenContext = createContext<{ banner?: ReactNode; actions?: ReactNode } | null>(
-  null
-);
+interface TabScreenSlots {
+  banner?: ReactNode;
+  /** Beside the banner, where it takes no width from the title. */
+  helpLink?: ReactNode;
+  actions?: ReactNode;
+}
+
+/** Provided by the tab layout: what every tab's screen shows above and in its header. */
+export const TabScreenContext = createContext<TabScreenSlots | null>(null);
 
 interface ScreenProps extends HeaderContent, BodyProps {
   /** A corner button on phones, and a header button when wide. */
@@ -57,7 +62,10 @@ export function Screen({
         behavior="padding"
         style={selectStyles(styles, 'main', { constrained: !isFullWidth })}
       >
-        <View style={styles.banner}>{tabScreen?.banner}</View>
+        <View style={styles.banner}>
+          <View style={styles.main}>{tabScreen?.banner}</View>
+          {tabScreen?.helpLink}
+        </View>
         <Header {...headerContent} titleVariant="screenTitle">
           {isWide && addAction && <Button {...addAction} icon="plus" size="small" />}
           {tabScreen?.actions}
@@ -86,6 +94,7 @@ const useStyles = createThemedStyles(({ colors, sizes }) => ({
   // The height is reserved, so that a banner never moves content under a finger. Its touch target
   // overlaps the header's top padding.
   banner: {
+    flexDirection: 'row',
     height: sizes.target,
     marginBottom: -spacing.md,
     paddingHorizontal: layout.gutter,
