@@ -19,6 +19,7 @@ test('an Owner traces losses, exports them offline and turns on the evening summ
       at: toInstant(server.clock.now() - 90 * DAY_MS),
     }),
     owner.createRecord('stock.adjust', { outletId, itemId, qty: fromUnits(1), reason: 'Found' }),
+    owner.createRecord('member.rename', { name: 'Ada' }),
     bakery.createSale(20),
     ...createBakeRecords(bakery),
   ]);
