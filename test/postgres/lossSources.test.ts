@@ -1,0 +1,18 @@
+import { createFullBakery } from '../permissions/fullBakery';
+import { startTestServer, type TestServer } from '../support/testServer';
+
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+it('links every loss to a row that the Owner can read', async () => {
+  const { owner } = await createFullBakery(server);
+  const { books } = await owner.pullAll();
+  const sources = books.listRows('loss').map(({ source }) => source);
+
+  expect(sources).not.toEqual([]);
+  expect(sources.filter(({ kind, id }) => !books.getRow(kind, id))).toEqual([]);
+});
