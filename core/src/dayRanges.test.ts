@@ -1,4 +1,10 @@
-import { createDayRange, findPreset, getMonthStart, getPresetRange } from './dayRanges';
+import {
+  createDayRange,
+  findPreset,
+  getMonthStart,
+  getPresetRange,
+  getPreviousRange,
+} from './dayRanges';
 
 test('a month offset crosses years', () => {
   expect(getMonthStart('2025-01-31', -2)).toBe('2024-11-01');
@@ -20,4 +26,12 @@ test('a range is the same whichever end is given first', () => {
     from: '2024-03-02',
     to: '2024-03-09',
   });
+});
+
+test.each([
+  ['2025-03-08', '2025-03-14', { from: '2025-03-01', to: '2025-03-07' }],
+  ['2025-03-01', '2025-03-01', { from: '2025-02-28', to: '2025-02-28' }],
+  ['2025-03-01', '2025-03-31', { from: '2025-02-01', to: '2025-02-28' }],
+])('the period before %s to %s is %j', (from, to, expectedRange) => {
+  expect(getPreviousRange({ from, to })).toEqual(expectedRange);
 });

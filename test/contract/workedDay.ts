@@ -35,6 +35,20 @@ export function describeWorkedDay(getServer: GetServer) {
     expect(costs).toEqual([231_000, 80_000, 80_000, 83_000].map(fromNaira));
   });
 
+  it("sums the driver's closed trip", async () => {
+    expect(await getDayReport('/reports/drivers')).toMatchObject({
+      drivers: [
+        {
+          tripCount: 1,
+          soldUnits: 130,
+          shortUnits: 3,
+          cashShort: fromNaira(1500),
+          totalShort: fromNaira(5100),
+        },
+      ],
+    });
+  });
+
   it('rates the night run amber at 94.4%', () => {
     const runYield = calculateYield(listRunOutputs(books, day.runIds[0]!));
     expect([formatYield(runYield), runYield.status]).toEqual(['94.4%', 'amber']);

@@ -4,6 +4,7 @@ import type { Books } from '../books/books';
 import { TABLES, type Row } from '../books/tables';
 import { addDays, isDayInRange, type Day, type DayRange } from '../calendar';
 import { groupBy } from '../collections';
+import { splitDayRange, type SplitDayRange } from '../dayRanges';
 import { TOTAL_MEASURES, type Measures, type TotalKind } from './tables';
 
 /** The fields that each kind of total can be grouped by. */
@@ -66,16 +67,8 @@ export function sumTotals<Kind extends TotalKind, Field extends Dimension<Kind>>
 }
 
 /** Splits `range` into the days whose totals a device holds whole, and the earlier days. */
-export function splitAtRetention(
-  kind: TotalKind,
-  { from, to }: DayRange,
-  today: Day
-): { recent: DayRange; older: DayRange | null } {
+export function splitAtRetention(kind: TotalKind, range: DayRange, today: Day): SplitDayRange {
   const { retention } = TABLES[kind];
-  const firstDay = retention.type === 'recent' ? addDays(today, 1 - retention.days) : from;
-  if (from >= firstDay) return { recent: { from, to }, older: null };
-  return {
-    recent: { from: firstDay, to },
-    older: { from, to: to < firstDay ? to : addDays(firstDay, -1) },
-  };
+  const firstDay = retention.type === 'recent' ? addDays(today, 1 - retention.days) : range.from;
+  return splitDayRange(range, firstDay);
 }

@@ -1,7 +1,7 @@
 import { MemoryBooks } from '../books/memoryBooks';
 import { MINUTE_MS, toInstant } from '../calendar';
 import type { Movement } from '../stock/tables';
-import { findRetentionBoundary, isHeldByDevice, mergeEntries } from './entries';
+import { findRetentionBoundary, getFirstHeldDay, isHeldByDevice, mergeEntries } from './entries';
 import { toConditions } from './filter';
 
 const TODAY = '2025-03-31';
@@ -12,10 +12,14 @@ function createEntry(minute: number, fields: Partial<Movement> = {}) {
   return { row: row as Movement, children: {} };
 }
 
-function findBoundary(minutes: number[]) {
+function createBooks(minutes: number[]) {
   const books = new MemoryBooks();
   for (const minute of minutes) books.putRow('movement', createEntry(minute).row);
-  return findRetentionBoundary(books, 'movement', TODAY);
+  return books;
+}
+
+function findBoundary(minutes: number[]) {
+  return findRetentionBoundary(createBooks(minutes), 'movement', TODAY);
 }
 
 test('merging interleaves device and server rows, newest first', () => {
@@ -46,4 +50,13 @@ test.each([
 ])('isHeldByDevice is $expected from $from with a boundary on 2025-03-30', ({ from, expected }) => {
   const conditions = toConditions('movement', { from }, 'Africa/Lagos');
   expect(isHeldByDevice(conditions, findBoundary([-600]))).toBe(expected);
+});
+
+test('below maxRows, a device holds every day of the retention period', () => {
+  expect(getFirstHeldDay(new MemoryBooks(), 'trip', TODAY, 'Africa/Lagos')).toBe('2025-03-02');
+});
+
+test('at maxRows, a device does not hold the day of its oldest row', () => {
+  const books = createBooks(Array.from({ length: 500 }, (_, index) => index - 120));
+  expect(getFirstHeldDay(books, 'movement', TODAY, 'Africa/Lagos')).toBe(TODAY);
 });

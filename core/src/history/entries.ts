@@ -2,7 +2,7 @@
 import type { Books } from '../books/books';
 import type { Retention, StringField } from '../books/tableDefinition';
 import { ROW_KINDS, TABLES, type Row, type RowKind } from '../books/tables';
-import { addDays, type Day } from '../calendar';
+import { addDays, getLocalDay, type Day } from '../calendar';
 import { sortBy } from '../collections';
 import { matchesConditions, type HistoryConditions } from './filter';
 import { HISTORIES, type HistoryFilter, type HistoryKind } from './kinds';
@@ -83,6 +83,19 @@ export interface RetentionBoundary {
   time: string;
 }
 
+/** Lists the rows within the kind's retention, oldest first. */
+function listRetainedRows(books: Books, kind: HistoryKind, today: Day): RetentionBoundary[] {
+  const retention: Retention = TABLES[kind].retention;
+  if (retention.type !== 'recent') return [];
+  const { field, days, maxRows = Infinity } = retention;
+  const firstDay = addDays(today, -days);
+  const candidates = books.listRows(kind).flatMap((row) => {
+    const time: unknown = Reflect.get(row, field);
+    return typeof time === 'string' && time >= firstDay ? [{ id: row.id, time }] : [];
+  });
+  return sortBy(candidates, ({ time }) => time).slice(-maxRows);
+}
+
 /**
  * Returns the oldest row within the kind's retention, if there is one. A device may also hold older
  * rows that arrived late, but not the rows in between.
@@ -92,15 +105,7 @@ export function findRetentionBoundary(
   kind: HistoryKind,
   today: Day
 ): RetentionBoundary | undefined {
-  const retention: Retention = TABLES[kind].retention;
-  if (retention.type !== 'recent') return undefined;
-  const { field, days, maxRows = Infinity } = retention;
-  const firstDay = addDays(today, -days);
-  const candidates = books.listRows(kind).flatMap((row) => {
-    const time: unknown = Reflect.get(row, field);
-    return typeof time === 'string' && time >= firstDay ? [{ id: row.id, time }] : [];
-  });
-  return sortBy(candidates, ({ time }) => time).slice(-maxRows)[0];
+  return listRetainedRows(books, kind, today)[0];
 }
 
 export function isHeldByDevice(
@@ -108,4 +113,21 @@ export function isHeldByDevice(
   boundary?: RetentionBoundary
 ): boolean {
   return start !== undefined && boundary !== undefined && start > boundary.time;
+}
+
+/** Returns the first day from which a device holds every row of `kind`. */
+export function getFirstHeldDay(
+  books: Books,
+  kind: HistoryKind,
+  today: Day,
+  timeZone: string
+): Day {
+  const retention: Retention = TABLES[kind].retention;
+  if (retention.type !== 'recent') throw new Error(`Kind "${kind}" has no retention period`);
+  const retainedRows = listRetainedRows(books, kind, today);
+  const [oldestRow] = retainedRows;
+  const isAtRowLimit = oldestRow && retainedRows.length === retention.maxRows;
+  return isAtRowLimit
+    ? addDays(getLocalDay(oldestRow.time, timeZone), 1)
+    : addDays(today, 1 - retention.days);
 }

@@ -7,8 +7,8 @@ import type { Day } from '../calendar';
 import { LOSS_CAUSES } from '../finance/tables';
 import { LIMITS } from '../limits';
 import type { Permission } from '../permissions';
-import { PAYMENT_METHODS } from '../sales/tables';
-import { createTextSchema, idSchema } from '../schemas';
+import { PAYMENT_METHODS, PAYMENT_PURPOSES, SALE_MODES } from '../sales/tables';
+import { createTextSchema, idSchema, nameSchema } from '../schemas';
 import { MOVEMENT_TYPES } from '../stock/tables';
 
 interface HistoryDefinition<TextField extends string = string, Field = string> {
@@ -37,6 +37,7 @@ const definitions = {
       userId: idSchema,
       outletId: idSchema,
       type: z.enum(MOVEMENT_TYPES),
+      supplier: nameSchema,
     },
     indexedFields: ['itemId', 'type'],
   },
@@ -52,7 +53,7 @@ const definitions = {
     permission: 'runProduction',
     timeField: 'startedAt',
     timeType: 'instant',
-    filters: {},
+    filters: { outletId: idSchema, recipeId: idSchema, startedBy: idSchema },
   },
   sale: {
     permission: 'sell',
@@ -61,6 +62,8 @@ const definitions = {
     filters: {
       outletId: idSchema,
       customerId: idSchema,
+      userId: idSchema,
+      mode: z.enum(SALE_MODES),
       originalSaleId: idSchema,
       receiptNumber: createTextSchema(LIMITS.receiptNumberLength),
       receiptCounter: createTextSchema(LIMITS.receiptNumberLength),
@@ -86,7 +89,7 @@ const definitions = {
     permission: 'drive',
     timeField: 'openedAt',
     timeType: 'instant',
-    filters: { driverMemberId: idSchema },
+    filters: { driverMemberId: idSchema, outletId: idSchema },
     joinedKinds: ['shift'],
   },
   loss: {
@@ -105,7 +108,11 @@ const definitions = {
     permission: 'supervise',
     timeField: 'createdAt',
     timeType: 'instant',
-    filters: { method: z.enum(PAYMENT_METHODS) },
+    filters: {
+      method: z.enum(PAYMENT_METHODS),
+      purpose: z.enum(PAYMENT_PURPOSES),
+      outletId: idSchema,
+    },
     joinedKinds: ['paymentCheck'],
   },
 } satisfies { [Kind in RowKind]?: HistoryDefinition<StringField<Row<Kind>>, keyof Row<Kind>> };

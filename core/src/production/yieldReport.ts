@@ -1,4 +1,5 @@
 // Yield across runs. Unpacked and cancelled runs are left out.
+import { sumBy } from '../arithmetic';
 import type { Instant } from '../calendar';
 import { groupBy, sortBy } from '../collections';
 import type { HistoryEntry } from '../history/entries';
@@ -38,15 +39,27 @@ export function listLowYieldInsights(entries: RunEntries): PackedRunYield[] {
   return listRunYields(entries).filter(({ status }) => status === 'red');
 }
 
-function groupYields(yields: PackedRunYield[], field: 'recipeId' | 'startedBy'): YieldGroup[] {
-  const groups = [...groupBy(yields, (run) => run[field])].map(([id, runs]) => ({
+function mergeGroups(parts: readonly YieldGroup[]): YieldGroup[] {
+  const groups = [...groupBy(parts, ({ id }) => id)].map(([id, group]) => ({
     id,
-    runCount: runs.length,
-    ...calculateYield(runs),
+    runCount: sumBy(group, ({ runCount }) => runCount),
+    ...calculateYield(group),
   }));
   return sortBy(groups, ({ actual, expected }) => actual / expected);
 }
 
+function groupYields(yields: PackedRunYield[], field: 'recipeId' | 'startedBy'): YieldGroup[] {
+  return mergeGroups(yields.map((run) => ({ ...run, id: run[field], runCount: 1 })));
+}
+
 export function buildYieldReport(yields: PackedRunYield[]): YieldReport {
   return { byRecipe: groupYields(yields, 'recipeId'), byPerson: groupYields(yields, 'startedBy') };
+}
+
+/** Adds up reports that have no run in common. */
+export function mergeYieldReports(reports: readonly YieldReport[]): YieldReport {
+  return {
+    byRecipe: mergeGroups(reports.flatMap(({ byRecipe }) => byRecipe)),
+    byPerson: mergeGroups(reports.flatMap(({ byPerson }) => byPerson)),
+  };
 }

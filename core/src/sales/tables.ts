@@ -7,7 +7,8 @@ import type { Quantity } from '../quantity';
 import type { Member } from '../team/tables';
 import type { UnitCost } from '../unitCost';
 
-export type SaleMode = 'retail' | 'wholesale' | 'return' | 'van';
+export const SALE_MODES = ['retail', 'wholesale', 'return', 'van'] as const;
+export type SaleMode = (typeof SALE_MODES)[number];
 
 /** The methods by which money changes hands. */
 export const MONEY_METHODS = ['cash', 'transfer', 'card'] as const;
@@ -55,9 +56,11 @@ export interface SaleLine extends TillRow {
   ordinal: number;
 }
 
+export const PAYMENT_PURPOSES = ['sale', 'repayment', 'staff', 'unreceived'] as const;
+
 export interface Payment extends TillRow {
   saleId: string | null;
-  purpose: 'sale' | 'repayment' | 'staff' | 'unreceived';
+  purpose: (typeof PAYMENT_PURPOSES)[number];
   method: PaymentMethod;
   /** Negative when money goes back. */
   amount: Money;

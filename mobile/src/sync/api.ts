@@ -1,8 +1,14 @@
 // The server's API as the app sees it. Every call rejects with an ApiError.
-import type { Day, DayRange } from '@loafbook/core/calendar';
+import type { Day } from '@loafbook/core/calendar';
 import type { ApiErrorCode } from '@loafbook/core/sync/apiErrors';
 import type { TotalKind } from '@loafbook/core/finance/tables';
-import type { Dimension, TotalsQuery, TotalSum } from '@loafbook/core/finance/totalsQuery';
+import type { DriverResult } from '@loafbook/core/distribution/driverReport';
+import type {
+  Dimension,
+  TotalsQuery,
+  TotalsScope,
+  TotalSum,
+} from '@loafbook/core/finance/totalsQuery';
 import type { HistoryPage, HistoryQuery } from '@loafbook/core/history/entries';
 import type { HistoryKind } from '@loafbook/core/history/kinds';
 import type { Access } from '@loafbook/core/permissions';
@@ -67,7 +73,8 @@ export interface Api extends SyncTransport {
   getTotals<Kind extends TotalKind, Field extends Dimension<Kind>>(
     query: TotalsQuery<Kind, Field>
   ): Promise<{ sums: TotalSum<Kind, Field>[] }>;
-  getYieldReport(range: DayRange): Promise<YieldReport>;
+  getYieldReport(scope: TotalsScope): Promise<YieldReport>;
+  getDriverReport(scope: TotalsScope): Promise<{ drivers: DriverResult[] }>;
   listMemberships(): Promise<{ memberships: Membership[] }>;
   listSyncTimes(): Promise<{ syncTimes: SyncTime[] }>;
   listInvites(): Promise<{ invites: OpenInvite[] }>;

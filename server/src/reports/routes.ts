@@ -1,7 +1,9 @@
+import { mergeDriverResults, sumDriverResults } from '@loafbook/core/distribution/driverReport';
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import { buildSalesReport } from '@loafbook/core/finance/salesReport';
 import type { TotalKind } from '@loafbook/core/finance/tables';
 import { TOTAL_DIMENSIONS, type TotalsQuery } from '@loafbook/core/finance/totalsQuery';
+import { buildYieldReport, listRunYields } from '@loafbook/core/production/yieldReport';
 import { daySchema, idSchema } from '@loafbook/core/schemas';
 import { buildPastStockReport, getDayEnd } from '@loafbook/core/stock/pastValuation';
 import { buildStockReport } from '@loafbook/core/stock/valuation';
@@ -13,18 +15,19 @@ import { queryBooks } from '../books/lazyBooks';
 import { parseRequest } from '../http/apiError';
 import type { Services } from '../services';
 import type { BakeryReader } from '../store/bakeryStore';
-import { readYieldReport } from './readYieldReport';
+import { summarizeHistory } from './summarizeHistory';
 
 const dayRangeSchema = z
   .object({ from: daySchema, to: daySchema })
   .refine(({ from, to }) => from <= to, '"from" must not be after "to"');
 
+const scopeSchema = dayRangeSchema.safeExtend({ outletId: idSchema.optional() });
+
 const stockQuerySchema = z.object({ day: daySchema.optional() });
 
-const totalsQuerySchema = dayRangeSchema
+const totalsQuerySchema = scopeSchema
   .safeExtend({
     kind: z.enum(Object.keys(TOTAL_DIMENSIONS) as TotalKind[]),
-    outletId: idSchema.optional(),
     groupFields: z
       .string()
       .default('')
@@ -73,10 +76,20 @@ export function registerReportRoutes(app: FastifyInstance, services: Services): 
 
   app.get('/reports/yield', async (request) => {
     const context = await authorizeMember(services, request, 'readFinance');
-    const range = parseRequest(dayRangeSchema, request.query);
-    return services.store.bakeries.readConsistently(context.bakery.id, (reader) =>
-      readYieldReport(reader, context, range)
+    const scope = parseRequest(scopeSchema, request.query);
+    const pages = await services.store.bakeries.readConsistently(context.bakery.id, (reader) =>
+      summarizeHistory(reader, context, 'productionRun', scope, listRunYields)
     );
+    return buildYieldReport(pages.flat());
+  });
+
+  app.get('/reports/drivers', async (request) => {
+    const context = await authorizeMember(services, request, 'readFinance');
+    const scope = parseRequest(scopeSchema, request.query);
+    const pages = await services.store.bakeries.readConsistently(context.bakery.id, (reader) =>
+      summarizeHistory(reader, context, 'trip', scope, sumDriverResults)
+    );
+    return { drivers: mergeDriverResults(pages.flat()) };
   });
 
   for (const [name, buildReport] of Object.entries(RANGE_REPORTS)) {

@@ -4,18 +4,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type reports from '@/i18n/en/reports.json';
 import { useFormatMoney } from '@/state/books';
 import { useTotals } from '@/state/totals';
 import { Icon, type IconName, LeadCard, ListCard, ListRow, Screen } from '@/ui';
 
 import { FreshnessNotice } from './FreshnessNotice';
+import type { ReportName } from './report';
 import { ScopeBar } from './ScopeBar';
 import { useReportScope } from './useReportScope';
 
-type ListedName = keyof typeof reports.list;
-
-const ICONS: Record<ListedName, IconName> = {
+const ICONS: Record<ReportName, IconName> = {
   profit: 'file-text',
   losses: 'trending-down',
   hourly: 'clock',
@@ -36,7 +34,7 @@ export function ReportsScreen(): ReactElement {
   const totals = useTotals('dailyTotal', scope);
   const { netProfit, revenue } = buildProfitReport(totals.sums);
 
-  function openReport(name: ListedName): void {
+  function openReport(name: ReportName): void {
     router.push({ pathname: '/reports/[name]', params: { name, ...scope } });
   }
 
@@ -58,7 +56,7 @@ export function ReportsScreen(): ReactElement {
         />
       )}
       <ListCard>
-        {(Object.keys(ICONS) as ListedName[]).map((name) => (
+        {(Object.keys(ICONS) as ReportName[]).map((name) => (
           <ListRow
             key={name}
             icon={ICONS[name]}

@@ -1,5 +1,5 @@
 // A report's days and outlet live in the URL, so that other screens can link to them.
-import { createDayRange } from '@loafbook/core/dayRanges';
+import { createDayRange, getPreviousRange } from '@loafbook/core/dayRanges';
 import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
 import { daySchema } from '@loafbook/core/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -13,6 +13,7 @@ import { useOutlets } from '@/state/outlets';
 export interface ReportScope {
   /** Memoised. It defaults to today and the whole bakery. */
   scope: TotalsScope;
+  previousScope: TotalsScope;
   setScope: (scope: TotalsScope) => void;
   /** "2 Mar 2025 to 9 Mar 2025 · Yaba shop". */
   scopeLabel: string;
@@ -30,8 +31,10 @@ export function useReportScope(): ReportScope {
     () => ({ ...createDayRange(from, to), ...(outletId && { outletId }) }),
     [from, to, outletId]
   );
+  const previousScope = useMemo(() => ({ ...scope, ...getPreviousRange(scope) }), [scope]);
   return {
     scope,
+    previousScope,
     setScope: (nextScope) => router.setParams({ outletId: undefined, ...nextScope }),
     scopeLabel: joinDetails(formatDayRange(scope), outlet?.name),
   };

@@ -1,6 +1,7 @@
 import {
   buildLinePath,
   calculateBars,
+  calculateBarSpan,
   calculateChartLayout,
   calculateTicks,
   type ChartPoint,
@@ -67,4 +68,12 @@ test('a stepped line holds its value until the next mark', () => {
     { x: 5, y: 2 },
   ];
   expect(buildLinePath(marks, true)).toBe('M0 9H5V2');
+});
+
+test.each([
+  [30, [30, -10], { start: 0.25, length: 0.75 }],
+  [-10, [30, -10], { start: 0, length: 0.25 }],
+  [0, [0], { start: 0, length: 0 }],
+])('the horizontal bar of %d among %j extends from zero', (value, values, expectedSpan) => {
+  expect(calculateBarSpan(value, values)).toEqual(expectedSpan);
 });

@@ -146,3 +146,13 @@ export function findNearestIndex(marks: readonly Coordinates[], x: number): numb
   const distances = marks.map((mark) => Math.abs(mark.x - x));
   return distances.lastIndexOf(Math.min(...distances));
 }
+
+/** Places a horizontal bar on an axis that spans zero and `values`, in fractions of its length. */
+export function calculateBarSpan(
+  value: number,
+  values: readonly number[]
+): { start: number; length: number } {
+  const min = Math.min(0, ...values);
+  const span = Math.max(0, ...values) - min || 1;
+  return { start: (Math.min(0, value) - min) / span, length: Math.abs(value) / span };
+}

@@ -1,15 +1,19 @@
 // Past runs for a range of days and, for Managers, their yield by recipe and by person.
-import { addDays, type DayRange } from '@loafbook/core/calendar';
+import { addDays } from '@loafbook/core/calendar';
 import { listLowYieldInsights } from '@loafbook/core/production/yieldReport';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayRangeChip } from '@/features/shared/dates/DayRangeChip';
 import { HistoryFooter } from '@/features/shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '@/features/shared/history/HistoryOfflineNotice';
-import { usePermission, useToday } from '@/state/books';
+import { useUrlFilter } from '@/features/shared/history/useUrlFilter';
+import { getRowName, getUserName, joinDetails } from '@/features/shared/names';
+import { OutletChip } from '@/features/shared/OutletChip';
+import { useBooks, usePermission, useToday } from '@/state/books';
 import { useHistory } from '@/state/history';
-import { Notice, Row, Sheet, VirtualList, Segments } from '@/ui';
+import { Chip, Notice, Row, Sheet, VirtualList, Segments } from '@/ui';
 
 import { YieldSummary } from './YieldSummary';
 import { RunHistoryRow } from './RunHistoryRow';
@@ -20,10 +24,22 @@ export function RunHistorySheet(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const lastWeek = { from: addDays(today, -6), to: today };
-  const [range, setRange] = useState<DayRange>(lastWeek);
+  const filter = useUrlFilter('productionRun');
+  const {
+    from = lastWeek.from,
+    to = lastWeek.to,
+    outletId,
+    recipeId = '',
+    startedBy = '',
+  } = filter;
+  const range = { from, to };
+  const filterLabel = joinDetails(
+    useBooks(getRowName, 'recipe', recipeId),
+    useBooks(getUserName, startedBy)
+  );
   const [view, setView] = useState<(typeof VIEWS)[number]>('runs');
   const canSeeReports = usePermission('readFinance');
-  const { entries, ...progress } = useHistory('productionRun', range);
+  const { entries, ...progress } = useHistory('productionRun', { ...filter, ...range });
   const isComplete = progress.status === 'complete';
   const redRunCount = listLowYieldInsights(entries).length;
   const controls = (
@@ -36,8 +52,17 @@ export function RunHistorySheet(): ReactElement {
           onChange={setView}
         />
       )}
-      <Row>
-        <DayRangeChip value={range} onChange={setRange} onClear={() => setRange(lastWeek)} />
+      <Row wrap gap="xs">
+        <DayRangeChip value={range} onChange={(days) => router.setParams({ ...days })} />
+        <OutletChip outletId={outletId} onChange={(id) => router.setParams({ outletId: id })} />
+        {view === 'runs' && filterLabel !== '' && (
+          <Chip
+            icon="x"
+            isSelected
+            label={filterLabel}
+            onPress={() => router.setParams({ recipeId: undefined, startedBy: undefined })}
+          />
+        )}
       </Row>
     </>
   );
@@ -66,12 +91,7 @@ export function RunHistorySheet(): ReactElement {
           onEndReached={progress.status === 'partial' ? progress.loadMore : undefined}
         />
       ) : (
-        <YieldSummary
-          range={range}
-          grouping={view}
-          header={controls}
-          completeEntries={isComplete ? entries : undefined}
-        />
+        <YieldSummary scope={{ ...range, outletId }} grouping={view} header={controls} />
       )}
     </Sheet>
   );

@@ -1,6 +1,5 @@
 // Yield by recipe or by person for a range of days.
-import { type DayRange } from '@loafbook/core/calendar';
-import { type HistoryEntry } from '@loafbook/core/history/entries';
+import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
 import { type YieldReport } from '@loafbook/core/production/yieldReport';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,28 +10,24 @@ import { useYieldReport } from './useYieldReport';
 import { YieldRow } from './YieldRow';
 
 interface YieldSummaryProps {
-  range: DayRange;
+  scope: TotalsScope;
   grouping: keyof YieldReport;
   header: ReactElement;
-  completeEntries?: HistoryEntry<'productionRun'>[];
 }
 
-export function YieldSummary({
-  range,
-  grouping,
-  header,
-  completeEntries,
-}: YieldSummaryProps): ReactElement {
+export function YieldSummary({ scope, grouping, header }: YieldSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { report, isLoading } = useYieldReport(range, completeEntries);
-  const missingReason = isLoading ? 'loading' : 'unavailable';
+  const { report, coverage } = useYieldReport(scope);
+  const { status } = coverage;
   return (
     <VirtualList
-      items={report?.[grouping] ?? []}
+      items={status === 'complete' ? report[grouping] : []}
       getKey={({ id }) => id}
       renderRow={(group) => <YieldRow grouping={grouping} group={group} />}
       header={header}
-      empty={<Notice message={t(`production.history.${report ? 'empty' : missingReason}`)} />}
+      empty={
+        <Notice message={t(`production.history.${status === 'complete' ? 'empty' : status}`)} />
+      }
     />
   );
 }

@@ -1,24 +1,22 @@
 // Yield for a range, without downloading its runs.
-import { type DayRange } from '@loafbook/core/calendar';
-import { type HistoryEntry } from '@loafbook/core/history/entries';
+import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
 import {
   buildYieldReport,
-  type YieldReport,
   listRunYields,
+  mergeYieldReports,
+  type YieldReport,
 } from '@loafbook/core/production/yieldReport';
 
-import { useServerQuery } from '@/state/serverData';
+import type { Coverage } from '@/features/reports/freshness';
+import { useHistoryReportInputs } from '@/state/historyReport';
 
-/** Sums `completeEntries` if the caller has every run in `range`. Otherwise the server sums them. */
-export function useYieldReport(
-  range: DayRange,
-  completeEntries?: HistoryEntry<'productionRun'>[]
-): { report: YieldReport | undefined; isLoading: boolean } {
-  const { data, isLoading } = useServerQuery(`yield:${range.from}:${range.to}`, (api) =>
-    api.getYieldReport(range)
+/** `report` lacks the older runs unless `coverage` is complete. */
+export function useYieldReport(scope: TotalsScope): { report: YieldReport; coverage: Coverage } {
+  const { recentEntries, olderSummaries, coverage } = useHistoryReportInputs(
+    'productionRun',
+    scope,
+    (api, olderScope) => api.getYieldReport(olderScope)
   );
-  return {
-    report: completeEntries ? buildYieldReport(listRunYields(completeEntries)) : data,
-    isLoading,
-  };
+  const recentReport = buildYieldReport(listRunYields(recentEntries));
+  return { report: mergeYieldReports([...olderSummaries, recentReport]), coverage };
 }

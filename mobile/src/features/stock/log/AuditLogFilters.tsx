@@ -62,6 +62,14 @@ export function AuditLogFilters({
       {renderChip('userId', userOptions)}
       {renderChip('type', typeOptions)}
       {outletOptions.length > 1 && renderChip('outletId', outletOptions)}
+      {filter.supplier && (
+        <Chip
+          icon="x"
+          isSelected
+          label={filter.supplier}
+          onPress={() => updateFilter({ supplier: undefined })}
+        />
+      )}
       <DayRangeChip
         value={from && to ? { from, to } : null}
         onChange={updateFilter}

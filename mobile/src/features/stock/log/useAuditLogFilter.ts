@@ -15,6 +15,7 @@ const EMPTY_FILTER: Record<keyof MovementFilter, undefined> = {
   itemId: undefined,
   userId: undefined,
   type: undefined,
+  supplier: undefined,
   outletId: undefined,
   from: undefined,
   to: undefined,

@@ -40,6 +40,7 @@ export function useAuditLogPdf(filter: MovementFilter): BuildPdfContent {
       itemId && getRowName(books, 'item', itemId),
       userId && getUserName(books, userId),
       type && t(`stock.log.types.${type as MovementType}`),
+      filter.supplier,
       outletId && getRowName(books, 'outlet', outletId)
     );
   }

@@ -13,6 +13,7 @@ import photos from './photos.json';
 import prices from './prices.json';
 import production from './production.json';
 import recipes from './recipes.json';
+import reports from './reports.json';
 import returns from './returns.json';
 import review from './review.json';
 import sharedPhone from './sharedPhone.json';
@@ -41,6 +42,7 @@ export const helpPages = {
   prices,
   production,
   recipes,
+  reports,
   returns,
   review,
   sharedPhone,

@@ -1,0 +1,1 @@
+export { PaymentListSheet as default } from '@/features/reports/PaymentListSheet';

@@ -1,0 +1,1 @@
+export { TripListSheet as default } from '@/features/reports/TripListSheet';

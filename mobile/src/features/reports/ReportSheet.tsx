@@ -1,0 +1,104 @@
+// Any report, with its scope and export. It shows no figure unless every day is accounted for.
+import { calculatePermille } from '@loafbook/core/finance/breakdowns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '@/features/shared/names';
+import { ExportPdfButton } from '@/features/shared/pdf/ExportPdfButton';
+import { useDateFormat } from '@/features/shared/useDateFormat';
+import { useBakery, useToday } from '@/state/books';
+import { EmptyState, Sheet } from '@/ui';
+
+import { buildPdfBlocks } from './buildPdfBlocks';
+import { useOfflineMessage } from './freshness';
+import { FreshnessNotice } from './FreshnessNotice';
+import {
+  addComparison,
+  formatReportValue,
+  type Report,
+  type ReportName,
+  type ReportResult,
+} from './report';
+import { ReportBody } from './ReportBody';
+import { ScopeBar } from './ScopeBar';
+import { useReportScope } from './useReportScope';
+
+interface ReportSheetProps {
+  name: ReportName;
+  current: ReportResult;
+  /** Omitted by a report on the present, which has no scope. */
+  previous?: ReportResult;
+}
+
+function getCompleteReport(current: ReportResult, previous?: ReportResult): Report | null {
+  if (current.coverage.status !== 'complete' || !current.report) return null;
+  if (previous?.coverage.status !== 'complete') return current.report;
+  return addComparison(current.report, previous.report);
+}
+
+export function ReportSheet({ name, current, previous }: ReportSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { currency } = useBakery();
+  const { formatDayRange } = useDateFormat();
+  const { scope, previousScope, setScope, scopeLabel } = useReportScope();
+  const offlineMessage = useOfflineMessage();
+  const title = t(`reports.list.${name}.title`);
+  const report = getCompleteReport(current, previous);
+
+  function describeComparison({ lead }: Report): string | null {
+    if (previous?.coverage.status === 'unavailable') return t('reports.comparison.unavailable');
+    if (lead.previous === undefined) return null;
+    // A period that is still running would always seem to be behind a finished one.
+    const isComparable = scope.to < today && lead.format !== 'permille';
+    const change = isComparable
+      ? calculatePermille(lead.value - lead.previous, lead.previous)
+      : null;
+    return joinDetails(
+      change
+        ? t(change > 0 ? 'reports.comparison.up' : 'reports.comparison.down', {
+            percent: formatReportValue(Math.abs(change), 'permille', currency),
+          })
+        : null,
+      t('reports.comparison.lead', {
+        value: formatReportValue(lead.previous, lead.format, currency),
+        days: formatDayRange(previousScope),
+      })
+    );
+  }
+  const comparison = report && describeComparison(report);
+
+  return (
+    <Sheet
+      title={title}
+      overline={t('navigation.modules.reports')}
+      footer={
+        report && (
+          <ExportPdfButton
+            variant="secondary"
+            buildContent={() => ({
+              title,
+              ...(previous && { subtitle: scopeLabel, day: scope.to }),
+              isLandscape: name === 'drivers',
+              blocks: buildPdfBlocks(report, currency, [comparison, offlineMessage]),
+            })}
+          />
+        )
+      }
+    >
+      {previous && <ScopeBar scope={scope} onChange={setScope} />}
+      <FreshnessNotice
+        scope={scope}
+        coverage={current.coverage}
+        onNarrow={(range) => setScope({ ...scope, ...range })}
+      />
+      {report && <ReportBody report={report} comparison={comparison} />}
+      {!report && current.coverage.status === 'complete' && (
+        <EmptyState
+          title={t('reports.empty.title')}
+          message={t(name === 'debts' ? 'reports.debts.empty' : 'reports.empty.message')}
+        />
+      )}
+    </Sheet>
+  );
+}
