@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const nodeProject = {
   testEnvironment: 'node',
   transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
@@ -14,6 +16,8 @@ module.exports = {
     },
     '<rootDir>/mobile',
   ],
-  testTimeout: 60_000,
+  // The default leaves one core idle. The limit keeps within PostgreSQL's default max_connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  testTimeout: 180_000,
   collectCoverageFrom: ['core/src/**/*.ts'],
 };

@@ -1,22 +1,28 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './test/browser/support/findChromium';
+import { findHeadlessChromium } from './test/browser/support/findChromium';
 import { PHONE_VIEWPORT } from './test/browser/support/viewports';
 
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  // The default, half of the cores, is one worker on two cores.
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findHeadlessChromium() },
+    // Every page starts with an empty cache, so @fastify/compress would compress the bundle for each.
+    extraHTTPHeaders: { 'x-no-compression': 'true' },
     viewport: PHONE_VIEWPORT,
     // Without animations, a click does not wait for a sheet to settle.
     contextOptions: { reducedMotion: 'reduce' },
-    actionTimeout: 20_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
 });

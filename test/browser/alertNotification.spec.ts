@@ -7,9 +7,13 @@ import { inviteMember } from '../../dev/api/accounts';
 import { fromBags, fromUnits } from '../support/testBakery';
 import { allowConsoleError, expect, signInOnPage, test } from './support';
 import { saveDoughRecipe } from './support/doughRecords';
+import { findChromium } from './support/findChromium';
 
 /** Written by `npm run build -w dev`. */
 const DEV_BUNDLE_PATH = path.resolve(__dirname, '../../dev/dist/index.js');
+
+// The headless shell denies the notification permission.
+test.use({ launchOptions: { executablePath: findChromium() } });
 
 /** Collects the real notifications that the page creates from now on. */
 function spyOnNotifications(page: Page) {

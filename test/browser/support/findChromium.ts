@@ -4,17 +4,22 @@ import path from 'node:path';
 import { readSettings } from '@loafbook/server/settings';
 import { z } from 'zod';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const FULL_BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
-export function findChromium() {
+/** Returns CHROMIUM_PATH, or else the first of `executableNames` that is on PATH. */
+export function findChromium(executableNames = FULL_BROWSER_NAMES) {
   const { CHROMIUM_PATH } = readSettings(z.object({ CHROMIUM_PATH: z.string().optional() }));
   if (CHROMIUM_PATH) return CHROMIUM_PATH;
 
-  const executablePath = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath = executableNames
+    .flatMap((name) => directories.map((directory) => path.join(directory, name)))
     .find(existsSync);
   if (executablePath) return executablePath;
-  throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Set CHROMIUM_PATH.`);
+  throw new Error(`PATH has none of ${executableNames.join(', ')}. Set CHROMIUM_PATH.`);
+}
+
+/** Prefers the headless shell, which uses less CPU than the full browser but has no notifications. */
+export function findHeadlessChromium() {
+  return findChromium(['chromium-headless-shell', ...FULL_BROWSER_NAMES]);
 }
