@@ -41,6 +41,9 @@ test('a second seed continues the same bakery without repeating a sale', async (
   const sales = [...first.records, ...second.records].filter(
     ({ record }) => record.type === 'sale.make'
   );
-  const rows = await runQuery(database.url, 'SELECT count(*)::int FROM sale GROUP BY bakery_id');
+  const rows = await runQuery(
+    database.url,
+    "SELECT count(*)::int FROM sale WHERE mode <> 'return' GROUP BY bakery_id"
+  );
   expect(rows).toEqual([{ count: sales.length }]);
 });
