@@ -17,7 +17,7 @@ const MODULE_PAGES: Record<string, PageNames> = {
   vans: ['vans', 'trip', 'deliveries'],
   recipes: ['recipes', 'prices'],
   expenses: ['expenses'],
-  reports: ['losses'],
+  reports: ['reports', 'losses'],
   insights: ['insights'],
   review: ['review', 'override'],
   team: ['team', 'sharedPhone'],
