@@ -8,14 +8,15 @@ beforeEach(() => {
   bakery = new InsightBakery();
 });
 
-test('the peak is the local hour with the most revenue over the week', () => {
+test('the peak is the local hour with the most sales over the week', () => {
   bakery.sellUnits(2, { hour: 7, daysAgo: 7 });
   bakery.sellUnits(2, { hour: 7 });
-  bakery.sellUnits(3, { hour: 17 });
+  bakery.sellUnits(30, { hour: 17 });
   expect(findPeakHour(bakery.books, TODAY)).toMatchObject({
     hour: 7,
     amount: fromNaira(4000),
-    totalRevenue: fromNaira(7000),
+    saleCount: 2,
+    totalSaleCount: 3,
   });
 });
 

@@ -1,16 +1,18 @@
+import { sumBy } from '../arithmetic';
 import type { Books } from '../books/books';
 import type { Day } from '../calendar';
 import { sortBy } from '../collections';
 import { sumTotals } from '../finance/totalsQuery';
-import { sumMoney, toMoney, type Money } from '../money';
+import { toMoney } from '../money';
 import { getPastWeek, type BaseInsight } from './insightRule';
 
 export interface PeakHourInsight extends BaseInsight<'peakHour'> {
   hour: number;
-  totalRevenue: Money;
+  saleCount: number;
+  totalSaleCount: number;
 }
 
-/** Finds the hour with the most revenue in the past week. */
+/** Finds the hour with the most sales in the past week. */
 export function findPeakHour(books: Books, today: Day): PeakHourInsight | null {
   const hours = sumTotals(books, {
     kind: 'hourlyTotal',
@@ -19,10 +21,16 @@ export function findPeakHour(books: Books, today: Day): PeakHourInsight | null {
   });
   const [peak] = sortBy(
     hours,
-    ({ revenue }) => -revenue,
+    ({ count }) => -count,
     ({ hour }) => hour
   );
-  if (!peak || peak.revenue <= 0) return null;
-  const totalRevenue = sumMoney(hours, ({ revenue }) => revenue);
-  return { kind: 'peakHour', amount: toMoney(peak.revenue), hour: peak.hour, totalRevenue };
+  if (!peak || peak.count === 0) return null;
+  const totalSaleCount = sumBy(hours, ({ count }) => count);
+  return {
+    kind: 'peakHour',
+    amount: toMoney(peak.revenue),
+    hour: peak.hour,
+    saleCount: peak.count,
+    totalSaleCount,
+  };
 }

@@ -27,8 +27,8 @@ export function describeInsight(
           to: formatHour((insight.hour + 1) % 24),
         }),
         evidence: t('insights.peakHour.evidence', {
-          amount,
-          total: formatMoney(insight.totalRevenue, currency),
+          sales: insight.saleCount,
+          total: insight.totalSaleCount,
         }),
       };
     case 'bestSeller':
