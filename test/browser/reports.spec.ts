@@ -5,6 +5,8 @@ import { blockSync, expect, test, unblockSync } from './support';
 import { downloadPdf } from './support/pdf';
 import { getTile, sellLoaves } from './support/till';
 
+const TOTALS_URL = /\/reports\/totals/;
+
 test('profit and loss counts an unsent sale and opens it', async ({ server, openAsMember }) => {
   const { owner, createSale } = await createStockedBakery(server);
   await owner.saveRecords([createSale(3)]);
@@ -35,6 +37,7 @@ test('a long range shows no total until the server sends its older days', async 
   const page = await openAsMember(owner, { path: '/reports' });
   await expect(page.getByText('From ₦4,000 of revenue')).toBeVisible();
   await blockSync(page);
+  await page.route(TOTALS_URL, (route) => route.abort('connectionrefused'));
 
   const from = addDays(getToday(), -100);
   await page.goto(`/reports/products?from=${from}&to=${getToday()}`);
@@ -42,6 +45,7 @@ test('a long range shows no total until the server sends its older days', async 
   await expect(page.getByText(`Missing ${formatDay(from, 'withYear')}`)).toBeVisible();
   await expect(leadFigure).toBeHidden();
 
+  await page.unroute(TOTALS_URL);
   await unblockSync(page);
   await expect(leadFigure.getByText('11', { exact: true })).toBeVisible();
 });
