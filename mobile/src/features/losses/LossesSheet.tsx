@@ -19,7 +19,7 @@ import { ExportPdfButton } from '@/features/shared/pdf/ExportPdfButton';
 import type { PdfContent } from '@/features/shared/pdf/usePdfExport';
 import { useBooks, useFormatMoney, usePermission, useToday } from '@/state/books';
 import { useTotals } from '@/state/totals';
-import { EmptyState, LeadCard, Segments, Sheet, Text } from '@/ui';
+import { EmptyState, IconButton, LeadCard, Segments, Sheet, Text } from '@/ui';
 
 import { buildLossBlocks } from './buildLossBlocks';
 import { LossRanking } from './LossRanking';
@@ -54,7 +54,18 @@ export function LossesSheet(): ReactElement {
   }
 
   return (
-    <Sheet title={t('losses.title')} overline={t('navigation.modules.reports')}>
+    <Sheet
+      title={t('losses.title')}
+      overline={t('navigation.modules.reports')}
+      actions={
+        <IconButton
+          icon="help-circle"
+          shape="circle"
+          label={t('losses.openHelp')}
+          onPress={() => router.push('/help/losses')}
+        />
+      }
+    >
       <ScopeBar scope={scope} onChange={setScope} />
       <FreshnessNotice
         scope={scope}
