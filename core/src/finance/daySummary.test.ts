@@ -2,6 +2,7 @@ import { fromNaira, fromUnits, TestBakery } from '../../../test/support/testBake
 import { buildDaySummary } from './daySummary';
 
 const DAY = '2026-03-10';
+const HOUR = 9;
 const PREVIOUS_WEEK_DAY = '2026-03-03';
 
 /** Each sale is a day, a time in Lagos and a count of ₦1,000 loaves. */
@@ -21,13 +22,13 @@ test('revenue counts only the sales of the local day', () => {
     ['2026-03-09', '23:50', 5],
     [DAY, '00:10', 2],
   ]);
-  expect(buildDaySummary(books, DAY).profit.revenue).toBe(fromNaira(2000));
+  expect(buildDaySummary(books, DAY, HOUR).profit.revenue).toBe(fromNaira(2000));
 });
 
 test('net cash includes expenses that have no outlet', () => {
   const bakery = createBakeryWithSales([[DAY, '08:00', 10]]);
   bakery.submitRecord('expense.add', { category: 'Diesel', amount: fromNaira(2500), date: DAY });
-  expect(buildDaySummary(bakery.books, DAY).profit.netCash).toBe(fromNaira(7500));
+  expect(buildDaySummary(bakery.books, DAY, HOUR).profit.netCash).toBe(fromNaira(7500));
 });
 
 test('the comparison covers the same complete hours of both days', () => {
@@ -37,10 +38,22 @@ test('the comparison covers the same complete hours of both days', () => {
     [DAY, '07:15', 12],
     [DAY, '09:05', 1],
   ]);
-  expect(buildDaySummary(books, DAY).comparison).toEqual({ percentChange: 20, endHour: 9 });
+  expect(buildDaySummary(books, DAY, HOUR).comparison).toEqual({
+    percentChange: 20,
+    previousRevenue: fromNaira(10_000),
+    endHour: 9,
+  });
 });
 
 test('there is no comparison without revenue a week earlier', () => {
   const { books } = createBakeryWithSales([[DAY, '09:05', 1]]);
-  expect(buildDaySummary(books, DAY).comparison).toBeNull();
+  expect(buildDaySummary(books, DAY, HOUR).comparison).toBeNull();
+});
+
+test("an outlet's summary excludes the sales of other outlets", () => {
+  const bakery = createBakeryWithSales([[DAY, '08:00', 10]]);
+  const revenues = [bakery.outletId, bakery.addOutlet('shop')].map(
+    (outletId) => buildDaySummary(bakery.books, DAY, HOUR, outletId).profit.revenue
+  );
+  expect(revenues).toEqual([fromNaira(10_000), 0]);
 });

@@ -29,3 +29,21 @@ test('an expense can be voided only once', () => {
   bakery.submitRecord('expense.void', { expenseId });
   expect(bakery.getRefusal('expense.void', { expenseId })?.code).toBe('expense_voided');
 });
+
+test('a cashier receives the correction of their own pay-out', () => {
+  const options = { role: 'cashier' } as const;
+  const ownShiftId = bakery.submitRecord(
+    'shift.open',
+    { outletId: bakery.outletId, float: 0 },
+    options
+  );
+  const payOutId = bakery.submitRecord(
+    'expense.add',
+    { ...buildExpense(50), shiftId: ownShiftId },
+    options
+  );
+  bakery.submitRecord('expense.void', { expenseId: payOutId });
+  expect(
+    bakery.buildVisibleBooks('cashier').findRows('expense', 'reversesId', payOutId)
+  ).toHaveLength(1);
+});

@@ -24,7 +24,9 @@ export const voidExpense = defineRecord({
     if (original.reversesId || books.getRow('expense', id))
       throw new Refusal('expense_voided', { expenseId });
 
-    const corrected = { ...original, userId: context.author.userId, createdAt: context.at };
+    // A seller's device receives only their own expenses, so a corrected pay-out stays theirs.
+    const { userId } = original.shiftId ? original : context.author;
+    const corrected = { ...original, userId, createdAt: context.at };
     books.putRow('expense', {
       ...corrected,
       id,

@@ -78,7 +78,12 @@ const definitions = {
     filters: { customerId: idSchema },
     indexedFields: ['customerId'],
   },
-  expense: { permission: 'readFinance', timeField: 'date', timeType: 'day', filters: {} },
+  expense: {
+    permission: 'readFinance',
+    timeField: 'date',
+    timeType: 'day',
+    filters: { outletId: idSchema },
+  },
   shift: {
     permission: 'sell',
     timeField: 'openedAt',

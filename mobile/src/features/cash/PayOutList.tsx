@@ -1,6 +1,7 @@
 // The expenses that a shift's cash paid.
 import type { Books } from '@loafbook/core/books/books';
 import { sortBy } from '@loafbook/core/collections';
+import { omitVoidedExpenses } from '@loafbook/core/finance/expenses';
 import type { Expense } from '@loafbook/core/finance/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,10 @@ import { joinDetails } from '../shared/names';
 import { useDateFormat } from '../shared/useDateFormat';
 
 function selectPayOuts(books: Books, shiftId: string): Expense[] {
-  return sortBy(books.findRows('expense', 'shiftId', shiftId), (expense) => expense.createdAt);
+  return sortBy(
+    omitVoidedExpenses(books.findRows('expense', 'shiftId', shiftId)),
+    (expense) => expense.createdAt
+  );
 }
 
 export function PayOutList({ shiftId }: { shiftId: string }): ReactElement | null {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatMoney, useToday } from '@/state/books';
+import { useBooks, useFormatMoney, useToday } from '@/state/books';
 import { closeSheet, FormPickerField, FormTextField, Sheet, showToast } from '@/ui';
 
 import { expenseFieldsSchema, listCategoryOptions } from '../finance/expenseFields';
@@ -16,6 +16,7 @@ import { useRecordSubmission } from '../shared/useRecordSubmission';
 export function PayOutSheet(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
+  const categoryOptions = useBooks(listCategoryOptions);
   const date = useToday();
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
   const { submit, errorMessage } = useRecordSubmission('expense.add');
@@ -54,7 +55,7 @@ export function PayOutSheet(): ReactElement {
         form={form}
         name="category"
         label={t('finance.form.category')}
-        options={listCategoryOptions()}
+        options={categoryOptions}
       />
       <FormTextField form={form} name="note" label={t('finance.form.note')} />
     </Sheet>

@@ -1,17 +1,19 @@
 // Today's figures for Owners and Managers. Until the first sale, it leads with the next setup step.
-import { formatDay } from '@loafbook/core/calendar';
+import { formatDay, getLocalHour } from '@loafbook/core/calendar';
 import { buildDaySummary } from '@loafbook/core/finance/daySummary';
 import { getSetupProgress } from '@loafbook/core/team/setupProgress';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBakery, useBooks, useFormatMoney, useToday } from '@/state/books';
+import { useNow } from '@/state/clock';
 import { useOutlets } from '@/state/outlets';
 import { FactTile, Row, Screen } from '@/ui';
 
 import { ReviewLink } from '../review/ReviewLink';
 import { joinDetails } from '../shared/names';
+import { OutletChip } from '../shared/OutletChip';
 import { BestSellerList } from './BestSellerList';
 import { NextStepCard } from './NextStepCard';
 import { OperationTiles } from './OperationTiles';
@@ -20,21 +22,35 @@ import { SetupChecklist } from './SetupChecklist';
 
 const CASH_FIGURES = ['netCash', 'expenses'] as const;
 
-function openSales(): void {
-  router.navigate('/till');
-}
-
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const bakery = useBakery();
   const today = useToday();
-  const summary = useBooks(buildDaySummary, today);
+  const [outletId, setOutletId] = useState<string>();
+  const hour = getLocalHour(useNow(), bakery.timeZone);
+  const summary = useBooks(buildDaySummary, today, hour, outletId);
   const setupProgress = useBooks(getSetupProgress, today);
-  const scopeName = useOutlets().length > 1 ? t('dashboard.allOutlets') : bakery.name;
+  const hasSeveralOutlets = useOutlets().length > 1;
+
+  function openProfit(): void {
+    router.navigate({ pathname: '/reports/[name]', params: { name: 'profit', from: today, to: today, outletId } });
+  }
+
+  function openExpenses(): void {
+    router.navigate({ pathname: '/expenses', params: { outletId } });
+  }
 
   return (
-    <Screen title={t('dates.today')} overline={joinDetails(formatDay(today, 'weekday'), scopeName)}>
+    <Screen
+      title={t('dates.today')}
+      overline={joinDetails(formatDay(today, 'weekday'), bakery.name)}
+    >
+      {hasSeveralOutlets && (
+        <Row>
+          <OutletChip value={outletId} onChange={setOutletId} />
+        </Row>
+      )}
       {setupProgress ? (
         <>
           <NextStepCard progress={setupProgress} />
@@ -42,12 +58,12 @@ export function DashboardScreen(): ReactElement {
             <FactTile
               label={t('dashboard.revenue')}
               value={formatMoney(summary.profit.revenue)}
-              onPress={openSales}
+              onPress={openProfit}
             />
           </Row>
         </>
       ) : (
-        <RevenueCard day={today} summary={summary} onPress={openSales} />
+        <RevenueCard day={today} summary={summary} onPress={openProfit} />
       )}
       <Row gap="md">
         {CASH_FIGURES.map((name) => (
@@ -56,11 +72,11 @@ export function DashboardScreen(): ReactElement {
             label={t(`dashboard.${name}`)}
             value={formatMoney(summary.profit[name])}
             valueColor={summary.profit[name] < 0 ? 'red' : undefined}
-            onPress={() => router.navigate('/expenses')}
+            onPress={name === 'expenses' ? openExpenses : openProfit}
           />
         ))}
       </Row>
-      <OperationTiles />
+      <OperationTiles outletId={outletId} />
       <ReviewLink />
       {setupProgress && <SetupChecklist progress={setupProgress} />}
       {summary.sales.products.length > 0 && <BestSellerList products={summary.sales.products} />}

@@ -1,4 +1,4 @@
-// The counts of low-stock items and of runs in progress.
+// The counts of low-stock items and of runs in progress. Low stock is always bakery-wide.
 import type { Books } from '@loafbook/core/books/books';
 import { listRunsInProgress } from '@loafbook/core/production/stages';
 import { isLowStock } from '@loafbook/core/stock/levels';
@@ -13,10 +13,12 @@ function countLowStockItems(books: Books): number {
   return books.listRows('item').filter((item) => isLowStock(books, item)).length;
 }
 
-export function OperationTiles(): ReactElement {
+export function OperationTiles({ outletId }: { outletId?: string }): ReactElement {
   const { t } = useTranslation();
   const lowStockCount = useBooks(countLowStockItems);
-  const runCount = useBooks(listRunsInProgress).length;
+  const runCount = useBooks(listRunsInProgress).filter(
+    (run) => !outletId || run.outletId === outletId
+  ).length;
   return (
     <Row gap="md">
       <FactTile

@@ -21,10 +21,11 @@ export function RevenueCard({ day, summary, onPress }: RevenueCardProps): ReactE
   const formatMoney = useFormatMoney();
   const { profit, sales, comparison } = summary;
 
-  function describeComparison({ percentChange, endHour }: WeekComparison): string {
+  function describeComparison({ percentChange, previousRevenue, endHour }: WeekComparison): string {
     const direction = percentChange > 0 ? 'more' : 'less';
     return t(`dashboard.comparison.${percentChange === 0 ? 'same' : direction}`, {
       percent: Math.abs(percentChange),
+      amount: formatMoney(previousRevenue),
       weekday: formatDay(day, 'weekday'),
       hour: formatHour(endHour),
     });

@@ -1,80 +1,87 @@
-// Today's expense total and the recent expenses, newest first.
-import type { Books } from '@loafbook/core/books/books';
-import type { Day } from '@loafbook/core/calendar';
+// The expenses of a range, outlet and category, newest first, under their totals.
 import { sortBy } from '@loafbook/core/collections';
-import { buildProfitReport } from '@loafbook/core/finance/profitReport';
-import type { Expense } from '@loafbook/core/finance/tables';
-import type { Money } from '@loafbook/core/money';
+import { isSameCategory, omitVoidedExpenses } from '@loafbook/core/finance/expenses';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBooks, useFormatMoney, useToday } from '@/state/books';
-import { EmptyState, LeadCard, ListRow, Screen, SectionLabel, VirtualList } from '@/ui';
+import { useHistory } from '@/state/history';
+import { Chip, EmptyState, Row, Screen, SectionLabel, VirtualList } from '@/ui';
 
-import { getUserName, joinDetails } from '../shared/names';
-import { useDateFormat } from '../shared/useDateFormat';
-
-function selectExpenses(books: Books): (Expense & { userName: string })[] {
-  return sortBy(
-    books.listRows('expense'),
-    (expense) => expense.date,
-    (expense) => expense.createdAt
-  )
-    .reverse()
-    .map((expense) => ({ ...expense, userName: getUserName(books, expense.userId) }));
-}
-
-function selectExpenseTotal(books: Books, day: Day): Money {
-  return buildProfitReport(books.findRows('dailyTotal', 'day', day)).expenses;
-}
+import { DayRangeChip } from '../shared/dates/DayRangeChip';
+import { HistoryFooter } from '../shared/history/HistoryFooter';
+import { HistoryOfflineNotice } from '../shared/history/HistoryOfflineNotice';
+import { OutletChip } from '../shared/OutletChip';
+import { ExpenseRow } from './ExpenseRow';
+import { ExpenseSummary } from './ExpenseSummary';
+import { updateExpenseFilter, useExpenseFilter } from './useExpenseFilter';
 
 export function ExpensesScreen(): ReactElement {
   const { t } = useTranslation();
-  const formatMoney = useFormatMoney();
-  const { formatRelativeDay } = useDateFormat();
-  const expenses = useBooks(selectExpenses);
-  const todayTotal = useBooks(selectExpenseTotal, useToday());
-  const hasExpenses = expenses.length > 0;
+  const filter = useExpenseFilter();
+  const { from, to, outletId, category } = filter;
+  const { entries, ...progress } = useHistory('expense', { from, to, outletId });
+  const expenses = useMemo(() => {
+    const matches = omitVoidedExpenses(entries.map(({ row }) => row)).filter(
+      (expense) => !category || isSameCategory(expense.category, category)
+    );
+    return sortBy(
+      matches,
+      ({ date }) => date,
+      ({ createdAt }) => createdAt
+    ).reverse();
+  }, [entries, category]);
+  const isEmpty = expenses.length === 0 && progress.status === 'complete';
   const addAction = {
     label: t('finance.addExpense'),
-    onPress: () => router.navigate('/expenses/new'),
+    onPress: () => router.navigate({ pathname: '/expenses/new', params: { outletId } }),
   };
 
   return (
     <Screen
       title={t('finance.expenses.title')}
       overline={t('finance.expenses.overline')}
-      addAction={hasExpenses ? addAction : undefined}
+      addAction={addAction}
       isScrollable={false}
     >
       <VirtualList
         items={expenses}
         getKey={(expense) => expense.id}
-        renderRow={(expense) => (
-          <ListRow
-            title={expense.category}
-            subtitle={joinDetails(expense.note, expense.userName)}
-            value={formatMoney(expense.amount)}
-            valueCaption={formatRelativeDay(expense.date)}
-          />
-        )}
+        renderRow={(expense) => <ExpenseRow expense={expense} />}
         header={
-          hasExpenses && (
-            <>
-              <LeadCard overline={t('finance.expenses.today')} figure={formatMoney(todayTotal)} />
-              <SectionLabel>{t('finance.expenses.recent')}</SectionLabel>
-            </>
-          )
+          <>
+            <Row gap="xs" wrap>
+              <DayRangeChip value={{ from, to }} onChange={updateExpenseFilter} />
+              <OutletChip
+                value={outletId}
+                onChange={(id) => updateExpenseFilter({ outletId: id })}
+              />
+              {category ? (
+                <Chip
+                  role="button"
+                  icon="x"
+                  label={category}
+                  isSelected
+                  onPress={() => updateExpenseFilter({ category: undefined })}
+                />
+              ) : null}
+            </Row>
+            <ExpenseSummary filter={filter} />
+            <HistoryOfflineNotice {...progress} />
+            {expenses.length > 0 && <SectionLabel>{t('finance.expenses.entries')}</SectionLabel>}
+          </>
         }
         empty={
-          <EmptyState
-            drawing="bottle"
-            title={t('finance.expenses.emptyTitle')}
-            message={t('finance.expenses.emptyMessage')}
-            action={addAction}
-          />
+          isEmpty && (
+            <EmptyState
+              drawing="bottle"
+              title={t('finance.expenses.emptyTitle')}
+              message={t('finance.expenses.emptyMessage')}
+            />
+          )
         }
+        footer={<HistoryFooter {...progress} />}
+        onEndReached={progress.loadMore}
       />
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { ExpenseDetailsSheet as default } from '@/features/finance/ExpenseDetailsSheet';
