@@ -11,6 +11,7 @@ import { useNow } from '@/state/clock';
 import { useOutlets } from '@/state/outlets';
 import { FactTile, Row, Screen } from '@/ui';
 
+import { TopInsights } from '../insights/TopInsights';
 import { ReviewLink } from '../review/ReviewLink';
 import { joinDetails } from '../shared/names';
 import { OutletChip } from '../shared/OutletChip';
@@ -31,10 +32,16 @@ export function DashboardScreen(): ReactElement {
   const hour = getLocalHour(useNow(), bakery.timeZone);
   const summary = useBooks(buildDaySummary, today, hour, outletId);
   const setupProgress = useBooks(getSetupProgress, today);
-  const hasSeveralOutlets = useOutlets().length > 1;
+  const outlets = useOutlets();
+  const hasSeveralOutlets = outlets.length > 1;
+  const outletName = outlets.find(({ id }) => id === outletId)?.name ?? t('dashboard.allOutlets');
+  const scopeName = hasSeveralOutlets ? outletName : bakery.name;
 
   function openProfit(): void {
-    router.navigate({ pathname: '/reports/[name]', params: { name: 'profit', from: today, to: today, outletId } });
+    router.navigate({
+      pathname: '/reports/[name]',
+      params: { name: 'profit', from: today, to: today, outletId },
+    });
   }
 
   function openExpenses(): void {
@@ -42,13 +49,10 @@ export function DashboardScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      title={t('dates.today')}
-      overline={joinDetails(formatDay(today, 'weekday'), bakery.name)}
-    >
+    <Screen title={t('dates.today')} overline={joinDetails(formatDay(today, 'weekday'), scopeName)}>
       {hasSeveralOutlets && (
         <Row>
-          <OutletChip value={outletId} onChange={setOutletId} />
+          <OutletChip outletId={outletId} onChange={setOutletId} />
         </Row>
       )}
       {setupProgress ? (
@@ -78,7 +82,7 @@ export function DashboardScreen(): ReactElement {
       </Row>
       <OperationTiles outletId={outletId} />
       <ReviewLink />
-      {setupProgress && <SetupChecklist progress={setupProgress} />}
+      {setupProgress ? <SetupChecklist progress={setupProgress} /> : <TopInsights />}
       {summary.sales.products.length > 0 && <BestSellerList products={summary.sales.products} />}
     </Screen>
   );

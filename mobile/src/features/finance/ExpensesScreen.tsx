@@ -53,7 +53,7 @@ export function ExpensesScreen(): ReactElement {
             <Row gap="xs" wrap>
               <DayRangeChip value={{ from, to }} onChange={updateExpenseFilter} />
               <OutletChip
-                value={outletId}
+                outletId={outletId}
                 onChange={(id) => updateExpenseFilter({ outletId: id })}
               />
               {category ? (
