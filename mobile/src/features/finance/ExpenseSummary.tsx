@@ -1,7 +1,8 @@
 // The filtered total, and each category's share of it. A category's row filters the list.
-import { isSameCategory, sumByCategory } from '@loafbook/core/finance/expenses';
-import { sumMoney } from '@loafbook/core/money';
 import { formatDay } from '@loafbook/core/calendar';
+import { isSameCategory, sumByCategory } from '@loafbook/core/finance/expenses';
+import type { Expense } from '@loafbook/core/finance/tables';
+import { sumMoney } from '@loafbook/core/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,13 +13,19 @@ import { LeadCard, ListCard, ListRow, ProgressBar, SectionLabel, Spinner } from 
 import { useDateFormat } from '../shared/useDateFormat';
 import { updateExpenseFilter, type ExpenseFilter } from './useExpenseFilter';
 
-export function ExpenseSummary({ filter }: { filter: ExpenseFilter }): ReactElement {
+interface ExpenseSummaryProps {
+  filter: ExpenseFilter;
+  /** Every match, once all are loaded. Unlike the server's sums, they include unsent changes. */
+  allExpenses: Expense[] | undefined;
+}
+
+export function ExpenseSummary({ filter, allExpenses }: ExpenseSummaryProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { formatDayRange } = useDateFormat();
   const { sums, status, firstDeviceDay } = useTotals('expenseTotal', filter, ['category']);
-  if (status === 'loading') return <Spinner />;
-  const categorySums = sumByCategory(sums).filter(
+  if (!allExpenses && status === 'loading') return <Spinner />;
+  const categorySums = sumByCategory(allExpenses ?? sums).filter(
     ({ category }) => !filter.category || isSameCategory(category, filter.category)
   );
   const total = sumMoney(categorySums, ({ amount }) => amount);
@@ -29,7 +36,7 @@ export function ExpenseSummary({ filter }: { filter: ExpenseFilter }): ReactElem
         overline={t('finance.expenses.spent')}
         figure={formatMoney(total)}
         caption={
-          status === 'complete'
+          allExpenses || status === 'complete'
             ? formatDayRange(filter)
             : t('finance.expenses.partial', { day: formatDay(firstDeviceDay, 'withYear') })
         }

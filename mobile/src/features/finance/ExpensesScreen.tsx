@@ -31,7 +31,7 @@ export function ExpensesScreen(): ReactElement {
       ({ createdAt }) => createdAt
     ).reverse();
   }, [entries, category]);
-  const isEmpty = expenses.length === 0 && progress.status === 'complete';
+  const isComplete = progress.status === 'complete';
   const addAction = {
     label: t('finance.addExpense'),
     onPress: () => router.navigate({ pathname: '/expenses/new', params: { outletId } }),
@@ -66,13 +66,13 @@ export function ExpensesScreen(): ReactElement {
                 />
               ) : null}
             </Row>
-            <ExpenseSummary filter={filter} />
+            <ExpenseSummary filter={filter} allExpenses={isComplete ? expenses : undefined} />
             <HistoryOfflineNotice {...progress} />
             {expenses.length > 0 && <SectionLabel>{t('finance.expenses.entries')}</SectionLabel>}
           </>
         }
         empty={
-          isEmpty && (
+          isComplete && (
             <EmptyState
               drawing="bottle"
               title={t('finance.expenses.emptyTitle')}
