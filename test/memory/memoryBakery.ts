@@ -3,8 +3,8 @@ import { IndexedTable } from '@loafbook/core/books/indexedTable';
 import { ROW_KINDS, TABLES, type Row, type RowKind } from '@loafbook/core/books/tables';
 import { applyChanges, MemoryBooks } from '@loafbook/core/books/memoryBooks';
 import type { StringField } from '@loafbook/core/books/tableDefinition';
-import { isDayInRange, type DayRange, type Instant } from '@loafbook/core/calendar';
-import { groupBy, sortBy } from '@loafbook/core/collections';
+import type { Instant } from '@loafbook/core/calendar';
+import { sortBy } from '@loafbook/core/collections';
 import type { TotalKind } from '@loafbook/core/finance/tables';
 import {
   sumTotals,
