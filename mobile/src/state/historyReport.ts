@@ -1,14 +1,15 @@
 // The inputs of a report on runs or trips: the device's recent entries and the server's older sums.
+import type { Books } from '@loafbook/core/books/books';
+import type { Day } from '@loafbook/core/calendar';
 import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
 import { splitDayRange } from '@loafbook/core/dayRanges';
 import { getFirstHeldDay, listEntries, type HistoryEntry } from '@loafbook/core/history/entries';
 import { toConditions } from '@loafbook/core/history/filter';
-import type { HistoryFilter } from '@loafbook/core/history/kinds';
-import { useMemo } from 'react';
+import type { HistoryFilter, HistoryKind } from '@loafbook/core/history/kinds';
 
 import type { Api } from '@/sync/api';
 
-import { useBakery, useBooks, useToday } from './books';
+import { selectBakery, useBakery, useBooks, useToday } from './books';
 import { useServerQuery } from './serverData';
 import type { TotalsResult } from './totals';
 
@@ -17,6 +18,17 @@ interface HistoryReportInputs<Entry, Summary> {
   /** Empty if the scope has no older days or they have not loaded. */
   olderSummaries: Summary[];
   coverage: Omit<TotalsResult<never>, 'sums'>;
+}
+
+function selectEntries<Kind extends HistoryKind>(
+  books: Books,
+  kind: Kind,
+  from: Day,
+  to: Day,
+  outletId?: string
+): HistoryEntry<Kind>[] {
+  const filter = { from, to, outletId } as HistoryFilter<Kind>;
+  return listEntries(books, toConditions(kind, filter, selectBakery(books).timeZone));
 }
 
 export function useHistoryReportInputs<Kind extends 'trip' | 'productionRun', Summary>(
@@ -29,17 +41,13 @@ export function useHistoryReportInputs<Kind extends 'trip' | 'productionRun', Su
   const firstHeldDay = useBooks(getFirstHeldDay, kind, useToday(), timeZone);
   const { recent, older } = splitDayRange(scope, firstHeldDay);
   const { from, to } = recent;
-  const conditions = useMemo(
-    () => toConditions(kind, { from, to, outletId } as HistoryFilter<Kind>, timeZone),
-    [kind, from, to, outletId, timeZone]
-  );
   const { data, isFetching } = useServerQuery(
     `historyReport:${JSON.stringify([kind, older, outletId])}`,
     async (api) => (older ? [await fetchSummary(api, { ...older, outletId })] : [])
   );
   const incompleteStatus = isFetching ? 'loading' : 'unavailable';
   return {
-    recentEntries: useBooks(listEntries<Kind>, conditions),
+    recentEntries: useBooks(selectEntries<Kind>, kind, from, to, outletId),
     olderSummaries: data ?? [],
     coverage: { status: !older || data ? 'complete' : incompleteStatus, firstDeviceDay: from },
   };

@@ -10,6 +10,7 @@ import { formatReportValue, type ReportRow, type ReportTable } from './report';
 import { openReportLink } from './reportLinks';
 
 const PAGE_SIZE = 24;
+const FULL_PERMILLE = 1000;
 
 export function ReportTableCard({ table }: { table: ReportTable }): ReactElement {
   const { labelHeader, valueColumn, detailColumns = [], rows, kind } = table;
@@ -18,6 +19,8 @@ export function ReportTableCard({ table }: { table: ReportTable }): ReactElement
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const visibleRows = rows.slice(0, rowLimit);
   const values = visibleRows.map(({ value }) => value);
+  // A rate's bar is scaled to 100%, so that the best of several low yields does not look full.
+  if (valueColumn.format === 'permille') values.push(FULL_PERMILLE);
   const formatValue = (value: number): string =>
     formatReportValue(value, valueColumn.format, currency);
 

@@ -3,7 +3,7 @@ import { createDayRange, getPreviousRange } from '@loafbook/core/dayRanges';
 import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
 import { daySchema } from '@loafbook/core/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { joinDetails } from '@/features/shared/names';
 import { useDateFormat } from '@/features/shared/useDateFormat';
@@ -19,6 +19,10 @@ export interface ReportScope {
   scopeLabel: string;
 }
 
+function useStableScope(scope: TotalsScope): TotalsScope {
+  return useShallow((currentScope: TotalsScope) => currentScope)(scope);
+}
+
 export function useReportScope(): ReportScope {
   const params = useLocalSearchParams();
   const today = useToday();
@@ -26,12 +30,11 @@ export function useReportScope(): ReportScope {
   const from = daySchema.catch(today).parse(params.from);
   const to = daySchema.catch(today).parse(params.to);
   const outlet = useOutlets().find(({ id }) => id === params.outletId);
-  const outletId = outlet?.id;
-  const scope = useMemo(
-    () => ({ ...createDayRange(from, to), ...(outletId && { outletId }) }),
-    [from, to, outletId]
-  );
-  const previousScope = useMemo(() => ({ ...scope, ...getPreviousRange(scope) }), [scope]);
+  const scope = useStableScope({
+    ...createDayRange(from, to),
+    ...(outlet && { outletId: outlet.id }),
+  });
+  const previousScope = useStableScope({ ...scope, ...getPreviousRange(scope) });
   return {
     scope,
     previousScope,
