@@ -16,12 +16,15 @@ import type { MemberClient } from '../../../dev/api/memberClient';
 import { startTestServer, type PostgresTestServer } from '../../support/testServer';
 import { collectErrors } from './pageErrors';
 import { signInOnPage } from './signIn';
+import { waitPastMidnight } from './waitPastMidnight';
 
 const WEB_DIRECTORY = path.resolve(__dirname, '../../../mobile/dist');
 
 type DeviceOptions = BrowserContextOptions & { path?: string };
 
 interface TestFixtures {
+  /** Runs before every test, so that the test starts and ends on the same day. */
+  sameDay: void;
   /** A new, empty bakery. `bakery.owner` is an API client for setting up data. */
   bakery: Awaited<ReturnType<typeof createBakery>>;
   /** Opens the app, signed out, on a new device. A console or page error fails the test. */
@@ -44,6 +47,15 @@ export const test = baseTest.extend<TestFixtures, { server: PostgresTestServer }
       await server.close();
     },
     { scope: 'worker' },
+  ],
+
+  sameDay: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+    async ({}, provideFixture) => {
+      await waitPastMidnight();
+      await provideFixture();
+    },
+    { auto: true },
   ],
 
   async bakery({ server }, provideFixture) {
