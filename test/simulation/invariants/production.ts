@@ -25,7 +25,11 @@ export function checkMovementsMatchRuns({ stored: { books } }: SimulatedBakery) 
       .flatMap(({ runId, actual }) => (actual ? [[runId, convertUnitsToQuantity(actual)]] : []))
   );
   assert.deepEqual(sumMovements('production_use'), inputsByRun);
-  assert.deepEqual(sumMovements('production_output'), outputsByRun);
+  // The movements of a run that was corrected to no units sum to zero.
+  const nonZeroOutputs = Object.entries(sumMovements('production_output')).filter(
+    ([, qty]) => qty !== 0
+  );
+  assert.deepEqual(Object.fromEntries(nonZeroOutputs), outputsByRun);
 }
 
 /** A run's cost ends as products or losses, unless a cancel in Mixing returned its ingredients. */
