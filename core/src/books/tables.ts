@@ -4,6 +4,7 @@ import { cashTables } from '../cash/tables';
 import { customerTables } from '../customers/tables';
 import { distributionTables } from '../distribution/tables';
 import { financeTables } from '../finance/tables';
+import { orderTables } from '../orders/tables';
 import { photoTables } from '../photos/tables';
 import { productionTables } from '../production/tables';
 import { recipeTables } from '../recipes/tables';
@@ -21,6 +22,7 @@ const definitions = {
   ...productionTables,
   ...salesTables,
   ...customerTables,
+  ...orderTables,
   ...cashTables,
   ...distributionTables,
   ...financeTables,

@@ -12,6 +12,7 @@ import type { Shift, ShiftTally } from './tables';
 const EMPTY_TALLY: ShiftTally = {
   float: ZERO_MONEY,
   cashSales: ZERO_MONEY,
+  cashDeposits: ZERO_MONEY,
   cashRepayments: ZERO_MONEY,
   cashRefunds: ZERO_MONEY,
   paidOut: ZERO_MONEY,
@@ -44,8 +45,9 @@ export function findOpenShift(books: Books, userId: string, outletId: string): S
 }
 
 export function calculateExpectedCash({ tally }: Shift): Money {
+  const cashIn = tally.cashSales + tally.cashDeposits + tally.cashRepayments;
   const cashOut = tally.cashRefunds + tally.paidOut + tally.handedOver;
-  return toMoney(tally.float + tally.cashSales + tally.cashRepayments - cashOut);
+  return toMoney(tally.float + cashIn - cashOut);
 }
 
 /** Negative when the count is over. Zero until the cash is counted. */

@@ -8,7 +8,8 @@ import type { Member } from '../team/tables';
 export interface ShiftTally {
   float: Money;
   cashSales: Money;
-  /** Cash taken other than for a sale. */
+  cashDeposits: Money;
+  /** Cash taken other than for a sale or an order. */
   cashRepayments: Money;
   cashRefunds: Money;
   paidOut: Money;

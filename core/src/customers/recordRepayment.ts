@@ -1,21 +1,13 @@
-import { z } from 'zod';
-
 import { toMoney } from '../money';
 import { defineRecord } from '../records/recordDefinition';
-import { postPayments, referenceSchema } from '../sales/payments';
-import { MONEY_METHODS } from '../sales/tables';
+import { moneyPaymentSchema, postPayments } from '../sales/payments';
 import { requireTill, tillSchema } from '../sales/till';
-import { idSchema, positiveMoneySchema } from '../schemas';
+import { idSchema } from '../schemas';
 import { postCustomerEntry } from './ledger';
 
 export const recordRepayment = defineRecord({
   permission: 'sell',
-  schema: tillSchema.extend({
-    customerId: idSchema,
-    method: z.enum(MONEY_METHODS),
-    amount: positiveMoneySchema,
-    reference: referenceSchema,
-  }),
+  schema: tillSchema.extend({ customerId: idSchema, ...moneyPaymentSchema.shape }),
 
   checkAndMove(context, repayment) {
     const { customerId, outletId, method, amount } = repayment;

@@ -51,19 +51,24 @@ const ACCUMULATORS: {
       books,
       'dailyTotal',
       dimensions,
-      isReturn ? { returns: -sale.total } : { sales: sale.total }
+      isReturn ? { returns: -sale.total } : { sales: sale.total, depositsUsed: sale.depositUsed }
     );
-    const increments = { count: isReturn ? 0 : 1, revenue: sale.total };
+    const increments = { count: isReturn || mode === 'keptDeposit' ? 0 : 1, revenue: sale.total };
     addToTotal(books, 'hourlyTotal', { ...dimensions, hour }, increments);
     addToTotal(books, 'sellerTotal', { ...dimensions, userId, mode }, increments);
   },
 
   saleLine(books, line, timeZone) {
-    const { itemId, amount: revenue, cost: cogs } = line;
+    const { itemId, orderedUnits, amount: revenue, cost: cogs } = line;
     const dimensions = getDayAndOutlet(line, timeZone);
     const units = convertQuantityToUnits(line.qty);
     addToTotal(books, 'dailyTotal', dimensions, { cogs });
-    addToTotal(books, 'productTotal', { ...dimensions, itemId }, { units, revenue, cogs });
+    addToTotal(
+      books,
+      'productTotal',
+      { ...dimensions, itemId },
+      { units, orderedUnits, revenue, cogs }
+    );
   },
 
   payment(books, payment, timeZone) {

@@ -17,6 +17,9 @@ export function findTopPaymentMethod(books: Books, today: Day): TopPaymentMethod
   if (!total) return null;
   const [method] = sortBy(PAYMENT_METHODS, (name) => -total[name]);
   if (!method || total[method] <= 0) return null;
-  const totalRevenue = sumMoney(PAYMENT_METHODS, (name) => total[name]);
+  const totalRevenue = sumMoney(
+    [...PAYMENT_METHODS, 'depositsUsed'] as const,
+    (name) => total[name]
+  );
   return { kind: 'topPaymentMethod', amount: toMoney(total[method]), method, totalRevenue };
 }

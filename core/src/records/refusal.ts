@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import type { Money } from '../money';
+import type { OrderDayStatus } from '../orders/schedule';
 import type { Permission, Role } from '../permissions';
 import type { RunStage } from '../production/tables';
 import type { Quantity } from '../quantity';
@@ -51,6 +52,10 @@ export interface RefusalDetails {
   discount_over_limit: { discount: Money; maxPercent: number };
   over_return: { itemId: string; returnableUnits: number };
   return_needs_manager: { refund: Money };
+  order_not_due: { status: Exclude<OrderDayStatus, 'due'> };
+  not_a_standing_order: { orderId: string };
+  deposit_mismatch: { depositHeld: Money };
+  deposit_exceeds_total: { amountDue: Money };
   shift_already_open: { shiftId: string };
   already_closed: { id: string };
   not_closed: { id: string };
@@ -112,6 +117,10 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   discount_over_limit: "The discount exceeds the bakery's maxDiscountPercent",
   over_return: 'The returns would exceed the units sold',
   return_needs_manager: 'A return without a saleId needs a Manager',
+  order_not_due: 'The order is closed, or is not due on that day',
+  not_a_standing_order: 'Only an order with weekdays can be paused or skipped',
+  deposit_mismatch: "The deposit used, refunded or kept does not match the order's depositHeld",
+  deposit_exceeds_total: 'The deposit exceeds what is left to pay for the order',
   shift_already_open: 'The member already has an open shift at the outlet',
   already_closed: 'The shift or trip is already closed',
   not_closed: 'The shift or trip is still open',

@@ -22,6 +22,11 @@ import { dispatchTrip } from '../distribution/dispatchTrip';
 import { sendStock } from '../distribution/sendStock';
 import { addExpense } from '../finance/addExpense';
 import { voidExpense } from '../finance/voidExpense';
+import { cancelOrder } from '../orders/cancelOrder';
+import { placeOrder } from '../orders/placeOrder';
+import { pauseOrder, skipOrderDay } from '../orders/standingOrders';
+import { takeDeposit } from '../orders/takeDeposit';
+import { updateOrder } from '../orders/updateOrder';
 import { setItemPhoto } from '../photos/setItemPhoto';
 import { setPrices } from '../prices/setPrices';
 import { advanceRun } from '../production/advanceRun';
@@ -86,6 +91,12 @@ export const RECORD_DEFINITIONS = {
   'customer.pay': recordRepayment,
   'customer.refund': payRefundDue,
   'customer.writeOff': writeOffDebt,
+  'order.place': placeOrder,
+  'order.update': updateOrder,
+  'order.deposit': takeDeposit,
+  'order.cancel': cancelOrder,
+  'order.pause': pauseOrder,
+  'order.skip': skipOrderDay,
   'shift.open': openShift,
   'shift.handOver': handOverCash,
   'shift.close': closeShift,

@@ -1,6 +1,7 @@
 import { allowPermission, type TableDefinition } from '../books/tableDefinition';
 import type { Instant } from '../calendar';
 import type { Money } from '../money';
+import type { OrderDayStatus } from '../orders/schedule';
 import { hasPermission, type Role } from '../permissions';
 import type { RunStage } from '../production/tables';
 import type { Quantity } from '../quantity';
@@ -21,6 +22,9 @@ export type FlagReason =
   | { code: 'cash_count_corrected'; shiftId: string; previousCash: Money }
   | { code: 'discount_over_limit'; discount: Money; maxPercent: number }
   | { code: 'over_return'; itemId: string; excessUnits: number }
+  | { code: 'order_conflict'; customerId: string; status: Exclude<OrderDayStatus, 'due'> }
+  | { code: 'deposit_conflict'; customerId: string; depositHeld: Money; addedDebt: Money }
+  | { code: 'deposit_refunded'; customerId: string; amount: Money }
   | { code: 'after_close'; shiftId: string }
   | { code: 'cash_handed_over'; amount: Money; takenBy: string }
   | { code: 'conflicting_cash_count'; shiftId: string; countedCash: Money }

@@ -6,6 +6,13 @@ import { checkCreditLimit } from '../customers/credit';
 import type { Customer } from '../customers/tables';
 import { withdrawFromTrip } from '../distribution/tripCounts';
 import { toMoney, ZERO_MONEY, type Money } from '../money';
+import {
+  calculateUncheckedMarkdown,
+  collectionSchema,
+  collectOrder,
+  matchOrderLines,
+  requireCustomerOrder,
+} from '../orders/collection';
 import { convertUnitsToQuantity } from '../quantity';
 import { defineRecord, requirePermission, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
@@ -39,7 +46,10 @@ const schema = saleHeaderSchema.extend({
     .default(null),
   payments: paymentPartsSchema,
   cashTendered: moneySchema.nullable().default(null),
+  collection: collectionSchema.nullish(),
 });
+
+const NO_DEPOSIT = { depositUsed: ZERO_MONEY, addedDebt: ZERO_MONEY };
 
 function countPurchase({ books, at }: RuleContext, customer: Customer, total: Money): void {
   const { firstPurchaseAt } = customer;
@@ -57,18 +67,33 @@ export const makeSale = defineRecord({
   schema,
 
   checkAndMove(context, sale) {
-    const { outletId, mode, customerId, lines, discount, payments, receiptNumber, cashTendered } =
-      sale;
+    const {
+      outletId,
+      mode,
+      customerId,
+      collection,
+      discount,
+      payments,
+      receiptNumber,
+      cashTendered,
+    } = sale;
     const till = requireTill(context, sale);
     if (!till.tripId) {
       if (mode === 'van') throw new Refusal('trip_required', { outletId });
       requirePermission(context.author, 'sellAtCounter');
     }
+    const order = collection ? requireCustomerOrder(context, collection.orderId, customerId) : null;
+    const lines = matchOrderLines(sale.lines, order);
     const subtotal = calculateSaleTotal(lines);
     const discountAmount = discount?.amount ?? ZERO_MONEY;
-    checkDiscount(context, discountAmount, subtotal);
+    const markdown = order
+      ? calculateUncheckedMarkdown(context.books, order, lines, discountAmount)
+      : ZERO_MONEY;
+    checkDiscount(context, discountAmount, subtotal, markdown);
     const total = toMoney(subtotal - discountAmount);
-    checkPaymentsTotal(payments, total);
+    const { depositUsed, addedDebt } =
+      order && collection ? collectOrder(context, order, collection) : NO_DEPOSIT;
+    checkPaymentsTotal(payments, toMoney(total - depositUsed - addedDebt));
     if (cashTendered !== null && calculateChange(cashTendered, payments) < 0) {
       throw new Refusal('tender_too_low', { cashTendered, cashDue: sumPayments(payments, 'cash') });
     }
@@ -85,16 +110,18 @@ export const makeSale = defineRecord({
       cashTendered,
       discount,
       lines: buildDiscountedLines(lines, discountAmount),
-      payments,
+      orderId: order?.id ?? null,
+      depositUsed,
+      payments: [...payments, { method: 'credit', amount: addedDebt }],
     });
-    lines.forEach(({ itemId, units, unitPrice }, index) => {
-      const item = requireProduct(context.books, itemId);
-      checkSalePrice(context, item, unitPrice, sale);
+    lines.forEach((line, index) => {
+      const item = requireProduct(context.books, line.itemId);
+      checkSalePrice(context, item, line, sale);
       const withdrawal = {
         key: String(index),
         item,
         outletId,
-        qty: convertUnitsToQuantity(units),
+        qty: convertUnitsToQuantity(line.units),
         type: 'sale',
       } as const;
       if (till.tripId) withdrawFromTrip(context, till.tripId, withdrawal);

@@ -7,11 +7,18 @@ import { LIMITS } from '../limits';
 import { toMoney, type Money } from '../money';
 import type { RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
-import { createListSchema, moneySchema, nameSchema } from '../schemas';
+import { createListSchema, moneySchema, nameSchema, positiveMoneySchema } from '../schemas';
 import { sumPayments, type PaymentPart } from './amounts';
-import { PAYMENT_METHODS, type Payment } from './tables';
+import { MONEY_METHODS, PAYMENT_METHODS, type Payment } from './tables';
 
 export const referenceSchema = nameSchema.nullish();
+
+/** One payment in which money changes hands. */
+export const moneyPaymentSchema = z.object({
+  method: z.enum(MONEY_METHODS),
+  amount: positiveMoneySchema,
+  reference: referenceSchema,
+});
 
 export const paymentPartsSchema = createListSchema(
   z.object({ method: z.enum(PAYMENT_METHODS), amount: moneySchema, reference: referenceSchema }),
@@ -38,6 +45,7 @@ function addPaymentToTally(
 ): void {
   if (method !== 'cash') addToTally(context, shiftId, method, amount);
   else if (amount < 0) addToTally(context, shiftId, 'cashRefunds', -amount);
+  else if (purpose === 'deposit') addToTally(context, shiftId, 'cashDeposits', amount);
   else addToTally(context, shiftId, purpose === 'sale' ? 'cashSales' : 'cashRepayments', amount);
 }
 

@@ -4,7 +4,7 @@ import { sortBy } from '../collections';
 import { postCustomerEntry } from '../customers/ledger';
 import { deriveRowId } from '../ids';
 import { LIMITS } from '../limits';
-import { sumMoney, toMoney } from '../money';
+import { toMoney, ZERO_MONEY } from '../money';
 import type { RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { createTextSchema, idSchema } from '../schemas';
@@ -19,12 +19,17 @@ export const saleHeaderSchema = tillSchema.extend({
   receiptNumber: createTextSchema(LIMITS.receiptNumberLength).nullable().default(null),
 });
 
-export type NewSaleLine = Pick<SaleLine, 'itemId' | 'qty' | 'unitPrice' | 'amount'>;
+export type NewSaleLine = Pick<
+  SaleLine,
+  'itemId' | 'qty' | 'orderedUnits' | 'unitPrice' | 'amount'
+>;
 
 interface NewSale
   extends
     Pick<Sale, 'mode' | 'customerId' | 'receiptNumber'>,
-    Partial<Pick<Sale, 'cashTendered' | 'discount' | 'originalSaleId'>> {
+    Partial<
+      Pick<Sale, 'cashTendered' | 'discount' | 'originalSaleId' | 'orderId' | 'depositUsed'>
+    > {
   lines: NewSaleLine[];
   payments: PaymentPart[];
 }
@@ -41,6 +46,7 @@ export function isCustomerMissing(
   return !customerId && (mode === 'wholesale' || sumPayments(payments, 'credit') !== 0);
 }
 
+/** The caller has checked that `payments` and `depositUsed` add up to the amount of any lines. */
 export function postSale(
   context: RuleContext,
   till: Till,
@@ -48,8 +54,8 @@ export function postSale(
 ): void {
   const { books, recordId: saleId } = context;
   const { outletId, tripId } = till;
-  const { customerId, mode, receiptNumber, originalSaleId } = header;
-  const total = sumMoney(lines, (line) => line.amount);
+  const { customerId, mode, receiptNumber, originalSaleId, depositUsed = ZERO_MONEY } = header;
+  const total = toMoney(sumPayments(payments) + depositUsed);
   const credit = sumPayments(payments, 'credit');
   if (isCustomerMissing(header, payments)) throw new Refusal('customer_required', { mode });
 
@@ -66,7 +72,7 @@ export function postSale(
   }
 
   const common = { outletId, customerId, userId: context.author.userId, createdAt: context.at };
-  const defaults = { cashTendered: null, discount: null, originalSaleId: null };
+  const defaults = { cashTendered: null, discount: null, originalSaleId: null, orderId: null };
   books.putRow('sale', {
     id: saleId,
     ...common,
@@ -74,6 +80,7 @@ export function postSale(
     ...header,
     tripId,
     total,
+    depositUsed,
     receiptCounter: getReceiptCounter(receiptNumber),
     balanceAfter: customerId ? requireRow(books, 'customer', customerId).balance : null,
     deviceId: context.deviceId,

@@ -1,4 +1,4 @@
-import type { Money } from '../money';
+import type { MatchedLine } from '../orders/collection';
 import { refuseUnlessOverridden } from '../records/override';
 import type { RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
@@ -26,7 +26,7 @@ function listPriceFields(
 export function checkSalePrice(
   context: RuleContext,
   item: Item,
-  unitPrice: Money,
+  { unitPrice, hasAgreedPrice }: MatchedLine,
   sale: Pick<Sale, 'mode' | 'customerId'>
 ): void {
   const itemId = item.id;
@@ -35,7 +35,7 @@ export function checkSalePrice(
   }
 
   const priceFields = listPriceFields(item, sale);
-  if (priceFields.some((field) => item[field] === unitPrice)) return;
+  if (hasAgreedPrice || priceFields.some((field) => item[field] === unitPrice)) return;
   if (!context.isLate('item', itemId)) {
     refuseUnlessOverridden(context.override, {
       code: 'price_mismatch',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { sumBy } from '../arithmetic';
 import { requireRow } from '../books/books';
 import { addTripCounts } from '../distribution/tripCounts';
 import { sumMoney, toMoney, type Money } from '../money';
@@ -32,9 +33,19 @@ const lineSchema = z.object({
 
 type ReturnLine = z.output<typeof lineSchema>;
 
-function buildReturnLine({ itemId, units }: ReturnLine, refund: Money): NewSaleLine {
+function buildReturnLine(
+  { itemId, units }: ReturnLine,
+  refund: Money,
+  orderedUnits = 0
+): NewSaleLine {
   const unitPrice = toMoney(Math.round(refund / units));
-  return { itemId, qty: convertUnitsToQuantity(-units), unitPrice, amount: toMoney(-refund) };
+  return {
+    itemId,
+    qty: convertUnitsToQuantity(-units),
+    orderedUnits,
+    unitPrice,
+    amount: toMoney(-refund),
+  };
 }
 
 function priceFromSale(
@@ -44,6 +55,7 @@ function priceFromSale(
 ): NewSaleLine[] {
   const { books } = context;
   const products = listReturnableProducts(books, saleId);
+  const soldLines = listSaleLines(books, saleId);
   return lines.map((line) => {
     const { itemId, units } = line;
     const product = products.find((candidate) => candidate.itemId === itemId);
@@ -62,7 +74,13 @@ function priceFromSale(
     const refund = calculateRefund(product, units);
     // One return may list a product twice, as good and as stale.
     product.returnedUnits += units;
-    return buildReturnLine(line, refund);
+    // Units bought on top of an order are returned before the ordered ones.
+    const orderedUnits = sumBy(soldLines, (sold) =>
+      sold.itemId === itemId ? sold.orderedUnits : 0
+    );
+    const orderedBefore = Math.min(orderedUnits, returnableUnits);
+    const orderedAfter = Math.min(orderedUnits, Math.max(0, returnableUnits - units));
+    return buildReturnLine(line, refund, orderedAfter - orderedBefore);
   });
 }
 

@@ -7,7 +7,8 @@ import type { Quantity } from '../quantity';
 import type { Member } from '../team/tables';
 import type { UnitCost } from '../unitCost';
 
-export const SALE_MODES = ['retail', 'wholesale', 'return', 'van'] as const;
+/** A `keptDeposit` has no lines: it is the revenue from a cancelled order. */
+export const SALE_MODES = ['retail', 'wholesale', 'return', 'van', 'keptDeposit'] as const;
 export type SaleMode = (typeof SALE_MODES)[number];
 
 /** The methods by which money changes hands. */
@@ -30,6 +31,10 @@ export interface Sale extends TillRow {
   tripId?: string | null;
   /** The sale that a return belongs to. */
   originalSaleId: string | null;
+  /** The order that the sale collects, or whose deposit it keeps. */
+  orderId: string | null;
+  /** The part of `total` that the order's deposit paid. Payments make up the rest. */
+  depositUsed: Money;
   /** After the discount. Negative for a return. */
   total: Money;
   discount: { amount: Money; reason: string } | null;
@@ -47,6 +52,8 @@ export interface SaleLine extends TillRow {
   saleId: string;
   itemId: string;
   qty: Quantity;
+  /** How many of the units were sold against an order. It has the sign of `qty`. */
+  orderedUnits: number;
   unitPrice: Money;
   /** What the line adds to revenue. */
   amount: Money;
@@ -56,7 +63,7 @@ export interface SaleLine extends TillRow {
   ordinal: number;
 }
 
-export const PAYMENT_PURPOSES = ['sale', 'repayment', 'staff', 'unreceived'] as const;
+export const PAYMENT_PURPOSES = ['sale', 'repayment', 'deposit', 'staff', 'unreceived'] as const;
 
 export interface Payment extends TillRow {
   saleId: string | null;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { requireRow, type Books } from '../books/books';
+import { listOpenOrders } from '../orders/demand';
 import { listRunOutputs } from '../production/outputs';
 import { listUnpackedRuns } from '../production/stages';
 import { defineRecord } from '../records/recordDefinition';
@@ -10,9 +11,11 @@ import { isItemInUse } from './saveItem';
 /** Whether removing the item archives it instead of deleting it. */
 export function hasItemHistory(books: Books, itemId: string): boolean {
   const pendingOutputs = listUnpackedRuns(books).flatMap((run) => listRunOutputs(books, run.id));
+  const orderLines = listOpenOrders(books).flatMap((order) => order.lines);
   return (
     isItemInUse(books, itemId) ||
     books.findRows('adjustmentRequest', 'itemId', itemId).length > 0 ||
+    orderLines.some((line) => line.itemId === itemId) ||
     pendingOutputs.some((output) => output.productItemId === itemId)
   );
 }

@@ -113,6 +113,14 @@ export function getRefusalMessage(reason: SubmitFailure, books: Books, currency:
       });
     case 'return_needs_manager':
       return t('refusals.return_needs_manager', { refund: formatMoney(reason.refund, currency) });
+    case 'order_not_due':
+      return t(`refusals.order_not_due.${reason.status}`);
+    case 'deposit_mismatch':
+      return t('refusals.deposit_mismatch', { amount: formatMoney(reason.depositHeld, currency) });
+    case 'deposit_exceeds_total':
+      return t('refusals.deposit_exceeds_total', {
+        amount: formatMoney(reason.amountDue, currency),
+      });
     default: {
       // The key's type requires wording for every known code. A newer server may send another.
       const key = `refusals.${reason.code}` as const;

@@ -26,10 +26,10 @@ export const financePolicy: ModulePolicy = {
     dailyTotal: {
       roles,
       fields: `id day outletId sales returns cogs cash transfer card credit cashIn expenses purchases
-        yieldLoss wasteLoss issuedLoss shortageLoss countLoss cashLoss badDebtLoss`,
+        depositsUsed yieldLoss wasteLoss issuedLoss shortageLoss countLoss cashLoss badDebtLoss`,
     },
     hourlyTotal: { roles, fields: 'id day outletId hour count revenue' },
-    productTotal: { roles, fields: 'id day outletId itemId units revenue cogs' },
+    productTotal: { roles, fields: 'id day outletId itemId units orderedUnits revenue cogs' },
     sellerTotal: { roles, fields: 'id day outletId userId mode count revenue' },
     lossTotal: { roles, fields: 'id day outletId userId cause amount' },
     expenseTotal: { roles, fields: 'id day outletId category amount' },

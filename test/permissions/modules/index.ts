@@ -11,6 +11,7 @@ import { customersPolicy } from './customers';
 import { distributionPolicy } from './distribution';
 import { financePolicy } from './finance';
 import { historyPolicy } from './history';
+import { ordersPolicy } from './orders';
 import { photosPolicy } from './photos';
 import { pricesPolicy } from './prices';
 import { productionPolicy } from './production';
@@ -33,6 +34,7 @@ export const MODULE_POLICIES = [
   productionPolicy,
   salesPolicy,
   customersPolicy,
+  ordersPolicy,
   cashPolicy,
   distributionPolicy,
   financePolicy,

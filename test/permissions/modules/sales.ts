@@ -28,14 +28,15 @@ export const salesPolicy: ModulePolicy = {
     sale: {
       roles: getSaleReaders,
       fields: `id outletId mode customerId total receiptNumber cashTendered userId deviceId
-        originalSaleId discount receiptCounter balanceAfter createdAt`,
+        originalSaleId orderId depositUsed discount receiptCounter balanceAfter createdAt`,
       restrictedFields: {
         tripId: (row, viewer) => (!row.tripId || row.userId === viewer.userId ? SELLERS : MANAGERS),
       },
     },
     saleLine: {
       roles: getSaleReaders,
-      fields: 'id saleId outletId customerId userId itemId qty unitPrice amount ordinal createdAt',
+      fields: `id saleId outletId customerId userId itemId qty orderedUnits unitPrice amount ordinal
+        createdAt`,
       restrictedFields: { 'unitCost cost': MANAGERS },
     },
     payment: {

@@ -5,6 +5,7 @@ import { cashActions } from './cash';
 import { customerActions } from './customers';
 import { distributionActions } from './distribution';
 import { financeActions } from './finance';
+import { orderActions } from './orders';
 import { photoActions } from './photos';
 import { productionActions } from './production';
 import { recipeActions } from './recipes';
@@ -22,6 +23,7 @@ export const ACTIONS: Actions = {
   ...productionActions,
   ...salesActions,
   ...customerActions,
+  ...orderActions,
   ...cashActions,
   ...distributionActions,
   ...financeActions,

@@ -5,6 +5,7 @@ import { MONEY_METHODS } from '@loafbook/core/sales/tables';
 import type { Runtime } from '../runtime';
 import type { Actions } from './action';
 import { pickTill } from './cash';
+import { buildCollection } from './orders';
 
 function splitPayment(runtime: Runtime, total: number, customerId?: string | null) {
   const cash = runtime.random.pickone([0, total, runtime.pickInteger(0, total)]);
@@ -23,6 +24,8 @@ export const salesActions = {
     weight: 12,
     buildData(context) {
       const { runtime, books } = context;
+      const collection = runtime.pickBoolean(25) && buildCollection(context);
+      if (collection) return collection;
       const customerId = runtime.pickBoolean(50)
         ? runtime.pickElement(books.listRows('customer'))?.id
         : null;

@@ -28,7 +28,9 @@ export function checkBalancesMatchPayments({ stored: { books } }: SimulatedBaker
   for (const { id, balance, refundDue, openingBalance } of books.listRows('customer')) {
     const payments = books.findRows('payment', 'customerId', id);
     const credit = sumMoney(payments, ({ method, amount }) => (method === 'credit' ? amount : 0));
-    const repaid = sumMoney(payments, ({ purpose, amount }) => (purpose === 'sale' ? 0 : amount));
+    const repaid = sumMoney(payments, ({ purpose, amount }) =>
+      purpose === 'sale' || purpose === 'deposit' ? 0 : amount
+    );
     const writtenOff = sumMoney(books.findRows('loss', 'refId', id), (loss) => loss.amount);
     assert.equal(balance - refundDue, openingBalance + credit - repaid - writtenOff);
   }

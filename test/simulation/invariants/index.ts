@@ -4,6 +4,7 @@ import { checkBalancesMatchLedgers, checkBalancesMatchPayments } from './custome
 import { checkDevicesMatchServer } from './devices';
 import { checkDispatchesMatchLedger, checkTripsMatchLedger } from './distribution';
 import { checkExpensesMatchRecords, checkTotalsMatchLedger } from './finance';
+import { checkDepositsMatchPayments } from './orders';
 import { checkMovementsMatchRuns, checkRunCostsAddUp } from './production';
 import {
   checkNoErrors,
@@ -48,6 +49,7 @@ export const FINAL_INVARIANTS: Invariant[] = [
   checkReceiptNumbersHaveNoGaps,
   checkBalancesMatchLedgers,
   checkBalancesMatchPayments,
+  checkDepositsMatchPayments,
   checkTripsMatchLedger,
   checkDispatchesMatchLedger,
   checkCashLossesMatchShifts,

@@ -7,10 +7,6 @@ import type { SimulatedBakery } from '../simulatedBakery';
 import { listAppliedRecords } from './appliedRecords';
 import { sumByKey } from './sumByKey';
 
-function getTotalsBySale({ stored }: SimulatedBakery) {
-  return sumByKey(stored.books.listRows('sale').map(({ id, total }) => [id, total]));
-}
-
 export function checkSalesMatchRecords(bakery: SimulatedBakery) {
   const sales = listAppliedRecords(bakery, 'sale.make').map(({ id, data }) => [
     id,
@@ -20,15 +16,18 @@ export function checkSalesMatchRecords(bakery: SimulatedBakery) {
     id,
     sumBy(data.refunds, (refund) => -refund.amount),
   ]);
-  assert.deepEqual(getTotalsBySale(bakery), Object.fromEntries([...sales, ...returns]));
+  const rows = bakery.stored.books.listRows('sale').filter(({ mode }) => mode !== 'keptDeposit');
+  assert.deepEqual(
+    sumByKey(rows.map(({ id, total }) => [id, total])),
+    Object.fromEntries([...sales, ...returns])
+  );
 }
 
-export function checkPaymentsMatchSales(bakery: SimulatedBakery) {
-  const payments = bakery.stored.books.listRows('payment');
-  const paidBySale = sumByKey(
-    payments.flatMap(({ saleId, amount }) => (saleId ? [[saleId, amount]] : []))
-  );
-  assert.deepEqual(paidBySale, getTotalsBySale(bakery));
+export function checkPaymentsMatchSales({ stored: { books } }: SimulatedBakery) {
+  for (const { id, total, depositUsed } of books.listRows('sale')) {
+    const paid = sumBy(books.findRows('payment', 'saleId', id), (payment) => payment.amount);
+    assert.equal(paid + depositUsed, total);
+  }
 }
 
 export function checkMovementsMatchSales({ stored: { books } }: SimulatedBakery) {

@@ -18,6 +18,7 @@ function listAllLines(shift: Shift, isTrip: boolean): SummaryLine[] {
   return [
     ['float', tally.float],
     ['cashSales', tally.cashSales],
+    ['cashDeposits', tally.cashDeposits],
     ['cashRepayments', tally.cashRepayments],
     ['cashRefunds', toMoney(-tally.cashRefunds)],
     ...cashOutLines,

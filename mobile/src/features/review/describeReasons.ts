@@ -33,6 +33,16 @@ function describeShortStock(
   });
 }
 
+function describeRefund(
+  { code, customerId, amount }: FlagReasons['refund_due' | 'deposit_refunded'],
+  books: Books
+): string {
+  return t(`review.flags.${code}`, {
+    name: getRowName(books, 'customer', customerId),
+    amount: formatAmount(books, amount),
+  });
+}
+
 const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Books) => string } = {
   override: ({ reason, approvedBy }, books) =>
     t('review.flags.override', { name: getUserName(books, approvedBy), reason }),
@@ -64,11 +74,7 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
       name: getRowName(books, 'customer', customerId),
       excess: formatAmount(books, excess),
     }),
-  refund_due: ({ customerId, amount }, books) =>
-    t('review.flags.refund_due', {
-      name: getRowName(books, 'customer', customerId),
-      amount: formatAmount(books, amount),
-    }),
+  refund_due: describeRefund,
   discount_over_limit: ({ discount, maxPercent }, books) =>
     t('review.flags.discount_over_limit', { discount: formatAmount(books, discount), maxPercent }),
   over_return: ({ itemId, excessUnits: units }, books) =>
@@ -102,6 +108,15 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
   van_surplus: (surplus, books) =>
     t('review.flags.van_surplus', { surplus: describeUnits(books, [surplus]) }),
   conflicting_trip_close: () => t('review.flags.conflicting_trip_close'),
+  order_conflict: ({ customerId, status }, books) =>
+    t(`review.flags.order_conflict.${status}`, { name: getRowName(books, 'customer', customerId) }),
+  deposit_conflict: ({ customerId, depositHeld, addedDebt }, books) =>
+    t(`review.flags.deposit_conflict.${addedDebt > 0 ? 'owed' : 'changed'}`, {
+      name: getRowName(books, 'customer', customerId),
+      depositHeld: formatAmount(books, depositHeld),
+      addedDebt: formatAmount(books, addedDebt),
+    }),
+  deposit_refunded: describeRefund,
   after_close: () => t('review.flags.after_close'),
   cash_handed_over: ({ amount, takenBy }, books) =>
     t('review.flags.cash_handed_over', { amount: formatAmount(books, amount), takenBy }),

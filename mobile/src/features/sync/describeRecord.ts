@@ -11,6 +11,7 @@ import { cashDetails } from './recordDetails/cash';
 import { customerDetails } from './recordDetails/customers';
 import { distributionDetails } from './recordDetails/distribution';
 import { financeDetails } from './recordDetails/finance';
+import { orderDetails } from './recordDetails/orders';
 import { photoDetails } from './recordDetails/photos';
 import { productionDetails } from './recordDetails/production';
 import { recipeDetails } from './recordDetails/recipes';
@@ -30,6 +31,7 @@ const DETAIL_BUILDERS: DetailBuilders = {
   ...customerDetails,
   ...distributionDetails,
   ...financeDetails,
+  ...orderDetails,
   ...photoDetails,
   ...productionDetails,
   ...recipeDetails,

@@ -3,10 +3,12 @@ CREATE TABLE sale (
   bakery_id uuid NOT NULL,
   id uuid NOT NULL,
   outlet_id uuid NOT NULL,
-  mode text NOT NULL CHECK (mode IN ('retail', 'wholesale', 'return', 'van')),
+  mode text NOT NULL CHECK (mode IN ('retail', 'wholesale', 'return', 'van', 'keptDeposit')),
   customer_id uuid,
   trip_id uuid,
   original_sale_id uuid,
+  order_id uuid,
+  deposit_used bigint NOT NULL CHECK (deposit_used >= 0),
   discount jsonb,
   total bigint NOT NULL CHECK (total >= 0 OR mode = 'return'),
   receipt_number text,
@@ -37,6 +39,7 @@ CREATE TABLE sale_line (
   user_id uuid NOT NULL,
   item_id uuid NOT NULL,
   qty bigint NOT NULL CHECK (qty <> 0),
+  ordered_units bigint NOT NULL,
   unit_price bigint NOT NULL CHECK (unit_price >= 0),
   amount bigint NOT NULL,
   unit_cost unit_cost,
@@ -127,6 +130,7 @@ CALL create_total_table('daily_total', $$
   transfer bigint NOT NULL,
   card bigint NOT NULL,
   credit bigint NOT NULL,
+  deposits_used bigint NOT NULL,
   cash_in bigint NOT NULL,
   expenses bigint NOT NULL,
   purchases bigint NOT NULL,
@@ -148,6 +152,7 @@ $$);
 CALL create_total_table('product_total', $$
   item_id uuid NOT NULL,
   units bigint NOT NULL,
+  ordered_units bigint NOT NULL,
   revenue bigint NOT NULL,
   cogs bigint NOT NULL
 $$);

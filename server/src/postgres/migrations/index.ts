@@ -9,6 +9,7 @@ import { photos } from './0007-photos';
 import { customersAndCash } from './0008-customersAndCash';
 import { distribution } from './0009-distribution';
 import { summaries } from './0010-summaries';
+import { orders } from './0011-orders';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accountsAndSync': accountsAndSync,
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0008-customersAndCash': customersAndCash,
   '0009-distribution': distribution,
   '0010-summaries': summaries,
+  '0011-orders': orders,
 };

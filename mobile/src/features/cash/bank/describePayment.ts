@@ -13,7 +13,7 @@ export function describePayment(
   return joinDetails(
     reference && i18next.t('cash.bank.reference', { reference }),
     customerId && books.getRow('customer', customerId)?.name,
-    purpose === 'repayment' && i18next.t('cash.bank.repayment'),
+    (purpose === 'repayment' || purpose === 'deposit') && i18next.t(`cash.bank.${purpose}`),
     i18next.t('cash.bank.takenBy', { name: getUserName(books, userId) })
   );
 }

@@ -1,7 +1,11 @@
 // Lines that the records of several modules have.
 import type { Books } from '@loafbook/core/books/books';
 import { formatDecimal } from '@loafbook/core/decimal';
-import type { PaymentPart } from '@loafbook/core/sales/amounts';
+import {
+  calculateLineAmount,
+  type PaymentPart,
+  type PricedLine,
+} from '@loafbook/core/sales/amounts';
 
 import { i18next } from '@/i18n';
 
@@ -15,6 +19,16 @@ export function describeUnits(books: Books, lines: { itemId: string; units: numb
     .join(', ');
 }
 
+export function createProductLines(
+  books: Books,
+  lines: (PricedLine & { itemId: string })[]
+): RecordLine[] {
+  return lines.map((line) => ({
+    label: describeUnits(books, [line]),
+    amount: calculateLineAmount(line),
+  }));
+}
+
 export function createOutletLine(books: Books, outletId: string | null | undefined): RecordLine {
   const detail = outletId && getRowName(books, 'outlet', outletId);
   return { label: i18next.t('sync.fields.outlet'), detail };
@@ -26,7 +40,7 @@ export function createCustomerLine(books: Books, customerId: string | null): Rec
 }
 
 export function createPaymentLine(
-  field: 'payment' | 'refund',
+  field: 'payment' | 'refund' | 'deposit',
   { method, amount, reference }: PaymentPart
 ): RecordLine {
   const detail = joinDetails(i18next.t(`sales.methods.${method}`), reference);

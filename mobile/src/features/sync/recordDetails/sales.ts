@@ -1,4 +1,5 @@
-import { calculateLineAmount, sumPayments } from '@loafbook/core/sales/amounts';
+import { toMoney } from '@loafbook/core/money';
+import { sumPayments } from '@loafbook/core/sales/amounts';
 
 import { i18next } from '@/i18n';
 
@@ -6,6 +7,7 @@ import {
   createCustomerLine,
   createOutletLine,
   createPaymentLine,
+  createProductLines,
   describeUnits,
   omitEmptyLines,
 } from './lines';
@@ -14,15 +16,16 @@ import type { DetailBuilders } from './types';
 const { t } = i18next;
 
 export const salesDetails = {
-  'sale.make': ({ lines, discount, payments, customerId, outletId, receiptNumber }, books) => ({
+  'sale.make': (
+    { lines, discount, collection, payments, customerId, outletId, receiptNumber },
+    books
+  ) => ({
     subtitle: describeUnits(books, lines),
-    amount: sumPayments(payments),
+    amount: toMoney(sumPayments(payments) + (collection?.depositUsed ?? 0)),
     lines: omitEmptyLines([
-      ...lines.map((line) => ({
-        label: describeUnits(books, [line]),
-        amount: calculateLineAmount(line),
-      })),
+      ...createProductLines(books, lines),
       { label: t('sync.fields.discount'), detail: discount?.reason, amount: discount?.amount },
+      { label: t('sync.fields.deposit'), amount: collection?.depositUsed || null },
       ...payments.map((payment) => createPaymentLine('payment', payment)),
       createCustomerLine(books, customerId),
       createOutletLine(books, outletId),

@@ -1,0 +1,44 @@
+// On which days an order is due.
+import { addDays, listDays, type Day } from '../calendar';
+import type { CustomerOrder } from './tables';
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+
+/** How long a standing order remembers a collected or skipped day. It bounds the row's size. */
+const DAY_RETENTION_DAYS = 62;
+
+export type OrderDayStatus =
+  'due' | 'collected' | 'cancelled' | 'skipped' | 'paused' | 'unscheduled';
+
+export function isStandingOrder({ weekdays }: Pick<CustomerOrder, 'weekdays'>): boolean {
+  return weekdays.length > 0;
+}
+
+function isScheduledOn(order: CustomerOrder, day: Day): boolean {
+  if (!isStandingOrder(order)) return day === order.dueDay;
+  const isoWeekday = new Date(day).getUTCDay() || 7;
+  return day >= order.dueDay && order.weekdays.includes(isoWeekday);
+}
+
+export function getDayStatus(order: CustomerOrder, day: Day): OrderDayStatus {
+  if (order.status !== 'open') return order.status;
+  if (!isScheduledOn(order, day)) return 'unscheduled';
+  if (!isStandingOrder(order)) return 'due';
+  if (order.collectedDays.includes(day)) return 'collected';
+  if (order.isPaused) return 'paused';
+  return order.skippedDays.includes(day) ? 'skipped' : 'due';
+}
+
+/** Lists a standing order's days, whatever their status, in the week from `today` or its start. */
+export function listScheduledDays(order: CustomerOrder, today: Day): Day[] {
+  const from = order.dueDay > today ? order.dueDay : today;
+  return listDays({ from, to: addDays(from, WEEKDAYS.length) }).filter((day) =>
+    isScheduledOn(order, day)
+  );
+}
+
+/** Adds `day` to `days`, and drops those that are too old to matter. */
+export function addRecentDay(days: readonly Day[], day: Day, today: Day): Day[] {
+  const oldestDay = addDays(today, -DAY_RETENTION_DAYS);
+  return [...days.filter((other) => other !== day && other >= oldestDay), day].sort();
+}
