@@ -8,7 +8,7 @@ import { batchesSchema, scaleRecipe } from '../recipes/scaling';
 import { defineRecord, requireOutlet } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { getFieldValueAt } from '../review/fieldVersions';
-import { idSchema } from '../schemas';
+import { daySchema, idSchema } from '../schemas';
 import { stampRemainingMovements } from '../stock/movements';
 import { withdrawStock } from '../stock/withdrawals';
 import { getRunOutputId, listRunOutputs } from './outputs';
@@ -21,9 +21,10 @@ export const startRun = defineRecord({
     recipeVersionId: idSchema.optional(),
     outletId: idSchema,
     batches: batchesSchema,
+    plannedDay: daySchema.optional(),
   }),
 
-  checkAndMove(context, { recipeId, recipeVersionId, outletId, batches }) {
+  checkAndMove(context, { recipeId, recipeVersionId, outletId, batches, plannedDay }) {
     const { books, recordId: runId, at } = context;
     requireOutlet(context, outletId);
     const recipe = requireRow(books, 'recipe', recipeId);
@@ -53,6 +54,7 @@ export const startRun = defineRecord({
       recipeId,
       outletId,
       batches,
+      plannedDay: plannedDay ?? null,
       inputs,
       stage: 'mixing',
       stageChangedAt: at,

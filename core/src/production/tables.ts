@@ -1,5 +1,5 @@
 import { allowPermission, restrictFields, type TableDefinition } from '../books/tableDefinition';
-import type { Instant } from '../calendar';
+import type { Day, Instant } from '../calendar';
 import type { Money } from '../money';
 import type { Ingredient } from '../recipes/tables';
 
@@ -14,6 +14,8 @@ export interface ProductionRun {
   recipeId: string;
   outletId: string;
   batches: number;
+  /** The day of the bake plan that it was started for. */
+  plannedDay: Day | null;
   /** The scaled ingredients, frozen at the start. */
   inputs: Ingredient[];
   stage: RunStage;

@@ -28,6 +28,7 @@ import navigation from './en/navigation.json';
 import override from './en/override.json';
 import pdf from './en/pdf.json';
 import photos from './en/photos.json';
+import planning from './en/planning.json';
 import prices from './en/prices.json';
 import production from './en/production.json';
 import receipts from './en/receipts.json';
@@ -70,6 +71,7 @@ const translation = {
   override,
   pdf,
   photos,
+  planning,
   prices,
   production,
   receipts,

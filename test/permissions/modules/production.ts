@@ -20,7 +20,8 @@ export const productionPolicy: ModulePolicy = {
   rows: {
     productionRun: {
       roles,
-      fields: `id recipeId outletId batches inputs stage stageChangedAt startedBy startedAt packedBy
+      fields: `id recipeId outletId batches plannedDay inputs stage stageChangedAt
+        startedBy startedAt packedBy
         packedAt finishedAt`,
       restrictedFields: { costTotal: MANAGERS },
     },

@@ -20,6 +20,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   recipes: { icon: 'book-open', permission: 'readRecipes' },
   prices: { icon: 'tag', permission: 'readFinance' },
   production: { icon: 'layers', permission: 'runProduction' },
+  plan: { icon: 'calendar', permission: 'readFinance' },
   trip: { icon: 'navigation', permission: 'drive' },
   till: { icon: 'shopping-bag', permission: 'sell' },
   returns: { icon: 'corner-up-left', permission: 'sell' },

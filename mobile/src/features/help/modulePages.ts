@@ -15,6 +15,7 @@ const MODULE_PAGES: Record<string, PageNames> = {
   customers: ['customers'],
   shift: ['shift', 'bankCheck'],
   vans: ['vans', 'trip', 'deliveries'],
+  plan: ['plan', 'production'],
   recipes: ['recipes', 'prices'],
   expenses: ['expenses'],
   reports: ['reports', 'losses'],

@@ -19,6 +19,7 @@ test('modules that exceed five tabs move under More', () => {
     'customers',
     'shift',
     'vans',
+    'plan',
     'recipes',
     'expenses',
     'reports',

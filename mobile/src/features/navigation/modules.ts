@@ -30,6 +30,7 @@ const MODULES: AppModule[] = [
   { name: 'customers', href: '/customers', icon: 'users', permission: 'sell' },
   { name: 'shift', href: '/shift', icon: 'inbox', permission: 'sellAtCounter' },
   { name: 'vans', href: '/vans', icon: 'truck', permission: 'supervise' },
+  { name: 'plan', href: '/plan', icon: 'calendar', permission: 'readFinance' },
   { name: 'recipes', href: '/recipes', icon: 'book-open', permission: 'readRecipes' },
   { name: 'expenses', href: '/expenses', icon: 'credit-card', permission: 'readFinance' },
   { name: 'reports', href: '/reports', icon: 'bar-chart-2', permission: 'readFinance' },

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IncomingDeliveryNotice } from '@/features/distribution/deliveries/IncomingDeliveryNotice';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useBooks } from '@/state/books';
+import { useBooks, usePermission } from '@/state/books';
 import { useNow } from '@/state/clock';
 import { layout, spacing } from '@/theme';
 import { Button, Column, IconButton, Screen, Text } from '@/ui';
@@ -27,6 +27,7 @@ function selectColumns(books: Books, now: Instant): BoardColumn[] {
 export function BakeScreen(): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const canPlan = usePermission('readFinance');
   const now = useNow();
   const columns = useBooks(selectColumns, now);
   const runCount = useBooks(listRunsInProgress).length;
@@ -60,7 +61,17 @@ export function BakeScreen(): ReactElement {
       <IncomingDeliveryNotice style={!isEmpty && styles.gutter} />
       <View style={[styles.shortcut, !isEmpty && styles.gutter]}>
         <Column flex={isWide ? undefined : 1}>
-          <Text color="secondary">{t('production.baked.prompt')}</Text>
+          {canPlan ? (
+            <Button
+              variant="secondary"
+              size="small"
+              icon="calendar"
+              label={t('planning.title')}
+              onPress={() => router.navigate('/plan')}
+            />
+          ) : (
+            <Text color="secondary">{t('production.baked.prompt')}</Text>
+          )}
         </Column>
         <Button
           variant="secondary"

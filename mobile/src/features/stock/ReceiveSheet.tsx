@@ -1,4 +1,4 @@
-// Records a delivery or opening stock. It starts on the choice of item unless `itemId` names one.
+// Records a delivery or opening stock. It starts on the choice of item unless the URL names some.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { requireRow, type Books } from '@loafbook/core/books/books';
 import { sortBy } from '@loafbook/core/collections';
@@ -24,12 +24,12 @@ import {
   calculateTotal,
   createLineValues,
   createReceiptRecord,
-  createReceiveValues,
   parseLine,
   receiveSchema,
   type Receipt,
 } from './receiveForm';
 import { ReceiveLineCard } from './ReceiveLineCard';
+import { createReceiveValues, type ReceiveParams } from './receivePrefill';
 import { SupplierField } from './SupplierField';
 import { useStockOutlet } from './useStockOutlet';
 
@@ -41,7 +41,7 @@ function selectReceivableStock(books: Books): StockSummary[] {
 
 export function ReceiveSheet(): ReactElement {
   const { t } = useTranslation();
-  const { itemId } = useLocalSearchParams<{ itemId?: string }>();
+  const params = useLocalSearchParams<ReceiveParams>();
   const formatMoney = useFormatMoney();
   const outlet = useStockOutlet();
   const summaries = useBooks(selectReceivableStock);
@@ -50,7 +50,8 @@ export function ReceiveSheet(): ReactElement {
   const form = useForm({
     resolver: zodResolver(receiveSchema),
     defaultValues: createReceiveValues(
-      summaries.find((summary) => summary.itemId === itemId)?.item
+      summaries.map(({ item }) => item),
+      params
     ),
   });
   const { control, setFocus } = form;
@@ -104,7 +105,7 @@ export function ReceiveSheet(): ReactElement {
       title={t('stock.receive.title')}
       overline={outlet.name}
       isDirty={isDirty}
-      onShow={focusFirstQuantity}
+      onShow={params.quantity ? undefined : focusFirstQuantity}
       footer={
         <>
           {errorMessage ? <Notice status="error" message={errorMessage} /> : null}

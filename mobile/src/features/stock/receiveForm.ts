@@ -75,14 +75,6 @@ export function createLineValues(item: Item): LineValues {
   };
 }
 
-export function createReceiveValues(item: Item | undefined): ReceiveValues {
-  return {
-    lines: item ? [createLineValues(item)] : [],
-    supplier: item?.lastSupplier ?? '',
-    opening: false,
-  };
-}
-
 /** Returns undefined while the line is incomplete or invalid. */
 export function parseLine(values: LineValues): ReceiptLine | undefined {
   return lineSchema.safeParse(values).data;

@@ -59,6 +59,7 @@ CREATE TABLE production_run (
   recipe_id uuid NOT NULL,
   outlet_id uuid NOT NULL,
   batches numeric NOT NULL CHECK (batches > 0),
+  planned_day date,
   inputs jsonb NOT NULL,
   stage text NOT NULL CHECK (stage IN ('mixing', 'baking', 'packaging', 'ready', 'cancelled')),
   stage_changed_at timestamptz NOT NULL,

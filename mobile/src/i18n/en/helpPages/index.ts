@@ -10,6 +10,7 @@ import movements from './movements.json';
 import offline from './offline.json';
 import override from './override.json';
 import photos from './photos.json';
+import plan from './plan.json';
 import prices from './prices.json';
 import production from './production.json';
 import recipes from './recipes.json';
@@ -39,6 +40,7 @@ export const helpPages = {
   offline,
   override,
   photos,
+  plan,
   prices,
   production,
   recipes,

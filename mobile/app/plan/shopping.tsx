@@ -1,0 +1,1 @@
+export { ShoppingListSheet as default } from '@/features/planning/ShoppingListSheet';
