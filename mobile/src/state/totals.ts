@@ -1,5 +1,4 @@
 // Report figures: recent days from the device, unsent records included, and older days from the server.
-import type { Books } from '@loafbook/core/books/books';
 import type { Day } from '@loafbook/core/calendar';
 import type { TotalKind } from '@loafbook/core/finance/tables';
 import {
@@ -11,7 +10,7 @@ import {
   type TotalsScope,
   type TotalSum,
 } from '@loafbook/core/finance/totalsQuery';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useBooks, useToday } from './books';
@@ -34,12 +33,9 @@ export function useTotals<Kind extends TotalKind, Field extends Dimension<Kind> 
   const groupFields = stabilizeFields(fields);
   const { recent, older } = splitAtRetention(kind, scope, useToday());
   const { from, to } = recent;
-  const recentSums = useBooks(
-    useCallback(
-      (books: Books) => sumTotals(books, { kind, from, to, outletId, groupFields }),
-      [kind, from, to, outletId, groupFields]
-    )
-  );
+  const stabilizeQuery = useShallow((currentQuery: TotalsQuery<Kind, Field>) => currentQuery);
+  const recentQuery = stabilizeQuery({ kind, from, to, outletId, groupFields });
+  const recentSums = useBooks(sumTotals<Kind, Field>, recentQuery);
 
   const olderQuery: TotalsQuery<Kind, Field> | null = older && {
     kind,

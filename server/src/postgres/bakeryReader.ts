@@ -1,5 +1,4 @@
 import type { Row, RowKind } from '@loafbook/core/books/tables';
-import type { DayRange } from '@loafbook/core/calendar';
 import { TOTAL_MEASURES, type TotalKind } from '@loafbook/core/finance/tables';
 import type { Dimension, TotalsQuery, TotalSum } from '@loafbook/core/finance/totalsQuery';
 import type { DayEnd, StockHistory } from '@loafbook/core/stock/pastValuation';
