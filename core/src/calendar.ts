@@ -61,6 +61,11 @@ export function getLocalDay(instant: Instant, timeZone: string): Day {
   return shiftToZone(instant, timeZone).toISOString().slice(0, 10);
 }
 
+/** Formats as "2026-03-31 14:05:09", which spreadsheets read as a time in every locale. */
+export function formatLocalDateTime(instant: Instant, timeZone: string): string {
+  return shiftToZone(instant, timeZone).toISOString().slice(0, 19).replace('T', ' ');
+}
+
 export function getLocalHour(instant: Instant, timeZone: string): number {
   return shiftToZone(instant, timeZone).getUTCHours();
 }

@@ -9,6 +9,7 @@ import { registerAccountRoutes } from './accounts/routes';
 import { registerTeamRoutes } from './accounts/teamRoutes';
 import { registerApprovalRoutes } from './approvals/routes';
 import { deleteExpiredData } from './cleanup';
+import { registerExportRoutes } from './exports/routes';
 import { registerHistoryRoutes } from './history/routes';
 import { ApiError } from './http/apiError';
 import { handleError } from './http/handleError';
@@ -91,6 +92,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     registerSyncRoutes(api, services);
     registerReportRoutes(api, services);
     registerHistoryRoutes(api, services);
+    registerExportRoutes(api, services);
     registerTeamRoutes(api, services);
   });
   scheduleJob(app, {

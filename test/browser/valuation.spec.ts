@@ -44,7 +44,7 @@ test("a storekeeper's stock list has products but not their value", async ({
   const page = await openAsMember(storekeeper, { path: '/stock/valuation' });
   await expect(page.getByRole('group', { name: 'Materials are worth' })).toContainText('₦60,000');
 
-  const [materials, products] = (await downloadPdf(page, 'Stock list')).text.split(
+  const [materials, products] = (await downloadPdf(page, ['Stock list', /^PDF/])).text.split(
     'Finished goods'
   );
   expect(materials).toContain('Flour 1 bag ₦60,000');

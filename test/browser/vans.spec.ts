@@ -95,7 +95,7 @@ test('an unaccepted load has a dispatch note and can be cancelled', async ({ ope
   await getLoafField(page).fill('20');
   await pressButton(page, 'Send load');
   await pressButton(page, /^Not accepted yet/);
-  expect((await downloadPdf(page, 'Dispatch note')).text).toMatch(/Sani.*Loaf 20/);
+  expect((await downloadPdf(page, ['Dispatch note'])).text).toMatch(/Sani.*Loaf 20/);
 
   await pressButton(page, 'Cancel delivery');
   await pressButton(page, 'Yes, cancel it');

@@ -6,6 +6,7 @@ import { describeApprovals } from './approvals';
 import { describeBakeries } from './bakeries';
 import { describeChangedAccess } from './changedAccess';
 import { describeCreditAndReturns } from './creditAndReturns';
+import { describeExports } from './exports';
 import { describeHistory } from './history';
 import { describeLateRecords } from './lateRecords';
 import { describePhotos } from './photos';
@@ -48,6 +49,7 @@ export function describeApiContract(openStore: () => Promise<Store>) {
   describe('pull', () => describePull(getServer));
   describe('snapshot', () => describeSnapshot(getServer));
   describe('history', () => describeHistory(getServer));
+  describe('exports', () => describeExports(getServer));
   describe('reports', () => describeReports(getServer));
   describe('sums of totals', () => describeTotals(getServer));
   describe('stock on a past day', () => describePastStock(getServer));

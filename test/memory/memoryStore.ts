@@ -6,6 +6,7 @@ import type { Store } from '@loafbook/server/store/store';
 import { MemoryAccountStore } from './memoryAccountStore';
 import { MemoryApprovalStore } from './memoryApprovalStore';
 import { MemoryBakeryStore } from './memoryBakeryStore';
+import { MemoryExportStore } from './memoryExportStore';
 import { MemorySummaryStore } from './memorySummaryStore';
 
 export class MemoryStore implements Store {
@@ -13,6 +14,7 @@ export class MemoryStore implements Store {
   readonly bakeries = new MemoryBakeryStore(this.invitesById);
   readonly accounts = new MemoryAccountStore(this.invitesById, this.bakeries);
   readonly approvals = new MemoryApprovalStore();
+  readonly exports = new MemoryExportStore(this.bakeries);
   readonly summaries = new MemorySummaryStore(this.bakeries);
 
   async checkHealth() {}

@@ -12,6 +12,7 @@ export const API_ERROR_STATUSES = {
   not_found: 404,
   already_a_member: 409,
   pin_not_set: 409,
+  export_in_progress: 409,
   payload_too_large: 413,
   rate_limited: 429,
   pin_locked: 429,

@@ -15,6 +15,7 @@ import dashboard from './en/dashboard.json';
 import dates from './en/dates.json';
 import deliveries from './en/deliveries.json';
 import dispatchNote from './en/dispatchNote.json';
+import exportWording from './en/exports.json';
 import finance from './en/finance.json';
 import forms from './en/forms.json';
 import help from './en/help.json';
@@ -26,7 +27,6 @@ import lock from './en/lock.json';
 import movements from './en/movements.json';
 import navigation from './en/navigation.json';
 import override from './en/override.json';
-import pdf from './en/pdf.json';
 import photos from './en/photos.json';
 import planning from './en/planning.json';
 import prices from './en/prices.json';
@@ -58,6 +58,7 @@ const translation = {
   dates,
   deliveries,
   dispatchNote,
+  exports: exportWording,
   finance,
   forms,
   help,
@@ -69,7 +70,6 @@ const translation = {
   movements,
   navigation,
   override,
-  pdf,
   photos,
   planning,
   prices,

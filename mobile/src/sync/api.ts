@@ -1,5 +1,6 @@
 // The server's API as the app sees it. Every call rejects with an ApiError.
 import type { Day } from '@loafbook/core/calendar';
+import type { ExportLink } from '@loafbook/core/exports/protocol';
 import type { ApiErrorCode } from '@loafbook/core/sync/apiErrors';
 import type { TotalKind } from '@loafbook/core/finance/tables';
 import type { DriverResult } from '@loafbook/core/distribution/driverReport';
@@ -64,6 +65,8 @@ export interface Api extends SyncTransport {
   /** Leaves the token valid for pushes alone. */
   restrictToken(): Promise<void>;
   getPhoto(photoUrl: string, signal: AbortSignal): Promise<PhotoResponse>;
+  /** The link's `url` is absolute. */
+  createExportLink(): Promise<ExportLink>;
   setPin(pin: string): Promise<void>;
   getHistory<Kind extends HistoryKind>(
     kind: Kind,

@@ -1,4 +1,5 @@
 // The API over HTTP.
+import type { ExportLink } from '@loafbook/core/exports/protocol';
 import { API_ERROR_STATUSES, type ApiErrorCode } from '@loafbook/core/sync/apiErrors';
 import axios, { type AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
@@ -56,6 +57,10 @@ export function createHttpApi(serverUrl: string, { token, bakeryId }: Credential
     revokeToken: () => postJson('/auth/sign-out', {}),
     restrictToken: () => postJson('/auth/sign-out', { pushOnly: true }),
     getPhoto: (url, signal) => sendRequest({ url, signal }),
+    async createExportLink() {
+      const link = await postJson<ExportLink>('/exports', {});
+      return { ...link, url: client.getUri({ url: link.url }) };
+    },
     setPin: (pin) => postJson('/auth/pin', { pin }),
     getHistory: (kind, params) => sendRequest({ url: `/history/${kind}`, params }),
     getPastStockReport: (day) => sendRequest({ url: '/reports/stock', params: { day } }),

@@ -5,11 +5,19 @@ import { createApprovalStore } from './approvalStore';
 import { createBakeryStore } from './bakeryStore';
 import { CommitNotifier } from './commitNotifier';
 import { Database } from './database';
+import { createExportStore } from './exportStore';
 import { migrateToLatest } from './migrate';
 import { loadTables, type Tables } from './rowTables';
 import { createSummaryStore } from './summaryStore';
 
-const EXPIRING_TABLES = ['session', 'sign_in_code', 'rate_counter', 'invite', 'approval_key'];
+const EXPIRING_TABLES = [
+  'session',
+  'sign_in_code',
+  'rate_counter',
+  'invite',
+  'approval_key',
+  'export_ticket',
+];
 
 async function checkConnection(database: Database): Promise<void> {
   await database.query('SELECT 1');
@@ -40,6 +48,7 @@ export async function openPostgresStore(
     accounts: createAccountStore(database, tables),
     approvals: createApprovalStore(database),
     bakeries: createBakeryStore(database, tables, notifier),
+    exports: createExportStore(database, tables),
     summaries: createSummaryStore(database),
     checkHealth: () => checkConnection(database),
 

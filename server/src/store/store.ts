@@ -4,12 +4,14 @@ import type { Instant } from '@loafbook/core/calendar';
 import type { AccountStore } from './accountStore';
 import type { ApprovalStore } from './approvalStore';
 import type { BakeryStore } from './bakeryStore';
+import type { ExportStore } from './exportStore';
 import type { SummaryStore } from './summaryStore';
 
 export interface Store {
   accounts: AccountStore;
   approvals: ApprovalStore;
   bakeries: BakeryStore;
+  exports: ExportStore;
   summaries: SummaryStore;
   /** Rejects with `StoreUnavailableError` unless the storage answers. */
   checkHealth(): Promise<void>;

@@ -1,7 +1,7 @@
 // Downloads a PDF from the app and reads its text.
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
+
+import { downloadFile } from './download';
 
 /** Resolves once the idle download of pdfmake and both fonts has finished. */
 export async function waitForPdfPreload(page: Page) {
@@ -13,14 +13,14 @@ export async function waitForPdfPreload(page: Page) {
 }
 
 /** Returns the file's text: all of it, and that of each font weight. */
-export async function downloadPdf(page: Page, buttonName = 'Export PDF') {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: buttonName }).click(),
-  ]);
+export async function downloadPdf(
+  page: Page,
+  buttonNames: (string | RegExp)[] = [/^Export$/, /^PDF/]
+) {
+  const { fileName, bytes } = await downloadFile(page, buttonNames);
   // The legacy build is the one that runs on Node 20.
   const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  const document = await getDocument(new Uint8Array(await readFile(await download.path()))).promise;
+  const document = await getDocument(new Uint8Array(bytes)).promise;
   const spans: { text: string; isBold: boolean }[] = [];
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
     const pdfPage = await document.getPage(pageNumber);
@@ -37,7 +37,7 @@ export async function downloadPdf(page: Page, buttonName = 'Export PDF') {
   const joinSpans = (selectedSpans: typeof spans) =>
     selectedSpans.map(({ text }) => text.trim()).join(' ');
   return {
-    fileName: download.suggestedFilename(),
+    fileName,
     text: joinSpans(spans),
     regularText: joinSpans(spans.filter(({ isBold }) => !isBold)),
     boldText: joinSpans(spans.filter(({ isBold }) => isBold)),

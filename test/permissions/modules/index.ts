@@ -9,6 +9,7 @@ import { approvalsPolicy } from './approvals';
 import { cashPolicy } from './cash';
 import { customersPolicy } from './customers';
 import { distributionPolicy } from './distribution';
+import { exportsPolicy } from './exports';
 import { financePolicy } from './finance';
 import { historyPolicy } from './history';
 import { ordersPolicy } from './orders';
@@ -39,6 +40,7 @@ export const MODULE_POLICIES = [
   distributionPolicy,
   financePolicy,
   historyPolicy,
+  exportsPolicy,
   reviewPolicy,
   alertsPolicy,
 ];

@@ -7,6 +7,7 @@ import { useBakery, useMember, usePermission } from '@/state/books';
 import { setPreferences, usePreferences } from '@/state/preferences';
 import { ListCard, ListRow, SectionLabel, Segments, Sheet, Toggle } from '@/ui';
 
+import { DownloadDataRow } from '../settings/DownloadDataRow';
 import { joinDetails } from '../shared/names';
 import { AccountSettings } from './AccountSettings';
 
@@ -43,6 +44,7 @@ export function SettingsSheet(): ReactElement {
             onPress={() => router.navigate('/settings/bakery')}
           />
         )}
+        {canManageBakery && <DownloadDataRow />}
       </ListCard>
       <SectionLabel>{t('account.settings.appearance')}</SectionLabel>
       <Segments

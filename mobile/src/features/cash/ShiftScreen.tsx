@@ -7,12 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { useMember, usePermission } from '@/state/books';
 import { useHistory } from '@/state/history';
 import { useWorkingOutlet } from '@/state/outlets';
-import { Screen, SectionLabel, VirtualList } from '@/ui';
+import { Screen, VirtualList } from '@/ui';
 
 import { DeliveryLinks } from '../distribution/deliveries/DeliveryLinks';
+import { ListHeading } from '../shared/export/ListHeading';
 import { HistoryFooter } from '../shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '../shared/history/HistoryOfflineNotice';
 import { joinDetails } from '../shared/names';
+import { buildShiftsCsv } from './buildShiftsCsv';
 import { CashLinks } from './CashLinks';
 import { OwnShiftCard } from './OwnShiftCard';
 import { ShiftRow } from './ShiftRow';
@@ -22,7 +24,8 @@ export function ShiftScreen(): ReactElement {
   const { userId, name } = useMember();
   const outlet = useWorkingOutlet('counter');
   const canSupervise = usePermission('supervise');
-  const { entries, ...progress } = useHistory('shift', canSupervise ? {} : { userId });
+  const filter = canSupervise ? {} : { userId };
+  const { entries, ...progress } = useHistory('shift', filter);
   const shifts = useMemo(
     () =>
       sortBy(
@@ -46,9 +49,10 @@ export function ShiftScreen(): ReactElement {
             <CashLinks />
             <DeliveryLinks onOpen={(href) => router.navigate(href)} />
             {hasShifts && (
-              <SectionLabel>
-                {t(canSupervise ? 'cash.list.everyone' : 'cash.list.own')}
-              </SectionLabel>
+              <ListHeading
+                label={t(canSupervise ? 'cash.list.everyone' : 'cash.list.own')}
+                buildCsv={() => buildShiftsCsv(filter)}
+              />
             )}
           </>
         }

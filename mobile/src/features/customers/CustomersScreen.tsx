@@ -11,6 +11,8 @@ import { useSearch } from '@/hooks/useSearch';
 import { useBooks } from '@/state/books';
 import { EmptyState, IconButton, Notice, Screen, SearchField, VirtualList } from '@/ui';
 
+import { ListHeading } from '../shared/export/ListHeading';
+import { buildCustomersCsv } from './buildCustomersCsv';
 import { CustomerRow } from './CustomerRow';
 import { DebtSummaryCard } from './DebtSummaryCard';
 import { openNewCustomerSheet } from './newCustomerRequest';
@@ -60,7 +62,15 @@ export function CustomersScreen(): ReactElement {
                 value={query}
                 onChangeText={setQuery}
               />
-              {query === '' && <DebtSummaryCard customers={customers} />}
+              {query === '' && (
+                <>
+                  <DebtSummaryCard customers={customers} />
+                  <ListHeading
+                    label={t('exports.headings.largestDebtFirst')}
+                    buildCsv={buildCustomersCsv}
+                  />
+                </>
+              )}
             </>
           )
         }

@@ -7,7 +7,8 @@ import { useToday } from '@/state/books';
 import { Field, Row, Sheet, Text } from '@/ui';
 
 import { DayRangeChip } from '../shared/dates/DayRangeChip';
-import { ExportPdfButton } from '../shared/pdf/ExportPdfButton';
+import { ExportButton } from '../shared/export/ExportButton';
+import { buildStatementCsv } from './buildStatementCsv';
 import type { CustomerProps } from './createCustomerRoute';
 import { useStatementPdf } from './useStatementPdf';
 
@@ -17,12 +18,14 @@ export function StatementSheet({ customer }: CustomerProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [range, setRange] = useState({ from: addDays(today, 1 - DEFAULT_DAY_COUNT), to: today });
-  const buildContent = useStatementPdf(customer, range);
+  const buildPdf = useStatementPdf(customer, range);
   return (
     <Sheet
       title={t('customers.statement.action')}
       overline={customer.name}
-      footer={<ExportPdfButton buildContent={buildContent} />}
+      footer={
+        <ExportButton buildPdf={buildPdf} buildCsv={() => buildStatementCsv(customer, range)} />
+      }
     >
       <Text color="secondary">{t('customers.statement.message')}</Text>
       <Field label={t('customers.statement.period')}>

@@ -9,7 +9,7 @@ import type { PdfTable, PdfText } from '@/device/pdf/pdfDocument';
 import { useFormatMoney } from '@/state/books';
 
 import { joinDetails } from '../shared/names';
-import { PdfContentError, type BuildPdfContent } from '../shared/pdf/usePdfExport';
+import { ExportContentError, type BuildPdfContent } from '../shared/export/exportFiles';
 import { useDateFormat } from '../shared/useDateFormat';
 import { describeEntry } from './describeEntry';
 import { loadStatement, type LoadedStatement } from './loadStatement';
@@ -73,7 +73,7 @@ export function useStatementPdf(customer: Customer, range: DayRange): BuildPdfCo
 
   return async () => {
     const statement = await loadStatement(customer.id, range);
-    if (!statement) throw new PdfContentError(t('customers.statement.unavailable'));
+    if (!statement) throw new ExportContentError(t('customers.statement.unavailable'));
     const figures = FIGURE_NAMES.map((name) => ({
       label: t(`customers.statement.${name}`),
       value: formatMoney(statement[name]),

@@ -9,8 +9,8 @@ import type { PdfFigures, PdfTable } from '@/device/pdf/pdfDocument';
 import { getBooks, useBakery, useFormatMoney } from '@/state/books';
 
 import { getRowName, getUserName } from '../shared/names';
-import { ExportPdfButton } from '../shared/pdf/ExportPdfButton';
-import type { PdfContent } from '../shared/pdf/usePdfExport';
+import { ExportButton } from '../shared/export/ExportButton';
+import type { PdfContent } from '../shared/export/exportFiles';
 import { useDateFormat } from '../shared/useDateFormat';
 
 const COLUMNS = [
@@ -20,7 +20,7 @@ const COLUMNS = [
 ] as const;
 
 interface DispatchNoteButtonProps extends Omit<
-  ComponentProps<typeof ExportPdfButton>,
+  ComponentProps<typeof ExportButton>,
   'buildContent'
 > {
   dispatch: Dispatch;
@@ -89,11 +89,11 @@ export function DispatchNoteButton({
   }
 
   return (
-    <ExportPdfButton
+    <ExportButton
       label={t('dispatchNote.button')}
       variant="secondary"
       {...buttonProps}
-      buildContent={buildContent}
+      buildPdf={buildContent}
     />
   );
 }

@@ -1,19 +1,20 @@
 // The expenses of a range, outlet and category, newest first, under their totals.
-import { sortBy } from '@loafbook/core/collections';
-import { isSameCategory, omitVoidedExpenses } from '@loafbook/core/finance/expenses';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHistory } from '@/state/history';
-import { Chip, EmptyState, Row, Screen, SectionLabel, VirtualList } from '@/ui';
+import { Chip, EmptyState, Row, Screen, VirtualList } from '@/ui';
 
 import { DayRangeChip } from '../shared/dates/DayRangeChip';
+import { ListHeading } from '../shared/export/ListHeading';
 import { HistoryFooter } from '../shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '../shared/history/HistoryOfflineNotice';
 import { OutletChip } from '../shared/OutletChip';
+import { buildExpensesCsv } from './buildExpensesCsv';
 import { ExpenseRow } from './ExpenseRow';
 import { ExpenseSummary } from './ExpenseSummary';
+import { listExpenses } from './listExpenses';
 import { updateExpenseFilter, useExpenseFilter } from './useExpenseFilter';
 
 export function ExpensesScreen(): ReactElement {
@@ -21,16 +22,7 @@ export function ExpensesScreen(): ReactElement {
   const filter = useExpenseFilter();
   const { from, to, outletId, category } = filter;
   const { entries, ...progress } = useHistory('expense', { from, to, outletId });
-  const expenses = useMemo(() => {
-    const matches = omitVoidedExpenses(entries.map(({ row }) => row)).filter(
-      (expense) => !category || isSameCategory(expense.category, category)
-    );
-    return sortBy(
-      matches,
-      ({ date }) => date,
-      ({ createdAt }) => createdAt
-    ).reverse();
-  }, [entries, category]);
+  const expenses = useMemo(() => listExpenses(entries, category), [entries, category]);
   const isComplete = progress.status === 'complete';
   const addAction = {
     label: t('finance.addExpense'),
@@ -68,7 +60,12 @@ export function ExpensesScreen(): ReactElement {
             </Row>
             <ExpenseSummary filter={filter} allExpenses={isComplete ? expenses : undefined} />
             <HistoryOfflineNotice {...progress} />
-            {expenses.length > 0 && <SectionLabel>{t('finance.expenses.entries')}</SectionLabel>}
+            {expenses.length > 0 && (
+              <ListHeading
+                label={t('finance.expenses.entries')}
+                buildCsv={() => buildExpensesCsv({ from, to, outletId }, category)}
+              />
+            )}
           </>
         }
         empty={

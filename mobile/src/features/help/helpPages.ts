@@ -34,6 +34,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   insights: { icon: 'zap', permission: 'readFinance' },
   losses: { icon: 'trending-down', permission: 'readFinance' },
   reports: { icon: 'bar-chart-2', permission: 'readFinance' },
+  exporting: { icon: 'download' },
   review: { icon: 'check-square', permission: 'supervise' },
   team: { icon: 'user-check', permission: 'manageTeam' },
   override: { icon: 'key' },

@@ -15,13 +15,14 @@ import { mergeCoverage, useOfflineMessage } from '@/features/reports/freshness';
 import { FreshnessNotice } from '@/features/reports/FreshnessNotice';
 import { ScopeBar } from '@/features/reports/ScopeBar';
 import { useReportScope } from '@/features/reports/useReportScope';
-import { ExportPdfButton } from '@/features/shared/pdf/ExportPdfButton';
-import type { PdfContent } from '@/features/shared/pdf/usePdfExport';
+import { ExportButton } from '@/features/shared/export/ExportButton';
+import type { PdfContent } from '@/features/shared/export/exportFiles';
 import { useBooks, useFormatMoney, usePermission, useToday } from '@/state/books';
 import { useTotals } from '@/state/totals';
 import { EmptyState, IconButton, LeadCard, Segments, Sheet, Text } from '@/ui';
 
 import { buildLossBlocks } from './buildLossBlocks';
+import { buildLossCsvRows } from './buildLossCsvRows';
 import { LossRanking } from './LossRanking';
 import { selectLossRows } from './lossRows';
 import { SummaryMailRow } from './SummaryMailRow';
@@ -112,7 +113,16 @@ export function LossesSheet(): ReactElement {
               })
             }
           />
-          <ExportPdfButton variant="secondary" buildContent={buildPdfContent} />
+          <ExportButton
+            variant="secondary"
+            buildPdf={buildPdfContent}
+            buildCsv={() => ({
+              title: t('losses.title'),
+              day: scope.to,
+              rows: buildLossCsvRows(report),
+              warning: offlineMessage ?? undefined,
+            })}
+          />
         </>
       )}
       {canManageBakery && <SummaryMailRow />}

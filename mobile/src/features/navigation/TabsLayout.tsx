@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMember } from '@/state/books';
 
-import { usePdfPreload } from '../shared/pdf/usePdfPreload';
+import { usePdfPreload } from '../shared/export/usePdfPreload';
 import { ModuleBar } from './ModuleBar';
 import { getHomeModule } from './modules';
 import { TabScene } from './TabScene';

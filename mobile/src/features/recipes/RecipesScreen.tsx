@@ -9,6 +9,8 @@ import { useSearch } from '@/hooks/useSearch';
 import { useBooks, usePermission } from '@/state/books';
 import { Notice, Screen, SearchField, VirtualList } from '@/ui';
 
+import { ListHeading } from '../shared/export/ListHeading';
+import { buildRecipesCsv } from './buildRecipesCsv';
 import { NoRecipes } from './NoRecipes';
 import { RecipeRow } from './RecipeRow';
 
@@ -37,7 +39,16 @@ export function RecipesScreen(): ReactElement {
         renderRow={(recipe) => <RecipeRow recipe={recipe} />}
         header={
           hasRecipes && (
-            <SearchField label={t('recipes.search')} value={query} onChangeText={setQuery} />
+            <>
+              <SearchField label={t('recipes.search')} value={query} onChangeText={setQuery} />
+              {/* Recipes are encrypted on the device, so only an Owner may copy them out. */}
+              {canEdit && matches.length > 0 && (
+                <ListHeading
+                  label={t('exports.headings.byName')}
+                  buildCsv={() => buildRecipesCsv(matches)}
+                />
+              )}
+            </>
           )
         }
         empty={

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '@/features/shared/names';
-import { ExportPdfButton } from '@/features/shared/pdf/ExportPdfButton';
+import { ExportButton } from '@/features/shared/export/ExportButton';
 import { useDateFormat } from '@/features/shared/useDateFormat';
 import { useBakery, useToday } from '@/state/books';
 import { EmptyState, Sheet } from '@/ui';
 
+import { buildCsvRows } from './buildCsvRows';
 import { buildPdfBlocks } from './buildPdfBlocks';
 import { useOfflineMessage } from './freshness';
 import { FreshnessNotice } from './FreshnessNotice';
@@ -74,9 +75,15 @@ export function ReportSheet({ name, current, previous }: ReportSheetProps): Reac
       overline={t('navigation.modules.reports')}
       footer={
         report && (
-          <ExportPdfButton
+          <ExportButton
             variant="secondary"
-            buildContent={() => ({
+            buildCsv={() => ({
+              title,
+              day: previous && scope.to,
+              rows: buildCsvRows(report),
+              warning: offlineMessage ?? undefined,
+            })}
+            buildPdf={() => ({
               title,
               ...(previous && { subtitle: scopeLabel, day: scope.to }),
               isLandscape: name === 'drivers',

@@ -6,6 +6,7 @@ import { i18next } from '@/i18n';
 import { buildChartSvg, buildRankingSvg } from '@/ui';
 
 import { formatReportValue, type Report, type ReportChart, type ReportTable } from './report';
+import { tabulateReport } from './tabulateReport';
 
 /** A chart cannot break across pages. The table beneath it has every row. */
 const MAX_BAR_COUNT = 8;
@@ -24,24 +25,16 @@ function buildRanking(table: ReportTable, currency: Currency): PdfChart {
 }
 
 function buildTable(table: ReportTable, currency: Currency): PdfTable {
-  const { labelHeader, valueColumn, detailColumns = [], rows } = table;
-  const columns = [valueColumn, ...detailColumns];
-  if (rows.some(({ previous }) => previous !== undefined))
-    columns.push({ ...valueColumn, header: i18next.t('reports.comparison.previous') });
+  const { columns, rows } = tabulateReport(table, (value, format) =>
+    formatReportValue(value, format, currency)
+  );
   return {
     type: 'table',
     columns: [
-      { header: labelHeader, flex: 2 },
+      { header: table.labelHeader, flex: 2 },
       ...columns.map(({ header }) => ({ header, flex: 1, align: 'right' as const })),
     ],
-    rows: rows.map(({ label, value, details = [], previous }) => {
-      const values = [value, ...details, previous];
-      const cells = columns.map(({ format }, index) => {
-        const cellValue = values[index] ?? null;
-        return cellValue === null ? '' : formatReportValue(cellValue, format, currency);
-      });
-      return [label, ...cells];
-    }),
+    rows,
   };
 }
 

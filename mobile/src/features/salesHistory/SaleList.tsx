@@ -3,24 +3,28 @@ import { parseReceiptQuery } from '@loafbook/core/sales/receiptNumber';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListHeading } from '@/features/shared/export/ListHeading';
 import { HistoryFooter } from '@/features/shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '@/features/shared/history/HistoryOfflineNotice';
 import { useUrlFilter } from '@/features/shared/history/useUrlFilter';
 import { useHistory } from '@/state/history';
 import { EmptyState, Notice, SearchField, VirtualList } from '@/ui';
 
+import { buildSalesCsv } from './buildSalesCsv';
 import { SaleFilters } from './SaleFilters';
 import { SaleRow } from './SaleRow';
 
 interface SaleListProps {
   header?: ReactNode;
   includesReturns?: boolean;
+  isExportable?: boolean;
   onSelect: (saleId: string) => void;
 }
 
 export function SaleList({
   header,
   includesReturns = false,
+  isExportable = false,
   onSelect,
 }: SaleListProps): ReactElement {
   const { t } = useTranslation();
@@ -52,6 +56,12 @@ export function SaleList({
           {header}
           <SearchField label={t('salesHistory.search')} value={query} onChangeText={setQuery} />
           <SaleFilters filter={filter} />
+          {isExportable && matches.length > 0 && (
+            <ListHeading
+              label={t('exports.headings.newestFirst')}
+              buildCsv={() => buildSalesCsv({ ...filter, ...receiptFilter })}
+            />
+          )}
         </>
       }
       empty={renderEmpty()}

@@ -15,7 +15,11 @@ export function SalesScreen(): ReactElement {
       overline={t('salesHistory.overline')}
       isScrollable={false}
     >
-      <SaleList includesReturns onSelect={(saleId) => router.push(`/sales/${saleId}`)} />
+      <SaleList
+        includesReturns
+        isExportable
+        onSelect={(saleId) => router.push(`/sales/${saleId}`)}
+      />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IncomingDeliveryNotice } from '@/features/distribution/deliveries/IncomingDeliveryNotice';
+import { ExportButton } from '@/features/shared/export/ExportButton';
 import { useBooks } from '@/state/books';
 import {
   Column,
@@ -26,6 +27,7 @@ import {
 
 import { ApprovalsLink } from './approvals/ApprovalsLink';
 import { ArchivedItemsButton } from './ArchivedItemsButton';
+import { buildItemsCsv } from './buildItemsCsv';
 import { EmptyCategory } from './EmptyCategory';
 import { OutletFilter } from './OutletFilter';
 import { StockLeadCard, type StockView } from './StockLeadCard';
@@ -110,7 +112,19 @@ export function StockScreen(): ReactElement {
           />
         )}
         empty={renderEmptyList()}
-        footer={<ArchivedItemsButton />}
+        footer={
+          <>
+            <ArchivedItemsButton />
+            {summaries.length > 0 && (
+              <ExportButton
+                variant="secondary"
+                size="small"
+                label={t('exports.allItems')}
+                buildCsv={buildItemsCsv}
+              />
+            )}
+          </>
+        }
         header={
           <>
             <IncomingDeliveryNotice />

@@ -35,6 +35,14 @@ CREATE TABLE session (
   expires_at timestamptz NOT NULL
 );
 
+CREATE TABLE export_ticket (
+  bakery_id uuid PRIMARY KEY,
+  token_hash text NOT NULL UNIQUE,
+  member_id uuid NOT NULL,
+  file_name text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
 CREATE TABLE rate_counter (
   key text PRIMARY KEY,
   count integer NOT NULL,

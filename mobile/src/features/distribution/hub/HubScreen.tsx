@@ -2,11 +2,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListHeading } from '@/features/shared/export/ListHeading';
 import { HistoryFooter } from '@/features/shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '@/features/shared/history/HistoryOfflineNotice';
 import { useHistory } from '@/state/history';
-import { Screen, SectionLabel, VirtualList } from '@/ui';
+import { Screen, VirtualList } from '@/ui';
 
+import { buildTripsCsv } from '../trip/buildTripsCsv';
 import { OutletCards } from './OutletCards';
 import { PastTripRow } from './PastTripRow';
 
@@ -29,7 +31,9 @@ export function HubScreen(): ReactElement {
         header={
           <>
             <OutletCards />
-            {hasClosedTrips && <SectionLabel>{t('vans.pastTrips')}</SectionLabel>}
+            {hasClosedTrips && (
+              <ListHeading label={t('vans.pastTrips')} buildCsv={() => buildTripsCsv({})} />
+            )}
           </>
         }
         footer={

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayRangeChip } from '@/features/shared/dates/DayRangeChip';
+import { ExportButton } from '@/features/shared/export/ExportButton';
 import { HistoryFooter } from '@/features/shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '@/features/shared/history/HistoryOfflineNotice';
 import { useUrlFilter } from '@/features/shared/history/useUrlFilter';
@@ -15,6 +16,7 @@ import { useBooks, usePermission, useToday } from '@/state/books';
 import { useHistory } from '@/state/history';
 import { Chip, Notice, Row, Sheet, VirtualList, Segments } from '@/ui';
 
+import { buildRunsCsv } from './buildRunsCsv';
 import { YieldSummary } from './YieldSummary';
 import { RunHistoryRow } from './RunHistoryRow';
 
@@ -68,7 +70,20 @@ export function RunHistorySheet(): ReactElement {
   );
 
   return (
-    <Sheet title={t('production.history.title')} isScrollable={false}>
+    <Sheet
+      title={t('production.history.title')}
+      isScrollable={false}
+      footer={
+        view === 'runs' &&
+        entries.length > 0 && (
+          <ExportButton
+            variant="secondary"
+            size="small"
+            buildCsv={() => buildRunsCsv({ ...filter, ...range })}
+          />
+        )
+      }
+    >
       {view === 'runs' ? (
         <VirtualList
           items={entries}

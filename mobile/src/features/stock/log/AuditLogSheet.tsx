@@ -6,12 +6,13 @@ import { useTranslation } from 'react-i18next';
 
 import { HistoryFooter } from '@/features/shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '@/features/shared/history/HistoryOfflineNotice';
-import { ExportPdfButton } from '@/features/shared/pdf/ExportPdfButton';
+import { ExportButton } from '@/features/shared/export/ExportButton';
 import { useHistory } from '@/state/history';
 import { EmptyState, Notice, Sheet, VirtualList } from '@/ui';
 
 import { MovementRow } from '../MovementRow';
 import { AuditLogFilters } from './AuditLogFilters';
+import { buildAuditLogCsv } from './buildAuditLogCsv';
 import { useAuditLogFilter } from './useAuditLogFilter';
 import { useAuditLogPdf } from './useAuditLogPdf';
 
@@ -40,7 +41,12 @@ export function AuditLogSheet(): ReactElement {
       isScrollable={false}
       footer={
         entries.length > 0 && (
-          <ExportPdfButton variant="secondary" size="small" buildContent={buildPdfContent} />
+          <ExportButton
+            variant="secondary"
+            size="small"
+            buildPdf={buildPdfContent}
+            buildCsv={() => buildAuditLogCsv(logFilter.filter)}
+          />
         )
       }
     >

@@ -6,7 +6,7 @@ import type { Movement, MovementType } from '@loafbook/core/stock/tables';
 import { useTranslation } from 'react-i18next';
 
 import { getRowName, getUserName, joinDetails } from '@/features/shared/names';
-import type { BuildPdfContent } from '@/features/shared/pdf/usePdfExport';
+import type { BuildPdfContent } from '@/features/shared/export/exportFiles';
 import { useDateFormat } from '@/features/shared/useDateFormat';
 import { getBooks, useFormatMoney } from '@/state/books';
 import { loadHistory, type LoadedHistory } from '@/state/loadHistory';

@@ -1,4 +1,4 @@
-// What the stock is worth, now or at the end of a past day, and the buttons for its PDFs.
+// What the stock is worth, now or at the end of a past day, and the buttons for its exports.
 import { canSeeCost, ITEM_CATEGORIES, type ItemCategory } from '@loafbook/core/stock/tables';
 import { countUnpricedItems, listValuedItems } from '@loafbook/core/stock/valuationLines';
 import { useState, type ReactElement } from 'react';
@@ -8,7 +8,9 @@ import { useBooks, useMember } from '@/state/books';
 import { usePendingRecords } from '@/state/syncStatus';
 import { Notice, Row, SectionLabel, Segments, Sheet, VirtualList } from '@/ui';
 
-import { ExportPdfButton } from '../../shared/pdf/ExportPdfButton';
+import { ExportButton } from '../../shared/export/ExportButton';
+import { buildItemsCsv } from '../buildItemsCsv';
+import { buildValuationCsv } from './buildValuationCsv';
 import { useStockListPdf } from './useStockListPdf';
 import { useValuationLines } from './useValuationLines';
 import { useValuationPdf } from './useValuationPdf';
@@ -43,16 +45,18 @@ export function ValuationSheet(): ReactElement {
       isScrollable={false}
       footer={
         <Row>
-          <ExportPdfButton
+          <ExportButton
             flex={1}
             variant="secondary"
             label={t('valuation.stockList.title')}
-            buildContent={buildStockListPdf}
+            buildPdf={buildStockListPdf}
+            buildCsv={buildItemsCsv}
           />
-          <ExportPdfButton
+          <ExportButton
             flex={1}
             isDisabled={!valuation.isLoaded}
-            buildContent={buildValuationPdf}
+            buildPdf={buildValuationPdf}
+            buildCsv={() => buildValuationCsv(lines, day)}
           />
         </Row>
       }

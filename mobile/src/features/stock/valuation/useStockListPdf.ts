@@ -12,7 +12,7 @@ import { getBooks, useFormatMoney, useMember } from '@/state/books';
 import { useOutlets } from '@/state/outlets';
 
 import { joinDetails } from '../../shared/names';
-import type { BuildPdfContent } from '../../shared/pdf/usePdfExport';
+import type { BuildPdfContent } from '../../shared/export/exportFiles';
 import { listStockLocations } from '../stockLocations';
 import { formatItemName, formatItemValue, getCategoryLabel } from './valuationLabels';
 

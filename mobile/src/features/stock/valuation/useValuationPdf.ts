@@ -17,7 +17,7 @@ import type { PdfBlock, PdfColumn, PdfTable } from '@/device/pdf/pdfDocument';
 import { getBooks, useFormatMoney, useMember } from '@/state/books';
 
 import { getRowName } from '../../shared/names';
-import type { BuildPdfContent } from '../../shared/pdf/usePdfExport';
+import type { BuildPdfContent } from '../../shared/export/exportFiles';
 import {
   formatItemCost,
   formatItemName,

@@ -4,6 +4,7 @@ import bankCheck from './bankCheck.json';
 import customers from './customers.json';
 import deliveries from './deliveries.json';
 import expenses from './expenses.json';
+import exporting from './exporting.json';
 import insights from './insights.json';
 import losses from './losses.json';
 import movements from './movements.json';
@@ -34,6 +35,7 @@ export const helpPages = {
   customers,
   deliveries,
   expenses,
+  exporting,
   insights,
   losses,
   movements,
