@@ -2,7 +2,6 @@
 import type { Currency } from '@loafbook/core/money';
 
 import type { PdfBlock, PdfChart, PdfTable } from '@/device/pdf/pdfDocument';
-import { i18next } from '@/i18n';
 import { buildChartSvg, buildRankingSvg } from '@/ui';
 
 import { formatReportValue, type Report, type ReportChart, type ReportTable } from './report';
