@@ -2,8 +2,10 @@
 import { calculateAdjustment, type PlanLine } from '@loafbook/core/planning/bakePlan';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Chip, ListRow, Row, Stepper, Text } from '@/ui';
+import { spacing } from '@/theme';
+import { Chip, Column, Row, Stepper, Text } from '@/ui';
 
 interface PlanLineRowProps {
   line: PlanLine;
@@ -33,17 +35,20 @@ export function PlanLineRow({
   if (hasDayForecast && line.expectedUnits === null) reasons.push(t('planning.reasons.noForecast'));
 
   return (
-    <ListRow
-      title={item.name}
-      subtitle={reasons.join(' ') || t('planning.reasons.none')}
-      trailing={
+    <Column gap="xxs" style={styles.row}>
+      <Row>
+        <Column flex={1}>
+          <Text variant="rowTitle">{item.name}</Text>
+        </Column>
         <Stepper
           label={item.name}
           value={line.neededUnits}
           onChange={(units) => onAdjust(calculateAdjustment(line, units))}
         />
-      }
-    >
+      </Row>
+      <Text variant="caption" color="secondary">
+        {reasons.join(' · ') || t('planning.reasons.none')}
+      </Text>
       {source !== 'recipe' && line.neededUnits > 0 && (
         <Text variant="caption" color={source === 'purchase' ? 'teal' : 'red'}>
           {t(`planning.sources.${source}`)}
@@ -54,6 +59,8 @@ export function PlanLineRow({
           <Chip icon="rotate-ccw" label={t('planning.reset')} onPress={() => onAdjust(0)} />
         </Row>
       )}
-    </ListRow>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });

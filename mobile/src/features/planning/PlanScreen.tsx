@@ -1,16 +1,20 @@
 // The bake plan for the day in the URL, or else for tomorrow.
 import { addDays, formatDay } from '@loafbook/core/calendar';
+import type { PlanLine } from '@loafbook/core/planning/bakePlan';
+import type { PlannedRun } from '@loafbook/core/planning/batches';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WorkingOutletField } from '@/features/shared/WorkingOutletField';
 import { useToday } from '@/state/books';
-import { EmptyState, Screen, SectionLabel, VirtualList } from '@/ui';
+import { EmptyState, Notice, Screen, Segments, VirtualList } from '@/ui';
 
 import { DaySummary } from './DaySummary';
 import { DayTiles } from './DayTiles';
 import { HistoryNotice } from './HistoryNotice';
 import { PlanLineRow } from './PlanLineRow';
+import { PlannedRunRow } from './PlannedRunRow';
 import { useBakePlan } from './useBakePlan';
 
 export function PlanScreen(): ReactElement {
@@ -18,6 +22,8 @@ export function PlanScreen(): ReactElement {
   const today = useToday();
   const params = useLocalSearchParams<{ day?: string }>();
   const { dayPlans, historyStatus, setAdjustment } = useBakePlan();
+  // In a shared list, a new run would move its Start button under the stepper being tapped.
+  const [view, setView] = useState<'products' | 'runs'>('products');
   const days = dayPlans.map((dayPlan) => dayPlan.day);
   const day = params.day && days.includes(params.day) ? params.day : addDays(today, 1);
   const plan = dayPlans[days.indexOf(day)];
@@ -39,9 +45,10 @@ export function PlanScreen(): ReactElement {
       overline={formatDay(day, 'withWeekday')}
       isScrollable={false}
     >
-      <VirtualList
-        items={plan.lines}
-        getKey={({ item }) => item.id}
+      <VirtualList<PlanLine | PlannedRun>
+        items={view === 'runs' ? plan.runs : plan.lines}
+        getKey={(row) => ('item' in row ? row.item.id : row.recipe.id)}
+        empty={<Notice message={t('planning.runs.none')} />}
         header={
           <>
             <DayTiles
@@ -51,19 +58,33 @@ export function PlanScreen(): ReactElement {
             />
             <HistoryNotice status={historyStatus} />
             <DaySummary plan={plan} />
-            <SectionLabel>{t('planning.products')}</SectionLabel>
+            <Segments
+              label={t('planning.view')}
+              options={[
+                { value: 'products', label: t('planning.products') },
+                { value: 'runs', label: t('planning.runs.title', { runCount: plan.runs.length }) },
+              ]}
+              value={view}
+              onChange={setView}
+            />
+            {view === 'runs' && <WorkingOutletField />}
           </>
         }
-        renderRow={(line) => (
-          <PlanLineRow
-            // A recycled row must not keep the text typed for another product or day.
-            key={`${day}:${line.item.id}`}
-            line={line}
-            isToday={day === today}
-            hasDayForecast={plan.basis === 'history'}
-            onAdjust={(units) => setAdjustment(day, line.item.id, units)}
-          />
-        )}
+        renderRow={(row) =>
+          'item' in row ? (
+            <PlanLineRow
+              // A recycled row must not keep the text typed for another product or day.
+              key={`${day}:${row.item.id}`}
+              line={row}
+              isToday={day === today}
+              hasDayForecast={plan.basis === 'history'}
+              onAdjust={(units) => setAdjustment(day, row.item.id, units)}
+            />
+          ) : (
+            // A row holds one record id, so a changed run needs a new row.
+            <PlannedRunRow key={`${day}:${row.recipe.id}:${row.batches}`} run={row} day={day} />
+          )
+        }
       />
     </Screen>
   );
