@@ -11,6 +11,9 @@ export const LIMITS = {
   /** In pixels. */
   photoSide: 1024,
   linesPerRecord: 200,
+  importBytes: 10 * 1024 * 1024,
+  importRows: 20_000,
+  importColumns: 500,
   paymentsPerSale: 10,
   nameLength: 120,
   unitNameLength: 40,

@@ -9,7 +9,7 @@ const CALLING_CODE = '234';
 const NATIONAL_PREFIX = new RegExp(`^(0*${CALLING_CODE})?0*`);
 
 /** Reduces "+234 803 555 0101" and "0803-555-0101" to "8035550101". */
-function normalizePhone(phone: string | null): string {
+export function normalizePhone(phone: string | null): string {
   return (phone ?? '').replace(/\D/g, '').replace(NATIONAL_PREFIX, '');
 }
 

@@ -63,7 +63,7 @@ export function postCustomerEntry(context: RuleContext, entry: NewEntry): void {
     refundDue: toMoney(customer.refundDue + excess),
   });
   books.putRow('customerEntry', {
-    id: deriveRowId(recordId, `customer:${entry.kind}`),
+    id: deriveRowId(recordId, `customer:${customerId}:${entry.kind}`),
     customerId,
     kind: entry.kind,
     total: entry.total ?? toMoney(Math.abs(entry.amount)),

@@ -28,17 +28,17 @@ const ITEM_HEADER = [
 const CUSTOMER_HEADER = ['Name', 'Phone', 'Credit limit', 'Debt'];
 
 const CATEGORY_LABELS: Record<ItemCategory, string> = {
-  raw: 'Ingredient',
+  raw: 'Raw material',
   packaging: 'Packaging',
-  finished: 'Product',
+  finished: 'Finished good',
 };
 
 export const ITEM_TEMPLATE: TextTable = {
   header: [...ITEM_HEADER, 'Stock'],
   rows: [
-    ['Flour', 'Ingredient', 'bag', '50', 'kg', '60000', '', '', '2', '10'],
+    ['Flour', 'Raw material', 'bag', '50', 'kg', '60000', '', '', '2', '10'],
     ['Bread bag', 'Packaging', 'pack', '100', 'piece', '2500', '', '', '5', '20'],
-    ['Family loaf', 'Product', 'loaf', '1', 'piece', '', '1500', '1300', '', ''],
+    ['Family loaf', 'Finished good', 'loaf', '1', 'piece', '', '1500', '1300', '', ''],
   ],
 };
 

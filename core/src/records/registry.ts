@@ -27,6 +27,8 @@ import { placeOrder } from '../orders/placeOrder';
 import { pauseOrder, skipOrderDay } from '../orders/standingOrders';
 import { takeDeposit } from '../orders/takeDeposit';
 import { updateOrder } from '../orders/updateOrder';
+import { importCustomers } from '../imports/importCustomers';
+import { importItems } from '../imports/importItems';
 import { setItemPhoto } from '../photos/setItemPhoto';
 import { setPrices } from '../prices/setPrices';
 import { advanceRun } from '../production/advanceRun';
@@ -66,6 +68,7 @@ export const RECORD_DEFINITIONS = {
   'review.accept': acceptRejection,
   'review.dismiss': dismissRejection,
   'item.save': saveItem,
+  'item.import': importItems,
   'item.setPrices': setPrices,
   'item.remove': removeItem,
   'item.restore': restoreItem,
@@ -88,6 +91,7 @@ export const RECORD_DEFINITIONS = {
   'sale.make': makeSale,
   'sale.return': returnSale,
   'customer.save': saveCustomer,
+  'customer.import': importCustomers,
   'customer.pay': recordRepayment,
   'customer.refund': payRefundDue,
   'customer.writeOff': writeOffDebt,

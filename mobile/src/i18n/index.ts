@@ -21,6 +21,7 @@ import forms from './en/forms.json';
 import help from './en/help.json';
 import { helpPages } from './en/helpPages';
 import history from './en/history.json';
+import imports from './en/imports.json';
 import insights from './en/insights.json';
 import losses from './en/losses.json';
 import lock from './en/lock.json';
@@ -64,6 +65,7 @@ const translation = {
   help,
   helpPages,
   history,
+  imports,
   insights,
   losses,
   lock,

@@ -12,6 +12,7 @@ import { distributionPolicy } from './distribution';
 import { exportsPolicy } from './exports';
 import { financePolicy } from './finance';
 import { historyPolicy } from './history';
+import { importsPolicy } from './imports';
 import { ordersPolicy } from './orders';
 import { photosPolicy } from './photos';
 import { pricesPolicy } from './prices';
@@ -34,6 +35,7 @@ export const MODULE_POLICIES = [
   pricesPolicy,
   productionPolicy,
   salesPolicy,
+  importsPolicy,
   customersPolicy,
   ordersPolicy,
   cashPolicy,

@@ -5,6 +5,7 @@ import { cashActions } from './cash';
 import { customerActions } from './customers';
 import { distributionActions } from './distribution';
 import { financeActions } from './finance';
+import { importActions } from './imports';
 import { orderActions } from './orders';
 import { photoActions } from './photos';
 import { productionActions } from './production';
@@ -22,6 +23,7 @@ export const ACTIONS: Actions = {
   ...recipeActions,
   ...productionActions,
   ...salesActions,
+  ...importActions,
   ...customerActions,
   ...orderActions,
   ...cashActions,

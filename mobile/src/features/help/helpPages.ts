@@ -25,6 +25,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   till: { icon: 'shopping-bag', permission: 'sell' },
   returns: { icon: 'corner-up-left', permission: 'sell' },
   customers: { icon: 'users', permission: 'sell' },
+  imports: { icon: 'upload', permission: 'manageStock' },
   deliveries: { icon: 'send' },
   photos: { icon: 'camera', permission: 'manageStock' },
   shift: { icon: 'inbox', permission: 'sellAtCounter' },

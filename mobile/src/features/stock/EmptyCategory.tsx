@@ -4,13 +4,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/ui';
+import { Column, EmptyState } from '@/ui';
+
+import { ImportButton } from '../imports/ImportButton';
 
 const DRAWINGS = { raw: 'sack', packaging: 'box', finished: 'loaf' } as const;
 
 export function EmptyCategory({ category }: { category: ItemCategory }): ReactElement {
   const { t } = useTranslation();
   return (
+<Column gap="md">
     <EmptyState
       drawing={DRAWINGS[category]}
       title={t(`stock.list.empty.${category}.title`)}
@@ -19,6 +22,6 @@ export function EmptyCategory({ category }: { category: ItemCategory }): ReactEl
         label: t(`stock.list.empty.${category}.action`),
         onPress: () => router.push({ pathname: '/stock/item/new', params: { category } }),
       }}
-    />
-  );
+/>
+<ImportButton kind="items" /></Column>);
 }

@@ -23,6 +23,7 @@ const MENU_ENTRIES: MenuEntry[] = [
   })),
   { name: 'count', icon: 'clipboard', href: '/stock/count' },
   { name: 'valuation', icon: 'file-text', href: '/stock/valuation' },
+  { name: 'import', icon: 'upload', href: '/stock/import' },
 ];
 
 export function StockMenuSheet(): ReactElement {

@@ -11,6 +11,7 @@ import { cashDetails } from './recordDetails/cash';
 import { customerDetails } from './recordDetails/customers';
 import { distributionDetails } from './recordDetails/distribution';
 import { financeDetails } from './recordDetails/finance';
+import { importDetails } from './recordDetails/imports';
 import { orderDetails } from './recordDetails/orders';
 import { photoDetails } from './recordDetails/photos';
 import { productionDetails } from './recordDetails/production';
@@ -28,6 +29,7 @@ export interface RecordDescription extends RecordDetails {
 const DETAIL_BUILDERS: DetailBuilders = {
   ...alertDetails,
   ...cashDetails,
+  ...importDetails,
   ...customerDetails,
   ...distributionDetails,
   ...financeDetails,

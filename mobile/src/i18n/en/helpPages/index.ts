@@ -5,6 +5,7 @@ import customers from './customers.json';
 import deliveries from './deliveries.json';
 import expenses from './expenses.json';
 import exporting from './exporting.json';
+import imports from './imports.json';
 import insights from './insights.json';
 import losses from './losses.json';
 import movements from './movements.json';
@@ -36,6 +37,7 @@ export const helpPages = {
   deliveries,
   expenses,
   exporting,
+  imports,
   insights,
   losses,
   movements,
