@@ -7,6 +7,7 @@ import type { ItemUnits, Quantity } from '../quantity';
 import { findExactUnit, formatUnitCount } from '../stock/entryUnits';
 import { getOutletStock } from '../stock/levels';
 import type { ItemCategory } from '../stock/tables';
+import { isAmbiguousNumber } from './numbers';
 
 export interface TextTable {
   header: string[];
@@ -47,18 +48,20 @@ export const CUSTOMER_TEMPLATE: TextTable = {
   rows: [['Corner shop', '0803 555 0101', '50000', '12500']],
 };
 
-function removeGrouping(formattedNumber: string): string {
-  return formattedNumber.replaceAll(',', '').replace('−', '-');
+/** Removes grouping, and pads 1.125 to 1.1250 so that its point cannot be read as grouping. */
+function normalizeNumber(formattedNumber: string): string {
+  const digits = formattedNumber.replaceAll(',', '').replace('−', '-');
+  return isAmbiguousNumber(digits) ? `${digits}0` : digits;
 }
 
 function formatMoneyCell(amount: Money | null = null): string {
-  return amount === null ? '' : removeGrouping(formatAmount(amount));
+  return amount === null ? '' : normalizeNumber(formatAmount(amount));
 }
 
 /** A bare number counts purchase units. Where that would round, the cell names a smaller unit. */
 function formatQuantityCell(qty: Quantity, units: ItemUnits): string {
   const unit = findExactUnit(units, qty);
-  const count = removeGrouping(formatUnitCount(qty, unit));
+  const count = normalizeNumber(formatUnitCount(qty, unit));
   return unit.kind === 'purchase' ? count : `${count} ${unit.name}`;
 }
 
@@ -72,7 +75,7 @@ export function buildItemFile(books: Books): TextTable {
       item.name,
       CATEGORY_LABELS[item.category],
       item.purchaseUnit,
-      removeGrouping(formatDecimal(item.factor, 3)),
+      normalizeNumber(formatDecimal(item.factor, 3)),
       item.recipeUnit,
       formatMoneyCell(item.costPerPurchaseUnit),
       formatMoneyCell(item.retailPrice),

@@ -13,6 +13,7 @@ import { EmptyState, IconButton, Notice, Screen, SearchField, VirtualList } from
 
 import { ListHeading } from '../shared/export/ListHeading';
 import { buildCustomersCsv } from './buildCustomersCsv';
+import { ImportButton } from '../imports/ImportButton';
 import { CustomerRow } from './CustomerRow';
 import { DebtSummaryCard } from './DebtSummaryCard';
 import { openNewCustomerSheet } from './newCustomerRequest';
@@ -74,6 +75,7 @@ export function CustomersScreen(): ReactElement {
             </>
           )
         }
+        footer={query === '' && <ImportButton kind="customers" />}
         empty={
           hasCustomers ? (
             <Notice message={t('common.picker.noMatches', { query })} />

@@ -5,10 +5,11 @@ import { HEADER_SEARCH_ROW_COUNT, type Cell } from '@loafbook/core/imports/table
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, PickerField, Sheet } from '@/ui';
+import { Button, Notice, Sheet } from '@/ui';
 
 import { SubmitFooter } from '../shared/SubmitFooter';
 import { truncateText } from './describeRow';
+import { IndexPickerField } from './IndexPickerField';
 import type { LoadedFile } from './useImportFile';
 import type { LayoutControls } from './useLayout';
 
@@ -55,7 +56,7 @@ export function ColumnsStep({ kind, file, controls, onChangeFile, onContinue }: 
     >
       {unusedHeaders !== '' && <Notice title={t('imports.columns.unused')} message={unusedHeaders} />}
       {file.worksheets.length > 1 && (
-        <PickerField
+        <IndexPickerField
           label={t('imports.columns.worksheet')}
           options={file.worksheets.map(({ name }, index) => ({ value: index, label: name }))}
           value={file.worksheets.indexOf(worksheet)}
@@ -66,7 +67,7 @@ export function ColumnsStep({ kind, file, controls, onChangeFile, onContinue }: 
         const index = layout.mapping[field] ?? NO_COLUMN_INDEX;
         const isAmbiguous = index === 'ambiguous';
         return (
-          <PickerField
+          <IndexPickerField
             key={field}
             label={t(`imports.fields.${field}`)}
             hint={isAmbiguous ? undefined : columnOptions[index]?.description}
@@ -77,7 +78,7 @@ export function ColumnsStep({ kind, file, controls, onChangeFile, onContinue }: 
           />
         );
       })}
-      <PickerField
+      <IndexPickerField
         label={t('imports.columns.header')}
         options={[{ value: NO_HEADER_INDEX, label: t('imports.columns.noHeader') }, ...headerOptions]}
         value={headerIndex}
