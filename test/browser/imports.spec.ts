@@ -13,7 +13,10 @@ const UNTIDY_FILE = [
   '3;AGEGE LOAF;Bread;;900;4',
 ].join('\r\n');
 
-test('an untidy file imported twice, offline, adds its stock once', async ({ bakery, openAsRole }) => {
+test('an untidy file imported twice, offline, adds its stock once', async ({
+  bakery,
+  openAsRole,
+}) => {
   const page = await openAsRole('owner', { path: '/stock' });
   async function previewFile() {
     await page.getByRole('button', { name: 'Import items' }).click();
@@ -35,16 +38,25 @@ test('an untidy file imported twice, offline, adds its stock once', async ({ bak
   await previewFile();
   await expect(page.getByText('This file changes nothing.')).toBeVisible();
   await goOnline(page);
-  await expect.poll(() => bakery.owner.get('/reports/stock')).toMatchObject({
-    items: expect.arrayContaining([expect.objectContaining({ qty: fromUnits(12) })]),
-    totals: { finished: fromNaira(7806) },
-  });
+  await expect
+    .poll(() => bakery.owner.get('/reports/stock'))
+    .toMatchObject({
+      items: expect.arrayContaining([expect.objectContaining({ qty: fromUnits(12) })]),
+      totals: { finished: fromNaira(7806) },
+    });
 });
 
 test('customers and their debts import from .xlsx', async ({ openAsRole }) => {
   const page = await openAsRole('manager', { path: '/customers' });
   await page.getByRole('button', { name: 'Import customers' }).click();
-  await chooseFile(page, 'customers.xlsx', buildWorkbook([['Customer', 'Mobile', 'Owes'], ['Ọlá Stores', 8035550101, 12500]]));
+  await chooseFile(
+    page,
+    'customers.xlsx',
+    buildWorkbook([
+      ['Customer', 'Mobile', 'Owes'],
+      ['Ọlá Stores', 8035550101, 12500],
+    ])
+  );
   await expect(page.getByText('Phone 08035550101')).toBeVisible();
   await page.getByRole('button', { name: 'Import', exact: true }).click();
 

@@ -31,10 +31,18 @@ export class ImportBakery extends TestBakery {
     const layout = readLayout(kind, csv);
     const createPlanner = kind === 'items' ? createItemPlanner : createCustomerPlanner;
     const books = this.buildVisibleBooks(role);
-    const planRow = createPlanner({ books, member: this.getMember(role), outletId, layout, answers });
+    const planRow = createPlanner({
+      books,
+      member: this.getMember(role),
+      outletId,
+      layout,
+      answers,
+    });
     const rows = layout.rows.map((row) => planRow(row));
     const subject = kind === 'items' ? 'item' : 'customer';
-    const lines = rows.flatMap(({ edit }) => edit ? { itemId: randomUUID(), customerId: randomUUID(), ...edit } : []);
+    const lines = rows.flatMap(({ edit }) =>
+      edit ? { itemId: randomUUID(), customerId: randomUUID(), ...edit } : []
+    );
     if (lines.length > 0) this.submitRecord(`${subject}.import`, { outletId, lines }, { role });
     return rows;
   }

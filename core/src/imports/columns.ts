@@ -11,10 +11,13 @@ const HEADER_NAMES = {
     unitSize: 'unit size, pack size, factor',
     recipeUnit: 'recipe unit, base unit',
     cost: 'cost, cost price, unit cost, cost per purchase unit, default unit cost, purchase price, purchase cost, buying price',
-    retailPrice: 'retail price, selling price, sales price, price, default price, unit price, retail',
+    retailPrice:
+      'retail price, selling price, sales price, price, default price, unit price, retail',
     wholesalePrice: 'wholesale price, wholesale, trade price',
-    reorderLevel: 'reorder level, reorder point, low stock, minimum stock, min stock, stock alert count',
-    stock: 'stock, opening stock, in stock, current stock, current quantity, on hand, stock on hand, quantity on hand, stock quantity, quantity, qty',
+    reorderLevel:
+      'reorder level, reorder point, low stock, minimum stock, min stock, stock alert count',
+    stock:
+      'stock, opening stock, in stock, current stock, current quantity, on hand, stock on hand, quantity on hand, stock quantity, quantity, qty',
   },
   customers: {
     name: 'name, customer name, customer, full name, client name, client, customers',
@@ -95,7 +98,10 @@ export function matchColumns(
   return Object.fromEntries(
     Object.entries<string>(HEADER_NAMES[kind]).map(([field, names]) => [
       field,
-      names.split(', ').map(findColumn).find((column) => column !== undefined),
+      names
+        .split(', ')
+        .map(findColumn)
+        .find((column) => column !== undefined),
     ])
   );
 }

@@ -29,7 +29,14 @@ export const importItems = defineRecord({
       const item = requireRow(books, 'item', edit.itemId);
       // A receipt shows its cost to its author, and this one takes the product's own cost.
       if (isProduct(item)) requirePermission(context.author, 'readFinance');
-      const movement = depositStock(context, { key: item.id, item, outletId, qty, type: 'receive', cause: 'opening' });
+      const movement = depositStock(context, {
+        key: item.id,
+        item,
+        outletId,
+        qty,
+        type: 'receive',
+        cause: 'opening',
+      });
       stampMovement(context, movement, item.unitCost ?? null);
     }
   },

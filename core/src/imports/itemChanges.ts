@@ -22,8 +22,13 @@ interface ItemRow extends PlanContext {
   headerUnits: Record<QuantityField, string>;
 }
 
-function readQuantity({ reader, units, headerUnits }: ItemRow, field: QuantityField): Quantity | undefined {
-  return reader.readQuantity(field, (unitName) => findUnitSize(units, unitName || headerUnits[field]));
+function readQuantity(
+  { reader, units, headerUnits }: ItemRow,
+  field: QuantityField
+): Quantity | undefined {
+  return reader.readQuantity(field, (unitName) =>
+    findUnitSize(units, unitName || headerUnits[field])
+  );
 }
 
 /** Other tills write 0 for a price or cost that was never set, so 0 counts as blank. */
@@ -39,7 +44,8 @@ function readCost({ reader, existing, member, isProduct }: ItemRow): Money | und
   const cost = reader.readMoney('cost');
   if (!cost || cost === existing?.costPerPurchaseUnit) return undefined;
   if (!canSeeCost(member, isProduct)) return reader.reportProblem('needsManager', 'cost');
-  if (existing && hasCalculatedCost(existing)) return reader.reportProblem('calculatedCost', 'cost');
+  if (existing && hasCalculatedCost(existing))
+    return reader.reportProblem('calculatedCost', 'cost');
   return cost;
 }
 
@@ -48,13 +54,15 @@ function readOpeningStock(row: ItemRow, newCost: Money | undefined): Quantity | 
   const qty = readQuantity(row, 'stock');
   if (!qty) return undefined;
   const level = existing && books.getRow('stockLevel', getStockLevelId(existing.id, row.outletId));
-  if (level) return level.qty === qty ? undefined : reader.reportProblem('hasStockHistory', 'stock');
+  if (level)
+    return level.qty === qty ? undefined : reader.reportProblem('hasStockHistory', 'stock');
   if (!canSeeCost(row.member, isProduct)) return reader.reportProblem('needsManager', 'stock');
   if (isProduct && qty % ONE_RECIPE_UNIT !== 0) return reader.reportProblem('notInPieces', 'stock');
 
   const amount = newCost ?? existing?.costPerPurchaseUnit ?? null;
   if (amount === null) reader.reportProblem('missingCost', 'stock');
-  else if (exceedsMoneyLimit(qty, { amount, qty: row.units.factor })) return reader.reportProblem('tooLarge', 'stock');
+  else if (exceedsMoneyLimit(qty, { amount, qty: row.units.factor }))
+    return reader.reportProblem('tooLarge', 'stock');
   return qty;
 }
 

@@ -1,5 +1,13 @@
 // Reads an item's units from whichever unit columns a file has.
-import { convertUnitsToQuantity, ONE_BULK_UNIT, ONE_RECIPE_UNIT, parseQuantity, singularizeNoun, type ItemUnits, type Quantity } from '../quantity';
+import {
+  convertUnitsToQuantity,
+  ONE_BULK_UNIT,
+  ONE_RECIPE_UNIT,
+  parseQuantity,
+  singularizeNoun,
+  type ItemUnits,
+  type Quantity,
+} from '../quantity';
 import { unitNameSchema } from '../schemas';
 import { normalizeName } from '../search';
 import { splitNumber } from './numbers';
@@ -23,7 +31,9 @@ export function findStandardUnit(name: string): UnitSize | undefined {
 }
 
 function isSameUnitName(left: string, right: string): boolean {
-  return left === right || singularizeNoun(normalizeName(left)) === singularizeNoun(normalizeName(right));
+  return (
+    left === right || singularizeNoun(normalizeName(left)) === singularizeNoun(normalizeName(right))
+  );
 }
 
 /** Returns the quantity in one `unitName` of an item. A blank name means its purchase unit. */
@@ -38,7 +48,8 @@ function findSizeInName(unitName: string): UnitSize | undefined {
   const match = /^(\D*?)(\d+(?:[.,]\d{1,2})?) ?([a-z]*)\D*$/i.exec(unitName);
   if (!match) return findStandardUnit(unitName);
   const [, lead = '', count = '', measure = ''] = match;
-  const unit = findStandardUnit(measure) ?? (/ of $/i.test(lead) && !measure ? ONE_PIECE : undefined);
+  const unit =
+    findStandardUnit(measure) ?? (/ of $/i.test(lead) && !measure ? ONE_PIECE : undefined);
   if (!unit) return undefined;
   const factor = parseQuantity(count, unit.factor);
   return factor.ok && factor.value > 0 ? { ...unit, factor: factor.value } : undefined;
@@ -58,7 +69,10 @@ interface UnitOptions {
   headerUnit: string;
 }
 
-function readFileUnits(reader: RowReader, { isProduct, existing, headerUnit }: UnitOptions): ItemUnits | undefined {
+function readFileUnits(
+  reader: RowReader,
+  { isProduct, existing, headerUnit }: UnitOptions
+): ItemUnits | undefined {
   const unitName = reader.getText('purchaseUnit') || existing?.purchaseUnit || headerUnit;
   if (unitName && !unitNameSchema.safeParse(unitName).success) {
     return reader.reportProblem('invalidText', 'purchaseUnit');
@@ -74,11 +88,13 @@ function readFileUnits(reader: RowReader, { isProduct, existing, headerUnit }: U
   const size = isProduct ? (findStandardUnit(unitName) ?? ONE_PIECE) : findSizeInName(unitName);
   if (size) return { ...size, purchaseUnit: purchaseUnit || 'piece' };
 
-  const measure = reader.getText('recipeUnit') || reader.askQuestion('unit', reader.getText('name'));
+  const measure =
+    reader.getText('recipeUnit') || reader.askQuestion('unit', reader.getText('name'));
   if (!measure) return undefined;
   const unit = findStandardUnit(measure);
   // A bag can be counted whole, but not weighed without its size.
-  if (!unit || (unitName && unit !== ONE_PIECE)) return reader.reportProblem('missingUnitSize', 'purchaseUnit');
+  if (!unit || (unitName && unit !== ONE_PIECE))
+    return reader.reportProblem('missingUnitSize', 'purchaseUnit');
   return { ...unit, purchaseUnit: purchaseUnit || measure };
 }
 
@@ -87,7 +103,8 @@ export function readItemUnits(reader: RowReader, options: UnitOptions): ItemUnit
   const { isProduct, existing } = options;
   const units = readFileUnits(reader, options);
   if (!units) return undefined;
-  if (isProduct && units.recipeUnit !== 'piece') return reader.reportProblem('notInPieces', 'purchaseUnit');
+  if (isProduct && units.recipeUnit !== 'piece')
+    return reader.reportProblem('notInPieces', 'purchaseUnit');
   if (existing && (units.recipeUnit !== existing.recipeUnit || units.factor !== existing.factor)) {
     return reader.reportProblem('unitMismatch', 'purchaseUnit');
   }

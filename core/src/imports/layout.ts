@@ -1,7 +1,13 @@
 // Where a worksheet's header, fields and data are.
 import { sortBy } from '../collections';
 import { LIMITS } from '../limits';
-import { countKnownHeaders, matchColumns, type ColumnMapping, type ImportKind, type OutletNames } from './columns';
+import {
+  countKnownHeaders,
+  matchColumns,
+  type ColumnMapping,
+  type ImportKind,
+  type OutletNames,
+} from './columns';
 import { HEADER_SEARCH_ROW_COUNT, type Cell, type TableRow } from './table';
 
 export const NO_HEADER_INDEX = -1;
@@ -38,7 +44,8 @@ export function buildLayout(
   const columnCount = rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
   const header = rows[headerIndex]?.cells ?? Array<Cell>(columnCount).fill('');
   // A printed report repeats its header on every page.
-  const isHeader = ({ cells }: TableRow): boolean => header.every((cell, index) => cell === cells[index]);
+  const isHeader = ({ cells }: TableRow): boolean =>
+    header.every((cell, index) => cell === cells[index]);
   return {
     header,
     rows: rows.slice(headerIndex + 1).filter((row) => !isHeader(row)),

@@ -5,7 +5,13 @@ import type { Layout } from './layout';
 export const DECIMAL_MARKS = ['point', 'comma'] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
-const MONEY_FIELDS: ImportField[] = ['cost', 'retailPrice', 'wholesalePrice', 'creditLimit', 'debt'];
+const MONEY_FIELDS: ImportField[] = [
+  'cost',
+  'retailPrice',
+  'wholesalePrice',
+  'creditLimit',
+  'debt',
+];
 const QUANTITY_FIELDS: ImportField[] = ['unitSize', 'reorderLevel', 'stock'];
 
 const MAX_NUMBER_LENGTH = 80;
@@ -22,7 +28,7 @@ export interface NumberParts {
 
 export function splitNumber(text: string): NumberParts | undefined {
   if (text.length > MAX_NUMBER_LENGTH) return undefined;
-  const signedText = text.replace(/^\((.*)\)$/, '-$1');
+  const signedText = text.normalize('NFKC').replace(/^\((.*)\)$/, '-$1');
   const match = /^([^\d.,]*)([\d.,'’ ]*\d)\.?(\D*)$/.exec(signedText);
   if (!match) return undefined;
   const [, prefix = '', digits = '', suffix = ''] = match;
@@ -40,7 +46,9 @@ export function applyDecimalMark(digits: string, mark: DecimalMark): string {
 
 /** A formula leaves more decimals than money or a quantity can hold. */
 export function roundDigits(digits: string, fractionDigits: number): string {
-  return /^\d+[.,]\d+$/.test(digits) ? Number(digits.replace(',', '.')).toFixed(fractionDigits) : digits;
+  return /^\d+[.,]\d+$/.test(digits)
+    ? Number(digits.replace(',', '.')).toFixed(fractionDigits)
+    : digits;
 }
 
 function findImpliedMark(digits: string, isMoney: boolean): DecimalMark | undefined {

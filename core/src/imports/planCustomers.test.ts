@@ -32,7 +32,9 @@ test.each([
 });
 
 test('a mobile number regains its leading zero', () => {
-  expect(bakery.importCsv('customers', `${HEADER}\nKiosk,8035550103,`)).toMatchObject([{ edit: { phone: '08035550103' } }]);
+  expect(bakery.importCsv('customers', `${HEADER}\nKiosk,8035550103,`)).toMatchObject([
+    { edit: { phone: '08035550103' } },
+  ]);
 });
 
 test('an interrupted import adds only the remaining rows', () => {

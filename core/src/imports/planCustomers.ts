@@ -19,14 +19,21 @@ const SCIENTIFIC_NOTATION = /\de\+?\d/i;
 function readPhone(reader: RowReader): string | undefined {
   const phone = reader.getText('phone').replace(/^'|^="|"$/g, '');
   if (phone === '') return undefined;
-  const isValid = normalizePhone(phone) !== '' && !SCIENTIFIC_NOTATION.test(phone) && phoneSchema.safeParse(phone).success;
-  return isValid ? phone.replace(MOBILE_WITHOUT_ZERO, '0$1') : reader.reportProblem('invalidPhone', 'phone');
+  const isValid =
+    normalizePhone(phone) !== '' &&
+    !SCIENTIFIC_NOTATION.test(phone) &&
+    phoneSchema.safeParse(phone).success;
+  return isValid
+    ? phone.replace(MOBILE_WITHOUT_ZERO, '0$1')
+    : reader.reportProblem('invalidPhone', 'phone');
 }
 
 function readOpeningDebt(reader: RowReader, existing: Customer | undefined): Money | undefined {
   const debt = reader.readMoney('debt');
   if (!debt || debt === existing?.balance || debt === existing?.openingBalance) return undefined;
-  return existing && hasLedgerHistory(existing) ? reader.reportProblem('hasDebtHistory', 'debt') : debt;
+  return existing && hasLedgerHistory(existing)
+    ? reader.reportProblem('hasDebtHistory', 'debt')
+    : debt;
 }
 
 function readCreditChanges(reader: RowReader, member: Member, existing?: Customer): CustomerEdit {
@@ -36,7 +43,8 @@ function readCreditChanges(reader: RowReader, member: Member, existing?: Custome
   }
   const limit = reader.readMoney('creditLimit');
   return omitUndefined({
-    creditLimit: limit === existing?.creditLimit ? undefined : checkPermission('creditLimit', limit),
+    creditLimit:
+      limit === existing?.creditLimit ? undefined : checkPermission('creditLimit', limit),
     openingBalance: checkPermission('debt', readOpeningDebt(reader, existing)),
   });
 }
@@ -46,7 +54,9 @@ function getContactKey(name: string, phone: string | null = null): string {
 }
 
 /** The returned function takes the layout's rows in order, each once. */
-export function createCustomerPlanner(context: PlanContext): (row: TableRow) => RowPlan<CustomerEdit> {
+export function createCustomerPlanner(
+  context: PlanContext
+): (row: TableRow) => RowPlan<CustomerEdit> {
   const customers = context.books.listRows('customer');
   const customersByContact = groupBy(customers, ({ name, phone }) => getContactKey(name, phone));
   const customersByName = groupBy(customers, ({ name }) => normalizeName(name));
@@ -61,7 +71,9 @@ export function createCustomerPlanner(context: PlanContext): (row: TableRow) => 
     if (exactMatches) return exactMatches;
     const nameKey = normalizeName(name);
     if (plannedNames.has(nameKey)) return [];
-    return (phone ? customersByContact.get(getContactKey(name)) : customersByName.get(nameKey)) ?? [];
+    return (
+      (phone ? customersByContact.get(getContactKey(name)) : customersByName.get(nameKey)) ?? []
+    );
   }
 
   return (row) => {
@@ -72,7 +84,8 @@ export function createCustomerPlanner(context: PlanContext): (row: TableRow) => 
     const nameKey = normalizeName(name);
     const contactKey = getContactKey(name, phone);
     const isRepeatedName = plannedNames.has(nameKey);
-    if (phone ? plannedContacts.has(contactKey) : isRepeatedName) return reader.skipRow('duplicateRow');
+    if (phone ? plannedContacts.has(contactKey) : isRepeatedName)
+      return reader.skipRow('duplicateRow');
 
     const [existing, otherMatch] = findMatches(name, phone);
     if (otherMatch) return reader.skipRow('severalMatches');
@@ -84,7 +97,10 @@ export function createCustomerPlanner(context: PlanContext): (row: TableRow) => 
     plannedNames.add(nameKey);
     plannedContacts.add(contactKey);
 
-    const changes = omitUndefined({ phone: newPhone, ...readCreditChanges(reader, context.member, existing) });
+    const changes = omitUndefined({
+      phone: newPhone,
+      ...readCreditChanges(reader, context.member, existing),
+    });
     if (!existing) {
       if (isRepeatedName || customersByName.has(nameKey)) reader.reportProblem('sameName', 'name');
       return reader.buildPlan('add', { name, ...changes });

@@ -14,7 +14,10 @@ beforeEach(() => {
 
 test.each([
   ['a clean file', CLEAN_FILE],
-  ['semicolons and decimal commas', 'Name;Category;Unit;Cost;Stock\nFlour;Raw;50kg bag;60.000,50;2,5'],
+  [
+    'semicolons and decimal commas',
+    'Name;Category;Unit;Cost;Stock\nFlour;Raw;50kg bag;60.000,50;2,5',
+  ],
   ['a currency and grouping', `${HEADER}\nFlour,Raw,50kg bag,"₦60,000.50",2.5`],
   ['a title and empty rows', `\ufeffStock list, January\n\n${CLEAN_FILE}\n,,,,\n`],
   ['upper case', CLEAN_FILE.toUpperCase()],
@@ -22,12 +25,16 @@ test.each([
   ['a unit in the stock header', `${HEADER} (kg)\nFlour,Raw,50kg bag,60000.5,125`],
 ])('%s posts the same opening stock', (_description, csv) => {
   bakery.importCsv('items', csv);
-  expect(bakery.books.listRows('movement')).toMatchObject([{ cause: 'opening', qty: fromBags(2.5), value: fromNaira(150_001.25) }]);
+  expect(bakery.books.listRows('movement')).toMatchObject([
+    { cause: 'opening', qty: fromBags(2.5), value: fromNaira(150_001.25) },
+  ]);
 });
 
 test('a second import changes nothing', () => {
   bakery.importCsv('items', CLEAN_FILE);
-  expect(bakery.importCsv('items', CLEAN_FILE)).toMatchObject([{ action: 'unchanged', problems: [] }]);
+  expect(bakery.importCsv('items', CLEAN_FILE)).toMatchObject([
+    { action: 'unchanged', problems: [] },
+  ]);
 });
 
 test('a blank cell changes nothing', () => {
@@ -38,7 +45,9 @@ test('a blank cell changes nothing', () => {
 
 test('the plan leaves out stock where the item has history', () => {
   bakery.receiveStock(bakery.addMaterial(), fromBags(1), 1);
-  expect(listProblemCodes(bakery.importCsv('items', 'Name,Stock\nFlour,9'))).toEqual(['hasStockHistory']);
+  expect(listProblemCodes(bakery.importCsv('items', 'Name,Stock\nFlour,9'))).toEqual([
+    'hasStockHistory',
+  ]);
 });
 
 test('two devices that import the same opening stock post it once', () => {
@@ -50,9 +59,9 @@ test('two devices that import the same opening stock post it once', () => {
 });
 
 test('a word for a price and negative stock are left out of an added row', () => {
-  expect(bakery.importCsv('items', 'Name,Type,Price,Stock\nCake,Product,variable,-3')).toMatchObject([
-    { action: 'add', problems: [{ code: 'notANumber' }, { code: 'negative' }] },
-  ]);
+  expect(
+    bakery.importCsv('items', 'Name,Type,Price,Stock\nCake,Product,variable,-3')
+  ).toMatchObject([{ action: 'add', problems: [{ code: 'notANumber' }, { code: 'negative' }] }]);
 });
 
 test.each([
@@ -61,14 +70,18 @@ test.each([
   ['decimalMark', 'Salt,Raw,kg,,1.500'],
   ['decimalMark', 'Salt,Raw,kg,1.500,2.5'],
 ])('the %s is asked for "%s"', (name, line) => {
-  expect(bakery.importCsv('items', `${HEADER}\n${line}`)).toMatchObject([{ questions: [{ name }] }]);
+  expect(bakery.importCsv('items', `${HEADER}\n${line}`)).toMatchObject([
+    { questions: [{ name }] },
+  ]);
 });
 
 test.each([
   ['point', 1_500_000],
   ['comma', 1_500_000_000],
 ] as const)('a decimal %s decides what 1.500 kg is', (decimalMark, openingQty) => {
-  const rows = bakery.importCsv('items', `${HEADER}\nSalt,Raw,kg,,1.500`, { answers: { decimalMark } });
+  const rows = bakery.importCsv('items', `${HEADER}\nSalt,Raw,kg,,1.500`, {
+    answers: { decimalMark },
+  });
   expect(rows).toMatchObject([{ edit: { openingQty } }]);
 });
 
@@ -91,7 +104,9 @@ test('a repeated name is added once', () => {
 });
 
 test("a storekeeper's import explains a product's forbidden cells", () => {
-  const rows = bakery.importCsv('items', 'Name,Type,Cost,Price,Stock\nBun,Product,90,200,5', { role: 'storekeeper' });
+  const rows = bakery.importCsv('items', 'Name,Type,Cost,Price,Stock\nBun,Product,90,200,5', {
+    role: 'storekeeper',
+  });
   expect(listProblemCodes(rows)).toEqual(['needsManager', 'needsOwner', 'needsManager']);
 });
 
@@ -101,7 +116,12 @@ test('the template imports without problems or questions', () => {
 });
 
 test('an exported file imports unchanged', () => {
-  const eggsId = bakery.addMaterial({ name: '=Eggs', recipeUnit: 'piece', purchaseUnit: 'crate', factor: 30_000 });
+  const eggsId = bakery.addMaterial({
+    name: '=Eggs',
+    recipeUnit: 'piece',
+    purchaseUnit: 'crate',
+    factor: 30_000,
+  });
   bakery.receiveStock(eggsId, 10_000, fromNaira(4100));
   bakery.receiveStock(bakery.addMaterial(), fromBags(1.125), fromNaira(60_000));
   bakery.addProduct();

@@ -17,10 +17,15 @@ const CATEGORY_PATTERNS: Record<ItemCategory, RegExp> = {
   finished: /^(finished( goods?| products?)?|products?)$/,
 };
 
-function readCategory(reader: RowReader, answers: Answers, currentCategory: ItemCategory | undefined): ItemCategory | undefined {
+function readCategory(
+  reader: RowReader,
+  answers: Answers,
+  currentCategory: ItemCategory | undefined
+): ItemCategory | undefined {
   const label = reader.getText('category');
   const key = normalizeName(label);
-  const category = ITEM_CATEGORIES.find((name) => CATEGORY_PATTERNS[name].test(key)) ?? currentCategory;
+  const category =
+    ITEM_CATEGORIES.find((name) => CATEGORY_PATTERNS[name].test(key)) ?? currentCategory;
   if (category) return category;
   const defaultCategory = reader.askQuestion('category', label);
   return answers.categoryByLabel?.get(key) ?? defaultCategory;
@@ -58,7 +63,8 @@ export function createItemPlanner(context: PlanContext): (row: TableRow) => RowP
     const category = readCategory(reader, answers, existing?.category);
     if (!category) return reader.buildPlan('skip');
     const subject = { existing, isProduct: isProduct({ category }) };
-    if (existing && isProduct(existing) !== subject.isProduct) return reader.skipRow('categoryLocked', 'category');
+    if (existing && isProduct(existing) !== subject.isProduct)
+      return reader.skipRow('categoryLocked', 'category');
     const units = readItemUnits(reader, { ...subject, headerUnit: headerUnits.stock });
     if (!units) return reader.buildPlan('skip');
 

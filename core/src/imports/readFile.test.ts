@@ -7,7 +7,10 @@ import { readWorkbook } from './readWorkbook';
 
 async function readRows(content: string | Uint8Array) {
   const bytes = Buffer.from(content);
-  const [worksheet] = await readImportFile({ size: bytes.length, readBytes: async () => bytes }, readWorkbook);
+  const [worksheet] = await readImportFile(
+    { size: bytes.length, readBytes: async () => bytes },
+    readWorkbook
+  );
   return worksheet.rows;
 }
 
@@ -16,7 +19,9 @@ test('row numbers count empty rows', async () => {
 });
 
 test('a workbook keeps numbers apart from text', async () => {
-  expect(await readRows(buildWorkbook([['0803', 1.125]]))).toEqual([{ rowNumber: 1, cells: ['0803', 1.125] }]);
+  expect(await readRows(buildWorkbook([['0803', 1.125]]))).toEqual([
+    { rowNumber: 1, cells: ['0803', 1.125] },
+  ]);
 });
 
 test.each([
@@ -29,6 +34,10 @@ test.each([
   ['a truncated workbook', () => buildWorkbook([['Name']]).subarray(0, 90), 'invalidWorkbook'],
   ['a workbook with a distant cell', () => buildWorkbook([['Name']], 1_000_000), 'tooManyRows'],
   ['a zip bomb', () => zipSync({ 'a.xml': new Uint8Array(61_000_000) }, { level: 1 }), 'tooLarge'],
-])('%s is refused', async (_description, buildContent, code) => {
-  await expect(readRows(buildContent())).rejects.toMatchObject({ code });
-}, 60_000);
+])(
+  '%s is refused',
+  async (_description, buildContent, code) => {
+    await expect(readRows(buildContent())).rejects.toMatchObject({ code });
+  },
+  60_000
+);

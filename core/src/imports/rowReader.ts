@@ -4,11 +4,27 @@ import { parseMoney, type Money } from '../money';
 import { parseQuantity, type Quantity } from '../quantity';
 import { nameSchema } from '../schemas';
 import type { ImportField } from './columns';
-import { applyDecimalMark, isAmbiguousNumber, roundDigits, splitNumber, type DecimalMark, type NumberParts } from './numbers';
-import type { Answers, PlanContext, Problem, ProblemCode, Question, RowAction, RowPlan } from './plan';
+import {
+  applyDecimalMark,
+  isAmbiguousNumber,
+  roundDigits,
+  splitNumber,
+  type DecimalMark,
+  type NumberParts,
+} from './numbers';
+import type {
+  Answers,
+  PlanContext,
+  Problem,
+  ProblemCode,
+  Question,
+  RowAction,
+  RowPlan,
+} from './plan';
 import type { Cell, TableRow } from './table';
 
 const BLANK_PLACEHOLDER = /^([-–—]+|#?n\/a|nil|none|null)$/i;
+const ONLY_PUNCTUATION = /^[-_=*.,;:?#`'" ]*$/;
 const TOTAL_LABEL = /^(grand |sub ?)?totals?:?$/i;
 
 export class RowReader {
@@ -43,7 +59,7 @@ export class RowReader {
     // An unquoted delimiter, as in 1,500, shifts every later cell into the wrong column.
     const extraCells = this.row.cells.slice(this.context.layout.header.length);
     if (extraCells.some((cell) => cell !== '')) return this.reportProblem('extraCells', 'name');
-    if (name === '') return this.reportProblem('missingName', 'name');
+    if (ONLY_PUNCTUATION.test(name)) return this.reportProblem('missingName', 'name');
     if (TOTAL_LABEL.test(name)) return this.reportProblem('totalRow', 'name');
     return nameSchema.safeParse(name).data ?? this.reportProblem('invalidText', 'name');
   }
@@ -54,7 +70,10 @@ export class RowReader {
   }
 
   /** `findUnitSize` receives the text after the number, which may be empty. */
-  readQuantity(field: ImportField, findUnitSize: (unitName: string) => Quantity | undefined): Quantity | undefined {
+  readQuantity(
+    field: ImportField,
+    findUnitSize: (unitName: string) => Quantity | undefined
+  ): Quantity | undefined {
     const parts = this.readNumberParts(field, 'quantity');
     if (!parts) return undefined;
     const unitSize = findUnitSize(parts.suffix);
@@ -64,7 +83,14 @@ export class RowReader {
 
   buildPlan<Edit = never>(action: RowAction, edit?: Edit): RowPlan<Edit> {
     const { problems, questions } = this;
-    return { rowNumber: this.row.rowNumber, name: this.getText('name'), action, edit, problems, questions };
+    return {
+      rowNumber: this.row.rowNumber,
+      name: this.getText('name'),
+      action,
+      edit,
+      problems,
+      questions,
+    };
   }
 
   skipRow(code: ProblemCode, field: ImportField = 'name'): RowPlan<never> {
@@ -99,7 +125,10 @@ export class RowReader {
     return this.inferredMark === 'comma' ? 'comma' : undefined;
   }
 
-  private checkNumber<Value extends number>(field: ImportField, result: ParseResult<Value>): Value | undefined {
+  private checkNumber<Value extends number>(
+    field: ImportField,
+    result: ParseResult<Value>
+  ): Value | undefined {
     if (result.ok) return result.value < 0 ? this.reportProblem('negative', field) : result.value;
     return this.reportProblem(result.failure === 'tooLarge' ? 'tooLarge' : 'notANumber', field);
   }

@@ -17,7 +17,13 @@ export interface Worksheet {
 }
 
 export type FileErrorCode =
-  'tooLarge' | 'tooManyRows' | 'tooManyColumns' | 'notUtf8' | 'invalidQuotes' | 'invalidWorkbook' | 'empty';
+  | 'tooLarge'
+  | 'tooManyRows'
+  | 'tooManyColumns'
+  | 'notUtf8'
+  | 'invalidQuotes'
+  | 'invalidWorkbook'
+  | 'empty';
 
 export class ImportFileError extends Error {
   constructor(

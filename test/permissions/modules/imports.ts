@@ -20,10 +20,22 @@ function createCustomerImport(fields: object) {
 export const importsPolicy: ModulePolicy = {
   records: {
     'item.import': { roles: STORE_STAFF, buildData: createItemImport('raw', { openingQty: 1000 }) },
-    'item.import (stock of a product)': { roles: MANAGERS, buildData: createItemImport('finished', { openingQty: 1000 }) },
-    'item.import (price)': { roles: OWNER, buildData: createItemImport('finished', { retailPrice: 100 }) },
+    'item.import (stock of a product)': {
+      roles: MANAGERS,
+      buildData: createItemImport('finished', { openingQty: 1000 }),
+    },
+    'item.import (price)': {
+      roles: OWNER,
+      buildData: createItemImport('finished', { retailPrice: 100 }),
+    },
     'customer.import': { roles: SELLERS, buildData: createCustomerImport({}) },
-    'customer.import (credit limit)': { roles: MANAGERS, buildData: createCustomerImport({ creditLimit: 100 }) },
-    'customer.import (opening balance)': { roles: MANAGERS, buildData: createCustomerImport({ openingBalance: 100 }) },
+    'customer.import (credit limit)': {
+      roles: MANAGERS,
+      buildData: createCustomerImport({ creditLimit: 100 }),
+    },
+    'customer.import (opening balance)': {
+      roles: MANAGERS,
+      buildData: createCustomerImport({ openingBalance: 100 }),
+    },
   },
 };

@@ -27,7 +27,9 @@ export const importActions = {
       lines: Array.from({ length: 2 }, () => ({
         customerId: runtime.createId(),
         name: runtime.random.word(),
-        openingBalance: hasPermission(member, 'supervise') ? runtime.pickInteger(0, fromNaira(3000)) : 0,
+        openingBalance: hasPermission(member, 'supervise')
+          ? runtime.pickInteger(0, fromNaira(3000))
+          : 0,
       })),
     }),
   },

@@ -28,7 +28,13 @@ interface ColumnsStepProps {
   onContinue: () => void;
 }
 
-export function ColumnsStep({ kind, file, controls, onChangeFile, onContinue }: ColumnsStepProps): ReactElement {
+export function ColumnsStep({
+  kind,
+  file,
+  controls,
+  onChangeFile,
+  onContinue,
+}: ColumnsStepProps): ReactElement {
   const { t } = useTranslation();
   const { layout, worksheet, headerIndex, selectHeader, selectColumn } = controls;
   const error = findLayoutError(layout);
@@ -51,10 +57,17 @@ export function ColumnsStep({ kind, file, controls, onChangeFile, onContinue }: 
       overline={file.name}
       isDirty
       footer={
-        <SubmitFooter label={t('imports.columns.continue')} errorMessage={error ? t(`imports.fileErrors.${error}`) : null} isDisabled={error !== undefined} onPress={onContinue} />
+        <SubmitFooter
+          label={t('imports.columns.continue')}
+          errorMessage={error ? t(`imports.fileErrors.${error}`) : null}
+          isDisabled={error !== undefined}
+          onPress={onContinue}
+        />
       }
     >
-      {unusedHeaders !== '' && <Notice title={t('imports.columns.unused')} message={unusedHeaders} />}
+      {unusedHeaders !== '' && (
+        <Notice title={t('imports.columns.unused')} message={unusedHeaders} />
+      )}
       {file.worksheets.length > 1 && (
         <IndexPickerField
           label={t('imports.columns.worksheet')}
@@ -72,7 +85,10 @@ export function ColumnsStep({ kind, file, controls, onChangeFile, onContinue }: 
             label={t(`imports.fields.${field}`)}
             hint={isAmbiguous ? undefined : columnOptions[index]?.description}
             error={isAmbiguous ? t('imports.columns.ambiguous') : undefined}
-            options={[{ value: NO_COLUMN_INDEX, label: t('imports.columns.none') }, ...columnOptions]}
+            options={[
+              { value: NO_COLUMN_INDEX, label: t('imports.columns.none') },
+              ...columnOptions,
+            ]}
             value={isAmbiguous ? null : index}
             onChange={(value) => selectColumn(field, value === NO_COLUMN_INDEX ? undefined : value)}
           />
@@ -80,7 +96,10 @@ export function ColumnsStep({ kind, file, controls, onChangeFile, onContinue }: 
       })}
       <IndexPickerField
         label={t('imports.columns.header')}
-        options={[{ value: NO_HEADER_INDEX, label: t('imports.columns.noHeader') }, ...headerOptions]}
+        options={[
+          { value: NO_HEADER_INDEX, label: t('imports.columns.noHeader') },
+          ...headerOptions,
+        ]}
         value={headerIndex}
         onChange={(index) => selectHeader(worksheet, index)}
       />

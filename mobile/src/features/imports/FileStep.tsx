@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Sheet, Text } from '@/ui';
 
+import { ExportButton } from '../shared/export/ExportButton';
 import { SubmitFooter } from '../shared/SubmitFooter';
-import { TemplateButton } from './TemplateButton';
+import { IMPORTERS } from './importers';
 import { useImportFile, type LoadedFile } from './useImportFile';
 
 interface FileStepProps {
@@ -17,15 +18,35 @@ interface FileStepProps {
 export function FileStep({ kind, onLoad }: FileStepProps): ReactElement {
   const { t } = useTranslation();
   const { isReading, errorMessage, chooseFile } = useImportFile(onLoad);
+  const { template } = IMPORTERS[kind];
+  const title = t(`imports.${kind}.title`);
   return (
     <Sheet
-      title={t(`imports.${kind}.title`)}
+      title={title}
       overline={t('imports.file.overline')}
-      footer={<SubmitFooter icon="upload" label={t('imports.file.choose')} errorMessage={errorMessage} isLoading={isReading} onPress={chooseFile} />}
+      footer={
+        <SubmitFooter
+          icon="upload"
+          label={t('imports.file.choose')}
+          errorMessage={errorMessage}
+          isLoading={isReading}
+          onPress={chooseFile}
+        />
+      }
     >
-      <EmptyState drawing={kind === 'items' ? 'sack' : 'box'} title={t('imports.file.heading')} message={t(`imports.${kind}.message`)} />
-      <TemplateButton kind={kind} />
-      <Text color="secondary" align="center">{t('imports.file.limits')}</Text>
+      <EmptyState
+        drawing={kind === 'items' ? 'sack' : 'box'}
+        title={t('imports.file.heading')}
+        message={t(`imports.${kind}.message`)}
+      />
+      <ExportButton
+        variant="secondary"
+        label={t('imports.file.template')}
+        buildCsv={() => ({ title, rows: [template.header, ...template.rows] })}
+      />
+      <Text color="secondary" align="center">
+        {t('imports.file.limits')}
+      </Text>
     </Sheet>
   );
 }

@@ -10,5 +10,12 @@ const ROUTES = { items: '/stock/import', customers: '/customers/import' } as con
 
 export function ImportButton({ kind }: { kind: ImportKind }): ReactElement {
   const { t } = useTranslation();
-  return <Button variant="secondary" icon="upload" label={t(`imports.${kind}.title`)} onPress={() => router.push(ROUTES[kind])} />;
+  return (
+    <Button
+      variant="secondary"
+      icon="upload"
+      label={t(`imports.${kind}.title`)}
+      onPress={() => router.push(ROUTES[kind])}
+    />
+  );
 }

@@ -12,7 +12,12 @@ interface IndexPickerFieldProps {
   onChange: (index: number) => void;
 }
 
-export function IndexPickerField({ options, value, onChange, ...fieldProps }: IndexPickerFieldProps): ReactElement {
+export function IndexPickerField({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: IndexPickerFieldProps): ReactElement {
   return (
     <PickerField
       {...fieldProps}

@@ -11,10 +11,16 @@ export function PlanCounts({ counts }: Pick<PlanSummary, 'counts'>): ReactElemen
   return (
     <LeadCard color="yellow">
       <Text variant="sheetTitle">
-        {t('imports.preview.changes', { add: formatDecimal(counts.add), update: formatDecimal(counts.update) })}
+        {t('imports.preview.changes', {
+          add: formatDecimal(counts.add),
+          update: formatDecimal(counts.update),
+        })}
       </Text>
       <Text>
-        {t('imports.preview.others', { unchanged: formatDecimal(counts.unchanged), skip: formatDecimal(counts.skip) })}
+        {t('imports.preview.others', {
+          unchanged: formatDecimal(counts.unchanged),
+          skip: formatDecimal(counts.skip),
+        })}
       </Text>
     </LeadCard>
   );

@@ -28,7 +28,9 @@ export function PlanRow({ row }: { row: RowPlan<Edit> }): ReactElement {
       ))}
       <Row gap="xs" wrap>
         <StatusBadge {...BADGES[row.action]} label={t(`imports.actions.${row.action}`)} />
-        <Text variant="caption" color="secondary">{t('imports.row', { row: row.rowNumber })}</Text>
+        <Text variant="caption" color="secondary">
+          {t('imports.row', { row: row.rowNumber })}
+        </Text>
       </Row>
     </ListRow>
   );

@@ -31,7 +31,13 @@ export function PreviewStep({ kind, fileName, controls, onBack }: PreviewStepPro
   const { isSaving, savedCount, errorMessage, saveEdits } = useImportSave(kind, outletId);
   const edits = useMemo(() => plan?.rows.flatMap(({ edit }) => edit ?? []) ?? [], [plan]);
   const sortedRows = useMemo(
-    () => sortBy(plan?.rows ?? [], ({ action }) => Number(action !== 'skip'), ({ problems }) => Number(problems.length === 0), ({ action }) => Number(action === 'unchanged')),
+    () =>
+      sortBy(
+        plan?.rows ?? [],
+        ({ action }) => Number(action !== 'skip'),
+        ({ problems }) => Number(problems.length === 0),
+        ({ action }) => Number(action === 'unchanged')
+      ),
     [plan]
   );
   const isAnswered = plan?.questions.every(({ name }) => answers[name] !== undefined) ?? false;
@@ -55,14 +61,29 @@ export function PreviewStep({ kind, fileName, controls, onBack }: PreviewStepPro
       footer={
         <>
           {errorMessage !== null && <Notice status="error" message={errorMessage} />}
-          {progress !== null && <ProgressBar label={t('imports.preview.checking')} fraction={progress} />}
-          {hasStarted && <ProgressBar label={t('imports.preview.saving')} fraction={savedCount / edits.length} />}
+          {progress !== null && (
+            <ProgressBar label={t('imports.preview.checking')} fraction={progress} />
+          )}
+          {hasStarted && (
+            <ProgressBar label={t('imports.preview.saving')} fraction={savedCount / edits.length} />
+          )}
           <Row gap="sm">
-            <Button variant="secondary" label={t('imports.preview.back')} isDisabled={isSaving} onPress={onBack} />
+            <Button
+              variant="secondary"
+              label={t('imports.preview.back')}
+              isDisabled={isSaving}
+              onPress={onBack}
+            />
             {isUpToDate ? (
               <Button flex={1} label={t('imports.preview.done')} onPress={() => closeSheet()} />
             ) : (
-              <Button flex={1} label={t('imports.preview.save')} isDisabled={!isReady} isLoading={isSaving} onPress={savePlan} />
+              <Button
+                flex={1}
+                label={t('imports.preview.save')}
+                isDisabled={!isReady}
+                isLoading={isSaving}
+                onPress={savePlan}
+              />
             )}
           </Row>
         </>
@@ -75,13 +96,20 @@ export function PreviewStep({ kind, fileName, controls, onBack }: PreviewStepPro
         header={
           hasStarted ? (
             <Notice
-              title={t('imports.preview.savedCount', { saved: formatDecimal(savedCount), total: rowCount.total })}
+              title={t('imports.preview.savedCount', {
+                saved: formatDecimal(savedCount),
+                total: rowCount.total,
+              })}
               message={t('imports.preview.resumeHint')}
             />
           ) : (
             <>
-              {layout.mapping.stock !== undefined && <StockOutletField value={outletId} onChange={selectOutlet} />}
-              {plan && !isAnswered && <Notice status="warning" message={t('imports.preview.unanswered')} />}
+              {layout.mapping.stock !== undefined && (
+                <StockOutletField value={outletId} onChange={selectOutlet} />
+              )}
+              {plan && !isAnswered && (
+                <Notice status="warning" message={t('imports.preview.unanswered')} />
+              )}
               {plan && <QuestionFields plan={plan} answers={answers} onChange={setAnswers} />}
               {plan && isAnswered && <PlanCounts counts={plan.counts} />}
               {isUpToDate && <Notice message={t('imports.preview.nothingToSave')} />}

@@ -1,6 +1,11 @@
 // Asks what a file leaves open: its decimal mark, and new items' category and unit.
 import { applyDecimalMark, DECIMAL_MARKS } from '@loafbook/core/imports/numbers';
-import { DEFAULT_UNITS, type Answers, type PlanSummary, type Question } from '@loafbook/core/imports/plan';
+import {
+  DEFAULT_UNITS,
+  type Answers,
+  type PlanSummary,
+  type Question,
+} from '@loafbook/core/imports/plan';
 import { normalizeName } from '@loafbook/core/search';
 import { ITEM_CATEGORIES, type ItemCategory } from '@loafbook/core/stock/tables';
 import type { ReactElement } from 'react';
@@ -19,10 +24,14 @@ interface QuestionFieldsProps {
 
 export function QuestionFields({ plan, answers, onChange }: QuestionFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const findQuestion = (name: Question['name']): Question | undefined => plan.questions.find((question) => question.name === name);
+  const findQuestion = (name: Question['name']): Question | undefined =>
+    plan.questions.find((question) => question.name === name);
   const numberQuestion = findQuestion('decimalMark');
   const unitQuestion = findQuestion('unit');
-  const categoryOptions = ITEM_CATEGORIES.map((value) => ({ value, label: t(`stock.categories.${value}`) }));
+  const categoryOptions = ITEM_CATEGORIES.map((value) => ({
+    value,
+    label: t(`stock.categories.${value}`),
+  }));
   const labels = answers.category ? plan.categoryLabels.slice(0, MAX_LABEL_FIELD_COUNT) : [];
 
   function setLabelCategory(label: string, category: ItemCategory): void {
@@ -45,7 +54,12 @@ export function QuestionFields({ plan, answers, onChange }: QuestionFieldsProps)
         />
       )}
       {findQuestion('category') && (
-        <PickerField label={t('imports.questions.category')} options={categoryOptions} value={answers.category} onChange={(category) => onChange({ ...answers, category })} />
+        <PickerField
+          label={t('imports.questions.category')}
+          options={categoryOptions}
+          value={answers.category}
+          onChange={(category) => onChange({ ...answers, category })}
+        />
       )}
       {labels.map((label) => (
         <PickerField
@@ -60,7 +74,10 @@ export function QuestionFields({ plan, answers, onChange }: QuestionFieldsProps)
         <PickerField
           label={t('imports.questions.unit')}
           hint={t('imports.questions.unitHint', { example: unitQuestion.example })}
-          options={DEFAULT_UNITS.map((value) => ({ value, label: t(`imports.questions.units.${value}`) }))}
+          options={DEFAULT_UNITS.map((value) => ({
+            value,
+            label: t(`imports.questions.units.${value}`),
+          }))}
           value={answers.unit}
           onChange={(unit) => onChange({ ...answers, unit })}
         />

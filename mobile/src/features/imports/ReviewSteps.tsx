@@ -18,11 +18,25 @@ export function ReviewSteps({ kind, file, onChangeFile }: ReviewStepsProps): Rea
   const controls = useLayout(kind, file.worksheets[0]);
   const { layout } = controls;
   const [isPreview, setIsPreview] = useState(
-    () => file.worksheets.length === 1 && !findLayoutError(layout) && listUnusedHeaders(layout).length === 0
+    () =>
+      file.worksheets.length === 1 &&
+      !findLayoutError(layout) &&
+      listUnusedHeaders(layout).length === 0
   );
   return isPreview ? (
-    <PreviewStep kind={kind} fileName={file.name} controls={controls} onBack={() => setIsPreview(false)} />
+    <PreviewStep
+      kind={kind}
+      fileName={file.name}
+      controls={controls}
+      onBack={() => setIsPreview(false)}
+    />
   ) : (
-    <ColumnsStep kind={kind} file={file} controls={controls} onChangeFile={onChangeFile} onContinue={() => setIsPreview(true)} />
+    <ColumnsStep
+      kind={kind}
+      file={file}
+      controls={controls}
+      onChangeFile={onChangeFile}
+      onContinue={() => setIsPreview(true)}
+    />
   );
 }

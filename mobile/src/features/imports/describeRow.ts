@@ -19,7 +19,10 @@ export function truncateText(text: string): string {
 }
 
 export function describeProblem({ code, field, value }: Problem): string {
-  return t(`imports.problems.${code}`, { field: t(`imports.fields.${field}`), value: truncateText(value) });
+  return t(`imports.problems.${code}`, {
+    field: t(`imports.fields.${field}`),
+    value: truncateText(value),
+  });
 }
 
 /** Lists the values as they would be saved, so that a misread number shows before it is. */
@@ -34,7 +37,10 @@ export function describeEdit(books: Books, edit: Edit | undefined): string | und
     qty === undefined ? null : formatExactQuantity(qty, { recipeUnit, purchaseUnit, factor });
 
   const values: [ImportField, string | null | undefined][] = [
-    ['unitSize', existing || factor === ONE_RECIPE_UNIT ? null : formatQuantity(factor, recipeUnit)],
+    [
+      'unitSize',
+      existing || factor === ONE_RECIPE_UNIT ? null : formatQuantity(factor, recipeUnit),
+    ],
     ['cost', describeMoney(edit.costPerPurchaseUnit)],
     ['retailPrice', describeMoney(edit.retailPrice)],
     ['wholesalePrice', describeMoney(edit.wholesalePrice)],
@@ -46,6 +52,8 @@ export function describeEdit(books: Books, edit: Edit | undefined): string | und
   ];
   return [
     ...(edit.category ? [t(`stock.categories.${edit.category}`)] : []),
-    ...values.flatMap(([field, value]) => (value ? `${t(`imports.fields.${field}`)} ${value}` : [])),
+    ...values.flatMap(([field, value]) =>
+      value ? `${t(`imports.fields.${field}`)} ${value}` : []
+    ),
   ].join(' · ');
 }

@@ -2,7 +2,12 @@
 import { splitIntoChunks } from '@loafbook/core/collections';
 import type { ImportKind } from '@loafbook/core/imports/columns';
 import type { Layout } from '@loafbook/core/imports/layout';
-import { summarizePlan, type Answers, type PlanSummary, type RowPlan } from '@loafbook/core/imports/plan';
+import {
+  summarizePlan,
+  type Answers,
+  type PlanSummary,
+  type RowPlan,
+} from '@loafbook/core/imports/plan';
 import { useEffect, useMemo, useState } from 'react';
 
 import { getBooks, selectMember } from '@/state/books';
@@ -22,7 +27,12 @@ interface PlanState {
   progress: number | null;
 }
 
-export function useImportPlan(kind: ImportKind, layout: Layout, outletId: string, answers: Answers): PlanState {
+export function useImportPlan(
+  kind: ImportKind,
+  layout: Layout,
+  outletId: string,
+  answers: Answers
+): PlanState {
   const input = useMemo(() => ({ layout, outletId, answers }), [layout, outletId, answers]);
   const [result, setResult] = useState<{ input: typeof input; plan: ImportPlan } | null>(null);
   const [progress, setProgress] = useState(0);
@@ -31,7 +41,11 @@ export function useImportPlan(kind: ImportKind, layout: Layout, outletId: string
     let isCancelled = false;
     async function buildPlan(): Promise<void> {
       const books = getBooks();
-      const planRow = IMPORTERS[kind].createPlanner({ ...input, books, member: selectMember(books) });
+      const planRow = IMPORTERS[kind].createPlanner({
+        ...input,
+        books,
+        member: selectMember(books),
+      });
       const rows: RowPlan<Edit>[] = [];
       for (const chunk of splitIntoChunks(input.layout.rows, CHUNK_ROW_COUNT)) {
         await yieldToEventLoop();

@@ -22,9 +22,12 @@ export function useImportSave(kind: ImportKind, outletId: string): ImportSave {
   const [savedCount, setSavedCount] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isRunning = useRef(false);
-  useEffect(() => () => {
-    isRunning.current = false;
-  }, []);
+  useEffect(
+    () => () => {
+      isRunning.current = false;
+    },
+    []
+  );
 
   async function submitBatches(edits: Edit[]): Promise<boolean> {
     for (const batch of splitIntoChunks(edits, BATCH_ROW_COUNT)) {

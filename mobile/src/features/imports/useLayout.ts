@@ -42,8 +42,14 @@ export function useLayout(kind: ImportKind, firstWorksheet: Worksheet): LayoutCo
 
   /** A column feeds one field, so the field that had it loses it. */
   function selectColumn(field: ImportField, columnIndex: number | undefined): void {
-    const previous = Object.entries(layout.mapping).find(([, index]) => index !== undefined && index === columnIndex);
-    setCorrections({ ...corrections, ...(previous && { [previous[0]]: undefined }), [field]: columnIndex });
+    const previous = Object.entries(layout.mapping).find(
+      ([, index]) => index !== undefined && index === columnIndex
+    );
+    setCorrections({
+      ...corrections,
+      ...(previous && { [previous[0]]: undefined }),
+      [field]: columnIndex,
+    });
   }
 
   return { layout, worksheet, headerIndex, outletId, selectOutlet, selectHeader, selectColumn };

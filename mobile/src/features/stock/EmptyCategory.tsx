@@ -13,15 +13,17 @@ const DRAWINGS = { raw: 'sack', packaging: 'box', finished: 'loaf' } as const;
 export function EmptyCategory({ category }: { category: ItemCategory }): ReactElement {
   const { t } = useTranslation();
   return (
-<Column gap="md">
-    <EmptyState
-      drawing={DRAWINGS[category]}
-      title={t(`stock.list.empty.${category}.title`)}
-      message={t(`stock.list.empty.${category}.message`)}
-      action={{
-        label: t(`stock.list.empty.${category}.action`),
-        onPress: () => router.push({ pathname: '/stock/item/new', params: { category } }),
-      }}
-/>
-<ImportButton kind="items" /></Column>);
+    <Column gap="md">
+      <EmptyState
+        drawing={DRAWINGS[category]}
+        title={t(`stock.list.empty.${category}.title`)}
+        message={t(`stock.list.empty.${category}.message`)}
+        action={{
+          label: t(`stock.list.empty.${category}.action`),
+          onPress: () => router.push({ pathname: '/stock/item/new', params: { category } }),
+        }}
+      />
+      <ImportButton kind="items" />
+    </Column>
+  );
 }
