@@ -9,7 +9,6 @@ import type { ZipFile } from 'yazl';
 
 import type { BakeryReader, ScanKey } from '../store/bakeryStore';
 
-/** Small, so that a page is collected in the young generation and the heap does not grow. */
 const ROWS_PER_PAGE = 200;
 const PHOTOS_PER_PAGE = 10;
 
