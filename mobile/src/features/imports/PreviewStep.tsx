@@ -104,7 +104,7 @@ export function PreviewStep({ kind, fileName, controls, onBack }: PreviewStepPro
             />
           ) : (
             <>
-              {layout.mapping.stock !== undefined && (
+              {kind === 'items' && (
                 <StockOutletField value={outletId} onChange={selectOutlet} />
               )}
               {plan && !isAnswered && (
