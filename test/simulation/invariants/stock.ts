@@ -4,6 +4,7 @@ import type { Books } from '@loafbook/core/books/books';
 import { hasPermission } from '@loafbook/core/permissions';
 import { sumQuantity } from '@loafbook/core/quantity';
 import { getStockLevelId } from '@loafbook/core/stock/levels';
+import { getMovementId } from '@loafbook/core/stock/movements';
 
 import type { SimulatedBakery } from '../simulatedBakery';
 import { listAppliedRecords } from './appliedRecords';
@@ -33,7 +34,10 @@ export function checkReceiptsMatchRecords(bakery: SimulatedBakery) {
   const movements = bakery.stored.books
     .findRows('movement', 'type', 'receive')
     .filter(({ reversesId }) => !reversesId);
-  const lines = listAppliedRecords(bakery, 'stock.receive').flatMap(({ data }) => data.lines);
+  const lines = [
+    ...listAppliedRecords(bakery, 'stock.receive').flatMap(({ data }) => data.lines),
+    ...listPostedImportLines(bakery),
+  ];
   assert.deepEqual(
     sumByKey(movements.map(({ itemId, qty }) => [itemId, qty])),
     sumByKey(lines.map(({ itemId, qty }) => [itemId, qty]))
@@ -58,4 +62,13 @@ export function checkCountsMatchMovements({ stored: { books } }: SimulatedBakery
         count.countedQty
       );
   }
+}
+
+/** An import ignores the opening stock of an item that has history at the outlet. */
+function listPostedImportLines(bakery: SimulatedBakery) {
+  return listAppliedRecords(bakery, 'item.import').flatMap(({ id, data }) =>
+    data.lines
+      .filter(({ itemId }) => bakery.stored.books.getRow('movement', getMovementId(id, itemId)))
+      .map(({ itemId, openingQty = 0 }) => ({ itemId, qty: openingQty }))
+  );
 }

@@ -104,9 +104,7 @@ export function PreviewStep({ kind, fileName, controls, onBack }: PreviewStepPro
             />
           ) : (
             <>
-              {kind === 'items' && (
-                <StockOutletField value={outletId} onChange={selectOutlet} />
-              )}
+              {kind === 'items' && <StockOutletField value={outletId} onChange={selectOutlet} />}
               {plan && !isAnswered && (
                 <Notice status="warning" message={t('imports.preview.unanswered')} />
               )}
