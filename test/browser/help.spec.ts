@@ -12,7 +12,8 @@ test("offline, a cashier opens help from the till and searches only their role's
   await expect(page.getByRole('heading', { name: 'Find a sale', exact: true })).toBeInViewport();
   await page.getByRole('button', { name: 'Close', exact: true }).click();
 
-  await page.getByRole('tab', { name: 'Help' }).click();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Help', exact: true }).click();
   await page.getByPlaceholder('Search help').fill('float');
   await expect(page.getByRole('listitem')).toHaveText([/Shifts/]);
   await page.getByPlaceholder('Search help').fill('margin');

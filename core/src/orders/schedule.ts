@@ -29,12 +29,18 @@ export function getDayStatus(order: CustomerOrder, day: Day): OrderDayStatus {
   return order.skippedDays.includes(day) ? 'skipped' : 'due';
 }
 
-/** Lists a standing order's days, whatever their status, in the week from `today` or its start. */
+/** Lists a standing order's days, whatever their status, from `today` or its start to a week later. */
 export function listScheduledDays(order: CustomerOrder, today: Day): Day[] {
   const from = order.dueDay > today ? order.dueDay : today;
   return listDays({ from, to: addDays(from, WEEKDAYS.length) }).filter((day) =>
     isScheduledOn(order, day)
   );
+}
+
+/** A single order stays due after its day. A standing order's missed day lapses. */
+export function findNextDueDay(order: CustomerOrder, today: Day): Day | undefined {
+  const days = isStandingOrder(order) ? listScheduledDays(order, today) : [order.dueDay];
+  return days.find((day) => getDayStatus(order, day) === 'due');
 }
 
 /** Adds `day` to `days`, and drops those that are too old to matter. */

@@ -3,6 +3,7 @@ import { sumBy } from '../arithmetic';
 import type { Books } from '../books/books';
 import { LIMITS } from '../limits';
 import { toMoney, ZERO_MONEY, type Money } from '../money';
+import type { CustomerOrder } from '../orders/tables';
 import type { RefusalReason } from '../records/refusal';
 import type { Item } from '../stock/tables';
 import { calculateSaleTotal } from './amounts';
@@ -28,6 +29,8 @@ export type CartDiscount = { reason: string } & ({ amount: Money } | { percent: 
 export interface CartTerms {
   mode: SellingMode;
   discount: CartDiscount | null;
+  /** The order that the cart collects. */
+  collection: { orderId: string } | null;
 }
 
 export interface PricedCart {
@@ -37,6 +40,9 @@ export interface PricedCart {
   /** May exceed `subtotal`, in which case the sale is refused. */
   discountAmount: Money;
   total: Money;
+  depositUsed: Money;
+  /** `total` less `depositUsed`. */
+  amountDue: Money;
 }
 
 export function getLineUnits(lines: readonly CartLine[], itemId: string): number {
@@ -86,22 +92,47 @@ export function calculateDiscountAmount(discount: CartDiscount | null, subtotal:
     : toMoney(Math.floor((subtotal * discount.percent) / 100));
 }
 
+function findOrder(books: Books, collection: CartTerms['collection']): CustomerOrder | undefined {
+  return collection ? books.getRow('customerOrder', collection.orderId) : undefined;
+}
+
+/** Returns the agreed or else the listed price of `item`, or null if it cannot be sold. */
+export function getCartPrice(
+  books: Books,
+  item: Item,
+  mode: SellingMode,
+  collection: CartTerms['collection']
+): Money | null {
+  if (item.archived) return null;
+  const agreedLine = findOrder(books, collection)?.lines.find(({ itemId }) => itemId === item.id);
+  return agreedLine?.unitPrice ?? getSellingPrice(item, mode);
+}
+
 /** Prices `cartLines` at the current prices. A line whose item is not in `books` is omitted. */
 export function priceCart(
   books: Books,
   cartLines: readonly CartLine[],
-  { mode = 'retail', discount = null }: Partial<CartTerms> = {}
+  { mode = 'retail', discount = null, collection = null }: Partial<CartTerms> = {}
 ): PricedCart {
   const lines = cartLines.flatMap((line) => {
     const item = books.getRow('item', line.itemId);
     if (!item) return [];
-    const listedPrice = getSellingPrice(item, mode);
-    const refusal = findLineRefusal(line, item, listedPrice);
-    const unitPrice = refusal ? null : listedPrice;
+    const price = getCartPrice(books, item, mode, collection);
+    const refusal = findLineRefusal(line, item, price);
+    const unitPrice = refusal ? null : price;
     return [{ ...line, name: item.name, unitPrice: unitPrice ?? ZERO_MONEY, refusal }];
   });
   const subtotal = calculateSaleTotal(lines);
   const discountAmount = calculateDiscountAmount(discount, subtotal);
   const total = toMoney(Math.max(0, subtotal - discountAmount));
-  return { lines, unitCount: sumBy(lines, (line) => line.units), subtotal, discountAmount, total };
+  const depositUsed = toMoney(Math.min(total, findOrder(books, collection)?.depositHeld ?? 0));
+  return {
+    lines,
+    unitCount: sumBy(lines, (line) => line.units),
+    subtotal,
+    discountAmount,
+    total,
+    depositUsed,
+    amountDue: toMoney(total - depositUsed),
+  };
 }

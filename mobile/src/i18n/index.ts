@@ -27,6 +27,7 @@ import losses from './en/losses.json';
 import lock from './en/lock.json';
 import movements from './en/movements.json';
 import navigation from './en/navigation.json';
+import orders from './en/orders.json';
 import override from './en/override.json';
 import photos from './en/photos.json';
 import planning from './en/planning.json';
@@ -71,6 +72,7 @@ const translation = {
   lock,
   movements,
   navigation,
+  orders,
   override,
   photos,
   planning,

@@ -1,6 +1,7 @@
 // The sale in progress and the parked ones. Each member has their own, which survive a restart.
 import type { Books } from '@loafbook/core/books/books';
-import type { Money } from '@loafbook/core/money';
+import type { Day } from '@loafbook/core/calendar';
+import type { CustomerOrder } from '@loafbook/core/orders/tables';
 import {
   addLines,
   getLineUnits,
@@ -10,9 +11,8 @@ import {
   type CartLine,
   type PricedCart,
 } from '@loafbook/core/sales/cart';
-import { getSellingPrice, SELLING_MODES, type SellingMode } from '@loafbook/core/sales/products';
-import { instantSchema, moneySchema } from '@loafbook/core/schemas';
-import type { Item } from '@loafbook/core/stock/tables';
+import { SELLING_MODES, type SellingMode } from '@loafbook/core/sales/products';
+import { daySchema, instantSchema, moneySchema } from '@loafbook/core/schemas';
 import { z } from 'zod';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
@@ -38,6 +38,7 @@ const draftSaleSchema = z.object({
       z.object({ reason: z.string(), percent: z.int() }),
     ])
     .nullable(),
+  collection: z.object({ orderId: z.uuid(), day: daySchema }).nullable(),
 });
 
 const storedCartSchema = draftSaleSchema.extend({
@@ -55,7 +56,12 @@ export interface Cart extends z.infer<typeof storedCartSchema> {
 }
 
 function createDraft(mode: SellingMode, lines: CartLine[] = []): DraftSale {
-  return { saleId: createId(), lines, mode, customerId: null, discount: null };
+  return { saleId: createId(), lines, mode, customerId: null, discount: null, collection: null };
+}
+
+/** A mode that the seller chose stays for the next buyer. One that an order set does not. */
+function getNextMode({ mode, collection }: DraftSale): SellingMode {
+  return collection ? 'retail' : mode;
 }
 
 export function hasUnits({ lines }: DraftSale): boolean {
@@ -69,12 +75,12 @@ function restoreCart(memberValues: PersistedValues): Cart {
   const cart = { ...storedCart, failure: null };
   // The app may have stopped between saving the sale and storing the next cart.
   if (isRecordSaved(cart.saleId))
-    return { ...cart, ...createDraft(cart.mode), lastSaleId: cart.saleId };
+    return { ...cart, ...createDraft(getNextMode(cart)), lastSaleId: cart.saleId };
   return cart;
 }
 
-function pickDraft({ saleId, lines, mode, customerId, discount }: Cart): DraftSale {
-  return { saleId, lines, mode, customerId, discount };
+function pickDraft({ saleId, lines, mode, customerId, discount, collection }: Cart): DraftSale {
+  return { saleId, lines, mode, customerId, discount, collection };
 }
 
 const cartStores = new WeakMap<PersistedValues, StoreApi<Cart>>();
@@ -109,11 +115,6 @@ export function useCartUnits(itemId: string): number {
   return useCart((cart) => getLineUnits(cart.lines, itemId));
 }
 
-/** Returns what one unit of `product` costs in this cart, or null if it cannot be sold. */
-export function getCartPrice({ mode }: DraftSale, product: Item): Money | null {
-  return product.archived ? null : getSellingPrice(product, mode);
-}
-
 export function priceDraft(books: Books, draft: DraftSale): PricedCart {
   return priceCart(books, draft.lines, draft);
 }
@@ -130,8 +131,10 @@ export function updateCart(changes: Partial<Omit<Cart, 'failure'>>): void {
 export function addToCart(additions: readonly CartLine[]): void {
   const cart = getCart();
   const lines = addLines(cart.lines, additions);
-  // An abandoned sale's customer and discount must not pass to the next buyer.
-  updateCart(hasUnits(cart) ? { lines } : { lines, customerId: null, discount: null });
+  // An abandoned sale's customer, discount and order must not pass to the next buyer.
+  updateCart(
+    hasUnits(cart) ? { lines } : { lines, customerId: null, discount: null, collection: null }
+  );
 }
 
 /** A line set to zero stays listed until the next addition, so the rows beneath it do not move. */
@@ -142,7 +145,7 @@ export function setCartUnits(itemId: string, units: number): void {
 /** Returns the cleared sale, which `resumeSale` restores. */
 export function clearCart(): DraftSale {
   const clearedDraft = pickDraft(getCart());
-  updateCart(createDraft(clearedDraft.mode));
+  updateCart(createDraft(getNextMode(clearedDraft)));
   return clearedDraft;
 }
 
@@ -159,8 +162,23 @@ export function resumeSale(draft: DraftSale): void {
   updateCart({ ...draft, parkedSales });
 }
 
+/** Fills the cart from `order`. It replaces any earlier cart for that order, and parks another. */
+export function startCollection(
+  { id: orderId, customerId, mode, lines }: CustomerOrder,
+  day: Day
+): void {
+  const isForOrder = (draft: DraftSale): boolean => draft.collection?.orderId === orderId;
+  if (isForOrder(getCart())) clearCart();
+  updateCart({ parkedSales: getCart().parkedSales.filter(({ draft }) => !isForOrder(draft)) });
+  resumeSale({
+    ...createDraft(mode, addLines([], lines)),
+    customerId,
+    collection: { orderId, day },
+  });
+}
+
 export function parkSale(): void {
-  resumeSale(createDraft(getCart().mode));
+  resumeSale(createDraft(getNextMode(getCart())));
 }
 
 export function setCartFailure(failure: SubmitFailure | null): void {
@@ -169,7 +187,8 @@ export function setCartFailure(failure: SubmitFailure | null): void {
 
 /** Replaces `soldCart` with a new cart, which keeps any units added while the sale was saving. */
 export function startNextCart(soldCart: Cart): void {
-  const { saleId, lines, mode } = getCart();
+  const { saleId, lines } = getCart();
+  const mode = getNextMode(getCart());
   if (saleId === soldCart.saleId) {
     updateCart({ ...createDraft(mode, subtractLines(lines, soldCart.lines)), lastSaleId: saleId });
   } else {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useFormatMoney } from '@/state/books';
-import { closeSheet, Field, FormTextField, Segments, Sheet, showToast } from '@/ui';
+import { closeSheet, FormTextField, Sheet, showToast } from '@/ui';
 
 import { useTill } from '../sales/useTill';
 import {
@@ -17,6 +17,7 @@ import {
   formatMoneyField,
 } from '../shared/fieldSchemas';
 import { FormMoneyField } from '../shared/FormMoneyField';
+import { PaymentMethodField } from '../shared/PaymentMethodField';
 import { SubmitFooter } from '../shared/SubmitFooter';
 import { UnavailableSheet } from '../shared/UnavailableSheet';
 import { useRecordSubmission } from '../shared/useRecordSubmission';
@@ -99,14 +100,7 @@ export function PaymentSheet({ customer, direction }: PaymentSheetProps): ReactE
         hint={t(dueKey, { amount: formatMoney(customer[dueField]) })}
         selectTextOnFocus
       />
-      <Field label={t('customers.payment.method')}>
-        <Segments
-          label={t('customers.payment.method')}
-          options={MONEY_METHODS.map((value) => ({ value, label: t(`sales.methods.${value}`) }))}
-          value={methodField.value}
-          onChange={methodField.onChange}
-        />
-      </Field>
+      <PaymentMethodField value={methodField.value} onChange={methodField.onChange} />
       {hasReference && (
         <FormTextField form={form} name="reference" label={t('customers.payment.reference')} />
       )}

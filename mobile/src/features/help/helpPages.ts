@@ -26,6 +26,7 @@ const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission
   returns: { icon: 'corner-up-left', permission: 'sell' },
   customers: { icon: 'users', permission: 'sell' },
   imports: { icon: 'upload', permission: 'manageStock' },
+  orders: { icon: 'gift', permission: 'sellAtCounter' },
   deliveries: { icon: 'send' },
   photos: { icon: 'camera', permission: 'manageStock' },
   shift: { icon: 'inbox', permission: 'sellAtCounter' },

@@ -14,6 +14,7 @@ const MODULE_PAGES: Record<string, PageNames> = {
   sales: ['returns'],
   customers: ['customers'],
   shift: ['shift', 'bankCheck'],
+  orders: ['orders', 'override'],
   vans: ['vans', 'trip', 'deliveries'],
   plan: ['plan', 'production'],
   recipes: ['recipes', 'prices'],

@@ -18,6 +18,7 @@ test('modules that exceed five tabs move under More', () => {
     'sales',
     'customers',
     'shift',
+    'orders',
     'vans',
     'plan',
     'recipes',
@@ -36,11 +37,11 @@ test.each([true, false])('a manager’s Trip tab follows isDriving = %s', (isDri
 });
 
 test('a role whose modules fit the tab bar has no More tab', () => {
-  expect(splitModules('cashier').tabs.map(({ name }) => name)).toEqual([
+  expect(splitModules('driver').tabs.map(({ name }) => name)).toEqual([
+    'trip',
     'till',
     'sales',
     'customers',
-    'shift',
     'help',
   ]);
 });

@@ -29,6 +29,7 @@ const MODULES: AppModule[] = [
   { name: 'sales', href: '/sales', icon: 'file-text', permission: 'sell' },
   { name: 'customers', href: '/customers', icon: 'users', permission: 'sell' },
   { name: 'shift', href: '/shift', icon: 'inbox', permission: 'sellAtCounter' },
+  { name: 'orders', href: '/orders', icon: 'gift', permission: 'sellAtCounter' },
   { name: 'vans', href: '/vans', icon: 'truck', permission: 'supervise' },
   { name: 'plan', href: '/plan', icon: 'calendar', permission: 'readFinance' },
   { name: 'recipes', href: '/recipes', icon: 'book-open', permission: 'readRecipes' },

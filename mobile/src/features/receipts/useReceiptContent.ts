@@ -34,11 +34,11 @@ export function useReceiptContent(receipt: Receipt): ReceiptContent {
   const formatMoney = useFormatMoney();
   const { formatFullInstant } = useDateFormat();
   const { sale, outletName, sellerName, customerName, lines, payments, change } = receipt;
-  const { discount, cashTendered, balanceAfter } = sale;
+  const { discount, depositUsed, cashTendered, balanceAfter } = sale;
   const kind = sale.mode === 'return' ? 'return' : 'sale';
   const removeSign = (amount: Money): Money => toMoney(Math.abs(amount));
 
-  const lineRows = lines.map(({ name, qty, unitPrice, amount }) => ({
+  const lineRows: ReceiptRow[] = lines.map(({ name, qty, unitPrice, amount }) => ({
     heading: name,
     label: t('receipts.unitsAtPrice', {
       units: formatDecimal(Math.abs(qty), 3),
@@ -50,6 +50,9 @@ export function useReceiptContent(receipt: Receipt): ReceiptContent {
         ? removeSign(amount)
         : calculateLineAmount({ units: convertQuantityToUnits(qty), unitPrice }),
   }));
+  if (sale.mode === 'keptDeposit') {
+    lineRows.push({ label: t('orders.depositKept'), amount: sale.total });
+  }
 
   const totalRows: ReceiptRow[] = [];
   if (discount) {
@@ -60,6 +63,7 @@ export function useReceiptContent(receipt: Receipt): ReceiptContent {
   }
   totalRows.push(
     { label: t(`receipts.${kind}.total`), amount: removeSign(sale.total), size: 'large' },
+    ...(depositUsed > 0 ? [{ label: t('orders.depositPaid'), amount: depositUsed }] : []),
     ...payments.map(({ method, amount, reference }) => ({
       label: method === 'credit' ? t(`receipts.${kind}.credit`) : t(`sales.methods.${method}`),
       amount: removeSign(amount),

@@ -19,7 +19,7 @@ export function CartBar(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const summarySize = { minHeight: useTheme().sizes.target };
-  const { unitCount, total } = usePricedCart();
+  const { unitCount, amountDue } = usePricedCart();
   const caption = useCartCaption();
   const isEmpty = unitCount === 0;
   const items = t('sales.cart.itemCount', { count: unitCount });
@@ -38,7 +38,7 @@ export function CartBar(): ReactElement {
             <LastSaleSummary />
           ) : (
             <FlatPressable
-              aria-label={t('sales.cart.open', { items, total: formatMoney(total) })}
+              aria-label={t('sales.cart.open', { items, total: formatMoney(amountDue) })}
               onPress={() => router.navigate('/till/cart')}
             >
               <Row gap="xs" style={[summarySize, styles.row]}>
@@ -53,7 +53,7 @@ export function CartBar(): ReactElement {
                 <Icon name="chevron-up" />
                 <Column flex={1}>
                   <Figure size="large" align="right">
-                    {formatMoney(total)}
+                    {formatMoney(amountDue)}
                   </Figure>
                 </Column>
               </Row>

@@ -21,7 +21,7 @@ export function CartPanel(): ReactElement {
   const { t } = useTranslation();
   const { sizes } = useTheme();
   const formatMoney = useFormatMoney();
-  const { lines, total } = usePricedCart();
+  const { lines, depositUsed, amountDue } = usePricedCart();
   const lastSaleId = useCart((cart) => cart.lastSaleId);
   const lastReceipt = useBooks(selectReceipt, lastSaleId);
   const hasLines = lines.length > 0;
@@ -52,7 +52,11 @@ export function CartPanel(): ReactElement {
         )}
       </ScrollView>
       <SaleFailureNotice />
-      <LeadCard color="yellow" overline={t('sales.total')} figure={formatMoney(total)}>
+      <LeadCard
+        color="yellow"
+        overline={t(depositUsed > 0 ? 'orders.amountDue' : 'sales.total')}
+        figure={formatMoney(amountDue)}
+      >
         <CheckoutButtons />
       </LeadCard>
     </>

@@ -16,7 +16,7 @@ import { SaleFailureNotice } from './SaleFailureNotice';
 
 export function CartSheet(): ReactElement {
   const { t } = useTranslation();
-  const { unitCount, total } = usePricedCart();
+  const { unitCount, depositUsed, amountDue } = usePricedCart();
   const [wasOpenedEmpty] = useState(unitCount === 0);
   if (wasOpenedEmpty) return <EmptyCartSheet title={t('sales.cart.title')} />;
   return (
@@ -32,7 +32,11 @@ export function CartSheet(): ReactElement {
       footer={
         <>
           <SaleFailureNotice />
-          <AmountRow label={t('sales.total')} amount={total} size="large" />
+          <AmountRow
+            label={t(depositUsed > 0 ? 'orders.amountDue' : 'sales.total')}
+            amount={amountDue}
+            size="large"
+          />
           <CheckoutButtons onSold={returnToTill} />
         </>
       }

@@ -1,4 +1,4 @@
-// The cart's discount and customer, beneath its lines.
+// The cart's discount, deposit and customer, beneath its lines.
 import { toMoney } from '@loafbook/core/money';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ export function CartTermsRows(): ReactElement | null {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const discount = useCart((cart) => cart.discount);
-  const { discountAmount, unitCount } = usePricedCart();
+  const { discountAmount, depositUsed, unitCount } = usePricedCart();
   if (unitCount === 0) return null;
   return (
     <>
@@ -32,6 +32,9 @@ export function CartTermsRows(): ReactElement | null {
         />
       ) : (
         <Chip icon="tag" label={t('sales.discount.add')} onPress={openDiscountSheet} />
+      )}
+      {depositUsed > 0 && (
+        <ListRow title={t('orders.depositPaid')} value={formatMoney(toMoney(-depositUsed))} />
       )}
       <CartCustomerField />
     </>

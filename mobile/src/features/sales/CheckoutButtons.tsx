@@ -11,11 +11,11 @@ import { useFinishSale } from './useFinishSale';
 
 export function CheckoutButtons({ onSold }: { onSold?: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { unitCount, total } = usePricedCart();
+  const { unitCount, amountDue } = usePricedCart();
   const finishSale = useFinishSale(onSold);
 
   function takeExactCash(): void {
-    const payments = [{ method: 'cash' as const, amount: total }];
+    const payments = [{ method: 'cash' as const, amount: amountDue }];
     if (isCustomerMissing(getCart(), payments)) router.navigate('/till/pay');
     else void finishSale({ payments });
   }

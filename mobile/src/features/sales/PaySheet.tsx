@@ -25,15 +25,15 @@ import { createPayFormValues, payFormSchema, readPayments } from './payForm';
 import { PaymentMethodRow } from './PaymentMethodRow';
 import { returnToTill } from './returnToTill';
 import { SaleFailureNotice } from './SaleFailureNotice';
-import { useDiscountCaption } from './useCartCaption';
+import { useDeductionsCaption } from './useCartCaption';
 import { useFinishSale } from './useFinishSale';
 
 export function PaySheet(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
-  const { unitCount, total } = usePricedCart();
+  const { unitCount, amountDue: total } = usePricedCart();
   const { mode, customerId, failure } = useCart((cart) => cart);
-  const discountCaption = useDiscountCaption();
+  const deductionsCaption = useDeductionsCaption();
   const isWide = useIsWide();
   const { focus } = useLocalSearchParams<{ focus?: 'cash' }>();
   const finishSale = useFinishSale(returnToTill);
@@ -92,7 +92,7 @@ export function PaySheet(): ReactElement {
     >
       <Card surface="yellow" radius="lead" shadow="lead">
         <AmountRow
-          label={joinDetails(t('sales.pay.toPay'), discountCaption)}
+          label={joinDetails(t('sales.pay.toPay'), deductionsCaption)}
           amount={total}
           size="large"
         />

@@ -1,5 +1,6 @@
 // One product in the grid. It subscribes to its own stock and units, so a tap renders no other tile.
 import { formatDecimal } from '@loafbook/core/decimal';
+import { getCartPrice } from '@loafbook/core/sales/cart';
 import type { Till } from '@loafbook/core/sales/till';
 import type { Item } from '@loafbook/core/stock/tables';
 import { memo, type ReactElement } from 'react';
@@ -9,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectItemDrawing } from '@/features/shared/itemDrawing';
 import { PhotoImage } from '@/features/shared/PhotoImage';
 import { useBooks, useFormatMoney } from '@/state/books';
-import { getCartPrice, useCart, useCartUnits } from '@/state/cart';
+import { useCart, useCartUnits } from '@/state/cart';
 import { usePhoto } from '@/state/photos';
 import { borderWidths, radii, spacing, type SurfaceName } from '@/theme';
 import {
@@ -56,7 +57,9 @@ export const ProductTile = memo(function ProductTile({
 
   const { name } = product;
   const drawing = selectItemDrawing(product);
-  const price = useCart((cart) => getCartPrice(cart, product));
+  const mode = useCart((cart) => cart.mode);
+  const collection = useCart((cart) => cart.collection);
+  const price = useBooks(getCartPrice, product, mode, collection);
   const unavailableKey = getUnavailableKey(product);
   const priceText = price === null ? t(`${unavailableKey}.label`) : formatMoney(price);
   const stockText = t('sales.tile.stock', { stock: formatDecimal(stock, 3) });

@@ -1,9 +1,10 @@
 import { LIMITS } from '@loafbook/core/limits';
-import { getLineUnits } from '@loafbook/core/sales/cart';
+import { getCartPrice, getLineUnits } from '@loafbook/core/sales/cart';
 import type { Item } from '@loafbook/core/stock/tables';
 
 import { i18next } from '@/i18n';
-import { addToCart, getCart, getCartPrice } from '@/state/cart';
+import { getBooks } from '@/state/books';
+import { addToCart, getCart } from '@/state/cart';
 import { showToast } from '@/ui';
 
 export function getUnavailableKey(product: Item): 'sales.tile.archived' | 'sales.tile.unpriced' {
@@ -14,7 +15,7 @@ export function getUnavailableKey(product: Item): 'sales.tile.archived' | 'sales
 export function addProduct(product: Item, units: number): void {
   const cart = getCart();
   const limit = LIMITS.linesPerRecord;
-  if (getCartPrice(cart, product) === null) {
+  if (getCartPrice(getBooks(), product, cart.mode, cart.collection) === null) {
     showToast(i18next.t(`${getUnavailableKey(product)}.message`, { name: product.name }), {
       status: 'warning',
     });

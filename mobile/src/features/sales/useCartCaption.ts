@@ -1,4 +1,4 @@
-// Short descriptions of the cart's discount and customer.
+// Short descriptions of the cart's deposit, discount and customer.
 import type { Books } from '@loafbook/core/books/books';
 import { useTranslation } from 'react-i18next';
 
@@ -10,16 +10,17 @@ function selectCustomerName(books: Books, customerId: string | null): string | n
   return customerId && getRowName(books, 'customer', customerId);
 }
 
-export function useDiscountCaption(): string | undefined {
+export function useDeductionsCaption(): string {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
-  const { discountAmount } = usePricedCart();
-  return discountAmount > 0
-    ? t('sales.discount.caption', { amount: formatMoney(discountAmount) })
-    : undefined;
+  const { discountAmount, depositUsed } = usePricedCart();
+  return joinDetails(
+    depositUsed > 0 && t('orders.depositCaption', { amount: formatMoney(depositUsed) }),
+    discountAmount > 0 && t('sales.discount.caption', { amount: formatMoney(discountAmount) })
+  );
 }
 
 export function useCartCaption(): string {
   const customerId = useCart((cart) => cart.customerId);
-  return joinDetails(useDiscountCaption(), useBooks(selectCustomerName, customerId));
+  return joinDetails(useDeductionsCaption(), useBooks(selectCustomerName, customerId));
 }

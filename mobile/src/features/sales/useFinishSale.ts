@@ -22,9 +22,10 @@ async function submitCart(cart: Cart, till: Till, checkout: Checkout): Promise<S
   const lines = pricedLines.map(({ itemId, units, unitPrice }) => ({ itemId, units, unitPrice }));
   const amount = pricedCart.discountAmount;
   const discount = cart.discount && amount > 0 ? { amount, reason: cart.discount.reason } : null;
+  const collection = cart.collection && { ...cart.collection, depositUsed: pricedCart.depositUsed };
   return submitWithOverride(
     'sale.make',
-    { ...till, mode, customerId, lines, discount, ...checkout },
+    { ...till, mode, customerId, lines, discount, collection, ...checkout },
     { id: cart.saleId }
   );
 }

@@ -49,13 +49,14 @@ export function SaleRow({ entry, onPress }: SaleRowProps): ReactElement {
   function getCaption(): string | undefined {
     if (isReturn) return t('salesHistory.return');
     const [payment, ...otherPayments] = children.payment ?? [];
+    if (sale.depositUsed > 0) return t(payment ? 'salesHistory.split' : 'orders.deposit.amount');
     if (otherPayments.length > 0) return t('salesHistory.split');
     return payment && t(`sales.methods.${payment.method}`);
   }
 
   return (
     <ListRow
-      title={products}
+      title={sale.mode === 'keptDeposit' ? t('orders.depositKept') : products}
       subtitle={joinDetails(sale.receiptNumber, formatInstant(sale.createdAt), customerName)}
       value={formatMoney(sale.total)}
       valueColor={isReturn ? 'plum' : undefined}

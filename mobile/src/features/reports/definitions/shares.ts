@@ -53,6 +53,14 @@ export const paymentsReport: TotalsReport<'dailyTotal'> = {
       value: sumBy(sums, (sum) => sum[method]),
       link: { pathname: '/reports/payment-list', params: { ...scope, method, purpose: 'sale' } },
     }));
+    const depositsUsed = sumBy(sums, (sum) => sum.depositsUsed);
+    if (depositsUsed > 0) {
+      rows.push({
+        key: 'deposit',
+        label: i18next.t('reports.payments.depositsUsed'),
+        value: depositsUsed,
+      });
+    }
     return {
       lead: {
         label: i18next.t('reports.payments.total'),

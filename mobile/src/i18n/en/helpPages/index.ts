@@ -10,6 +10,7 @@ import insights from './insights.json';
 import losses from './losses.json';
 import movements from './movements.json';
 import offline from './offline.json';
+import orders from './orders.json';
 import override from './override.json';
 import photos from './photos.json';
 import plan from './plan.json';
@@ -42,6 +43,7 @@ export const helpPages = {
   losses,
   movements,
   offline,
+  orders,
   override,
   photos,
   plan,

@@ -1,0 +1,4 @@
+import { createOrderRoute } from '@/features/orders/createOrderRoute';
+import { OrderSheet } from '@/features/orders/OrderSheet';
+
+export default createOrderRoute(OrderSheet);

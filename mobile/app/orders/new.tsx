@@ -1,0 +1,1 @@
+export { NewOrderSheet as default } from '@/features/orders/form/NewOrderSheet';
