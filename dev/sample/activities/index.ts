@@ -2,6 +2,7 @@
 import type { Activity } from '../activity';
 import { planDistribution } from './distribution';
 import { planExpenses } from './expenses';
+import { planOrders } from './orders';
 import { planProduction } from './production';
 import { planPurchases } from './purchases';
 import { planRetailSales } from './retailSales';
@@ -16,6 +17,7 @@ export const ACTIVITIES: Record<string, Activity> = {
   production: planProduction,
   retailSales: planRetailSales,
   wholesale: planWholesale,
+  orders: planOrders,
   distribution: planDistribution,
   expenses: planExpenses,
   returns: planReturns,

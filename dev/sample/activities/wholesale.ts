@@ -1,15 +1,34 @@
 // Regular customers collect their orders from the bakehouse at dawn, and repay on set weekdays.
 import { formatDay, type Day } from '@loafbook/core/calendar';
 import { calculateCreditLeft } from '@loafbook/core/customers/credit';
+import { WEEKDAYS } from '@loafbook/core/orders/schedule';
 import { calculateSaleTotal } from '@loafbook/core/sales/amounts';
 
 import type { Task, TaskContext } from '../activity';
 import { convertNairaToMoney, roundToStep } from '../catalogue/amounts';
 import { CUSTOMERS, type SampleCustomer } from '../catalogue/customers';
 import { PRODUCTS, type ProductKey } from '../catalogue/products';
+import { getSampleId } from '../ids';
 import { getSellableUnits } from '../stock';
 
 const REPAYMENT_STEP = convertNairaToMoney(1000);
+
+function placeStandingOrder(context: TaskContext, sample: SampleCustomer, dueDay: Day): void {
+  const { id: customerId, dailyOrder = {} } = sample;
+  const id = getSampleId('order', customerId);
+  if (context.books.getRow('customerOrder', id)) return;
+  const lines = Object.entries(dailyOrder).map(([productKey, units]) => {
+    const { id: itemId, wholesalePrice } = PRODUCTS[productKey as ProductKey];
+    return { itemId, units, unitPrice: convertNairaToMoney(wholesalePrice) };
+  });
+  const schedule = { dueDay, dueTime: '05:00', weekdays: [...WEEKDAYS] };
+  context.submitRecord(
+    'manager',
+    'order.place',
+    { outletId: context.outletIds.store, mode: 'wholesale', customerId, lines, ...schedule },
+    { id }
+  );
+}
 
 function sellOrder(context: TaskContext, sample: SampleCustomer, receiptNumber: string): void {
   const { id: customerId, dailyOrder = {}, maxPurchaseCount = Infinity } = sample;
@@ -30,6 +49,7 @@ function sellOrder(context: TaskContext, sample: SampleCustomer, receiptNumber: 
     mode: 'wholesale',
     customerId,
     lines,
+    collection: sample.hasStandingOrder ? { orderId: getSampleId('order', customerId) } : null,
     receiptNumber,
     payments: [{ method: hasCredit ? 'credit' : 'cash', amount }],
   });
@@ -55,6 +75,12 @@ function repayDebt(
 export function planWholesale(day: Day): Task[] {
   const weekday = formatDay(day, 'weekday');
   const receiptSeries = `W${day.replaceAll('-', '').slice(2)}`;
+  const standingOrders = CUSTOMERS.filter((customer) => customer.hasStandingOrder).map(
+    (customer): Task => ({
+      hour: 4.5,
+      execute: (context) => placeStandingOrder(context, customer, day),
+    })
+  );
   const orders = CUSTOMERS.map((customer, index): Task => ({
     hour: 4.75 + index / 20,
     execute: (context) =>
@@ -63,5 +89,5 @@ export function planWholesale(day: Day): Task[] {
   const repayments = CUSTOMERS.filter(({ repaymentWeekdays }) =>
     repaymentWeekdays?.includes(weekday)
   ).map(({ id }): Task => ({ hour: 16, execute: (context) => repayDebt(context, id) }));
-  return [...orders, ...repayments];
+  return [...orders, ...repayments, ...standingOrders];
 }

@@ -8,6 +8,8 @@ interface CustomerDetails {
   creditLimit: number;
   openingBalance?: number;
   dailyOrder?: Partial<Record<ProductKey, number>>;
+  /** `dailyOrder` is entered as a standing order. */
+  hasStandingOrder?: boolean;
   /** The customer stops buying after this many purchases. */
   maxPurchaseCount?: number;
   /** Without weekdays, a debt is never repaid. */
@@ -21,6 +23,7 @@ const details: Record<string, CustomerDetails> = {
     creditLimit: 120_000,
     openingBalance: 18_000,
     dailyOrder: { agegeBread: 8, familyLoaf: 2 },
+    hasStandingOrder: true,
     repaymentWeekdays: ['Monday', 'Friday'],
   },
   school: {
@@ -28,6 +31,7 @@ const details: Record<string, CustomerDetails> = {
     phone: '0805 555 0102',
     creditLimit: 150_000,
     dailyOrder: { agegeBread: 4, slicedBread: 3 },
+    hasStandingOrder: true,
     repaymentWeekdays: ['Wednesday'],
   },
   teaStall: {
