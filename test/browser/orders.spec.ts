@@ -4,7 +4,7 @@ import { DAY_MS } from '@loafbook/core/calendar';
 import type { ProfitReport } from '@loafbook/core/finance/profitReport';
 import { WEEKDAYS } from '@loafbook/core/orders/schedule';
 import type { RecordData } from '@loafbook/core/records/registry';
-import type { Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import { inviteMember } from '../../dev/api/accounts';
 import { createCreditBakery } from '../support/creditBakery';
@@ -51,9 +51,9 @@ async function getNairaTotals(day: string) {
   return { revenue: report.revenue / 100, cashIn: report.cashIn / 100 };
 }
 
-async function pickOption(page: Page, buttonName: RegExp, optionName: string) {
-  await page.getByRole('button', { name: buttonName }).click();
-  await page.getByText(optionName, { exact: true }).click();
+async function pickOption(trigger: Locator, optionName: string) {
+  await trigger.click();
+  await trigger.page().getByText(optionName, { exact: true }).click();
 }
 
 test('a cake is ordered with a deposit on one day and collected on the next, both offline', async ({
@@ -68,10 +68,10 @@ test('a cake is ordered with a deposit on one day and collected on the next, bot
   await getButton(page, 'New order').waitFor();
   await goOffline(page);
   await getButton(page, 'New order').click();
-  await pickOption(page, /^Customer/, 'Corner shop');
-  await pickOption(page, /^Add a product/, 'Birthday cake');
+  await pickOption(page.getByRole('combobox', { name: 'Customer' }), 'Corner shop');
+  await pickOption(getButton(page, 'Add a product'), 'Birthday cake');
   await page.getByRole('textbox', { name: 'Price each' }).fill('15,000');
-  await pickOption(page, /^Time/, '7:00 am');
+  await pickOption(page.getByRole('combobox', { name: 'Time' }), '7:00 am');
   await page.getByRole('textbox', { name: 'Note' }).fill('Happy 5th birthday');
   await page.getByRole('textbox', { name: 'Deposit' }).fill('5000');
   await getButton(page, 'Save order').click();
