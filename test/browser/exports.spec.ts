@@ -1,6 +1,7 @@
 import { readArchive } from '../support/downloadArchive';
 import { createStockedBakery } from '../support/stockedBakery';
 import { expect, goOffline, test } from './support';
+import { chooseFile } from './support/chooseFile';
 import { downloadFile } from './support/download';
 
 test('a list exported offline is named as partial', async ({ openAsMember, server }) => {
@@ -25,4 +26,16 @@ test("an Owner downloads all the bakery's data", async ({ openAsMember, server }
   const { fileName, bytes } = await downloadFile(page, ['Download all data']);
   expect(fileName).toMatch(/^Loafbook [\d-]+\.zip$/);
   expect(readArchive(bytes)['expense.csv']).toContain(',Diesel,500,');
+});
+
+test('an items export imports again with nothing to change', async ({ openAsMember, server }) => {
+  const { owner, loafId } = await createStockedBakery(server);
+  await owner.saveRecord('item.save', { itemId: loafId, name: '=Loaf, "best"' });
+  const page = await openAsMember(owner, { path: '/stock' });
+  const { fileName, bytes } = await downloadFile(page, ['Export all items']);
+  expect(bytes.toString()).toContain(`"'=Loaf, ""best"""`);
+
+  await page.getByRole('button', { name: 'Import items' }).click();
+  await chooseFile(page, fileName, bytes);
+  await expect(page.getByText('This file changes nothing.')).toBeVisible();
 });
