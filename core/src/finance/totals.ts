@@ -1,7 +1,7 @@
 // How each ledger row adds to the totals. Posting and rebuilding both go through this module.
 import { requireSafeInteger } from '../arithmetic';
 import type { WritableBooks } from '../books/books';
-import type { Row } from '../books/tables';
+import type { Row, RowKind } from '../books/tables';
 import { getLocalDay, getLocalHour, type Day, type Instant } from '../calendar';
 import { convertQuantityToUnits } from '../quantity';
 import { isDispatchMovement } from '../stock/tables';
@@ -10,10 +10,44 @@ import { TOTAL_MEASURES, type Measures, type TotalKind } from './tables';
 export const LEDGER_KINDS = ['sale', 'saleLine', 'payment', 'movement', 'expense', 'loss'] as const;
 export type LedgerKind = (typeof LEDGER_KINDS)[number];
 
+export const TOTAL_KINDS = Object.keys(TOTAL_MEASURES) as TotalKind[];
+
+export function isLedgerKind(kind: RowKind): kind is LedgerKind {
+  return LEDGER_KINDS.some((ledgerKind) => ledgerKind === kind);
+}
+
 type Dimensions<Kind extends TotalKind> = Omit<Row<Kind>, 'id' | keyof Measures<Kind>>;
 
 function createZeroMeasures(kind: TotalKind): Record<string, number> {
   return Object.fromEntries(TOTAL_MEASURES[kind].map((measure) => [measure, 0]));
+}
+
+function putSum<Kind extends TotalKind>(
+  books: WritableBooks,
+  kind: Kind,
+  previous: object,
+  increments: Partial<Measures<Kind>>,
+  measures: readonly string[]
+): Row<Kind> {
+  const total = { ...previous } as Measures<Kind>;
+  for (const measure of measures as (keyof Measures<Kind>)[]) {
+    total[measure] = requireSafeInteger(total[measure] + (increments[measure] ?? 0));
+  }
+  books.putRow(kind, total as Row<Kind>);
+  return total as Row<Kind>;
+}
+
+/** Adds a total that was calculated apart to the one with the same id, and returns the sum. */
+export function addIncrement(
+  books: WritableBooks,
+  kind: TotalKind,
+  increment: Row<TotalKind>
+): Row<TotalKind> {
+  const previous = books.getRow(kind, increment.id) ?? {
+    ...increment,
+    ...createZeroMeasures(kind),
+  };
+  return putSum(books, kind, previous, increment, TOTAL_MEASURES[kind]);
 }
 
 /** A total's id joins its dimension values: the day, the outlet, then any other. */
@@ -25,11 +59,7 @@ function addToTotal<Kind extends TotalKind>(
 ): void {
   const id = Object.values(dimensions).join(':');
   const previous = books.getRow(kind, id) ?? { id, ...dimensions, ...createZeroMeasures(kind) };
-  const total = { ...previous } as Measures<Kind>;
-  for (const measure of Object.keys(increments) as (keyof Measures<Kind>)[]) {
-    total[measure] = requireSafeInteger(total[measure] + (increments[measure] ?? 0));
-  }
-  books.putRow(kind, total as Row<Kind>);
+  putSum(books, kind, previous, increments, Object.keys(increments));
 }
 
 function getDayAndOutlet(

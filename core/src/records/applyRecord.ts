@@ -27,6 +27,8 @@ export interface ApplyOptions extends Pick<RuleContext, 'author' | 'at' | 'seque
   bakeryId: string;
   /** True on the server and on devices whose member may read finance. Enables the cost step. */
   hasFullBooks: boolean;
+  /** For a caller that adds the ledger rows of many records to the totals at once. */
+  omitTotals?: boolean;
 }
 
 export type ApplyResult = { ok: true; changes: RowChange[] } | { ok: false; reason: RefusalReason };
@@ -38,11 +40,13 @@ function getDefinition(type: string): RecordDefinition {
 
 /** The part of the cost step that every record type shares. */
 function applyCommonCosts(context: RuleContext): void {
-  const { books, bakery } = context;
   for (const movement of stampRemainingMovements(context)) postMovementLoss(context, movement);
   updateProductCosts(context);
   raiseLowStockAlerts(context);
   raiseMarginAlerts(context);
+}
+
+function updateTotals({ books, bakery }: RuleContext): void {
   for (const kind of LEDGER_KINDS) {
     for (const row of books.listWrittenRows(kind)) {
       addLedgerRowToTotals(books, kind, row, bakery.timeZone);
@@ -86,6 +90,7 @@ function runRules(
   if (options.hasFullBooks) {
     definition.applyCosts?.(context, data);
     applyCommonCosts(context);
+    if (!options.omitTotals) updateTotals(context);
   }
   attachDataToFlags(context, data);
 

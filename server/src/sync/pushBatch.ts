@@ -87,7 +87,6 @@ function getRecordTime(push: Push, envelope?: RecordEnvelope, seen?: LogPosition
 export class PushBatch {
   /** Unexpected exceptions from rules, by record id. */
   readonly ruleErrors = new Map<string, unknown>();
-  /** Stays true if a later record restores the zone, because those in between used the other. */
   hasTimeZoneChange = false;
   private readonly books: DraftBooks;
   private readonly builder: CommitBuilder;
@@ -181,6 +180,7 @@ export class PushBatch {
         sequence: this.builder.nextSequence,
         isLate,
         hasFullBooks: true,
+        omitTotals: true,
       });
     } catch (error) {
       this.ruleErrors.set(envelope.id, error);

@@ -1,8 +1,10 @@
+import { UnsafeIntegerError } from '@loafbook/core/arithmetic';
 import { toInstant } from '@loafbook/core/calendar';
 import type { PushResult } from '@loafbook/core/sync/protocol';
 
 import { BooksCache } from '../books/booksCache';
 import { CommitBuilder } from '../books/commitBuilder';
+import { addCommitTotals } from '../books/commitTotals';
 import type { LazyBooks } from '../books/lazyBooks';
 import { correctCaches } from '../reports/rebuildCaches';
 import type { ErrorLogger, Services } from '../services';
@@ -32,7 +34,7 @@ export class PushWriter {
     return results;
   }
 
-  /** If the store refuses a value, bisects the push and rejects only the record at fault. */
+  /** If a value is refused or a total overflows, bisects the push to reject only that record. */
   async commitPush(bakeryId: string, push: Push): Promise<PushResult[]> {
     const commitRecords = (records: IncomingRecord[]): Promise<PushResult[]> =>
       this.commitPush(bakeryId, { ...push, records });
@@ -40,7 +42,9 @@ export class PushWriter {
     try {
       return (await this.commitGroup(bakeryId, [push])).flat();
     } catch (error) {
-      if (!(error instanceof ConstraintViolationError)) throw error;
+      const isValueError =
+        error instanceof ConstraintViolationError || error instanceof UnsafeIntegerError;
+      if (!isValueError) throw error;
       const { records } = push;
       if (records.length > 1) {
         const middleIndex = Math.floor(records.length / 2);
@@ -65,19 +69,20 @@ export class PushWriter {
     const committedAt = toInstant(this.services.clock.now());
     const input = { bakeryId, head: transaction.head, books, storedOutcomes, committedAt };
 
-    const { results, commit, ruleErrors, hasTimeZoneChange } = await books.evaluate(
+    const { results, ledgerCommit, ruleErrors, hasTimeZoneChange } = await books.evaluate(
       transaction,
       () => {
         const batch = new PushBatch(input);
         return {
           results: pushes.map((push) => batch.addPush(push)),
-          commit: batch.buildCommit(),
+          ledgerCommit: batch.buildCommit(),
           ruleErrors: batch.ruleErrors,
           hasTimeZoneChange: batch.hasTimeZoneChange,
         };
       }
     );
     ruleErrors.forEach((error, id) => this.logError(error, `The rule of record ${id} threw`));
+    const commit = await addCommitTotals(ledgerCommit, bakeryId, books, transaction);
     if (commit.records.length > 0) await transaction.writeCommit(commit);
     if (hasTimeZoneChange) {
       // Totals are keyed by local day and hour. In this transaction, no crash can leave them stale.
