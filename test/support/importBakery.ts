@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import type { ImportKind } from '@loafbook/core/imports/columns';
 import { buildLayout, detectHeaderIndex } from '@loafbook/core/imports/layout';
 import type { Answers, RowPlan } from '@loafbook/core/imports/plan';
 import { createCustomerPlanner } from '@loafbook/core/imports/planCustomers';
 import { createItemPlanner } from '@loafbook/core/imports/planItems';
 import { readCsv } from '@loafbook/core/imports/readCsv';
+import { assignCustomerId, assignItemId } from '@loafbook/core/imports/rowIds';
 import type { Role } from '@loafbook/core/permissions';
 
 import { TestBakery } from './testBakery';
@@ -39,11 +38,15 @@ export class ImportBakery extends TestBakery {
       answers,
     });
     const rows = layout.rows.map((row) => planRow(row));
-    const subject = kind === 'items' ? 'item' : 'customer';
-    const lines = rows.flatMap(({ edit }) =>
-      edit ? { itemId: randomUUID(), customerId: randomUUID(), ...edit } : []
-    );
-    if (lines.length > 0) this.submitRecord(`${subject}.import`, { outletId, lines }, { role });
+    const edits = rows.flatMap(({ edit }) => edit ?? []);
+    if (edits.length === 0) return rows;
+    if (kind === 'items') {
+      const lines = edits.map((edit) => assignItemId(books, this.id, edit));
+      this.submitRecord('item.import', { outletId, lines }, { role });
+    } else {
+      const lines = edits.map((edit) => assignCustomerId(books, this.id, edit));
+      this.submitRecord('customer.import', { lines }, { role });
+    }
     return rows;
   }
 }

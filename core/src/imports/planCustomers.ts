@@ -49,7 +49,7 @@ function readCreditChanges(reader: RowReader, member: Member, existing?: Custome
   });
 }
 
-function getContactKey(name: string, phone: string | null = null): string {
+export function getContactKey(name: string, phone: string | null = null): string {
   return `${normalizePhone(phone)}:${normalizeName(name)}`;
 }
 

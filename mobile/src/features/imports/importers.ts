@@ -6,10 +6,12 @@ import { CUSTOMER_TEMPLATE, ITEM_TEMPLATE, type TextTable } from '@loafbook/core
 import type { PlanContext, RowPlan } from '@loafbook/core/imports/plan';
 import { createCustomerPlanner } from '@loafbook/core/imports/planCustomers';
 import { createItemPlanner } from '@loafbook/core/imports/planItems';
+import { assignCustomerId, assignItemId } from '@loafbook/core/imports/rowIds';
 import type { TableRow } from '@loafbook/core/imports/table';
 
-import { createId } from '@/device/ids';
+import { getBooks } from '@/state/books';
 import { submitRecord, type SubmitResult } from '@/state/records';
+import { getWorkspace } from '@/state/workspace';
 
 export type Edit = ItemEdit & CustomerEdit;
 
@@ -19,6 +21,10 @@ interface Importer {
   submitBatch: (edits: Edit[], outletId: string) => Promise<SubmitResult>;
 }
 
+function getBakeryId(): string {
+  return getWorkspace().identity.bakeryId;
+}
+
 export const IMPORTERS: Record<ImportKind, Importer> = {
   items: {
     template: ITEM_TEMPLATE,
@@ -26,7 +32,7 @@ export const IMPORTERS: Record<ImportKind, Importer> = {
     submitBatch: (edits, outletId) =>
       submitRecord('item.import', {
         outletId,
-        lines: edits.map((edit) => ({ ...edit, itemId: edit.itemId ?? createId() })),
+        lines: edits.map((edit) => assignItemId(getBooks(), getBakeryId(), edit)),
       }),
   },
   customers: {
@@ -34,7 +40,7 @@ export const IMPORTERS: Record<ImportKind, Importer> = {
     createPlanner: createCustomerPlanner,
     submitBatch: (edits) =>
       submitRecord('customer.import', {
-        lines: edits.map((edit) => ({ ...edit, customerId: edit.customerId ?? createId() })),
+        lines: edits.map((edit) => assignCustomerId(getBooks(), getBakeryId(), edit)),
       }),
   },
 };
