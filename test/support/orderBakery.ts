@@ -47,8 +47,8 @@ export class OrderBakery extends ShopBakery {
     };
   }
 
-  getOrderedUnits(day = MONDAY) {
-    return listOrderedUnits(this.books, day)[0]?.units ?? 0;
+  getOrderedUnits(day = MONDAY, today = MONDAY) {
+    return listOrderedUnits(this.books, day, today)[0]?.units ?? 0;
   }
 
   getFigures() {

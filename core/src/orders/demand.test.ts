@@ -27,6 +27,13 @@ test('a single order adds to its own day only', () => {
   expect(getUnitsOnTwoMondays()).toEqual([20, 10]);
 });
 
+test('an overdue order counts today only', () => {
+  bakery.placeOrder();
+  const today = addDays(MONDAY, 1);
+  const units = [today, addDays(today, 1)].map((day) => bakery.getOrderedUnits(day, today));
+  expect(units).toEqual([10, 0]);
+});
+
 test('a collected day needs nothing more', () => {
   bakery.submitRecord('sale.make', bakery.buildCollection(orderId));
   expect(getUnitsOnTwoMondays()).toEqual([0, 10]);

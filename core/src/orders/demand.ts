@@ -2,7 +2,7 @@ import { sumBy } from '../arithmetic';
 import type { Books } from '../books/books';
 import type { Day } from '../calendar';
 import { groupBy } from '../collections';
-import { getDayStatus } from './schedule';
+import { getDayStatus, isOverdue } from './schedule';
 import type { CustomerOrder } from './tables';
 
 export interface OrderedUnits {
@@ -14,11 +14,12 @@ export function listOpenOrders(books: Books): CustomerOrder[] {
   return books.findRows('customerOrder', 'status', 'open');
 }
 
-/** Lists the units of each product still to be handed over on `day`, at `outletId` or anywhere. */
-export function listOrderedUnits(books: Books, day: Day, outletId?: string): OrderedUnits[] {
+/** Lists each product's units still to be handed over on `day`. Overdue ones count on `today`. */
+export function listOrderedUnits(books: Books, day: Day, today: Day): OrderedUnits[] {
   const dueLines = listOpenOrders(books)
-    .filter((order) => !outletId || order.outletId === outletId)
-    .filter((order) => getDayStatus(order, day) === 'due')
+    .filter(
+      (order) => getDayStatus(order, day) === 'due' || (day === today && isOverdue(order, today))
+    )
     .flatMap((order) => order.lines);
   return [...groupBy(dueLines, (line) => line.itemId)].map(([itemId, lines]) => ({
     itemId,

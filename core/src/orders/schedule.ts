@@ -29,6 +29,10 @@ export function getDayStatus(order: CustomerOrder, day: Day): OrderDayStatus {
   return order.skippedDays.includes(day) ? 'skipped' : 'due';
 }
 
+export function isOverdue(order: CustomerOrder, today: Day): boolean {
+  return order.status === 'open' && !isStandingOrder(order) && order.dueDay < today;
+}
+
 /** Lists a standing order's days, whatever their status, from `today` or its start to a week later. */
 export function listScheduledDays(order: CustomerOrder, today: Day): Day[] {
   const from = order.dueDay > today ? order.dueDay : today;

@@ -86,7 +86,7 @@ export function buildBakePlan(books: Books, input: PlanInput): DayPlan[] {
   return listDays({ from: today, to: addDays(today, PLAN_DAY_COUNT - 1) }).map((day) => {
     const { unitsByItemId, ...forecast } = forecastRemainingSales(books, input, day);
     const orders = new Map(
-      listOrderedUnits(books, day).map(({ itemId, units }) => [itemId, units])
+      listOrderedUnits(books, day, today).map(({ itemId, units }) => [itemId, units])
     );
     const reservedUnits = sumReservedUnits(books, day);
     const lines = products.map((item): PlanLine => {

@@ -1,6 +1,6 @@
 // Words an order's schedule and state.
 import { addDays, formatDay, formatTime, type Day } from '@loafbook/core/calendar';
-import { getDayStatus, isStandingOrder, WEEKDAYS } from '@loafbook/core/orders/schedule';
+import { getDayStatus, isOverdue, WEEKDAYS } from '@loafbook/core/orders/schedule';
 import type { CustomerOrder } from '@loafbook/core/orders/tables';
 
 import { i18next } from '@/i18n';
@@ -48,6 +48,5 @@ export function getOrderBadge(
       label: t(`orders.status.${dayStatus}`),
     };
   }
-  const isOverdue = !isStandingOrder(order) && order.dueDay < today;
-  return isOverdue ? { status: 'error', label: t('orders.status.overdue') } : null;
+  return isOverdue(order, today) ? { status: 'error', label: t('orders.status.overdue') } : null;
 }
