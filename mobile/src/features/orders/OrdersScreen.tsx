@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportButton } from '@/features/shared/export/ExportButton';
 import { useSearch } from '@/hooks/useSearch';
 import { useBooks, useFormatMoney, useToday } from '@/state/books';
 import {
@@ -20,6 +21,7 @@ import {
   VirtualList,
 } from '@/ui';
 
+import { buildOrdersCsv } from './buildOrdersCsv';
 import { OrderRow } from './OrderRow';
 
 const LIST_NAMES = ['pending', 'standing', 'settled'] as const;
@@ -45,7 +47,8 @@ export function OrdersScreen(): ReactElement {
   const formatMoney = useFormatMoney();
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('pending');
   const [query, setQuery] = useState('');
-  const lists = useBooks(buildOrderLists, useToday());
+  const today = useToday();
+  const lists = useBooks(buildOrderLists, today);
   const entries = useBooks(selectEntries, lists[listName]);
   const matches = useSearch(entries, getSearchText, query);
   const kind = listName === 'standing' ? 'standing' : 'single';
@@ -90,6 +93,19 @@ export function OrdersScreen(): ReactElement {
               />
             )}
           </>
+        }
+        footer={
+          matches.length > 0 && (
+            <ExportButton
+              variant="secondary"
+              buildCsv={() =>
+                buildOrdersCsv(
+                  matches.map(({ order }) => order),
+                  today
+                )
+              }
+            />
+          )
         }
         empty={
           entries.length > 0 ? (

@@ -6,6 +6,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportButton } from '@/features/shared/export/ExportButton';
 import { WorkingOutletField } from '@/features/shared/WorkingOutletField';
 import { useToday } from '@/state/books';
 import { EmptyState, Notice, Screen, Segments, VirtualList } from '@/ui';
@@ -13,6 +14,7 @@ import { EmptyState, Notice, Screen, Segments, VirtualList } from '@/ui';
 import { DaySummary } from './DaySummary';
 import { DayTiles } from './DayTiles';
 import { HistoryNotice } from './HistoryNotice';
+import { buildPlanLinesCsv, buildPlannedRunsCsv } from './planCsv';
 import { PlanLineRow } from './PlanLineRow';
 import { PlannedRunRow } from './PlannedRunRow';
 import { useBakePlan } from './useBakePlan';
@@ -39,6 +41,8 @@ export function PlanScreen(): ReactElement {
       </Screen>
     );
   }
+  const rows = view === 'runs' ? plan.runs : plan.lines;
+  const buildCsv = view === 'runs' ? buildPlannedRunsCsv : buildPlanLinesCsv;
   return (
     <Screen
       title={t('planning.title')}
@@ -46,7 +50,7 @@ export function PlanScreen(): ReactElement {
       isScrollable={false}
     >
       <VirtualList<PlanLine | PlannedRun>
-        items={view === 'runs' ? plan.runs : plan.lines}
+        items={rows}
         getKey={(row) => ('item' in row ? row.item.id : row.recipe.id)}
         empty={<Notice message={t('planning.runs.none')} />}
         header={
@@ -69,6 +73,9 @@ export function PlanScreen(): ReactElement {
             />
             {view === 'runs' && <WorkingOutletField />}
           </>
+        }
+        footer={
+          rows.length > 0 && <ExportButton variant="secondary" buildCsv={() => buildCsv(plan)} />
         }
         renderRow={(row) =>
           'item' in row ? (

@@ -6,6 +6,7 @@ import { buildShoppingList, type ShoppingList } from '@loafbook/core/planning/sh
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportButton } from '@/features/shared/export/ExportButton';
 import { shareMessage } from '@/features/shared/shareMessage';
 import { useDateFormat } from '@/features/shared/useDateFormat';
 import { useBooks, useFormatMoney, useToday } from '@/state/books';
@@ -13,6 +14,7 @@ import { Button, EmptyState, LeadCard, Notice, Segments, Sheet, VirtualList } fr
 
 import { describeSupplierGroup } from './describeShoppingList';
 import { HistoryNotice } from './HistoryNotice';
+import { buildShoppingCsv } from './planCsv';
 import { ShoppingRow } from './ShoppingRow';
 import { useBakePlan } from './useBakePlan';
 
@@ -92,6 +94,9 @@ export function ShoppingListSheet(): ReactElement {
               />
             )}
           </>
+        }
+        footer={
+          hasLines && <ExportButton variant="secondary" buildCsv={() => buildShoppingCsv(groups)} />
         }
         empty={
           <EmptyState
