@@ -9,40 +9,41 @@ import type { IconName } from '@/ui';
 
 export type HelpPageName = keyof typeof helpPages;
 
-/** A page without a permission is for every role. */
-const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission }> = {
-  start: { icon: 'flag', permission: 'readFinance' },
-  stock: { icon: 'package', permission: 'manageStock' },
-  movements: { icon: 'clipboard', permission: 'manageStock' },
-  valuation: { icon: 'file-text', permission: 'manageStock' },
-  alerts: { icon: 'bell', permission: 'manageStock' },
-  auditLog: { icon: 'list', permission: 'manageStock' },
-  recipes: { icon: 'book-open', permission: 'readRecipes' },
-  prices: { icon: 'tag', permission: 'readFinance' },
-  production: { icon: 'layers', permission: 'runProduction' },
-  plan: { icon: 'calendar', permission: 'readFinance' },
-  trip: { icon: 'navigation', permission: 'drive' },
-  till: { icon: 'shopping-bag', permission: 'sell' },
-  returns: { icon: 'corner-up-left', permission: 'sell' },
-  customers: { icon: 'users', permission: 'sell' },
-  imports: { icon: 'upload', permission: 'manageStock' },
-  orders: { icon: 'gift', permission: 'sellAtCounter' },
-  deliveries: { icon: 'send' },
-  photos: { icon: 'camera', permission: 'manageStock' },
-  shift: { icon: 'inbox', permission: 'sellAtCounter' },
-  bankCheck: { icon: 'check-circle', permission: 'supervise' },
-  vans: { icon: 'truck', permission: 'supervise' },
-  expenses: { icon: 'credit-card', permission: 'readFinance' },
-  insights: { icon: 'zap', permission: 'readFinance' },
-  losses: { icon: 'trending-down', permission: 'readFinance' },
-  reports: { icon: 'bar-chart-2', permission: 'readFinance' },
-  exporting: { icon: 'download' },
-  review: { icon: 'check-square', permission: 'supervise' },
-  team: { icon: 'user-check', permission: 'manageTeam' },
-  override: { icon: 'key' },
-  sharedPhone: { icon: 'lock' },
-  offline: { icon: 'cloud-off' },
-};
+/** A page without a permission is for every role. Of several permissions, any one is enough. */
+const HELP_PAGES: Record<HelpPageName, { icon: IconName; permission?: Permission | Permission[] }> =
+  {
+    start: { icon: 'flag', permission: 'readFinance' },
+    stock: { icon: 'package', permission: 'manageStock' },
+    movements: { icon: 'clipboard', permission: 'manageStock' },
+    valuation: { icon: 'file-text', permission: 'manageStock' },
+    alerts: { icon: 'bell', permission: 'manageStock' },
+    auditLog: { icon: 'list', permission: 'manageStock' },
+    recipes: { icon: 'book-open', permission: 'readRecipes' },
+    prices: { icon: 'tag', permission: 'readFinance' },
+    production: { icon: 'layers', permission: 'runProduction' },
+    plan: { icon: 'calendar', permission: 'readFinance' },
+    trip: { icon: 'navigation', permission: 'drive' },
+    till: { icon: 'shopping-bag', permission: 'sell' },
+    returns: { icon: 'corner-up-left', permission: 'sell' },
+    customers: { icon: 'users', permission: 'sell' },
+    imports: { icon: 'upload', permission: ['manageStock', 'sell'] },
+    orders: { icon: 'gift', permission: 'sellAtCounter' },
+    deliveries: { icon: 'send' },
+    photos: { icon: 'camera', permission: 'manageStock' },
+    shift: { icon: 'inbox', permission: 'sellAtCounter' },
+    bankCheck: { icon: 'check-circle', permission: 'supervise' },
+    vans: { icon: 'truck', permission: 'supervise' },
+    expenses: { icon: 'credit-card', permission: 'readFinance' },
+    insights: { icon: 'zap', permission: 'readFinance' },
+    losses: { icon: 'trending-down', permission: 'readFinance' },
+    reports: { icon: 'bar-chart-2', permission: 'readFinance' },
+    exporting: { icon: 'download' },
+    review: { icon: 'check-square', permission: 'supervise' },
+    team: { icon: 'user-check', permission: 'manageTeam' },
+    override: { icon: 'key' },
+    sharedPhone: { icon: 'lock' },
+    offline: { icon: 'cloud-off' },
+  };
 
 export interface HelpPage {
   name: HelpPageName;
@@ -59,7 +60,9 @@ export function useHelpPages(): HelpPage[] {
   return useMemo(() => {
     return (Object.keys(HELP_PAGES) as HelpPageName[]).flatMap((name) => {
       const { icon, permission } = HELP_PAGES[name];
-      if (permission && !hasPermission(member, permission)) return [];
+      const isVisible =
+        !permission || [permission].flat().some((entry) => hasPermission(member, entry));
+      if (!isVisible) return [];
       return [{ name, icon, ...t(`helpPages.${name}`, { returnObjects: true }) }];
     });
   }, [member, t]);
