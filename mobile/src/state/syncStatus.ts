@@ -44,6 +44,13 @@ export function usePendingRecords(): readonly RecordEnvelope[] {
   return useStore(syncStore, (state) => state.pendingRecords);
 }
 
+/** Calls `listener` whenever the last pending record is acknowledged. Returns the unsubscriber. */
+export function subscribeToEmptyQueue(listener: () => void): () => void {
+  return syncStore.subscribe((state, previousState) => {
+    if (state.pendingRecords.length === 0 && previousState.pendingRecords.length > 0) listener();
+  });
+}
+
 /** Lists the member's rejected records that are neither settled nor cleared, oldest first. */
 export function useFailedRecords(): Rejection[] {
   return useBooks(selectOwnRejections);

@@ -10,11 +10,12 @@ import {
   type TotalsScope,
   type TotalSum,
 } from '@loafbook/core/finance/totalsQuery';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useBooks, useToday } from './books';
 import { useServerQuery } from './serverData';
+import { subscribeToEmptyQueue } from './syncStatus';
 
 export interface TotalsResult<Sum> {
   sums: Sum[];
@@ -43,9 +44,18 @@ export function useTotals<Kind extends TotalKind, Field extends Dimension<Kind> 
     outletId,
     groupFields,
   };
-  const { data: olderSums, isFetching } = useServerQuery(
-    `totals:${JSON.stringify(olderQuery)}`,
-    async (api) => (olderQuery ? (await api.getTotals(olderQuery)).sums : [])
+  const {
+    data: olderSums,
+    isFetching,
+    refetch,
+  } = useServerQuery(`totals:${JSON.stringify(olderQuery)}`, async (api) =>
+    olderQuery ? (await api.getTotals(olderQuery)).sums : []
+  );
+  const hasOlderDays = olderQuery !== null;
+  // A record that has just been sent may correct an older day.
+  useEffect(
+    () => (hasOlderDays ? subscribeToEmptyQueue(() => void refetch()) : undefined),
+    [hasOlderDays, refetch]
   );
   const sums = useMemo(
     () => mergeTotalSums({ kind, groupFields }, [...(olderSums ?? []), ...recentSums]),
