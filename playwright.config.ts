@@ -17,8 +17,8 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   use: {
     launchOptions: { executablePath: findHeadlessChromium() },
-    // Every page starts with an empty cache, so @fastify/compress would compress the bundle for each.
-    extraHTTPHeaders: { 'x-no-compression': 'true' },
+    // A service worker would hide requests from `page.route`, and fill its cache for every device.
+    serviceWorkers: 'block',
     viewport: PHONE_VIEWPORT,
     // Without animations, a click does not wait for a sheet to settle.
     contextOptions: { reducedMotion: 'reduce' },

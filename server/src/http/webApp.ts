@@ -1,10 +1,10 @@
 // Serves the app's web build from the same origin as the API.
 import fastifyStatic from '@fastify/static';
+import { FILE_OR_HEALTH_URL } from '@loafbook/core/sync/pageUrls';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 /** Expo puts a content hash in the name of every file under these paths. */
 const HASHED_FILE_URL = /^\/(_expo\/static|assets)\//;
-const FILE_OR_HEALTH_URL = /^([^?]*\.\w+|\/health)(\?|$)/;
 
 /**
  * A page and an API route may share an address, such as /reports/profit. Only a browser's
@@ -18,6 +18,7 @@ function isPageLoad({ method, headers, url }: FastifyRequest): boolean {
 export async function registerWebApp(app: FastifyInstance, webDirectory: string): Promise<void> {
   await app.register(fastifyStatic, {
     root: webDirectory,
+    preCompressed: true,
     cacheControl: false,
     setHeaders(reply) {
       const { request } = reply;

@@ -24,7 +24,7 @@ async function dispatchOnlineEvent(page: Page) {
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
 }
 
-/** Airplane mode. The page cannot be reloaded until `goOnline`. */
+/** Airplane mode. Without a service worker, the page cannot be reloaded until `goOnline`. */
 export function goOffline(page: Page) {
   return applyFault(page, () => page.context().setOffline(true));
 }

@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { isValidTimeZone } from '@loafbook/core/calendar';
 import { LIMITS } from '@loafbook/core/limits';
 import { CURRENCIES, CURRENCY_SYMBOLS, formatAmount, ZERO_MONEY } from '@loafbook/core/money';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -24,7 +24,7 @@ import { FormMoneyField } from '../shared/FormMoneyField';
 import { pickChangedFields } from '../shared/pickChangedFields';
 import { SubmitFooter } from '../shared/SubmitFooter';
 import { useRecordSubmission } from '../shared/useRecordSubmission';
-import { listTimeZoneOptions } from './timeZoneOptions';
+import { useTimeZoneOptions } from './useTimeZoneOptions';
 
 const bakeryFormSchema = z.object({
   name: createTextField(),
@@ -42,7 +42,7 @@ export function BakerySheet(): ReactElement {
   const canManageBakery = usePermission('manageBakery');
   const [original] = useState(useBakery());
   const { name, address, phone, currency, timeZone } = original;
-  const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone]);
+  const timeZoneOptions = useTimeZoneOptions(timeZone);
   const { submit, errorMessage } = useRecordSubmission('bakery.update');
   const form = useForm({
     resolver: zodResolver(bakeryFormSchema),
