@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@loafbook/core/collections';
 import type { ImportKind } from '@loafbook/core/imports/columns';
 import { buildLayout, detectHeaderIndex } from '@loafbook/core/imports/layout';
 import type { Answers, RowPlan } from '@loafbook/core/imports/plan';
@@ -5,6 +6,7 @@ import { createCustomerPlanner } from '@loafbook/core/imports/planCustomers';
 import { createItemPlanner } from '@loafbook/core/imports/planItems';
 import { readCsv } from '@loafbook/core/imports/readCsv';
 import { assignCustomerId, assignItemId } from '@loafbook/core/imports/rowIds';
+import { LIMITS } from '@loafbook/core/limits';
 import type { Role } from '@loafbook/core/permissions';
 
 import { TestBakery } from './testBakery';
@@ -39,13 +41,14 @@ export class ImportBakery extends TestBakery {
     });
     const rows = layout.rows.map((row) => planRow(row));
     const edits = rows.flatMap(({ edit }) => edit ?? []);
-    if (edits.length === 0) return rows;
-    if (kind === 'items') {
-      const lines = edits.map((edit) => assignItemId(books, this.id, edit));
-      this.submitRecord('item.import', { outletId, lines }, { role });
-    } else {
-      const lines = edits.map((edit) => assignCustomerId(books, this.id, edit));
-      this.submitRecord('customer.import', { lines }, { role });
+    for (const chunk of splitIntoChunks(edits, LIMITS.linesPerRecord)) {
+      if (kind === 'items') {
+        const lines = chunk.map((edit) => assignItemId(books, this.id, edit));
+        this.submitRecord('item.import', { outletId, lines }, { role });
+      } else {
+        const lines = chunk.map((edit) => assignCustomerId(books, this.id, edit));
+        this.submitRecord('customer.import', { lines }, { role });
+      }
     }
     return rows;
   }
