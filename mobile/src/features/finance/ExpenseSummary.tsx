@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatMoney } from '@/state/books';
 import { useTotals } from '@/state/totals';
-import { LeadCard, ListCard, ListRow, ProgressBar, SectionLabel, Spinner } from '@/ui';
+import { FigureRow, LeadCard, ListCard, ProgressBar, SectionLabel, Spinner } from '@/ui';
 
 import { useDateFormat } from '../shared/useDateFormat';
 import { updateExpenseFilter, type ExpenseFilter } from './useExpenseFilter';
@@ -46,14 +46,15 @@ export function ExpenseSummary({ filter, allExpenses }: ExpenseSummaryProps): Re
           <SectionLabel>{t('finance.expenses.byCategory')}</SectionLabel>
           <ListCard aria-label={t('finance.expenses.byCategory')}>
             {categorySums.map(({ category, amount }) => (
-              <ListRow
+              <FigureRow
                 key={category}
-                title={category}
-                value={formatMoney(amount)}
+                label={category}
+                isEmphasized
+                figure={formatMoney(amount)}
                 onPress={() => updateExpenseFilter({ category })}
               >
                 <ProgressBar label={t('finance.expenses.share')} fraction={amount / total} />
-              </ListRow>
+              </FigureRow>
             ))}
           </ListCard>
         </>

@@ -40,13 +40,8 @@ export function FigureRow({
     <Row gap="xxs" style={styles.content}>
       <Column flex={1} gap="xxs">
         <Row>
-          <Column flex={1} gap="none">
+          <Column flex={1}>
             <Text variant={isEmphasized ? 'rowTitle' : 'body'}>{label}</Text>
-            {details ? (
-              <Text variant="caption" color="secondary">
-                {details}
-              </Text>
-            ) : null}
           </Column>
           <Column gap="none" style={styles.figures}>
             <Figure align="right">{figure}</Figure>
@@ -57,6 +52,11 @@ export function FigureRow({
             ) : null}
           </Column>
         </Row>
+        {details ? (
+          <Text variant="caption" color="secondary">
+            {details}
+          </Text>
+        ) : null}
         {children}
       </Column>
       {(onPress || hasChevronSpace) && (
