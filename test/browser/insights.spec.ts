@@ -27,7 +27,9 @@ test('insights start with the seventh day of sales, and lead to a debtor offline
 
   await goOffline(page);
   await page.getByRole('button', { name: 'All insights' }).click();
-  await expect(page.getByRole('button', { name: /pay most in cash/ })).toContainText('₦10,000');
+  await expect(page.getByRole('button', { name: /Cash brings in the most/ })).toContainText(
+    '₦10,000'
+  );
   await page.getByRole('button', { name: /See the customer/ }).click();
   await expect(page).toHaveURL(`/customers/${customerId}`);
 });

@@ -93,10 +93,13 @@ export function describeInsight(
           name: getRowName(books, 'customer', insight.customerId),
           amount,
         }),
-        evidence: t('insights.ageingDebt.evidence', {
-          day: formatDay(insight.oldestDay, 'withYear'),
-          balance: formatMoney(insight.balance, currency),
-        }),
+        evidence: t(
+          `insights.ageingDebt.${insight.balance === insight.amount ? 'evidenceWholeBalance' : 'evidence'}`,
+          {
+            day: formatDay(insight.oldestDay, 'withYear'),
+            balance: formatMoney(insight.balance, currency),
+          }
+        ),
       };
     case 'lapsedCustomer':
       return {

@@ -52,9 +52,12 @@ export function ReportSheet({ name, current, previous }: ReportSheetProps): Reac
     if (lead.previous === undefined) return null;
     // A period that is still running would always seem to be behind a finished one.
     const isComparable = scope.to < today && lead.format !== 'permille';
-    const change = isComparable
-      ? calculatePermille(lead.value - lead.previous, lead.previous)
-      : null;
+    // A percentage change to or from a negative figure is meaningless.
+    const hasNegativeValue = lead.value < 0 || lead.previous < 0;
+    const change =
+      isComparable && !hasNegativeValue
+        ? calculatePermille(lead.value - lead.previous, lead.previous)
+        : null;
     return joinDetails(
       change
         ? t(change > 0 ? 'reports.comparison.up' : 'reports.comparison.down', {
