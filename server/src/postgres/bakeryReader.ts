@@ -24,6 +24,7 @@ import { scanHistory } from './historyScan';
 import { ParameterList } from './parameterList';
 import { formatInstant, toIdentifier, type Tables } from './rowTables';
 import { readStockHistory } from './stockHistory';
+import { buildTotalRowsQuery } from './totalRows';
 
 const MAX_LOG_ENTRIES_PER_READ = 500;
 
@@ -155,7 +156,7 @@ export class PostgresBakeryReader implements BakeryReader {
   sumTotals<Kind extends TotalKind, Field extends Dimension<Kind>>(
     query: TotalsQuery<Kind, Field>
   ): Promise<TotalSum<Kind, Field>[]> {
-    const { kind, from, to, outletId, groupFields } = query;
+    const { kind, groupFields } = query;
     const parameters = new ParameterList(this.bakeryId);
     const columns = [
       ...groupFields.map((field) => `${toIdentifier(field)} AS ${escapeIdentifier(field)}`),
@@ -164,10 +165,7 @@ export class PostgresBakeryReader implements BakeryReader {
       ),
     ];
     return this.connection.query(
-      `SELECT ${columns.join(', ')} FROM ${this.tables[kind].identifier}
-       WHERE bakery_id = $1
-         AND day BETWEEN ${parameters.addValue(from)} AND ${parameters.addValue(to)}
-         ${outletId ? `AND outlet_id = ${parameters.addValue(outletId)}` : ''}
+      `SELECT ${columns.join(', ')} FROM (${buildTotalRowsQuery(query, parameters)}) AS totals
        GROUP BY (${groupFields.map(toIdentifier).join(', ')}) HAVING count(*) > 0`,
       parameters.values
     );

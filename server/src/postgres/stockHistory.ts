@@ -1,18 +1,15 @@
 // Reads what a past day's valuation needs, from totals and by index. It reads no movements.
+import { addDays, type Day } from '@loafbook/core/calendar';
 import type { ProductionRun } from '@loafbook/core/production/tables';
 import type { DayEnd, StockHistory } from '@loafbook/core/stock/pastValuation';
 import { COST_SOURCES, type CostVersion } from '@loafbook/core/stock/tables';
 
 import type { Queryable } from './database';
+import { ParameterList } from './parameterList';
 import type { Tables } from './rowTables';
+import { buildTotalRowsQuery } from './totalRows';
 
-const LATER_TOTALS_QUERY = `
-  SELECT item_id AS "itemId", outlet_id AS "outletId", sum(net_qty) AS "netQty",
-    sum(net_dispatched_qty) AS "netDispatchedQty", 0 AS units
-  FROM stock_total WHERE bakery_id = $1 AND day > $2 GROUP BY 1, 2
-  UNION ALL
-  SELECT item_id, outlet_id, 0, 0, sum(units)
-  FROM product_total WHERE bakery_id = $1 AND day > $2 GROUP BY 1, 2`;
+const MAX_DAY = '9999-12-31';
 
 /** A voiding version has the item, source and time of the version that it voids. */
 const VALID_VERSIONS_QUERY = `
@@ -34,6 +31,32 @@ const COST_VERSION_IDS_QUERY = `
   ) AS candidates
   WHERE item.bakery_id = $1`;
 
+async function sumLaterTotals(
+  connection: Queryable,
+  bakeryId: string,
+  day: Day
+): Promise<StockHistory['laterTotals']> {
+  if (day === MAX_DAY) return [];
+  const parameters = new ParameterList(bakeryId);
+  const productTotals = buildTotalRowsQuery(
+    {
+      kind: 'productTotal',
+      from: addDays(day, 1),
+      to: MAX_DAY,
+      groupFields: ['itemId', 'outletId'],
+    },
+    parameters
+  );
+  return connection.query(
+    `SELECT item_id AS "itemId", outlet_id AS "outletId", sum(net_qty) AS "netQty",
+       sum(net_dispatched_qty) AS "netDispatchedQty", 0 AS units
+     FROM stock_total WHERE bakery_id = $1 AND day > ${parameters.addValue(day)} GROUP BY 1, 2
+     UNION ALL
+     SELECT item_id, outlet_id, 0, 0, sum(units) FROM (${productTotals}) AS totals GROUP BY 1, 2`,
+    parameters.values
+  );
+}
+
 export async function readStockHistory(
   connection: Queryable,
   tables: Tables,
@@ -52,7 +75,7 @@ export async function readStockHistory(
     [bakeryId, at]
   );
   return {
-    laterTotals: await connection.query(LATER_TOTALS_QUERY, [bakeryId, day]),
+    laterTotals: await sumLaterTotals(connection, bakeryId, day),
     costVersions: costVersions.map(({ row }) => row),
     unpackedRuns: unpackedRuns.map(({ row }) => row),
   };

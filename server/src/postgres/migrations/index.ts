@@ -10,6 +10,8 @@ import { customersAndCash } from './0008-customersAndCash';
 import { distribution } from './0009-distribution';
 import { summaries } from './0010-summaries';
 import { orders } from './0011-orders';
+import { rollups } from './0012-rollups';
+import { logCompression } from './0013-logCompression';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accountsAndSync': accountsAndSync,
@@ -23,4 +25,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0009-distribution': distribution,
   '0010-summaries': summaries,
   '0011-orders': orders,
+  '0012-rollups': rollups,
+  '0013-logCompression': logCompression,
 };
