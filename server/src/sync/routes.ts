@@ -50,7 +50,9 @@ function registerPullRoute(
   const activePolls = new Set<AbortController>();
   app.addHook('preClose', async () => activePolls.forEach((poll) => poll.abort()));
 
-  app.get('/sync', async (request, reply): Promise<PullResponse> => {
+  // Helmet's headers protect documents, and would be half of an idle device's traffic.
+  app.get('/sync', { helmet: false }, async (request, reply): Promise<PullResponse> => {
+    reply.header('X-Content-Type-Options', 'nosniff');
     const query = parseRequest(pullQuerySchema, request.query);
     const poll = new AbortController();
     const timer = setTimeout(() => poll.abort(), Math.min(query.wait, MAX_WAIT_SECONDS) * 1000);
