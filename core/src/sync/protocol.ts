@@ -60,3 +60,6 @@ export interface PullResponse {
   /** When the server sent the response. A device compares its own clock with it. */
   serverTime?: Instant;
 }
+
+/** The `wait` of a device that has caught up. Many proxies end a request after 60 idle seconds. */
+export const LONG_POLL_SECONDS = 55;

@@ -1,13 +1,15 @@
 // Pulls changes by long poll, and collects the pages of a snapshot until it has caught up.
-import type { PullChange, PullResponse } from '@loafbook/core/sync/protocol';
+import {
+  LONG_POLL_SECONDS,
+  type PullChange,
+  type PullResponse,
+} from '@loafbook/core/sync/protocol';
 
 import type { SyncTransport } from './api';
 import { toPage } from './page';
 import type { Replica } from './replica';
 import type { RetryTask } from './retryLoop';
 
-/** Below the 60-second idle timeout that is common in proxies. */
-const LONG_POLL_SECONDS = 55;
 /** Beyond this many records, their changes are larger than a snapshot. */
 export const MAX_BACKLOG = 2000;
 
