@@ -22,6 +22,8 @@ export const layout = {
   confirmMaxWidth: 400,
   railWidth: 210,
   asideWidth: 370,
+  /** FlashList's default on phones. Its web default mounts twice as many off-screen rows. */
+  listDrawDistance: 250,
 };
 export const opacities = { pressed: 0.7, disabled: 0.45 };
 export const shadows = {

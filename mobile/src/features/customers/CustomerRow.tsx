@@ -2,7 +2,7 @@
 import { getOldestDebtAge, type AgeBand } from '@loafbook/core/customers/debtAges';
 import type { Customer } from '@loafbook/core/customers/tables';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatMoney, useToday } from '@/state/books';
@@ -18,10 +18,13 @@ const BAND_STATUSES: Record<AgeBand, Status> = {
 
 interface CustomerRowProps {
   customer: Customer;
-  onPress: () => void;
+  onPress: (customerId: string) => void;
 }
 
-export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactElement {
+export const CustomerRow = memo(function CustomerRow({
+  customer,
+  onPress,
+}: CustomerRowProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { describeCredit } = useCustomerText();
@@ -33,7 +36,7 @@ export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactEleme
       subtitle={describeCredit(customer)}
       value={formatMoney(balance)}
       valueColor={balance > 0 ? 'primary' : 'tertiary'}
-      onPress={onPress}
+      onPress={() => onPress(customer.id)}
       trailing={
         balance > 0 && (
           <Button
@@ -65,4 +68,4 @@ export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactEleme
       )}
     </ListRow>
   );
-}
+});

@@ -52,9 +52,7 @@ export function CustomersScreen(): ReactElement {
       <VirtualList
         items={matches}
         getKey={(customer) => customer.id}
-        renderRow={(customer) => (
-          <CustomerRow customer={customer} onPress={() => openCustomer(customer.id)} />
-        )}
+        renderRow={(customer) => <CustomerRow customer={customer} onPress={openCustomer} />}
         header={
           hasCustomers && (
             <>

@@ -32,7 +32,7 @@ function getProductName(product: Item): string {
 export function ProductBrowser({ till, query, onChangeQuery }: ProductBrowserProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const canPay = useCart(hasUnits);
+  const canPay = useCart((cart) => isWide && hasUnits(cart));
   const products = useTillProducts(till);
   const { units, searchText } = parseTillQuery(query ?? '', products);
   const matches = useSearch(products, getProductName, searchText);

@@ -2,7 +2,7 @@
 import type { Till } from '@loafbook/core/sales/till';
 import type { Item } from '@loafbook/core/stock/tables';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -24,7 +24,11 @@ interface ProductGridProps {
   till: Till;
 }
 
-export function ProductGrid({ products, query, till }: ProductGridProps): ReactElement {
+export const ProductGrid = memo(function ProductGrid({
+  products,
+  query,
+  till,
+}: ProductGridProps): ReactElement {
   const { t } = useTranslation();
   const { minCellWidth, drawingSize } = useIsWide() ? WIDE_SIZES : PHONE_SIZES;
   const textScale = useTheme().scale * useWindowDimensions().fontScale;
@@ -45,6 +49,7 @@ export function ProductGrid({ products, query, till }: ProductGridProps): ReactE
         <FlashList
           ref={listRef}
           data={products}
+          drawDistance={layout.listDrawDistance}
           numColumns={Math.max(MIN_COLUMN_COUNT, fittingColumnCount)}
           keyExtractor={(product) => product.id}
           renderItem={({ item }) => (
@@ -64,7 +69,7 @@ export function ProductGrid({ products, query, till }: ProductGridProps): ReactE
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1 },

@@ -23,9 +23,7 @@ export function ItemChoiceList({ summaries, onChoose }: ItemChoiceListProps): Re
     <VirtualList
       items={matches}
       getKey={(summary) => summary.itemId}
-      renderRow={(summary) => (
-        <StockRow summary={summary} onPress={() => onChoose(summary.itemId)} />
-      )}
+      renderRow={(summary) => <StockRow summary={summary} onPress={onChoose} />}
       header={
         hasItems && (
           <SearchField label={t('stock.list.search')} value={query} onChangeText={setQuery} />

@@ -2,7 +2,7 @@
 import { formatPurchaseQuantity } from '@loafbook/core/quantity';
 import type { StockSummary } from '@loafbook/core/stock/summaries';
 import { canSeeCost, isProduct } from '@loafbook/core/stock/tables';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatMoney, useMember } from '@/state/books';
@@ -14,10 +14,14 @@ interface StockRowProps {
   summary: StockSummary;
   /** The outlet that `summary` is restricted to, if any. */
   outletId?: string;
-  onPress: () => void;
+  onPress: (itemId: string) => void;
 }
 
-export function StockRow({ summary, outletId, onPress }: StockRowProps): ReactElement {
+export const StockRow = memo(function StockRow({
+  summary,
+  outletId,
+  onPress,
+}: StockRowProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { item, qty, value, inTransitQty, isLow, isNegative } = summary;
@@ -37,7 +41,7 @@ export function StockRow({ summary, outletId, onPress }: StockRowProps): ReactEl
       value={formatPurchaseQuantity(qty, item)}
       valueColor={qty < 0 ? 'red' : 'primary'}
       valueCaption={isCostVisible ? valueText : undefined}
-      onPress={onPress}
+      onPress={() => onPress(item.id)}
     >
       {hasBadge && (
         <Row gap="xxs" wrap>
@@ -57,4 +61,4 @@ export function StockRow({ summary, outletId, onPress }: StockRowProps): ReactEl
       )}
     </ListRow>
   );
-}
+});

@@ -39,6 +39,10 @@ function selectSummaries(books: Books, outletId: string | undefined): StockSumma
   return outletId ? summaries.map((summary) => restrictToOutlet(summary, outletId)) : summaries;
 }
 
+function openItem(itemId: string): void {
+  router.push(`/stock/item/${itemId}`);
+}
+
 export function StockScreen(): ReactElement {
   const { t } = useTranslation();
   const { filter } = useLocalSearchParams<{ filter?: string }>();
@@ -105,11 +109,7 @@ export function StockScreen(): ReactElement {
         items={isSearching ? matches : viewSummaries}
         getKey={(summary) => summary.itemId}
         renderRow={(summary) => (
-          <StockRow
-            summary={summary}
-            outletId={outletId}
-            onPress={() => router.push(`/stock/item/${summary.itemId}`)}
-          />
+          <StockRow summary={summary} outletId={outletId} onPress={openItem} />
         )}
         empty={renderEmptyList()}
         footer={

@@ -1,5 +1,5 @@
 // A decorative line drawing, for products without a photo and for empty states.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { drawingColors } from '@/theme';
@@ -16,7 +16,10 @@ interface DrawingProps {
   size?: number;
 }
 
-export function Drawing({ name, size = VIEW_BOX.width }: DrawingProps): ReactElement {
+export const Drawing = memo(function Drawing({
+  name,
+  size = VIEW_BOX.width,
+}: DrawingProps): ReactElement {
   const paths: DrawingPath[] = DRAWING_PATHS[name];
   return (
     <Svg
@@ -38,4 +41,4 @@ export function Drawing({ name, size = VIEW_BOX.width }: DrawingProps): ReactEle
       </G>
     </Svg>
   );
-}
+});

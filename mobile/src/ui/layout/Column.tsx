@@ -1,8 +1,10 @@
 // A vertical flex container spaced by tokens.
 import type { ReactElement } from 'react';
-import { type FlexStyle, View, type ViewProps } from 'react-native';
+import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing, type SpacingName } from '@/theme';
+
+import { createTokenStyles } from '../theme/styles';
 
 export interface ColumnProps extends ViewProps {
   gap?: SpacingName;
@@ -21,12 +23,23 @@ export function Column({
   style,
   ...viewProps
 }: ColumnProps): ReactElement {
-  const flexStyle = {
-    flex,
-    gap: spacing[gap],
-    padding: padding && spacing[padding],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View {...viewProps} style={[flexStyle, style]} />;
+  const flexStyles = [
+    gapStyles[gap],
+    padding && paddingStyles[padding],
+    align && alignStyles[align],
+    justify && { justifyContent: justify },
+    flex !== undefined && (flex === 1 ? styles.fill : { flex }),
+  ];
+  return <View {...viewProps} style={[flexStyles, style]} />;
 }
+
+const gapStyles = createTokenStyles(spacing, (gap) => ({ gap }));
+const paddingStyles = createTokenStyles(spacing, (padding) => ({ padding }));
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -3,7 +3,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
-import { borderWidths, radii, spacing } from '@/theme';
+import { borderWidths, layout, radii, spacing } from '@/theme';
 
 import { useBodyPadding } from '../layout/Body';
 import { Column } from '../layout/Column';
@@ -38,6 +38,7 @@ export function VirtualList<Item>({
   return (
     <FlashList
       data={items}
+      drawDistance={layout.listDrawDistance}
       keyExtractor={getKey}
       CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (

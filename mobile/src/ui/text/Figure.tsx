@@ -1,5 +1,5 @@
 // A figure on one line, whose font size steps down until it fits the available width.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Text, type TextProps } from './Text';
 import { useFitText } from './useFitText';
@@ -16,11 +16,15 @@ interface FigureProps extends Pick<TextProps, 'color' | 'align' | 'style' | 'tes
   children: string | number;
 }
 
-export function Figure({ size = 'small', children, ...textProps }: FigureProps): ReactElement {
+export const Figure = memo(function Figure({
+  size = 'small',
+  children,
+  ...textProps
+}: FigureProps): ReactElement {
   const fitProps = useFitText(String(children));
   return (
     <Text {...textProps} {...fitProps} variant={VARIANTS[size]} numberOfLines={1}>
       {children}
     </Text>
   );
-}
+});

@@ -1,6 +1,6 @@
 // A decorative Feather icon in a text colour of the enclosing surface.
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { TextColor } from '@/theme';
 
@@ -16,10 +16,14 @@ interface IconProps {
   color?: TextColor;
 }
 
-export function Icon({ name, size = 'medium', color = 'primary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 'medium',
+  color = 'primary',
+}: IconProps): ReactElement {
   const { scale } = useTheme();
   const textColors = useTextColors();
   return (
     <Feather aria-hidden name={name} size={ICON_SIZES[size] * scale} color={textColors[color]} />
   );
-}
+});

@@ -1,10 +1,14 @@
 // The app's only text component. Its colour comes from the enclosing surface.
 import type { ReactElement, Ref } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
-import { fonts, type TextColor, type TextVariant } from '@/theme';
+import { fonts, type TextColor, type TextColors, type TextVariant } from '@/theme';
 
-import { createThemedStyles } from '../theme/styles';
+import { createThemedStyles, createTokenStyles } from '../theme/styles';
 import { useTextColors, useTheme } from '../theme/themeContext';
 
 const COMBINING_MARK = /[\u0300-\u036f]/;
@@ -14,6 +18,17 @@ export interface TextProps extends NativeTextProps {
   color?: TextColor;
   align?: 'left' | 'center' | 'right';
   ref?: Ref<NativeText>;
+}
+
+const colorStyleCache = new WeakMap<TextColors, Record<TextColor, TextStyle>>();
+
+function getColorStyles(textColors: TextColors): Record<TextColor, TextStyle> {
+  let colorStyles = colorStyleCache.get(textColors);
+  if (!colorStyles) {
+    colorStyles = createTokenStyles(textColors, (color) => ({ color }));
+    colorStyleCache.set(textColors, colorStyles);
+  }
+  return colorStyles;
 }
 
 export function Text({
@@ -40,7 +55,8 @@ export function Text({
         styles.base,
         styles[variant],
         needsTextFont && styles.textFont,
-        { color: textColors[color], textAlign: align },
+        getColorStyles(textColors)[color],
+        align && styles[align],
         style,
       ]}
     />
@@ -50,5 +66,8 @@ export function Text({
 const useStyles = createThemedStyles((theme) => ({
   base: { flexShrink: 1 },
   textFont: { fontFamily: fonts.extraBold },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   ...theme.typography,
 }));

@@ -1,6 +1,6 @@
 // Helpers for theme-dependent and conditional styles.
 import { clsx } from 'clsx';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import type { Theme } from '@/theme';
 
@@ -20,6 +20,15 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     }
     return styles;
   };
+}
+
+/** Builds one static style per token. On the web, an inline style is compiled on every render. */
+export function createTokenStyles<Name extends string, Value, Style extends TextStyle>(
+  tokens: Record<Name, Value>,
+  buildStyle: (value: Value) => Style
+): Record<Name, Style> {
+  const entries = Object.entries<Value>(tokens).map(([name, value]) => [name, buildStyle(value)]);
+  return StyleSheet.create(Object.fromEntries(entries));
 }
 
 /** Selects `baseName` and each style whose condition holds: `selectStyles(styles, 'box', { focused })`. */
