@@ -1,5 +1,5 @@
 // Chooses, adds or clears a customer, and shows what they owe and their credit left.
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, IconButton, PickerField, Row } from '@/ui';
@@ -25,8 +25,11 @@ export function CustomerField({
 }: CustomerFieldProps): ReactElement {
   const { t } = useTranslation();
   const { describeBalance, describeCredit } = useCustomerText();
-  const selection = useCustomerSelection(onChange);
+  // Sorting thousands of customers would delay the opening of every sheet that has this field.
+  const [wasOpened, setWasOpened] = useState(false);
+  const { options, ...selection } = useCustomerSelection(onChange, wasOpened);
   const customer = useCustomer(customerId);
+  const selectedOptions = customer ? [{ value: customer.id, label: customer.name }] : [];
   return (
     <Field
       {...fieldProps}
@@ -42,6 +45,8 @@ export function CustomerField({
           label={t('customers.customer')}
           placeholder={t('customers.field.placeholder')}
           value={customerId}
+          options={wasOpened ? options : selectedOptions}
+          onOpen={() => setWasOpened(true)}
           {...selection}
         />
         {customerId !== null && (

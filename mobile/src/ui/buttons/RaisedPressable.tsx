@@ -2,9 +2,9 @@
 // It allocates no animated values, so a grid of hundreds stays cheap.
 import type { ReactElement } from 'react';
 
-import { opacities, radii } from '@/theme';
+import { opacities } from '@/theme';
 
-import { RaisedSurface, type RaisedSurfaceProps } from '../layout/RaisedSurface';
+import { cornerStyles, RaisedSurface, type RaisedSurfaceProps } from '../layout/RaisedSurface';
 import { BasePressable } from './BasePressable';
 import type { FlatPressableProps } from './FlatPressable';
 
@@ -25,7 +25,7 @@ export function RaisedPressable({
       {...pressableProps}
       haptic="tap"
       isDisabled={isDisabled}
-      style={[{ borderRadius: radii[radius], opacity: isDisabled ? opacities.disabled : 1 }, style]}
+      style={[cornerStyles[radius], isDisabled && { opacity: opacities.disabled }, style]}
     >
       {({ pressed }) => (
         <RaisedSurface

@@ -20,6 +20,8 @@ export interface PickerFieldProps<Value> extends FieldProps, PickerSelection<Val
   placeholder?: string;
   icon?: IconName;
   isDisabled?: boolean;
+  /** Lets a caller with many options build them only when they are needed. */
+  onOpen?: () => void;
   ref?: Ref<View>;
 }
 
@@ -31,6 +33,7 @@ export function PickerField<Value extends string>({
   placeholder,
   icon,
   isDisabled,
+  onOpen,
   ref,
   ...fieldProps
 }: PickerFieldProps<Value>): ReactElement {
@@ -42,6 +45,7 @@ export function PickerField<Value extends string>({
 
   function openPicker(): void {
     Keyboard.dismiss();
+    onOpen?.();
     setIsOpen(true);
   }
 

@@ -13,9 +13,11 @@ import {
   type SurfaceName,
 } from '@/theme';
 
-import { createThemedStyles } from '../theme/styles';
+import { createThemedStyles, createTokenStyles } from '../theme/styles';
 import { useTheme } from '../theme/themeContext';
 import { Surface } from './Surface';
+
+export const cornerStyles = createTokenStyles(radii, (borderRadius) => ({ borderRadius }));
 
 export interface RaisedSurfaceProps {
   surface?: SurfaceName;
@@ -36,7 +38,7 @@ export function RaisedSurface({
 }: RaisedSurfaceProps): ReactElement {
   const styles = useStyles();
   const { isDark } = useTheme();
-  const corners = { borderRadius: radii[radius] };
+  const corners = cornerStyles[radius];
   const visibleShadow = isDark || shadow === 'none' ? null : shadows[shadow];
   const translation = visibleShadow && {
     transform: [{ translateX: visibleShadow.offset }, { translateY: visibleShadow.offset }],

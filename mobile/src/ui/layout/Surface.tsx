@@ -4,17 +4,22 @@ import { View, type ViewProps } from 'react-native';
 
 import type { SurfaceName } from '@/theme';
 
-import { SurfaceContext, useTheme } from '../theme/themeContext';
+import { createThemedStyles, createTokenStyles } from '../theme/styles';
+import { SurfaceContext } from '../theme/themeContext';
 
 interface SurfaceProps extends ViewProps {
   name: SurfaceName;
 }
 
 export function Surface({ name, style, ...viewProps }: SurfaceProps): ReactElement {
-  const { colors } = useTheme();
+  const fillStyles = useFillStyles();
   return (
     <SurfaceContext value={name}>
-      <View {...viewProps} style={[{ backgroundColor: colors[name] }, style]} />
+      <View {...viewProps} style={[fillStyles[name], style]} />
     </SurfaceContext>
   );
 }
+
+const useFillStyles = createThemedStyles(({ colors }) =>
+  createTokenStyles(colors, (backgroundColor) => ({ backgroundColor }))
+);
