@@ -19,7 +19,7 @@ export function ConfirmHost(): ReactElement | null {
   const request = useConfirmStore((state) => state.request);
   if (!request) return null;
   return (
-    <WindowOverlay>
+    <WindowOverlay isModal>
       <ModalLayer label={request.title} onRequestClose={cancelConfirmation}>
         <DialogPanel onBackdropPress={cancelConfirmation} style={styles.panel}>
           <ScrollView contentContainerStyle={styles.content}>

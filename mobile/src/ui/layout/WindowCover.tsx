@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ModalLayer } from '../sheets/ModalLayer';
+import { useWindowCoverStore } from './windowCoverStore';
 import { WindowOverlay } from './WindowOverlay';
 
 export interface WindowCoverProps {
@@ -12,9 +13,13 @@ export interface WindowCoverProps {
 }
 
 export function WindowCover({ label, children }: WindowCoverProps): ReactElement {
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    useWindowCoverStore.setState({ isCovered: true });
+    return () => useWindowCoverStore.setState({ isCovered: false });
+  }, []);
   return (
-    <WindowOverlay>
+    <WindowOverlay isModal>
       <ModalLayer label={label} onRequestClose={Keyboard.dismiss}>
         {children}
       </ModalLayer>

@@ -1,7 +1,8 @@
 // A panel for choosing a value, which covers the sheet or screen beneath it.
 import { createContext, type ReactElement, use, useEffect } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
+import { useWindowCoverStore } from '../layout/windowCoverStore';
 import { type SheetContent, SheetFrame } from './SheetFrame';
 
 /** Notifies the enclosing sheet, which leaves the accessibility tree while it is covered. */
@@ -13,6 +14,7 @@ interface PickerModalProps extends SheetContent {
 }
 
 export function PickerModal({ onShow, onClose, ...content }: PickerModalProps): ReactElement {
+  const isCovered = useWindowCoverStore((state) => state.isCovered);
   const setIsVisible = use(PickerVisibilityContext);
   useEffect(() => {
     setIsVisible?.(true);
@@ -21,6 +23,8 @@ export function PickerModal({ onShow, onClose, ...content }: PickerModalProps): 
 
   return (
     <Modal
+      // Android shows a Modal in a window of its own, which would stay usable above the cover.
+      visible={!isCovered || Platform.OS !== 'android'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
