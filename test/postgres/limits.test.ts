@@ -2,10 +2,16 @@ import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
 import { json as readJson } from 'node:stream/consumers';
 
+import { DAY_MS, toInstant } from '@loafbook/core/calendar';
 import { LIMITS } from '@loafbook/core/limits';
 
 import { summarizeResults } from '../contract/context';
-import { createStockedBakery, LOAF_PRICE, type StockedBakery } from '../support/stockedBakery';
+import {
+  ALL_DAYS,
+  createStockedBakery,
+  LOAF_PRICE,
+  type StockedBakery,
+} from '../support/stockedBakery';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 let server: TestServer;
@@ -75,6 +81,20 @@ it('accepts a receipt with the most lines and the longest numbers', async () => 
 it('rejects a record whose valid amounts multiply beyond a safe integer', async () => {
   const receipt = createReceipt(1, { qty: LIMITS.quantity, costPerPurchaseUnit: LIMITS.money });
   expect(summarizeResults(await bakery.owner.pushRecords([receipt]))).toEqual(['amount_too_large']);
+});
+
+it('refuses a report whose days sum beyond a safe integer', async () => {
+  const { owner, outletId, loafId: itemId } = bakery;
+  const qty = 5_000_000;
+  const fields = { qty, costPerPurchaseUnit: LIMITS.money };
+  const at = toInstant(server.clock.now() - DAY_MS);
+  await owner.saveRecords([
+    { ...createReceipt(1, fields), at, offline: true },
+    owner.createRecord('stock.waste', { outletId, itemId, qty, reason: 'Mould' }),
+    createReceipt(1, fields),
+  ]);
+
+  await expect(owner.get('/reports/profit', ALL_DAYS)).rejects.toThrow('range overflows');
 });
 
 it('refuses too many lines without parsing them', async () => {

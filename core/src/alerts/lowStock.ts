@@ -1,17 +1,13 @@
 import { requireRow } from '../books/books';
 import { formatPurchaseQuantity } from '../quantity';
 import type { RuleContext } from '../records/recordDefinition';
-import { getTotalStock, isLowStock } from '../stock/levels';
+import { getTotalStock, isLowStock, listChangedItemIds } from '../stock/levels';
 import { raiseAlert } from './raiseAlert';
 
 /** Compares before and after the whole record, so an alert fires once and recovery re-arms it. */
 export function raiseLowStockAlerts(context: RuleContext): void {
   const { books } = context;
-  const itemIds = new Set([
-    ...books.listWrittenRows('stockLevel').map((level) => level.itemId),
-    ...books.listWrittenRows('item').map((item) => item.id),
-  ]);
-  for (const itemId of itemIds) {
+  for (const itemId of listChangedItemIds(books)) {
     const before = books.base.getRow('item', itemId);
     const item = requireRow(books, 'item', itemId);
     if (!before || !isLowStock(books, item) || isLowStock(books.base, before)) continue;

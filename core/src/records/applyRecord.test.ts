@@ -32,6 +32,23 @@ test('a value beyond the safe integer range is refused', () => {
   expect(() => bakery.receiveStock(flourId, 1e13, 1e12)).toThrow('amount_too_large');
 });
 
+test('a cost that makes the value of the stock on hand overflow is refused', () => {
+  const stockedBakery = new DoughBakery();
+  const itemId = stockedBakery.flourId;
+  stockedBakery.receiveStock(itemId, fromBags(10_000), 1);
+  const refusal = stockedBakery.getRefusal('item.save', { itemId, costPerPurchaseUnit: 1e12 });
+  expect(refusal).toMatchObject({ code: 'amount_too_large' });
+});
+
+test('a cost that makes the sum of the item values overflow is refused', () => {
+  const stockedBakery = new DoughBakery();
+  const itemId = stockedBakery.addMaterial({ name: 'Sugar' });
+  stockedBakery.receiveStock(stockedBakery.flourId, fromBags(5000), 1e12);
+  stockedBakery.receiveStock(itemId, fromBags(5000), 1);
+  const refusal = stockedBakery.getRefusal('item.save', { itemId, costPerPurchaseUnit: 1e12 });
+  expect(refusal).toMatchObject({ code: 'amount_too_large' });
+});
+
 test('an unexpected exception is not reported as a refusal', () => {
   const failure = new Error('Storage failed');
   jest.spyOn(bakery.books, 'getRow').mockImplementationOnce(() => {

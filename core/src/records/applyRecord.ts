@@ -11,6 +11,7 @@ import { addLedgerRowToTotals, LEDGER_KINDS } from '../finance/totals';
 import { updateProductCosts } from '../recipes/productCosts';
 import { attachDataToFlags, flagRecord } from '../review/flagRecord';
 import { stampRemainingMovements } from '../stock/movements';
+import { requireSafeValuation } from '../stock/valuation';
 import { findFormerAccess } from '../team/formerAccess';
 import type { RecordEnvelope } from './envelope';
 import { getOverride, type OverridableReason, type Override } from './override';
@@ -42,6 +43,7 @@ function getDefinition(type: string): RecordDefinition {
 function applyCommonCosts(context: RuleContext): void {
   for (const movement of stampRemainingMovements(context)) postMovementLoss(context, movement);
   updateProductCosts(context);
+  requireSafeValuation(context.books);
   raiseLowStockAlerts(context);
   raiseMarginAlerts(context);
 }

@@ -1,4 +1,5 @@
 import type { Books } from '../books/books';
+import type { DraftBooks } from '../books/draftBooks';
 import { sumQuantity, ZERO_QUANTITY, type Quantity } from '../quantity';
 import type { Item } from './tables';
 
@@ -36,4 +37,13 @@ export function isLowStock(books: Books, item: Item): boolean {
   return (
     !item.archived && item.reorderLevel > 0 && getTotalStock(books, item.id) < item.reorderLevel
   );
+}
+
+/** Lists each item whose own row or stock level the draft wrote. */
+export function listChangedItemIds(books: DraftBooks): string[] {
+  const itemIds = new Set([
+    ...books.listWrittenRows('stockLevel').map((level) => level.itemId),
+    ...books.listWrittenRows('item').map((item) => item.id),
+  ]);
+  return [...itemIds];
 }

@@ -1,9 +1,10 @@
-import type { Books } from '../books/books';
+import { requireRow, type Books } from '../books/books';
+import type { DraftBooks } from '../books/draftBooks';
 import { sumMoney, toMoney, ZERO_MONEY, type Money } from '../money';
 import { listUnpackedRuns } from '../production/stages';
 import type { Quantity } from '../quantity';
-import { calculateValue } from '../unitCost';
-import { getInTransitStock, getTotalStock } from './levels';
+import { calculateValue, exceedsMoneyLimit } from '../unitCost';
+import { getInTransitStock, getTotalStock, listChangedItemIds } from './levels';
 import type { Item, ItemCategory } from './tables';
 
 export interface ItemValuation {
@@ -45,4 +46,16 @@ export function buildStockReport(books: Books): StockReport {
     totals[item.category] = toMoney(totals[item.category] + valuation.value);
   }
   return { items, totals };
+}
+
+/**
+ * Throws `UnsafeIntegerError` if the draft makes the valuation overflow. The report reads every
+ * item, so it is built only when a changed item's stock is worth more than `LIMITS.money`.
+ */
+export function requireSafeValuation(books: DraftBooks): void {
+  const hasExtremeValue = listChangedItemIds(books).some((itemId) => {
+    const { unitCost } = requireRow(books, 'item', itemId);
+    return unitCost && exceedsMoneyLimit(getTotalStock(books, itemId), unitCost);
+  });
+  if (hasExtremeValue) sumMoney(Object.values(buildStockReport(books).totals), (total) => total);
 }

@@ -1,3 +1,4 @@
+import { UnsafeIntegerError } from '@loafbook/core/arithmetic';
 import { API_ERROR_STATUSES, type ApiErrorBody } from '@loafbook/core/sync/apiErrors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
@@ -9,6 +10,13 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof StoreUnavailableError) {
     return new ApiError('database_unavailable', 'The database did not answer; retry the request');
+  }
+  // Each day's totals are safe integers, but a report's sum over several days may not be.
+  if (error instanceof UnsafeIntegerError && request.method === 'GET') {
+    return new ApiError(
+      'invalid_request',
+      `A total over the requested range overflows: ${message}`
+    );
   }
   if (statusCode === API_ERROR_STATUSES.payload_too_large) {
     const { bodyLimit } = request.routeOptions;
