@@ -1,6 +1,6 @@
 import type { ApiErrorBody, ApiErrorCode } from '@loafbook/core/sync/apiErrors';
 
-export class HttpError extends Error {
+class HttpError extends Error {
   readonly code: ApiErrorCode;
 
   constructor(

@@ -25,7 +25,7 @@ describe('a crash between any two writes', () => {
       fixture.storage.failAfterWrites(writeCount);
       await scenario.save(fixture).catch(fixture.environment.reportError);
       hasCrashed = fixture.storage.hasFailed;
-      await fixture.restart();
+      await fixture.restartReplica();
       await fixture.submitSale(8);
 
       expect(fixture.getLoafCount()).toBe(35);
@@ -52,7 +52,7 @@ describe('stored data', () => {
     ['does not match its schema', '{"version":1,"value":{}}'],
   ])('a queued record that %s is quarantined intact', async (_description, text) => {
     fixture.getStoredValues('queue').set(fixture.listStoredKeys('queue', /^record/)[0]!, text);
-    await fixture.restart();
+    await fixture.restartReplica();
 
     expect(fixture.state.quarantinedCount).toBe(1);
     expect(fixture.state.pendingRecords).toHaveLength(1);
@@ -63,7 +63,7 @@ describe('stored data', () => {
     'a damaged cache value matching %s requires a snapshot and keeps the queue',
     async (pattern) => {
       fixture.getStoredValues('cache').set(fixture.listStoredKeys('cache', pattern)[0]!, '{');
-      await fixture.restart();
+      await fixture.restartReplica();
 
       expect(fixture.state.view).toBeNull();
       expect(fixture.replica.getPullCursor()).toBeUndefined();
@@ -73,7 +73,7 @@ describe('stored data', () => {
 
   test('a gap in the journal requires a snapshot', async () => {
     fixture.getStoredValues('cache').delete(fixture.listStoredKeys('cache', /journal/)[0]!);
-    await fixture.restart();
+    await fixture.restartReplica();
 
     expect(fixture.state.view).toBeNull();
   });
@@ -81,7 +81,7 @@ describe('stored data', () => {
   test('a cache that predates a row kind stays usable and requests a snapshot', async () => {
     const values = fixture.getStoredValues('cache');
     values.set('manifest', values.get('manifest')!.replace('"outlet",', ''));
-    await fixture.restart();
+    await fixture.restartReplica();
 
     expect(fixture.getLoafCount()).toBe(47);
     expect(fixture.replica.getPullCursor()).toBeUndefined();
@@ -100,7 +100,7 @@ test('a clock correction before the first snapshot keeps the queue and reports n
   const fixture = await ReplicaFixture.create();
   await fixture.submitSale(1);
   fixture.getStoredValues('cache').clear();
-  await fixture.restart();
+  await fixture.restartReplica();
   const now = Date.now();
 
   await fixture.replica.updateClock({ startedAt: now, finishedAt: now, serverTime: now + HOUR_MS });

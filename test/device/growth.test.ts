@@ -28,7 +28,7 @@ test('compaction bounds the stored values and rows', async () => {
     await fixture.submitSale(1);
     await fixture.replica.savePage(fixture.acceptRecords());
   }
-  await fixture.restart();
+  await fixture.restartReplica();
 
   expect(fixture.listStoredKeys('cache', /journal/)).toEqual([]);
   expect(fixture.listStoredKeys('queue', /./)).toEqual(['summary']);

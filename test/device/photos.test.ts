@@ -24,7 +24,7 @@ beforeEach(async () => {
   bakery = await createServerBakery(server);
   photoUrl = await savePhoto(bakery.owner, bakery.flourId);
   app = new TestApp(server);
-  await app.launch();
+  await app.launchApp();
   await app.signIn(bakery.owner.identity.email);
   await waitUntil(() => getStoredPhotos().has(photoUrl));
 });

@@ -18,7 +18,7 @@ beforeEach(async () => {
 const runAttempt = () => puller.runAttempt(new AbortController().signal);
 
 /** Answers the next pull with `response` and returns its query. */
-async function answerPull(response: Partial<PullResponse> = {}) {
+async function respondToPull(response: Partial<PullResponse> = {}) {
   pullChanges.mockResolvedValueOnce({ changes: [], cursor: 'next', more: false, ...response });
   await runAttempt();
   return pullChanges.mock.lastCall![0];
@@ -30,39 +30,43 @@ async function failPull() {
 }
 
 test('only a pull that follows a final page is a long poll', async () => {
-  const queries = [await answerPull({ more: true }), await answerPull(), await answerPull()];
+  const queries = [
+    await respondToPull({ more: true }),
+    await respondToPull(),
+    await respondToPull(),
+  ];
 
   expect(queries.map(({ wait }) => wait !== undefined)).toEqual([false, false, true]);
 });
 
 test('the pull after a failure does not wait', async () => {
-  await answerPull();
+  await respondToPull();
   await failPull();
 
-  expect((await answerPull()).wait).toBeUndefined();
+  expect((await respondToPull()).wait).toBeUndefined();
 });
 
 test('a large backlog starts a snapshot', async () => {
-  await answerPull({ more: true, backlog: MAX_BACKLOG + 1 });
+  await respondToPull({ more: true, backlog: MAX_BACKLOG + 1 });
 
-  expect((await answerPull({ reset: true, more: true })).since).toBeUndefined();
+  expect((await respondToPull({ reset: true, more: true })).since).toBeUndefined();
 });
 
 test('a snapshot replaces the books only with its last page', async () => {
   fixture.bakery.receiveStock(fixture.loafId, fromUnits(10), fromNaira(600));
 
-  await answerPull({ reset: true, more: true, changes: fixture.buildSnapshot().changes });
+  await respondToPull({ reset: true, more: true, changes: fixture.buildSnapshot().changes });
   expect(fixture.getLoafCount()).toBe(50);
 
-  await answerPull();
+  await respondToPull();
   expect(fixture.getLoafCount()).toBe(60);
 });
 
 test('a snapshot resumes from its last page after a network failure', async () => {
-  await answerPull({ reset: true, more: true, cursor: 'page-2' });
+  await respondToPull({ reset: true, more: true, cursor: 'page-2' });
   await failPull();
 
-  expect((await answerPull({ more: true })).since).toBe('page-2');
+  expect((await respondToPull({ more: true })).since).toBe('page-2');
 });
 
 test('a snapshot starts again if the queue gained its first record during the request', async () => {
@@ -75,5 +79,5 @@ test('a snapshot starts again if the queue gained its first record during the re
 
   expect(fixture.getLoafCount()).toBe(47);
   const oldestQueuedId = fixture.state.pendingRecords[0]!.id;
-  expect(await answerPull({ reset: true, more: true })).toEqual({ oldestQueuedId });
+  expect(await respondToPull({ reset: true, more: true })).toEqual({ oldestQueuedId });
 });

@@ -32,12 +32,12 @@ export class ReplicaFixture {
   /** Starts with a saved snapshot that holds 50 loaves. */
   static async create(role: Role = 'cashier') {
     const fixture = new ReplicaFixture(role);
-    await fixture.restart();
+    await fixture.restartReplica();
     await fixture.replica.saveSnapshot(fixture.buildSnapshot());
     return fixture;
   }
 
-  async restart() {
+  async restartReplica() {
     this.storage.allowWrites();
     const identity = { bakeryId: this.bakery.id, memberId: this.member.id, deviceId: 'till' };
     this.replica = await Replica.open(this.environment, identity, (state) => (this.state = state));

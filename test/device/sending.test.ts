@@ -54,9 +54,9 @@ describe('RetryLoop', () => {
     expect(runAttempt).toHaveBeenCalledTimes(1);
   });
 
-  test('restart retries at once', async () => {
+  test('restartTask retries at once', async () => {
     const { loop, runAttempt } = await startFailingLoop(0);
-    loop.restart();
+    loop.restartTask();
 
     expect(runAttempt).toHaveBeenCalledTimes(2);
   });
@@ -64,7 +64,7 @@ describe('RetryLoop', () => {
   test('a burst of restarts never overlaps two attempts', async () => {
     const { loop, runAttempt } = await startFailingLoop(0);
     runAttempt.mockReturnValue(new Promise(() => {}));
-    for (let index = 0; index < 3; index += 1) loop.restart();
+    for (let index = 0; index < 3; index += 1) loop.restartTask();
     await flushPromises();
 
     expect(runAttempt).toHaveBeenCalledTimes(2);

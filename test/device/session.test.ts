@@ -33,7 +33,7 @@ afterAll(() => server.close());
 beforeEach(async () => {
   bakery = await createServerBakery(server);
   app = new TestApp(server);
-  await app.launch();
+  await app.launchApp();
 });
 afterEach(() => app.deactivateTab());
 
@@ -58,7 +58,7 @@ test('a storage failure at launch can be retried', async () => {
   await app.deactivateTab();
   app = new TestApp(server);
   app.storage.failAfterWrites(0);
-  await app.launch();
+  await app.launchApp();
   expect(getStatus()).toBe('storageFailed');
 
   app.storage.allowWrites();
@@ -118,7 +118,7 @@ describe('a cashier with four unsent sales worth ₦9,000', () => {
   }
 
   test('reopens the app from the cache while the server is unreachable', async () => {
-    await app.relaunch();
+    await app.relaunchApp();
     await waitUntil(() => !syncStore.getState().isOnline);
 
     expect(getStatus()).toBe('ready');
@@ -132,7 +132,7 @@ describe('a cashier with four unsent sales worth ₦9,000', () => {
     await waitForStatus('signedOut');
     expect(sessionStore.getState().notice).toContain('Sign in again');
 
-    await app.relaunch();
+    await app.relaunchApp();
     await waitUntil(() => getQueueLength() === 4);
     await app.signIn(cashier.email);
     await waitUntil(() => syncStore.getState().pendingRecords.length === 0);
@@ -141,7 +141,7 @@ describe('a cashier with four unsent sales worth ₦9,000', () => {
 
   test('sends them after an offline sign-out and a relaunch, then forgets the token', async () => {
     await session.signOut();
-    await app.relaunch();
+    await app.relaunchApp();
     app.network.isReachable = true;
     await waitUntil(() => getStoredToken() === undefined && getQueueLength() === 0);
 
@@ -229,14 +229,14 @@ describe('a signed-in owner', () => {
   test('keeps a member value across a relaunch', async () => {
     const countValue = defineMemberValue('count', z.number(), 0);
     updateMemberValue(countValue, (count) => count + 2);
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(getMemberValue(countValue)).toBe(2);
   });
 
   test('gets the default for a member value whose schema has changed', async () => {
     updateMemberValue(defineMemberValue('note', z.number(), 0), () => 2);
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(getMemberValue(defineMemberValue('note', z.string(), 'none'))).toBe('none');
   });

@@ -52,7 +52,7 @@ beforeEach(async () => {
   manager = await inviteMember(server, bakery.owner, 'manager');
   cashier = await inviteMember(server, bakery.owner, 'cashier');
   app = new TestApp(server);
-  await app.launch();
+  await app.launchApp();
   await app.signIn(manager.identity.email);
   await session.setPin(MANAGER_PIN);
   await app.signIn(cashier.identity.email, 'needsPin');
@@ -82,7 +82,7 @@ test("a bakery's queue is sent while another bakery is open", async () => {
 test('too many wrong PINs sign the person out, and their queue is still sent', async () => {
   await sellOffline();
   for (let attempt = 0; attempt < MAX_PIN_ATTEMPTS; attempt += 1) {
-    await app.relaunch();
+    await app.relaunchApp();
     await unlockAs(cashier, WRONG_PIN);
   }
 
@@ -110,7 +110,7 @@ test('changing a PIN requires the current one', async () => {
 
 test('a person who leaves before choosing a PIN is signed out', async () => {
   await app.signIn(bakery.owner.identity.email, 'needsPin');
-  await app.relaunch();
+  await app.relaunchApp();
 
   expect(findPerson(bakery.owner)).toBeUndefined();
 });

@@ -24,7 +24,7 @@ describe('the same id submitted again', () => {
   test('queues nothing after an acknowledgement and a restart', async () => {
     await fixture.submitSale(2, { id });
     await fixture.replica.savePage(fixture.acceptRecords());
-    await fixture.restart();
+    await fixture.restartReplica();
 
     expect(await fixture.submitSale(2, { id })).toEqual({ ok: true, id });
     expect(fixture.state.pendingRecords).toEqual([]);
@@ -137,7 +137,7 @@ describe('receipt numbers', () => {
   test('continue after a restart with an empty queue', async () => {
     const { prefix } = await issueReceipt();
     await fixture.replica.savePage(fixture.acceptRecords());
-    await fixture.restart();
+    await fixture.restartReplica();
 
     expect(await issueReceipt()).toEqual({ prefix, counter: '0002' });
   });
@@ -152,7 +152,7 @@ describe('receipt numbers', () => {
     await issueReceipt();
     const damagedReceipt = await issueReceipt();
     fixture.getStoredValues('queue').set(fixture.listStoredKeys('queue', /^record/)[1]!, '{');
-    await fixture.restart();
+    await fixture.restartReplica();
 
     expect(await issueReceipt()).not.toEqual(damagedReceipt);
   });

@@ -22,7 +22,7 @@ class OwnerDevice extends TestEnvironment {
   private readonly identity = { ...bakery.owner.identity, deviceId: randomUUID() };
   engine!: SyncEngine;
 
-  async restart() {
+  async restartEngine() {
     await this.engine?.stop();
     this.storage.allowWrites();
     this.engine = await startSyncEngine(this, this.identity, this.network.createApi(this.identity));
@@ -58,7 +58,7 @@ class OwnerDevice extends TestEnvironment {
 
 async function startDevice() {
   const newDevice = new OwnerDevice();
-  await newDevice.restart();
+  await newDevice.restartEngine();
   await newDevice.waitUntilSynced();
   return newDevice;
 }
@@ -171,7 +171,7 @@ test('a crash at any write leaves each saved sale on the server exactly once', a
     savedCount += outcomes.filter((outcome) => outcome.ok).length;
     await waitUntil(() => device.storage.hasFailed || device.isSynced());
 
-    await device.restart();
+    await device.restartEngine();
     expect(device.countLoaves()).toBe(50 - savedCount);
     await device.waitUntilSynced();
   }
@@ -185,7 +185,7 @@ test('the snapshot after a damaged cache acknowledges a sale that was already se
   await waitUntil(() => device.engine.getState().failure === 'storage_failed');
   device.storage.getNamespace(`cache-${bakery.owner.identity.memberId}`).set('manifest', '{');
 
-  await device.restart();
+  await device.restartEngine();
   await device.waitUntilSynced();
 
   expect(device.countLoaves()).toBe(47);
@@ -205,7 +205,7 @@ test('a crash while saving the second page of 1,200 sales loses none', async () 
   device.setConnected(true);
   await waitUntil(() => device.storage.hasFailed);
 
-  await device.restart();
+  await device.restartEngine();
   expect(getRevenue()).toBeLessThan(fromNaira(1_200_000));
   await waitUntil(() => device.countLoaves() === -1150);
 

@@ -21,7 +21,7 @@ export class TestApp {
     this.network = new TestNetwork(server.url);
   }
 
-  async launch() {
+  async launchApp() {
     session.startSession({
       ...this.environment,
       secrets: this.storage.secrets,
@@ -42,9 +42,9 @@ export class TestApp {
     await waitForStatus('otherTabActive');
   }
 
-  async relaunch() {
+  async relaunchApp() {
     await this.deactivateTab();
-    await this.launch();
+    await this.launchApp();
   }
 
   async signIn(email: string, expectedStatus: SessionStatus = 'ready') {

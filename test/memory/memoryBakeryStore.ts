@@ -47,7 +47,7 @@ export class MemoryBakeryStore implements BakeryStore {
       const bakery = this.getReader(bakeryId);
       const transaction = new MemoryTransaction(bakeryId, bakery, this.invitesById);
       const result = await callback(transaction);
-      transaction.commit();
+      transaction.commitChanges();
       this.commits.emit(bakeryId);
       return result;
     });

@@ -40,7 +40,7 @@ export class MemoryTransaction implements BakeryTransaction {
     return true;
   }
 
-  commit() {
+  commitChanges() {
     for (const commit of this.commits) this.bakery.applyCommit(commit);
     for (const inviteId of this.deletedInviteIds) this.invitesById.delete(inviteId);
   }

@@ -68,7 +68,7 @@ export class Runtime {
   }
 
   /** Decides whether a fault occurs now, and counts it if so. */
-  drawFault(name: EventName, percent: number) {
+  sampleFault(name: EventName, percent: number) {
     const doesOccur = this.pickBoolean(percent);
     if (doesOccur) this.countEvent(name);
     return doesOccur;

@@ -57,7 +57,7 @@ function submitRandomRecord(device: SimulatedDevice, bakery: SimulatedBakery) {
     }
   }
   device.submitRecord(type, data, options);
-  if (runtime.drawFault('doubleSubmission', DOUBLE_SUBMISSION_PERCENT))
+  if (runtime.sampleFault('doubleSubmission', DOUBLE_SUBMISSION_PERCENT))
     device.submitRecord(type, data, options);
 }
 

@@ -30,7 +30,7 @@ export class SimulatedNetwork implements SyncTransport {
   pushRecords(request: PushRequest, signal: AbortSignal) {
     const { runtime } = this;
     const body = copyAsJson(request);
-    if (this.isConnected && runtime.drawFault('repeatedPush', this.faultPercent)) {
+    if (this.isConnected && runtime.sampleFault('repeatedPush', this.faultPercent)) {
       const maxDelayMs = runtime.random.pickone([MAX_LATENCY_MS, MAX_REPEAT_DELAY_MS]);
       const repeatPush = () => this.deliverPush(body).catch((error) => this.toApiError(error));
       runtime.scheduler.startTimer(repeatPush, runtime.pickInteger(0, maxDelayMs));
@@ -65,7 +65,7 @@ export class SimulatedNetwork implements SyncTransport {
 
   private async transmitMessage(faultName: 'lostRequest' | 'lostResponse') {
     await this.runtime.scheduler.sleep(this.runtime.pickInteger(1, MAX_LATENCY_MS));
-    if (!this.isConnected || this.runtime.drawFault(faultName, this.faultPercent)) {
+    if (!this.isConnected || this.runtime.sampleFault(faultName, this.faultPercent)) {
       throw new ApiError('unreachable', `Injected ${faultName}`);
     }
   }

@@ -64,10 +64,10 @@ export class SimulatedServer {
     const waitMs = (query.wait ?? 0) * 1000;
     const cancelTimer =
       waitMs > 0 ? this.runtime.scheduler.startTimer(() => poll.abort(), waitMs) : undefined;
-    const authenticate = () => this.authenticateToken(token, authenticateMember);
+    const authenticateRequest = () => this.authenticateToken(token, authenticateMember);
     const response = await pullChanges(
       this.services,
-      authenticate,
+      authenticateRequest,
       query,
       poll.signal,
       this.pageLimits
@@ -78,8 +78,8 @@ export class SimulatedServer {
   }
 
   /** The latency lets other requests commit between reading the member and using them. */
-  private async authenticateToken(token: string, authenticate: typeof authenticateMember) {
-    const context = await authenticate(this.services, createRequest(token));
+  private async authenticateToken(token: string, authenticateRequest: typeof authenticateMember) {
+    const context = await authenticateRequest(this.services, createRequest(token));
     await this.waitForStore();
     return context;
   }
@@ -93,7 +93,7 @@ export class SimulatedServer {
     const runTransaction = bakeries.runTransaction.bind(bakeries);
     const delayOrFail = async <Result>(result: Result) => {
       await this.waitForStore();
-      if (!this.runtime.drawFault('failedTransaction', this.faultPercent)) return result;
+      if (!this.runtime.sampleFault('failedTransaction', this.faultPercent)) return result;
       throw new StoreUnavailableError('Injected transaction failure');
     };
     bakeries.runTransaction = (bakeryId, callback) =>

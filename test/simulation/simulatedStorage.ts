@@ -62,7 +62,10 @@ export class SimulatedStorage {
       if (this.isCrashScheduled) await this.crashProcess();
       throw error;
     }
-    if (this.isCrashScheduled && runtime.drawFault('crashAfterWrite', CRASH_AFTER_WRITE_PERCENT)) {
+    if (
+      this.isCrashScheduled &&
+      runtime.sampleFault('crashAfterWrite', CRASH_AFTER_WRITE_PERCENT)
+    ) {
       await this.crashProcess();
     }
   }

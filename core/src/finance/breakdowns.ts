@@ -65,14 +65,14 @@ export function calculateProductProfit({ revenue, cogs }: TotalSum<'productTotal
 
 /** The lines of a profit and cash flow statement, signed so that each subtotal is their sum. */
 export function buildStatementLines(profit: ProfitReport): Record<StatementLine, number> {
-  const negate = (amount: number): number => 0 - amount;
+  const negateAmount = (amount: number): number => 0 - amount;
   return {
     ...profit,
-    returns: negate(profit.returns),
-    cogs: negate(profit.cogs),
-    losses: sumBy(Object.values(profit.losses), negate),
-    expenses: negate(profit.expenses),
-    purchases: negate(profit.purchases),
+    returns: negateAmount(profit.returns),
+    cogs: negateAmount(profit.cogs),
+    losses: sumBy(Object.values(profit.losses), negateAmount),
+    expenses: negateAmount(profit.expenses),
+    purchases: negateAmount(profit.purchases),
     cashAfterPurchases: profit.netCash - profit.purchases,
     cashShort: profit.losses.cash,
   };

@@ -36,12 +36,12 @@ export class ImportFileError extends Error {
 
 /** The header is among this many leading rows. */
 export const HEADER_SEARCH_ROW_COUNT = 20;
-export const MAX_WORKSHEET_ROW_COUNT = LIMITS.importRows + HEADER_SEARCH_ROW_COUNT;
+const MAX_WORKSHEET_ROW_COUNT = LIMITS.importRows + HEADER_SEARCH_ROW_COUNT;
 
 const FORMULA_ESCAPE = /^'(?='*[=+\-@\t\r])/;
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 
-function cleanCell(cell: Cell): Cell {
+function sanitizeCell(cell: Cell): Cell {
   if (typeof cell === 'number') return cell;
   return cell
     .replace(FORMULA_ESCAPE, '')
@@ -54,7 +54,7 @@ function cleanCell(cell: Cell): Cell {
 /** Appends a row unless it is empty, and throws as soon as a limit is exceeded. */
 export function appendRow(rows: TableRow[], rowNumber: number, rawCells: readonly Cell[]): void {
   if (rawCells.length > LIMITS.importColumns) throw new ImportFileError('tooManyColumns');
-  const cells = rawCells.map(cleanCell);
+  const cells = rawCells.map(sanitizeCell);
   if (cells.some((cell) => cell !== '')) rows.push({ rowNumber, cells });
   if (rows.length > MAX_WORKSHEET_ROW_COUNT) throw new ImportFileError('tooManyRows');
 }

@@ -3,7 +3,7 @@ import { DAY_MS, toInstant, type Instant } from '../calendar';
 import { sortBy } from '../collections';
 import type { BoardStage, ProductionRun, RunStage } from './tables';
 
-export const STAGES_IN_PROGRESS = ['mixing', 'baking', 'packaging'] as const;
+const STAGES_IN_PROGRESS = ['mixing', 'baking', 'packaging'] as const;
 
 const NEXT_STAGES = {
   mixing: 'baking',

@@ -85,7 +85,7 @@ function findLineRefusal(
 }
 
 /** A percentage rounds down, so that one equal to the bakery's limit never exceeds it. */
-export function calculateDiscountAmount(discount: CartDiscount | null, subtotal: Money): Money {
+function calculateDiscountAmount(discount: CartDiscount | null, subtotal: Money): Money {
   if (!discount) return ZERO_MONEY;
   return 'amount' in discount
     ? discount.amount

@@ -11,7 +11,7 @@ import { createListSchema, moneySchema, nameSchema, positiveMoneySchema } from '
 import { sumPayments, type PaymentPart } from './amounts';
 import { MONEY_METHODS, PAYMENT_METHODS, type Payment } from './tables';
 
-export const referenceSchema = nameSchema.nullish();
+const referenceSchema = nameSchema.nullish();
 
 /** One payment in which money changes hands. */
 export const moneyPaymentSchema = z.object({

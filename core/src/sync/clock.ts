@@ -15,7 +15,7 @@ export interface RecordTimes {
 }
 
 /** Returns what to add to the device's time to get the server's, or 0 within the tolerance. */
-export function calculateClockOffset(deviceTime: number, serverTime: number): number {
+function calculateClockOffset(deviceTime: number, serverTime: number): number {
   const offset = serverTime - deviceTime;
   return Math.abs(offset) > CLOCK_TOLERANCE_MS ? offset : 0;
 }

@@ -8,7 +8,7 @@ import { idSchema, nameSchema } from '../schemas';
 export const SIGN_IN_CODE_LENGTH = 6;
 const MAX_EMAIL_LENGTH = 254;
 
-export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
 /** Codes are read aloud and pasted from messages, so case, spaces and dashes are ignored. */
 export function normalizeCode(code: string): string {

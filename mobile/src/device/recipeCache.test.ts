@@ -75,7 +75,7 @@ test('a page without recipes takes one write', async () => {
 test('a missing chunk invalidates the cache', async () => {
   const { reopenCache } = await createCache();
   mockKeychain.delete(listChunks()[1]![0]);
-  expect(await reopenCache().load()).toBeNull();
+  expect(await reopenCache().loadContent()).toBeNull();
 });
 
 describe.each(Array.from({ length: 32 }, (_, count) => count))(
@@ -92,7 +92,7 @@ describe.each(Array.from({ length: 32 }, (_, count) => count))(
         expected = createPage('3').changes;
         await cache.removeUnusedGenerations();
         if (remainingWriteCount > 0) expected = undefined;
-        await cache.clear();
+        await cache.clearContent();
       } catch (error) {
         if (remainingWriteCount > 0) throw error;
       }
@@ -102,12 +102,12 @@ describe.each(Array.from({ length: 32 }, (_, count) => count))(
 
     test('leaves the last completed state', async () => {
       const { cache, expected } = await runUntilCrash();
-      expect((await cache.load())?.changes).toEqual(expected);
+      expect((await cache.loadContent())?.changes).toEqual(expected);
     });
 
     test('leaves no secret that clear misses', async () => {
       const { cache } = await runUntilCrash();
-      await cache.clear();
+      await cache.clearContent();
       expect(listChunks()).toEqual([]);
     });
   }

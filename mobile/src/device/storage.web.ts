@@ -66,7 +66,7 @@ export const openStorage: OpenStorage = async (namespace) => {
   // Encryption is asynchronous, so without this a later write could overtake an earlier one.
   const mutex = new Mutex();
 
-  async function commit(write: (store: ValueStore) => Promise<unknown>): Promise<void> {
+  async function commitTransaction(write: (store: ValueStore) => Promise<unknown>): Promise<void> {
     const { store, done } = database.transaction('values', 'readwrite', WRITE_OPTIONS);
     await Promise.all([write(store), done]);
   }
@@ -81,17 +81,19 @@ export const openStorage: OpenStorage = async (namespace) => {
     setValue: (key, text) =>
       mutex.runExclusive(async () => {
         const value = await encryptText(encryptionKey, text);
-        await commit((store) => store.put(value, key));
+        await commitTransaction((store) => store.put(value, key));
       }),
     renameKey: (oldKey, newKey) =>
       mutex.runExclusive(async () => {
         const value = await database.get('values', oldKey);
         if (value === undefined) return;
-        await commit((store) => Promise.all([store.put(value, newKey), store.delete(oldKey)]));
+        await commitTransaction((store) =>
+          Promise.all([store.put(value, newKey), store.delete(oldKey)])
+        );
       }),
     removeValues: (keys) =>
       mutex.runExclusive(() =>
-        commit((store) => Promise.all(keys.map((key) => store.delete(key))))
+        commitTransaction((store) => Promise.all(keys.map((key) => store.delete(key))))
       ),
   };
 };

@@ -80,7 +80,7 @@ export class BackgroundSync {
   }
 
   retryNow(): void {
-    for (const loop of this.loops) loop.restart();
+    for (const loop of this.loops) loop.restartTask();
   }
 
   private scheduleRefresh(): void {

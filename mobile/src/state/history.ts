@@ -40,7 +40,7 @@ export interface HistoryLookup<Kind extends HistoryKind> {
   entry: HistoryEntry<Kind> | undefined;
   /** `complete` without an `entry` means that the row does not exist for this member. */
   status: Exclude<HistoryStatus, 'partial'>;
-  retry: () => void;
+  retryLookup: () => void;
 }
 
 function selectEntry<Kind extends HistoryKind>(
@@ -141,6 +141,6 @@ export function useHistoryEntry<Kind extends HistoryKind>(
   return {
     entry: deviceEntry ?? query.data?.pages[0]?.entries[0],
     status: getStatus(),
-    retry: () => void query.refetch(),
+    retryLookup: () => void query.refetch(),
   };
 }

@@ -188,7 +188,7 @@ export async function setPin(pin: string, currentPin = ''): Promise<ActionResult
 
 /** Pushes and pulls without waiting for the backoff, or opens storage again after a failure. */
 export function retryNow(): void {
-  getController().retry();
+  getController().retryFailedTasks();
 }
 
 /** Makes this tab the active one. The other tab changes to "otherTabActive". */

@@ -74,7 +74,7 @@ export class SessionController {
     );
   }
 
-  retry(): void {
+  retryFailedTasks(): void {
     if (sessionStore.getState().status === 'storageFailed') void this.restoreSession();
     this.session?.activeMember?.retryNow();
     this.backgroundSync.retryNow();

@@ -24,6 +24,6 @@ export async function drainQueue(
     const records = selectBatch(queue.listRecords());
     await sender.runAttempt(signal);
     queue.acknowledgeRecords(new Set(records.map(({ id }) => id)));
-    await queue.flush();
+    await queue.flushRemovals();
   }
 }

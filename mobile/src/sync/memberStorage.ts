@@ -26,7 +26,7 @@ export function openPhotoValues(
 }
 
 export async function clearCache(environment: SyncEnvironment, memberId: string): Promise<void> {
-  await (await openCache(environment, memberId)).clear();
+  await (await openCache(environment, memberId)).clearContent();
   const photoValues = await openPhotoValues(environment, memberId);
   await photoValues.removeValues(await photoValues.listKeys(''));
 }

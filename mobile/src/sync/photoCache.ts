@@ -51,7 +51,7 @@ export class PhotoCache {
     });
     this.unsubscribe = engine.subscribe(({ view, isOnline }, previous) => {
       if (view?.revisions.item !== previous.view?.revisions.item) this.updateRequiredUrls();
-      if (view && isOnline && !previous.isOnline) this.loop.restart();
+      if (view && isOnline && !previous.isOnline) this.loop.restartTask();
     });
     this.updateRequiredUrls();
   }
@@ -77,7 +77,7 @@ export class PhotoCache {
     const urls = view && listPhotoUrls(view.books);
     if (!urls || shallow(urls, this.requiredUrls)) return;
     this.requiredUrls = urls;
-    this.loop.restart();
+    this.loop.restartTask();
   }
 
   private async updateStorage(signal: AbortSignal): Promise<void> {

@@ -107,7 +107,7 @@ export class RecordQueue {
     this.setEntries([...this.entries, entry]);
   }
 
-  /** Removes the records from memory and returns their count. `flush` makes it durable. */
+  /** Removes the records from memory and returns their count. `flushRemovals` makes it durable. */
   acknowledgeRecords(recordIds: ReadonlySet<string>): number {
     const removedEntries = this.entries.filter((entry) => recordIds.has(entry.record.id));
     if (removedEntries.length === 0) return 0;
@@ -123,7 +123,7 @@ export class RecordQueue {
   }
 
   /** Removes acknowledged entries from storage, after saving the counters that they carry. */
-  async flush(): Promise<void> {
+  async flushRemovals(): Promise<void> {
     const keys = this.obsoleteKeys;
     if (keys.length === 0) return;
     const summary: Summary = { counters: this.counters, acknowledged: this.acknowledged };

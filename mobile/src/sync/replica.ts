@@ -78,7 +78,7 @@ export class Replica {
     const cache = await openCache(environment, identity.memberId);
     const [queue, content, clock] = await Promise.all([
       loadQueue(environment, identity.memberId),
-      cache.load(),
+      cache.loadContent(),
       ServerClock.load(environment),
     ]);
     const replica = new Replica(environment, identity, queue, cache, clock, onChange);
@@ -127,7 +127,7 @@ export class Replica {
     return this.runCacheUpdate(async () => {
       if (page.changes.length + page.acknowledgedIds.length > 0) await this.cache.appendPage(page);
       await this.updateBooks(() => this.applyPage(page));
-      await this.queue.flush();
+      await this.queue.flushRemovals();
       if (this.cache.isJournalFull() && this.deferred.recordCount === 0) {
         await this.compactCache(page.cursor);
       }
@@ -137,10 +137,10 @@ export class Replica {
   saveSnapshot(snapshot: Page): Promise<void> {
     return this.runCacheUpdate(async () => {
       // The checkpoint discards the journal, whose acknowledgements must have taken effect.
-      await this.queue.flush();
+      await this.queue.flushRemovals();
       await this.cache.writeCheckpoint(snapshot);
       await this.updateBooks(() => this.replaceBooks(snapshot));
-      await this.queue.flush();
+      await this.queue.flushRemovals();
       await this.cache.removeUnusedGenerations();
     });
   }

@@ -36,7 +36,7 @@ export class RetryLoop {
   }
 
   /** Also aborts the current attempt, whose connection may be dead, and resets the delay. */
-  restart(): void {
+  restartTask(): void {
     this.failureCount = 0;
     this.attempt?.abort();
     this.skipBackoff();

@@ -65,7 +65,7 @@ export class RowCache {
   }
 
   /** Returns the checkpoint and journal as one page, or null if any part is missing or damaged. */
-  async load(): Promise<CacheContent | null> {
+  async loadContent(): Promise<CacheContent | null> {
     const manifest = await this.values.readValue(MANIFEST_KEY, manifestSchema);
     if (!manifest) return null;
     const { generationId: id, chunkCount } = manifest;
@@ -145,7 +145,7 @@ export class RowCache {
     await this.removeKeys(keys.filter((key) => key.split('/')[1] !== this.generation?.id));
   }
 
-  async clear(): Promise<void> {
+  async clearContent(): Promise<void> {
     this.generation = undefined;
     // The manifest goes first, so that a crash cannot leave a checkpoint without its journal.
     await this.values.removeValues([MANIFEST_KEY]);

@@ -94,7 +94,7 @@ export async function startSyncEngine<Transport extends SyncTransport>(
   }
 
   function retryNow(): void {
-    for (const loop of loops) loop.restart();
+    for (const loop of loops) loop.restartTask();
   }
 
   const observedTransport: SyncTransport = {

@@ -48,19 +48,19 @@ async function readResponse(
  */
 export async function pullChanges(
   services: Services,
-  authenticate: () => Promise<MemberContext>,
+  authenticateRequest: () => Promise<MemberContext>,
   query: PullQuery,
   signal: AbortSignal,
   limits: PageLimits = DEFAULT_PAGE_LIMITS
 ): Promise<PullResponse> {
-  const context = await authenticate();
+  const context = await authenticateRequest();
   let result = await readResponse(services, context, query, limits);
 
   while (query.wait && result.isIdle && !signal.aborted) {
     // Subscribing before the read ensures that no commit falls between the two.
     const nextCommit = services.store.bakeries.waitForCommit(context.bakery.id, signal);
     const since = result.response.cursor;
-    result = await readResponse(services, await authenticate(), { ...query, since }, limits);
+    result = await readResponse(services, await authenticateRequest(), { ...query, since }, limits);
     if (result.isIdle) await nextCommit;
   }
   return { ...result.response, serverTime: toInstant(services.clock.now()) };

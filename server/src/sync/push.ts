@@ -11,11 +11,11 @@ import type { PushQueue } from './pushQueue';
 export async function pushRecords(
   services: Services,
   queue: PushQueue,
-  authenticate: () => Promise<MemberContext>,
+  authenticateRequest: () => Promise<MemberContext>,
   body: unknown
 ): Promise<PushResponse> {
   const receivedAt = services.clock.now();
-  const { bakery, member } = await authenticate();
+  const { bakery, member } = await authenticateRequest();
   const { sentAt, records } = parseRequest(pushRequestSchema, body);
   const results = await queue.enqueuePush(bakery.id, {
     memberId: member.id,

@@ -33,12 +33,12 @@ function registerPushRoute(
   const queue = new PushQueue(writer);
 
   app.post('/sync/push', { bodyLimit: PUSH_BODY_LIMIT_BYTES }, async (request) => {
-    const authenticate = async (): Promise<MemberContext> => {
+    const authenticateRequest = async (): Promise<MemberContext> => {
       const context = await authenticateSender(services, request);
       await syncTimes.recordSync(context);
       return context;
     };
-    return pushRecords(services, queue, authenticate, request.body);
+    return pushRecords(services, queue, authenticateRequest, request.body);
   });
 }
 

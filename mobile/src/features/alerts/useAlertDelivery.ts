@@ -10,7 +10,7 @@ import { openAlert } from './alertActions';
 import { describeAlert } from './alertKinds';
 import { subscribeToNewAlerts } from './subscribeToNewAlerts';
 
-function announceAlerts(alerts: Alert[]): void {
+function queueAlertToast(alerts: Alert[]): void {
   const [alert] = alerts;
   const message =
     alert && alerts.length === 1
@@ -25,10 +25,10 @@ export function useAlertDelivery(): void {
   const memberId = useMember().id;
   const canReadAlerts = usePermission('manageStock');
 
-  useEffect(() => subscribeToNewAlerts(memberId, announceAlerts), [memberId]);
+  useEffect(() => subscribeToNewAlerts(memberId, queueAlertToast), [memberId]);
   useEffect(() => {
     if (!pushGateway || !canReadAlerts) return undefined;
-    const unregister = pushGateway.register(memberId);
+    const unregister = pushGateway.registerMember(memberId);
     const unsubscribe = pushGateway.onAlert(openAlert);
     return () => {
       unsubscribe();

@@ -12,10 +12,10 @@ import { CashCountSheet } from './CashCountSheet';
 export function CloseShiftSheet(): ReactElement {
   const { t } = useTranslation();
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
-  const { submit, errorMessage } = useRecordSubmission('shift.close');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('shift.close');
 
   async function closeShift(countedCash: Money): Promise<void> {
-    const result = await submit({ shiftId, countedCash });
+    const result = await submitFormRecord({ shiftId, countedCash });
     // Returns to the shift's sheet if it is beneath this one, and otherwise replaces this one.
     if (result.ok) router.dismissTo(`/shift/${shiftId}`);
   }

@@ -21,7 +21,7 @@ export function CorrectCountSheet(): ReactElement {
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
   const { entry, ...lookup } = useHistoryEntry('shift', shiftId);
   const name = useBooks(getUserName, entry?.row.userId ?? '');
-  const { submit, errorMessage } = useRecordSubmission('shift.correct');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('shift.correct');
   const title = t('cash.correct.title');
   if (!canSupervise) return <UnavailableSheet title={title} message={t('cash.managersOnly')} />;
   if (!entry || entry.row.countedCash === null) {
@@ -29,7 +29,10 @@ export function CorrectCountSheet(): ReactElement {
   }
 
   const correctCount = async (countedCash: Money): Promise<void> => {
-    const result = await submit({ shiftId, countedCash }, { history: { shift: [entry] } });
+    const result = await submitFormRecord(
+      { shiftId, countedCash },
+      { history: { shift: [entry] } }
+    );
     if (!result.ok) return;
     showToast(t('cash.correct.saved', { amount: formatMoney(countedCash) }));
     closeSheet();

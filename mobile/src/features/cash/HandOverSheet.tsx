@@ -31,14 +31,14 @@ export function HandOverSheet(): ReactElement {
   const formatMoney = useFormatMoney();
   const supervisorNames = useBooks(selectSupervisorNames);
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
-  const { submit, errorMessage } = useRecordSubmission('shift.handOver');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('shift.handOver');
   const form = useForm({
     resolver: zodResolver(handOverFormSchema),
     defaultValues: { amount: '', takenBy: '' },
   });
 
   const saveHandOver = form.handleSubmit(async ({ amount, takenBy }) => {
-    const result = await submit({ shiftId, amount, takenBy });
+    const result = await submitFormRecord({ shiftId, amount, takenBy });
     if (!result.ok) return;
     showToast(t('cash.handOver.saved', { amount: formatMoney(amount), takenBy }));
     closeSheet();

@@ -8,7 +8,7 @@ import { MissingEntryNotice } from '../shared/history/MissingEntryNotice';
 
 interface MissingEntrySheetProps extends Pick<
   ComponentProps<typeof MissingEntryNotice>,
-  'status' | 'retry'
+  'status' | 'retryLookup'
 > {
   title: string;
 }

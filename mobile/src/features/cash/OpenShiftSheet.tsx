@@ -17,12 +17,12 @@ export function OpenShiftSheet(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const outlet = useWorkingOutlet('counter');
-  const { submit, errorMessage } = useRecordSubmission('shift.open');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('shift.open');
   if (!outlet)
     return <UnavailableSheet title={t('cash.open.title')} message={t('cash.open.noOutlet')} />;
 
   const openShift = async (float: Money): Promise<void> => {
-    const result = await submit({ outletId: outlet.id, float });
+    const result = await submitFormRecord({ outletId: outlet.id, float });
     if (!result.ok) return;
     showToast(t('cash.open.saved', { amount: formatMoney(float) }));
     router.dismissTo('/till');

@@ -19,14 +19,14 @@ export function PayOutSheet(): ReactElement {
   const categoryOptions = useBooks(listCategoryOptions);
   const date = useToday();
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
-  const { submit, errorMessage } = useRecordSubmission('expense.add');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('expense.add');
   const form = useForm({
     resolver: zodResolver(expenseFieldsSchema),
     defaultValues: { amount: '', category: '', note: '' },
   });
 
   const savePayOut = form.handleSubmit(async (expense) => {
-    const result = await submit({ ...expense, date, shiftId });
+    const result = await submitFormRecord({ ...expense, date, shiftId });
     if (!result.ok) return;
     showToast(t('cash.payOut.saved', { amount: formatMoney(expense.amount) }));
     closeSheet();

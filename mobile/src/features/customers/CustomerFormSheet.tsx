@@ -48,7 +48,7 @@ export function CustomerFormSheet({
 }: CustomerFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const canSupervise = usePermission('supervise');
-  const { submit, errorMessage } = useRecordSubmission('customer.save');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('customer.save');
   const [original] = useState(customer);
   const [customerId] = useState(() => customer?.id ?? createId());
   const [duplicate, setDuplicate] = useState<Duplicate>();
@@ -82,7 +82,10 @@ export function CustomerFormSheet({
     const match = findDuplicateCustomer(getBooks(), { name, phone }, original);
     if (match && !duplicate) return setDuplicate(match);
     const fields = { name, phone, ...(canSupervise ? terms : {}) };
-    const result = await submit({ customerId, ...pickChangedFields(original ?? {}, fields) });
+    const result = await submitFormRecord({
+      customerId,
+      ...pickChangedFields(original ?? {}, fields),
+    });
     if (!result.ok) return;
     showToast(t('customers.form.saved', { name }));
     selectCustomer(customerId);

@@ -45,7 +45,7 @@ export function PaymentSheet({ customer, direction }: PaymentSheetProps): ReactE
   const formatMoney = useFormatMoney();
   const till = useTill();
   const { recordType, dueField, dueKey } = DIRECTIONS[direction];
-  const { submit } = useRecordSubmission(recordType);
+  const { submitFormRecord } = useRecordSubmission(recordType);
   const form = useForm({
     resolver: zodResolver(paymentFormSchema),
     defaultValues: {
@@ -61,7 +61,7 @@ export function PaymentSheet({ customer, direction }: PaymentSheetProps): ReactE
   if (!till) return <UnavailableSheet title={title} message={t('customers.payment.noOutlet')} />;
 
   const savePayment = form.handleSubmit(async ({ amount, method, reference }) => {
-    const result = await submit({
+    const result = await submitFormRecord({
       ...till,
       customerId: customer.id,
       amount,

@@ -28,7 +28,7 @@ export function WriteOffSheet({ customer }: CustomerProps): ReactElement {
   const formatMoney = useFormatMoney();
   const { describeBalance } = useCustomerText();
   const canSupervise = usePermission('supervise');
-  const { submit } = useRecordSubmission('customer.writeOff');
+  const { submitFormRecord } = useRecordSubmission('customer.writeOff');
   const form = useForm({
     resolver: zodResolver(writeOffFormSchema),
     defaultValues: { amount: formatMoneyField(customer.balance), reason: '' },
@@ -38,7 +38,7 @@ export function WriteOffSheet({ customer }: CustomerProps): ReactElement {
     return <UnavailableSheet title={title} message={t('customers.writeOff.forbidden')} />;
 
   const saveWriteOff = form.handleSubmit(async (writeOff) => {
-    const result = await submit({ ...writeOff, customerId: customer.id });
+    const result = await submitFormRecord({ ...writeOff, customerId: customer.id });
     if (!result.ok) return showFailure(form.setError, result);
     showToast(t('customers.writeOff.saved', { amount: formatMoney(writeOff.amount) }));
     closeSheet();

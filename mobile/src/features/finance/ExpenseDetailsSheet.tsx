@@ -34,7 +34,7 @@ export function ExpenseDetailsSheet(): ReactElement {
   const { expenseId, mode } = useLocalSearchParams<{ expenseId: string; mode?: string }>();
   const { entry, ...lookup } = useHistoryEntry('expense', expenseId);
   const addition = useRecordSubmission('expense.add');
-  const { submit, errorMessage } = useRecordSubmission('expense.void');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('expense.void');
   if (!entry) {
     return (
       <Sheet title={t('finance.details.title')}>
@@ -47,7 +47,7 @@ export function ExpenseDetailsSheet(): ReactElement {
   const amount = formatMoney(expense.amount);
 
   function voidExpense(replacement?: ExpenseValues): Promise<SubmitResult> {
-    return submit({ expenseId, replacement }, { history });
+    return submitFormRecord({ expenseId, replacement }, { history });
   }
 
   async function removeExpense(): Promise<void> {
@@ -77,7 +77,7 @@ export function ExpenseDetailsSheet(): ReactElement {
         title={t('finance.details.correctTitle')}
         initialValues={expense}
         isOutletFixed={expense.shiftId !== null}
-        submit={voidExpense}
+        submitFormRecord={voidExpense}
         errorMessage={errorMessage}
       />
     );

@@ -42,7 +42,7 @@ interface ExpenseFormProps {
   initialValues: Partial<ExpenseValues>;
   /** An expense paid from a shift stays at the shift's outlet. */
   isOutletFixed?: boolean;
-  submit: (values: ExpenseValues) => Promise<SubmitResult>;
+  submitFormRecord: (values: ExpenseValues) => Promise<SubmitResult>;
   errorMessage: string | null;
 }
 
@@ -50,7 +50,7 @@ export function ExpenseForm({
   title,
   initialValues,
   isOutletFixed,
-  submit,
+  submitFormRecord,
   errorMessage,
 }: ExpenseFormProps): ReactElement {
   const { t } = useTranslation();
@@ -94,7 +94,10 @@ export function ExpenseForm({
   const saveExpense = form.handleSubmit(async (values) => {
     if (material && !(await confirmRunningCost())) return;
     const knownOption = categoryOptions.find(({ value }) => isSameCategory(value, values.category));
-    const result = await submit({ ...values, category: knownOption?.value ?? values.category });
+    const result = await submitFormRecord({
+      ...values,
+      category: knownOption?.value ?? values.category,
+    });
     if (!result.ok) return;
     showToast(t('finance.form.saved', { amount: formatMoney(values.amount) }));
     closeSheet();

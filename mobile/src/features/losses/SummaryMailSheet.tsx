@@ -17,11 +17,11 @@ export function SummaryMailSheet(): ReactElement {
   const canManageBakery = usePermission('manageBakery');
   const { summaryHour: savedHour = null } = useBakery();
   const [summaryHour, setSummaryHour] = useState(savedHour);
-  const { submit, errorMessage } = useRecordSubmission('bakery.update');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('bakery.update');
   const isDirty = summaryHour !== savedHour;
 
   async function saveSetting(): Promise<void> {
-    const result = await submit({ summaryHour });
+    const result = await submitFormRecord({ summaryHour });
     if (!result.ok) return;
     showToast(t('losses.summaryMail.saved'));
     closeSheet();

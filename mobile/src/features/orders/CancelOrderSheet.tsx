@@ -24,7 +24,7 @@ export function CancelOrderSheet({ order, customerName }: OrderProps): ReactElem
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const till = useCounterTill();
-  const { submit, errorMessage } = useRecordSubmission('order.cancel');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('order.cancel');
   // Read once, so that a deposit which syncs in meanwhile is never kept unseen.
   const [{ depositHeld, status }] = useState(order);
   const deposit = formatMoney(depositHeld);
@@ -44,7 +44,7 @@ export function CancelOrderSheet({ order, customerName }: OrderProps): ReactElem
   if (!till) return <UnavailableSheet title={title} message={t('orders.noOutlet')} />;
 
   const saveCancellation = form.handleSubmit(async (refund) => {
-    const result = await submit({
+    const result = await submitFormRecord({
       ...till,
       orderId: order.id,
       refund: refund.amount > 0 ? refund : null,

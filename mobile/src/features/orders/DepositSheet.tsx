@@ -26,7 +26,7 @@ export function DepositSheet({ order, customerName }: OrderProps): ReactElement 
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const till = useCounterTill();
-  const { submit, errorMessage } = useRecordSubmission('order.deposit');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('order.deposit');
   const form = useForm({
     resolver: zodResolver(depositFormSchema),
     defaultValues: { amount: '', method: 'cash' as const },
@@ -37,7 +37,7 @@ export function DepositSheet({ order, customerName }: OrderProps): ReactElement 
   if (!till) return <UnavailableSheet title={title} message={t('orders.noOutlet')} />;
 
   const saveDeposit = form.handleSubmit(async (deposit) => {
-    const result = await submit({ ...till, orderId: order.id, deposit });
+    const result = await submitFormRecord({ ...till, orderId: order.id, deposit });
     if (!result.ok) return;
     showToast(t('orders.deposit.saved', { amount: formatMoney(deposit.amount) }));
     closeSheet();

@@ -26,14 +26,14 @@ export function PlannedRunRow({ run, day }: { run: PlannedRun; day: Day }): Reac
   const { t } = useTranslation();
   const { recipe, batches } = run;
   const outlet = useStockOutlet();
-  const { submit } = useRecordSubmission('run.start');
+  const { submitFormRecord } = useRecordSubmission('run.start');
   const outputsText = useBooks(describeOutputs, run.outputs);
   const { requirements } = useBooks(planRun, recipe.id, outlet.id, batches);
   const shortNames = requirements.filter((line) => line.shortfall > 0).map(({ item }) => item.name);
   const labels = { name: recipe.name, batches: formatBatches(batches, recipe.batchLabel) };
 
   async function startRun(): Promise<void> {
-    const result = await submit({
+    const result = await submitFormRecord({
       recipeId: recipe.id,
       recipeVersionId: recipe.versionId,
       outletId: outlet.id,

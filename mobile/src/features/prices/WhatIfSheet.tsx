@@ -22,7 +22,7 @@ export function WhatIfSheet(): ReactElement {
   const canReadFinance = usePermission('readFinance');
   const canSetPrices = usePermission('setPrices');
   const { minMarginPercent } = useBakery();
-  const { submit, errorMessage } = useRecordSubmission('item.setPrices');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('item.setPrices');
   const form = useForm({
     mode: 'onChange',
     resolver: zodResolver(scenarioSchema),
@@ -48,7 +48,7 @@ export function WhatIfSheet(): ReactElement {
   }
 
   const applyPrices = form.handleSubmit(async () => {
-    const result = await submit({ lines });
+    const result = await submitFormRecord({ lines });
     if (!result.ok) return;
     showToast(t('prices.applied'));
     closeSheet();

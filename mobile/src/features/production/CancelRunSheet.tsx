@@ -21,12 +21,12 @@ export function CancelRunSheet({ run, entry }: RunSheetProps): ReactElement {
   const { t } = useTranslation();
   const { recipeName } = useBooks(selectRunView, run);
   const canSupervise = usePermission('supervise');
-  const { submit, errorMessage } = useRecordSubmission('run.cancel');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('run.cancel');
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { reason: '' } });
   const seenPacked = run.packedAt !== null;
   const needsApproval = !canSupervise && run.stage !== 'mixing' && run.stage !== 'cancelled';
   const cancelRun = form.handleSubmit(async ({ reason }) => {
-    const result = await submit(
+    const result = await submitFormRecord(
       { runId: run.id, reason, seenPacked },
       { history: { productionRun: [entry] } }
     );

@@ -16,7 +16,7 @@ import { correctionSchema } from './pack/countsForm';
 export function CorrectRunSheet({ run, entry }: RunSheetProps): ReactElement {
   const { t } = useTranslation();
   const { recipeName, outputs } = useBooks(selectRunView, run, entry.children.runOutput);
-  const { submit, errorMessage } = useRecordSubmission('run.correct');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('run.correct');
   const form = useForm({
     resolver: zodResolver(correctionSchema),
     defaultValues: {
@@ -28,7 +28,7 @@ export function CorrectRunSheet({ run, entry }: RunSheetProps): ReactElement {
     },
   });
   const saveCorrection = form.handleSubmit(async (correction) => {
-    const result = await submit(
+    const result = await submitFormRecord(
       { runId: run.id, ...correction },
       { history: { productionRun: [entry] } }
     );

@@ -5,11 +5,15 @@ import { useTranslation } from 'react-i18next';
 import type { HistoryLookup } from '@/state/history';
 import { Notice, Sheet, Spinner } from '@/ui';
 
-interface MissingSaleSheetProps extends Pick<HistoryLookup<'sale'>, 'status' | 'retry'> {
+interface MissingSaleSheetProps extends Pick<HistoryLookup<'sale'>, 'status' | 'retryLookup'> {
   title: string;
 }
 
-export function MissingSaleSheet({ title, status, retry }: MissingSaleSheetProps): ReactElement {
+export function MissingSaleSheet({
+  title,
+  status,
+  retryLookup,
+}: MissingSaleSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet title={title}>
@@ -19,7 +23,9 @@ export function MissingSaleSheet({ title, status, retry }: MissingSaleSheetProps
         <Notice
           status="warning"
           message={t(`receipts.missing.${status}`)}
-          action={status === 'failed' ? { label: t('history.retry'), onPress: retry } : undefined}
+          action={
+            status === 'failed' ? { label: t('history.retry'), onPress: retryLookup } : undefined
+          }
         />
       )}
     </Sheet>

@@ -17,11 +17,11 @@ import { useSale } from './useSale';
 export function ReceiptSheet(): ReactElement {
   const { t } = useTranslation();
   const { saleId } = useLocalSearchParams<{ saleId: string }>();
-  const { receipt, returns, returnableProducts, status, retry } = useSale(saleId);
+  const { receipt, returns, returnableProducts, status, retryLookup } = useSale(saleId);
   const { receiptWidthMm } = usePreferences();
   const paperRef = useRef<View>(null);
   const title = t('receipts.title');
-  if (!receipt) return <MissingSaleSheet title={title} status={status} retry={retry} />;
+  if (!receipt) return <MissingSaleSheet title={title} status={status} retryLookup={retryLookup} />;
 
   const { originalSaleId } = receipt.sale;
   return (

@@ -16,7 +16,7 @@ interface SaleView {
   returnableProducts: ReturnableProduct[];
 }
 
-interface SaleLookup extends SaleView, Pick<HistoryLookup<'sale'>, 'status' | 'retry'> {
+interface SaleLookup extends SaleView, Pick<HistoryLookup<'sale'>, 'status' | 'retryLookup'> {
   returns: HistoryEntry<'sale'>[];
   /** The sale and its returns, for the device's check of a new return. */
   history: ReferencedEntries;
@@ -43,10 +43,10 @@ export function useSale(saleId: string): SaleLookup {
   const isHeld = useBooks(selectIsHeld, saleId);
   const history = useMemo(() => ({ sale: entry ? [entry, ...returns] : [] }), [entry, returns]);
   const view = useBooks(selectSaleView, saleId, history);
-  // `retry` fetches the next page of a partial list, as it does after a failure.
+  // `retryLookup` fetches the next page of a partial list, as it does after a failure.
   const returnsProgress = {
     status: status === 'partial' ? 'failed' : status,
-    retry: loadMore,
+    retryLookup: loadMore,
   } as const;
   return { ...view, ...(entry && !isHeld ? returnsProgress : saleProgress), returns, history };
 }

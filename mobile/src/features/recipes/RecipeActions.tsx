@@ -10,7 +10,7 @@ import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 
 export function RecipeActions({ recipe }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation();
-  const { submit, errorMessage } = useRecordSubmission('recipe.setActive');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('recipe.setActive');
   return (
     <>
       {errorMessage && <Notice status="error" message={errorMessage} />}
@@ -24,7 +24,7 @@ export function RecipeActions({ recipe }: { recipe: Recipe }): ReactElement {
       <Button
         variant="secondary"
         label={t(recipe.active ? 'recipes.deactivate' : 'recipes.reactivate')}
-        onPress={() => void submit({ recipeId: recipe.id, active: !recipe.active })}
+        onPress={() => void submitFormRecord({ recipeId: recipe.id, active: !recipe.active })}
       />
     </>
   );

@@ -42,7 +42,7 @@ export function RefundSheet({
   const till = useTill();
   const customer = useCustomer(draft.customerId ?? null);
   const [choice, setChoice] = useState(initialChoice);
-  const { submit, errorMessage } = useRecordSubmission('sale.return');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('sale.return');
   const balance = customer?.balance ?? ZERO_MONEY;
   const refunds = splitRefund(total, choice, balance);
   const isCoveredByDebt =
@@ -50,7 +50,7 @@ export function RefundSheet({
 
   async function saveReturn(): Promise<void> {
     if (!till) return;
-    const result = await submit({ ...till, ...draft, refunds }, { history });
+    const result = await submitFormRecord({ ...till, ...draft, refunds }, { history });
     if (result.ok) router.replace(`/sales/${result.id}`);
   }
 

@@ -26,12 +26,12 @@ export function SaleReturnSheet(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { saleId } = useLocalSearchParams<{ saleId: string }>();
-  const { receipt, returnableProducts: products, history, status, retry } = useSale(saleId);
+  const { receipt, returnableProducts: products, history, status, retryLookup } = useSale(saleId);
   const [counts, setCounts] = useState<Record<string, ReturnCount>>({});
   const isDirty = Object.values(counts).some((count) => sumReturnCount(count) > 0);
   const title = t('returns.title');
   if (!receipt || status !== 'complete')
-    return <MissingSaleSheet title={title} status={status} retry={retry} />;
+    return <MissingSaleSheet title={title} status={status} retryLookup={retryLookup} />;
   // Saving a whole return empties `products` before the sheet gives way to the receipt.
   if (products.length === 0 && !isDirty)
     return <UnavailableSheet title={title} message={t('returns.nothingLeft')} />;

@@ -53,7 +53,7 @@ export function PaySheet(): ReactElement {
   const submitSale = form.handleSubmit(finishSale);
   const focusCashField = useCallback(() => form.setFocus('amounts.cash'), [form]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const askForCustomer = useCallback(
+  const promptForMissingCustomer = useCallback(
     () => setIsPickerOpen(isCustomerMissing(getCart(), [])),
     [setIsPickerOpen]
   );
@@ -70,7 +70,7 @@ export function PaySheet(): ReactElement {
     <Sheet
       title={t('sales.pay.title')}
       isDirty={form.formState.isDirty}
-      onShow={focus === 'cash' ? focusCashField : askForCustomer}
+      onShow={focus === 'cash' ? focusCashField : promptForMissingCustomer}
       footer={
         <>
           <SaleFailureNotice />

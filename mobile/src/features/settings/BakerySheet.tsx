@@ -43,7 +43,7 @@ export function BakerySheet(): ReactElement {
   const [original] = useState(useBakery());
   const { name, address, phone, currency, timeZone } = original;
   const timeZoneOptions = useTimeZoneOptions(timeZone);
-  const { submit, errorMessage } = useRecordSubmission('bakery.update');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('bakery.update');
   const form = useForm({
     resolver: zodResolver(bakeryFormSchema),
     defaultValues: {
@@ -60,7 +60,7 @@ export function BakerySheet(): ReactElement {
   const { isDirty, isSubmitting } = form.formState;
 
   const saveBakery = form.handleSubmit(async (details) => {
-    const result = await submit(pickChangedFields(original, details));
+    const result = await submitFormRecord(pickChangedFields(original, details));
     if (!result.ok) return;
     showToast(t('settings.bakery.saved'));
     closeSheet();

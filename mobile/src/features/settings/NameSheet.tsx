@@ -17,12 +17,12 @@ const nameFormSchema = z.object({ name: createTextField() });
 export function NameSheet(): ReactElement {
   const { t } = useTranslation();
   const { name } = useMember();
-  const { submit, errorMessage } = useRecordSubmission('member.rename');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('member.rename');
   const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name } });
   const { isDirty, isSubmitting } = form.formState;
 
   const saveName = form.handleSubmit(async (edit) => {
-    const result = await submit(edit);
+    const result = await submitFormRecord(edit);
     if (!result.ok) return;
     showToast(t('settings.name.saved'));
     closeSheet();

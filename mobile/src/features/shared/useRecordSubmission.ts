@@ -8,7 +8,7 @@ import type { SubmitOptions } from '@/sync/syncEngine';
 import { useHaptics } from '@/ui';
 
 export interface RecordSubmission<Type extends RecordType> {
-  submit: (
+  submitFormRecord: (
     data: RecordData<Type>,
     options?: Pick<SubmitOptions, 'history'>
   ) => Promise<SubmitResult>;
@@ -24,7 +24,7 @@ export function useRecordSubmission<Type extends RecordType>(type: Type): Record
 
   return {
     errorMessage,
-    async submit(data, options) {
+    async submitFormRecord(data, options) {
       const result = await submitWithOverride(type, data, { ...options, id });
       setErrorMessage(result.ok ? null : result.message);
       playHaptic(result.ok ? 'success' : 'error');

@@ -46,7 +46,7 @@ export function ReceiveSheet(): ReactElement {
   const outlet = useStockOutlet();
   const summaries = useBooks(selectReceivableStock);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { submit, errorMessage } = useRecordSubmission('stock.receive');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('stock.receive');
   const form = useForm({
     resolver: zodResolver(receiveSchema),
     defaultValues: createReceiveValues(
@@ -82,7 +82,7 @@ export function ReceiveSheet(): ReactElement {
 
   async function saveReceipt(receipt: Receipt): Promise<void> {
     if (!(await confirmCosts(receipt.lines, formatMoney))) return;
-    const result = await submit(createReceiptRecord(getBooks(), receipt, outlet.id));
+    const result = await submitFormRecord(createReceiptRecord(getBooks(), receipt, outlet.id));
     if (!result.ok) return;
     showUndoToast(describeReceipt(receipt), result.id);
     closeSheet();

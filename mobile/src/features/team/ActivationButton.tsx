@@ -9,7 +9,7 @@ import { useRecordSubmission } from '../shared/useRecordSubmission';
 
 export function ActivationButton({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
-  const { submit } = useRecordSubmission('member.update');
+  const { submitFormRecord } = useRecordSubmission('member.update');
   const { id: memberId, name, active } = member;
   const action = active ? 'deactivate' : 'reactivate';
 
@@ -21,7 +21,7 @@ export function ActivationButton({ member }: { member: Member }): ReactElement {
       isDestructive: active,
     });
     if (!isConfirmed) return;
-    const result = await submit({ memberId, active: !active });
+    const result = await submitFormRecord({ memberId, active: !active });
     if (result.ok) showToast(t(`team.${action}.done`, { name }));
     else showToast(result.message, { status: 'error' });
   }

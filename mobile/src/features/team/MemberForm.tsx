@@ -22,13 +22,16 @@ export function MemberForm({ member }: { member: Member }): ReactElement {
   const isSelf = useMember().id === member.id;
   const isOnline = useIsOnline();
   const syncTimes = useSyncTimes();
-  const { submit, errorMessage } = useRecordSubmission('member.update');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('member.update');
   const [original] = useState(member);
   const form = useAccessForm(original);
   const { isDirty, isSubmitting } = form.formState;
 
   const saveAccess = form.handleSubmit(async (access) => {
-    const result = await submit({ memberId: member.id, ...pickChangedFields(original, access) });
+    const result = await submitFormRecord({
+      memberId: member.id,
+      ...pickChangedFields(original, access),
+    });
     if (!result.ok) return;
     showToast(t('team.member.saved', { name: member.name }));
     closeSheet();

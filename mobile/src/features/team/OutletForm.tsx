@@ -20,7 +20,7 @@ const outletFormSchema = z.object({ name: createTextField(), kind: z.enum(OUTLET
 export function OutletForm({ outlet }: { outlet?: Outlet }): ReactElement {
   const { t } = useTranslation();
   const [outletId] = useState(() => outlet?.id ?? createId());
-  const { submit, errorMessage } = useRecordSubmission('outlet.save');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('outlet.save');
   const params = useLocalSearchParams<{ kind?: string }>();
   const initialKind = OUTLET_KINDS.find((kind) => kind === params.kind) ?? 'shop';
   const form = useForm({
@@ -31,7 +31,7 @@ export function OutletForm({ outlet }: { outlet?: Outlet }): ReactElement {
   const { isDirty, isSubmitting } = form.formState;
 
   const saveOutlet = form.handleSubmit(async ({ name, kind }) => {
-    const result = await submit({ outletId, name, kind });
+    const result = await submitFormRecord({ outletId, name, kind });
     if (!result.ok) return;
     showToast(t('team.saved', { name }));
     closeSheet();

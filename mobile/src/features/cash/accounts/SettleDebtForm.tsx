@@ -36,7 +36,7 @@ interface SettleDebtFormProps {
 export function SettleDebtForm({ action, account, name, till }: SettleDebtFormProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
-  const { submit, errorMessage } = useRecordSubmission('staff.settle');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('staff.settle');
   const owedKinds = STAFF_DEBT_KINDS.filter((kind) => account[kind] > 0);
   const [debtKind, setDebtKind] = useState(owedKinds[0] ?? 'cash');
   const [method, setMethod] = useState<(typeof MONEY_METHODS)[number]>('cash');
@@ -53,7 +53,7 @@ export function SettleDebtForm({ action, account, name, till }: SettleDebtFormPr
 
   const saveSettlement = form.handleSubmit(async ({ amount, reason }) => {
     const debt = { userId: account.id, debtKind, amount };
-    const result = await submit(
+    const result = await submitFormRecord(
       action === 'waiver' ? { ...debt, action, reason } : { ...debt, ...till, action, method }
     );
     if (!result.ok) return;

@@ -23,14 +23,14 @@ export function UnreceivedPaymentForm({ entry }: { entry: HistoryEntry<'payment'
   const [isCustomerDebt, setIsCustomerDebt] = useState(payment.customerId !== null);
   const [customerId, setCustomerId] = useState(payment.customerId);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { submit, errorMessage } = useRecordSubmission('payment.reverse');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('payment.reverse');
   const amount = formatMoney(payment.amount);
   const isCustomerMissing = isCustomerDebt && customerId === null;
 
   async function reversePayment(): Promise<void> {
     setIsSubmitted(true);
     if (isCustomerMissing) return;
-    const result = await submit(
+    const result = await submitFormRecord(
       { paymentId: payment.id, customerId: isCustomerDebt ? customerId : null },
       { history: { payment: [entry] } }
     );

@@ -14,7 +14,7 @@ import { createBlankLine, useQuantitiesForm } from './quantitiesForm';
 
 export function DeliveryCountSheet({ dispatch }: { dispatch: Dispatch }): ReactElement {
   const { t } = useTranslation();
-  const { submit, errorMessage } = useRecordSubmission('dispatch.accept');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('dispatch.accept');
   const form = useQuantitiesForm(dispatch.lines.map((line) => createBlankLine(line)));
   const { isDirty, isSubmitting } = form.formState;
   return (
@@ -27,7 +27,7 @@ export function DeliveryCountSheet({ dispatch }: { dispatch: Dispatch }): ReactE
           errorMessage={errorMessage}
           isLoading={isSubmitting}
           onPress={form.handleSubmit(({ lines }) =>
-            submit({ dispatchId: dispatch.id, counts: lines })
+            submitFormRecord({ dispatchId: dispatch.id, counts: lines })
           )}
         />
       }

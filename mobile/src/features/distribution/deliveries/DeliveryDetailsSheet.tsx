@@ -28,7 +28,7 @@ export function DeliveryDetailsSheet({
   canCancel,
 }: DeliveryDetailsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { submit, errorMessage } = useRecordSubmission('dispatch.cancel');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('dispatch.cancel');
 
   async function cancelDelivery(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -40,7 +40,7 @@ export function DeliveryDetailsSheet({
       cancelLabel: t('deliveries.cancel.keep'),
       isDestructive: true,
     });
-    if (isConfirmed) await submit({ dispatchId: dispatch.id });
+    if (isConfirmed) await submitFormRecord({ dispatchId: dispatch.id });
   }
 
   return (

@@ -59,7 +59,7 @@ export function SendFormSheet({
   const [fromOutletId, setFromOutletId] = useState(initialSourceId);
   const [toOutletId, setToOutletId] = useState(initialDestinationId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { submit, errorMessage } = useRecordSubmission('dispatch.send');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('dispatch.send');
   const sendableItems = useBooks(listSendableItems, member, fromOutletId);
   const stockByItem = useBooks(selectStockByItem, fromOutletId);
   const sourceName = useBooks(getRowName, 'outlet', fromOutletId);
@@ -113,7 +113,7 @@ export function SendFormSheet({
     if (!destination) return showError('noDestination');
     if (lines.length === 0) return showError('noQuantity');
     if (lines.length > LIMITS.linesPerRecord) return showError('tooManyLines');
-    const result = await submit({ fromOutletId, toOutletId: destination.id, lines });
+    const result = await submitFormRecord({ fromOutletId, toOutletId: destination.id, lines });
     if (!result.ok) return;
     router.replace(`/deliveries/${result.id}`);
   }

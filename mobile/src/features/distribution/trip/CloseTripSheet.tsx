@@ -15,12 +15,12 @@ export function CloseTripSheet(): ReactElement {
   const { t } = useTranslation();
   const { tripId } = useLocalSearchParams<{ tripId: string }>();
   const details = useBooks(selectTripDetails, tripId);
-  const { submit, errorMessage } = useRecordSubmission('trip.close');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('trip.close');
   if (!details)
     return <UnavailableSheet title={t('trip.close.title')} message={t('cash.notFound')} />;
 
   async function closeTrip(count: TripCount): Promise<void> {
-    const result = await submit({ tripId, ...count });
+    const result = await submitFormRecord({ tripId, ...count });
     // Returns to the trip's sheet if it is beneath this one, and otherwise replaces this one.
     if (result.ok) router.dismissTo(`/trip/${tripId}`);
   }

@@ -19,7 +19,7 @@ export function CorrectTripSheet(): ReactElement {
   const canSupervise = usePermission('supervise');
   const { tripId } = useLocalSearchParams<{ tripId: string }>();
   const { details, history, ...lookup } = useTripDetails(tripId);
-  const { submit, errorMessage } = useRecordSubmission('trip.confirm');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('trip.confirm');
   const title = t('trip.correct.title');
   if (!canSupervise) return <UnavailableSheet title={title} message={t('cash.managersOnly')} />;
   if (!details) return <MissingEntrySheet title={title} {...lookup} />;
@@ -34,7 +34,7 @@ export function CorrectTripSheet(): ReactElement {
   }
 
   async function correctTrip(count: TripCount): Promise<void> {
-    const result = await submit({ tripId, ...count }, { history });
+    const result = await submitFormRecord({ tripId, ...count }, { history });
     if (!result.ok) return;
     showToast(t('trip.correct.saved'));
     closeSheet();

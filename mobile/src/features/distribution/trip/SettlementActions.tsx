@@ -19,12 +19,12 @@ interface SettlementActionsProps {
 export function SettlementActions({ details, history }: SettlementActionsProps): ReactElement {
   const { t } = useTranslation();
   const canSupervise = usePermission('supervise');
-  const { submit, errorMessage } = useRecordSubmission('trip.confirm');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('trip.confirm');
   const { trip, shift } = details;
   const canConfirm = canSupervise && !trip.confirmedAt && shift.countedCash !== null;
 
   async function confirmTrip(): Promise<void> {
-    const result = await submit({ tripId: trip.id }, { history });
+    const result = await submitFormRecord({ tripId: trip.id }, { history });
     if (result.ok) showToast(t('trip.confirm.saved'));
   }
 

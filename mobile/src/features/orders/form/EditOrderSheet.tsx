@@ -8,12 +8,12 @@ import { convertOrderToValues } from './orderForm';
 import { OrderFormSheet } from './OrderFormSheet';
 
 export function EditOrderSheet({ order, customerName }: OrderProps): ReactElement {
-  const { submit } = useRecordSubmission('order.update');
+  const { submitFormRecord } = useRecordSubmission('order.update');
   return (
     <OrderFormSheet
       customerName={customerName}
       defaultValues={convertOrderToValues(order)}
-      onSubmit={({ terms }) => submit({ orderId: order.id, ...terms })}
+      onSubmit={({ terms }) => submitFormRecord({ orderId: order.id, ...terms })}
     />
   );
 }

@@ -17,14 +17,14 @@ export function NewOrderSheet(): ReactElement {
   const { kind } = useLocalSearchParams<{ kind?: string }>();
   const tomorrow = addDays(useToday(), 1);
   const till = useCounterTill();
-  const { submit } = useRecordSubmission('order.place');
+  const { submitFormRecord } = useRecordSubmission('order.place');
   if (!till)
     return <UnavailableSheet title={t('orders.form.newTitle')} message={t('orders.noOutlet')} />;
   return (
     <OrderFormSheet
       defaultValues={createBlankValues(kind === 'standing' ? kind : 'single', tomorrow)}
       onSubmit={({ customerId, terms, deposit }) =>
-        submit({ ...till, ...terms, customerId, deposit })
+        submitFormRecord({ ...till, ...terms, customerId, deposit })
       }
     />
   );

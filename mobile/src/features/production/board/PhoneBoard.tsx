@@ -25,7 +25,7 @@ export function PhoneBoard({ columns, now }: BoardProps): ReactElement {
     return columns.find((column) => column.stage === columnStage)?.runs ?? [];
   }
 
-  function followRun(runId: string, nextStage: BoardStage): void {
+  function showRunStage(runId: string, nextStage: BoardStage): void {
     router.setParams({ stage: nextStage, runId });
   }
 
@@ -51,7 +51,7 @@ export function PhoneBoard({ columns, now }: BoardProps): ReactElement {
             stage={stage}
             now={now}
             isLead={index === 0 && stage !== 'ready'}
-            onAdvanced={(nextStage) => followRun(item.id, nextStage)}
+            onAdvanced={(nextStage) => showRunStage(item.id, nextStage)}
           />
         )}
         ListEmptyComponent={<Notice message={t(`production.stages.${stage}.empty`)} />}

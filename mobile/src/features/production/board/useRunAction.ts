@@ -20,7 +20,7 @@ export function useRunAction(
   onAdvanced?: (stage: BoardStage) => void
 ): RunAction | null {
   const { t } = useTranslation();
-  const { submit } = useRecordSubmission('run.advance');
+  const { submitFormRecord } = useRecordSubmission('run.advance');
   const nextStage = getNextStage(run.stage);
   if (!nextStage) return null;
 
@@ -33,7 +33,7 @@ export function useRunAction(
   return {
     ...t(`production.actions.${nextStage}`, { returnObjects: true }),
     async onPress() {
-      const result = await submit({ runId: run.id, to: nextStage });
+      const result = await submitFormRecord({ runId: run.id, to: nextStage });
       if (result.ok) onAdvanced?.(nextStage);
       else showToast(result.message, { status: 'error' });
     },

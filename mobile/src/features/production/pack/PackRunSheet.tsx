@@ -16,12 +16,12 @@ import { CountFields } from './CountFields';
 export function PackRunSheet({ run }: { run: ProductionRun }): ReactElement {
   const { t } = useTranslation();
   const { recipeName, batchesLabel, outputs } = useBooks(selectRunView, run);
-  const { submit, errorMessage } = useRecordSubmission('run.pack');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('run.pack');
   const itemIds = outputs.map(({ productItemId }) => productItemId);
   const form = useCountsForm(itemIds);
 
   async function saveCounts(counts: Counts): Promise<void> {
-    const result = await submit({ runId: run.id, ...toPackData(counts, run.outletId) });
+    const result = await submitFormRecord({ runId: run.id, ...toPackData(counts, run.outletId) });
     if (result.ok) closeSheet();
   }
 

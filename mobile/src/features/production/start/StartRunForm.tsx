@@ -69,13 +69,13 @@ export function StartRunForm({
   }
 
   async function startRun(): Promise<void> {
-    const result = await start.submit(run);
+    const result = await start.submitFormRecord(run);
     if (!result.ok) return;
     router.dismissTo({ pathname: '/bake', params: { stage: 'mixing', runId: result.id } });
   }
 
   async function saveBake(counts: Counts): Promise<void> {
-    const result = await bake.submit({ ...run, ...toPackData(counts, outletId) });
+    const result = await bake.submitFormRecord({ ...run, ...toPackData(counts, outletId) });
     if (!result.ok) return;
     showToast(t('production.baked.saved'));
     closeSheet();

@@ -42,7 +42,7 @@ export function RecipeEditor({ title, recipeId, initialValues }: RecipeEditorPro
   const { t } = useTranslation();
   const canEdit = usePermission('editRecipes');
   const { formatBatchCost } = useCostFormat();
-  const { submit, errorMessage } = useRecordSubmission('recipe.save');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('recipe.save');
   const form = useForm({ resolver: zodResolver(recipeFormSchema), defaultValues: initialValues });
   const [lines, outputs] = useWatch({ control: form.control, name: ['lines', 'outputs'] });
   const cost = useBooks(selectDraftCost, lines, outputs);
@@ -54,7 +54,7 @@ export function RecipeEditor({ title, recipeId, initialValues }: RecipeEditorPro
   const footerError = emptyListError ?? errorMessage;
 
   async function saveRecipe(recipe: ParsedRecipe): Promise<void> {
-    const result = await submit({ recipeId, ...recipe });
+    const result = await submitFormRecord({ recipeId, ...recipe });
     if (!result.ok) return;
     showToast(t('recipes.editor.saved', { name: recipe.name }));
     closeSheet();

@@ -7,13 +7,13 @@ import { Notice, Spinner } from '@/ui';
 
 interface MissingEntryNoticeProps {
   status: Exclude<HistoryStatus, 'partial'>;
-  retry: () => void;
+  retryLookup: () => void;
   notFoundMessage: string;
 }
 
 export function MissingEntryNotice({
   status,
-  retry,
+  retryLookup,
   notFoundMessage,
 }: MissingEntryNoticeProps): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function MissingEntryNotice({
     <Notice
       status="warning"
       message={status === 'complete' ? notFoundMessage : t(`history.entry.${status}`)}
-      action={status === 'failed' ? { label: t('history.retry'), onPress: retry } : undefined}
+      action={status === 'failed' ? { label: t('history.retry'), onPress: retryLookup } : undefined}
     />
   );
 }

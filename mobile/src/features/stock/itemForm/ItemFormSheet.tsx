@@ -45,7 +45,7 @@ export function ItemFormSheet({ itemId, presetValues }: ItemFormSheetProps): Rea
   const [original] = useState(() => getBooks().getRow('item', itemId));
   const [photoEdit, setPhotoEdit] = useState<PhotoEdit>();
   const isInUse = useBooks(isItemInUse, itemId);
-  const { submit, errorMessage } = useRecordSubmission('item.save');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('item.save');
   const form = useForm({
     resolver: zodResolver(createItemSchema(member)),
     defaultValues: original ? convertItemToValues(original) : createBlankValues(presetValues),
@@ -67,7 +67,7 @@ export function ItemFormSheet({ itemId, presetValues }: ItemFormSheetProps): Rea
     if (Object.keys(changedFields).length === 0) return true;
     if (!(await confirmName(fields.name, original))) return false;
     if (!(await confirmChangedCost(fields))) return false;
-    const result = await submit({ itemId, ...changedFields });
+    const result = await submitFormRecord({ itemId, ...changedFields });
     return result.ok;
   }
 

@@ -38,7 +38,7 @@ export function MoveFormSheet({ initialItem, initialType }: MoveFormSheetProps):
   const { dirtyFields, isSubmitting } = form.formState;
   const [item, type] = useWatch({ control, name: ['item', 'type'] });
   const onHand = useBooks(getOutletStock, item.id, outlet.id);
-  const { submit, errorMessage } = useRecordSubmission(`stock.${type}`);
+  const { submitFormRecord, errorMessage } = useRecordSubmission(`stock.${type}`);
   const focusQuantity = useCallback(() => setFocus('quantity'), [setFocus]);
   const needsApproval = type === 'adjust' && !canApprove;
 
@@ -48,7 +48,7 @@ export function MoveFormSheet({ initialItem, initialType }: MoveFormSheetProps):
   }
 
   async function saveMove(move: Move): Promise<void> {
-    const result = await submit({ ...move, itemId: item.id, outletId: outlet.id });
+    const result = await submitFormRecord({ ...move, itemId: item.id, outletId: outlet.id });
     if (!result.ok) return;
     const name = formatInlineName(item.name);
     if (needsApproval) {

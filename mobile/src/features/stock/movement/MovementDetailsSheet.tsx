@@ -42,12 +42,15 @@ export function MovementDetailsSheet({ entry, item }: MovementDetailsSheetProps)
   const reversal = useHistoryEntry('movement', getReversalId(movement.id)).entry?.row;
   const reverserName = useBooks(getUserName, reversal?.userId ?? '');
   const undoStatus = useBooks(selectUndoStatus, movement);
-  const { submit, errorMessage } = useRecordSubmission('stock.undo');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('stock.undo');
   const { type, cause, qty, unitCost, value = 0, reversesId } = movement;
   const isUndoable = isReversible(movement) && !reversal;
 
   async function undoMovement(): Promise<void> {
-    const result = await submit({ movementIds: [movement.id] }, { history: { movement: [entry] } });
+    const result = await submitFormRecord(
+      { movementIds: [movement.id] },
+      { history: { movement: [entry] } }
+    );
     if (result.ok) showToast(t('movements.undo.done'));
   }
 

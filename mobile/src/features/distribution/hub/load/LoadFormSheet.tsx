@@ -23,7 +23,7 @@ import { LoadRouteFields } from './LoadRouteFields';
 
 export function LoadFormSheet({ defaultValues }: { defaultValues: LoadValues }): ReactElement {
   const { t } = useTranslation();
-  const { submit, errorMessage } = useRecordSubmission('trip.dispatch');
+  const { submitFormRecord, errorMessage } = useRecordSubmission('trip.dispatch');
   const [formError, setFormError] = useState<string | null>(null);
   const form = useForm({ resolver: zodResolver(loadFormSchema), defaultValues });
   const { isDirty, isSubmitting } = form.formState;
@@ -40,7 +40,7 @@ export function LoadFormSheet({ defaultValues }: { defaultValues: LoadValues }):
       const isEmpty = load.lines.length === 0;
       setFormError(isEmpty ? t('vans.load.noLines') : null);
       if (isEmpty) return;
-      const result = await submit(load);
+      const result = await submitFormRecord(load);
       if (!result.ok) return;
       showToast(t('vans.load.saved', { name: getRowName(getBooks(), 'outlet', load.vanId) }));
       closeSheet();
