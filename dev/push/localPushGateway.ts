@@ -10,7 +10,7 @@ export function createLocalPushGateway(): PushGateway {
   const handlers = new Set<(alert: PushedAlert) => void>();
 
   return {
-    registerMember(memberId) {
+    register(memberId) {
       const permission = notifier.requestPermission();
       return subscribeToNewAlerts(memberId, async (alerts) => {
         const books = getBooks();

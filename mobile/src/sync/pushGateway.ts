@@ -5,7 +5,7 @@ export type PushedAlert = Pick<Alert, 'id' | 'kind' | 'itemId'>;
 
 export interface PushGateway {
   /** Notifies this device of the member's new alerts, until the returned function is called. */
-  registerMember(memberId: string): () => void;
+  register(memberId: string): () => void;
   /** Calls `handler` when an alert's notification is opened, until the returned function is called. */
   onAlert(handler: (alert: PushedAlert) => void): () => void;
 }

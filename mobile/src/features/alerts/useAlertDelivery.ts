@@ -28,7 +28,7 @@ export function useAlertDelivery(): void {
   useEffect(() => subscribeToNewAlerts(memberId, queueAlertToast), [memberId]);
   useEffect(() => {
     if (!pushGateway || !canReadAlerts) return undefined;
-    const unregister = pushGateway.registerMember(memberId);
+    const unregister = pushGateway.register(memberId);
     const unsubscribe = pushGateway.onAlert(openAlert);
     return () => {
       unsubscribe();
