@@ -37,7 +37,7 @@ test('an invited cashier types the mailed code in lower case and lands on the ti
   await page.getByRole('button', { name: 'Join bakery' }).click();
 
   await expect(page.getByRole('tab', { name: 'Till', selected: true })).toBeVisible();
-  await expect(page.getByRole('tab')).toHaveText([/Till/, /Sales/, /Customers/, /Shift/, /Help/]);
+  await expect(page.getByRole('tab')).toHaveText([/Till/, /Sales/, /Customers/, /Shift/, /More/]);
   await expect(ownerPage.getByRole('button', { name: 'Ngozi Cashier · Store' })).toBeVisible();
 });
 

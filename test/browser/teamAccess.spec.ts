@@ -17,9 +17,12 @@ const FORBIDDEN_PATHS = [
   '/settings/bakery',
 ];
 
-async function expectCashierHome(page: Page) {
+const PHONE_TABS = [/Till/, /Sales/, /Customers/, /Shift/, /More/];
+const WIDE_TABS = [/Till/, /Sales/, /Customers/, /Shift/, /Orders/, /Help/];
+
+async function expectCashierHome(page: Page, expectedTabs = PHONE_TABS) {
   await expect(page).toHaveURL('/till');
-  await expect(page.getByRole('tab')).toHaveText([/Till/, /Sales/, /Customers/, /Shift/, /Help/]);
+  await expect(page.getByRole('tab')).toHaveText(expectedTabs);
 }
 
 test('a cashier reaches neither finance nor recipes, by tab or by URL', async ({ openAsRole }) => {
@@ -51,7 +54,7 @@ test('a promoted cashier gains older recipes and expenses, and loses them on dem
   await expect(page.getByRole('heading', { name: 'Dough' })).toBeVisible();
 
   await owner.saveRecord('member.update', { memberId, role: 'cashier' });
-  await expectCashierHome(page);
+  await expectCashierHome(page, WIDE_TABS);
   await expect(page.getByText('Dough')).toHaveCount(0);
 });
 
