@@ -75,7 +75,7 @@ export function addToStockLevel(
   return qty;
 }
 
-/** Writes a signed movement with no checks. Rules call `depositStock` or `withdrawStock` instead. */
+/** Writes a signed movement. Unlike `withdrawStock`, it checks no stock and corrects no count. */
 export function postMovement(context: RuleContext, input: NewMovement): Movement {
   const { books, recordId } = context;
   const { reversesId = null, createdAt = context.at } = input;

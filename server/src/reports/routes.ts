@@ -1,7 +1,7 @@
 import { mergeDriverResults, sumDriverResults } from '@loafbook/core/distribution/driverReport';
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import { buildSalesReport } from '@loafbook/core/finance/salesReport';
-import type { TotalKind } from '@loafbook/core/finance/tables';
+import { TOTAL_KINDS } from '@loafbook/core/finance/totals';
 import { TOTAL_DIMENSIONS, type TotalsQuery } from '@loafbook/core/finance/totalsQuery';
 import { buildYieldReport, listRunYields } from '@loafbook/core/production/yieldReport';
 import { daySchema, idSchema } from '@loafbook/core/schemas';
@@ -27,7 +27,7 @@ const stockQuerySchema = z.object({ day: daySchema.optional() });
 
 const totalsQuerySchema = scopeSchema
   .safeExtend({
-    kind: z.enum(Object.keys(TOTAL_DIMENSIONS) as TotalKind[]),
+    kind: z.enum(TOTAL_KINDS),
     groupFields: z
       .string()
       .default('')
