@@ -7,6 +7,7 @@ import { countFulfilled, type GetServer } from './context';
 
 const INVALID_CODE = { status: 401, code: 'invalid_code' };
 const INVALID_TOKEN = { status: 401, code: 'invalid_token' };
+const TOKEN_RESTRICTED = { status: 401, code: 'token_restricted' };
 
 export function describeSignIn(getServer: GetServer) {
   const postSignIn = (body: object) => new HttpClient(getServer().url).post('/auth/sign-in', body);
@@ -137,9 +138,38 @@ export function describeSignIn(getServer: GetServer) {
 
     expect(await owner.pushRecords([record])).toMatchObject([{ status: 'accepted' }]);
     for (const path of ['/sync', '/memberships', '/reports/stock']) {
-      await expect(owner.get(path)).rejects.toMatchObject(INVALID_TOKEN);
+      await expect(owner.get(path)).rejects.toMatchObject(TOKEN_RESTRICTED);
     }
-    await expect(owner.post('/auth/pin', { pin: '1357' })).rejects.toMatchObject(INVALID_TOKEN);
+    await expect(owner.post('/auth/pin', { pin: '1357' })).rejects.toMatchObject(TOKEN_RESTRICTED);
+  });
+
+  describe('when another session sets a PIN', () => {
+    async function createSessions() {
+      const { owner } = await createBakery(getServer());
+      const { client: otherSession } = await signIn(getServer(), owner.identity.email);
+      return { owner, otherSession };
+    }
+
+    it('restricts a session that set a different PIN', async () => {
+      const { owner, otherSession } = await createSessions();
+      await owner.post('/auth/pin', { pin: '1357' });
+      await otherSession.post('/auth/pin', { pin: '2468' });
+      await expect(owner.get('/sync')).rejects.toMatchObject(TOKEN_RESTRICTED);
+    });
+
+    it('keeps a session that set the same PIN', async () => {
+      const { owner, otherSession } = await createSessions();
+      await owner.post('/auth/pin', { pin: '1357' });
+      await otherSession.post('/auth/pin', { pin: '1357' });
+      await expect(owner.get('/sync')).resolves.toHaveProperty('cursor');
+    });
+
+    it('keeps a session that set no PIN', async () => {
+      const { owner, otherSession } = await createSessions();
+      await otherSession.post('/auth/pin', { pin: '1357' });
+      await otherSession.post('/auth/pin', { pin: '2468' });
+      await expect(owner.get('/sync')).resolves.toHaveProperty('cursor');
+    });
   });
 
   it('expires a token thirty days after its last use', async () => {

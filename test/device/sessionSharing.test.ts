@@ -101,6 +101,36 @@ test('a correct PIN resets the attempt count', async () => {
   });
 });
 
+describe('a PIN changed on another device', () => {
+  const NEW_PIN = '9753';
+
+  test('no longer unlocks the device once it has synced', async () => {
+    const { accountId } = findPerson(manager)!;
+    await manager.post('/auth/pin', { pin: NEW_PIN });
+    await app.relaunchApp();
+    await waitUntil(() => findPerson(manager) === undefined);
+
+    expect(await session.unlockDevice(accountId, MANAGER_PIN)).toMatchObject({ ok: false });
+  });
+
+  test('signs the active person out with the reason', async () => {
+    await cashier.post('/auth/pin', { pin: NEW_PIN });
+    await app.relaunchApp();
+    await waitUntil(() => sessionStore.getState().notice !== null);
+
+    expect(findPerson(cashier)).toBeUndefined();
+    expect(sessionStore.getState().notice).toContain('PIN was changed on another device');
+  });
+
+  test("does not stop the person's queue from being sent", async () => {
+    await sellOffline();
+    await cashier.post('/auth/pin', { pin: NEW_PIN });
+    await unlockAs(manager, MANAGER_PIN);
+
+    expect(await reconnectAndFetchRows('sale')).toHaveLength(1);
+  });
+});
+
 test('changing a PIN requires the current one', async () => {
   expect(await session.setPin('9753', WRONG_PIN)).toMatchObject({ ok: false });
   expect(await session.setPin('9753', CASHIER_PIN)).toEqual({ ok: true });

@@ -18,7 +18,7 @@ export class MemoryAccountStore implements AccountStore {
   private readonly codesByEmail = new Map<string, SignInCode>();
   private readonly sessionsByTokenHash = new Map<
     string,
-    { userId: string; expiresAt: Instant; isPushOnly: boolean }
+    { userId: string; expiresAt: Instant; isPushOnly: boolean; hasPin?: true }
   >();
 
   constructor(
@@ -81,6 +81,18 @@ export class MemoryAccountStore implements AccountStore {
   async restrictSession(tokenHash: string) {
     const session = this.sessionsByTokenHash.get(tokenHash);
     if (session) session.isPushOnly = true;
+  }
+
+  async markPinSession(tokenHash: string) {
+    const session = this.sessionsByTokenHash.get(tokenHash);
+    if (session) session.hasPin = true;
+  }
+
+  async restrictPinSessions(userId: string, keptTokenHash: string) {
+    for (const [tokenHash, session] of this.sessionsByTokenHash) {
+      const isOtherSession = session.userId === userId && tokenHash !== keptTokenHash;
+      if (isOtherSession && session.hasPin) session.isPushOnly = true;
+    }
   }
 
   async deleteSession(tokenHash: string) {

@@ -5,6 +5,7 @@ export const API_ERROR_STATUSES = {
   invalid_invite: 400,
   invalid_code: 401,
   invalid_token: 401,
+  token_restricted: 401,
   forbidden: 403,
   not_a_member: 403,
   not_an_approver: 403,

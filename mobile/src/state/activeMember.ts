@@ -59,6 +59,7 @@ export async function startActiveMember(
     }
     if (failure === previous?.failure) return;
     if (failure === 'invalid_token') listener.onTokenInvalid(account.id);
+    if (failure === 'token_restricted') listener.onTokenRestricted(account.id);
     if (failure === 'not_a_member') listener.onMembershipEnded(account.id, memberId);
   }
   const unsubscribe = engine.subscribe(publishState);

@@ -18,6 +18,7 @@ const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
 export interface AccessListener {
   onTokenInvalid(accountId: string): void;
+  onTokenRestricted(accountId: string): void;
   onMembershipEnded(accountId: string, memberId: string): void;
 }
 
@@ -56,6 +57,7 @@ export class BackgroundSync {
         (error) => {
           if (!(error instanceof ApiError)) this.services.reportError(error);
           else if (error.code === 'invalid_token') this.listener.onTokenInvalid(account.id);
+          else if (error.code === 'token_restricted') this.listener.onTokenRestricted(account.id);
         }
       );
     });

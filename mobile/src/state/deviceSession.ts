@@ -65,6 +65,12 @@ export class DeviceSession {
     }
   }
 
+  /** The server restricts a signed-in account's token when its PIN changes on another device. */
+  async signOutAfterPinChange(accountId: string): Promise<void> {
+    const name = this.storage.findSignedInAccount(accountId)?.name;
+    if (name) await this.signOut(accountId, i18next.t('lock.pinChangedNotice', { name }));
+  }
+
   /** Keeps the cache as well as the queue, because a member whose token expired will return. */
   async removeAccount(accountId: string): Promise<void> {
     const wasActive = this.isActive(accountId);

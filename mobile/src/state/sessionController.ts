@@ -28,6 +28,9 @@ export class SessionController {
     onTokenInvalid: (accountId) => {
       void this.runTransition((session) => session.removeAccount(accountId));
     },
+    onTokenRestricted: (accountId) => {
+      void this.runTransition((session) => session.signOutAfterPinChange(accountId));
+    },
     onMembershipEnded: (accountId, memberId) => {
       void this.runTransition((session) => session.leaveBakery(accountId, memberId));
     },

@@ -20,7 +20,7 @@ export async function authenticateAccount(
 ): Promise<Session> {
   const session = await requireSession(services, getBearerToken(request));
   if (session.isPushOnly && request.routeOptions.url !== '/sync/push') {
-    throw new ApiError('invalid_token', 'The bearer token is signed out and can only push');
+    throw new ApiError('token_restricted', 'The bearer token is signed out and can only push');
   }
   return session;
 }

@@ -2,7 +2,7 @@ import { approvalRequestSchema } from '@loafbook/core/records/approval';
 import { setPinRequestSchema } from '@loafbook/core/team/pin';
 import type { FastifyInstance } from 'fastify';
 
-import { authenticateMember } from '../accounts/authentication';
+import { authenticateMember, getBearerToken } from '../accounts/authentication';
 import { ADDRESS_RATE_LIMIT } from '../accounts/routes';
 import { parseRequest } from '../http/apiError';
 import type { Services } from '../services';
@@ -17,7 +17,8 @@ export function registerApprovalRoutes(app: FastifyInstance, services: Services)
 
   app.post('/auth/pin', { config }, async (request, reply) => {
     const { member } = await authenticateMember(services, request);
-    await setPin(services, member.id, parseRequest(setPinRequestSchema, request.body).pin);
+    const { pin } = parseRequest(setPinRequestSchema, request.body);
+    await setPin(services, member, getBearerToken(request), pin);
     return reply.status(204).send();
   });
 

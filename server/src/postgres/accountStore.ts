@@ -106,6 +106,17 @@ export function createAccountStore(database: Queryable, tables: Tables): Account
       await database.query(text, [tokenHash]);
     },
 
+    async markPinSession(tokenHash) {
+      await database.query('UPDATE session SET has_pin = true WHERE token_hash = $1', [tokenHash]);
+    },
+
+    async restrictPinSessions(userId, keptTokenHash) {
+      await database.query(
+        'UPDATE session SET is_push_only = true WHERE user_id = $1 AND has_pin AND token_hash <> $2',
+        [userId, keptTokenHash]
+      );
+    },
+
     async deleteSession(tokenHash) {
       await database.query('DELETE FROM session WHERE token_hash = $1', [tokenHash]);
     },

@@ -18,7 +18,7 @@ export interface MemberContext {
 
 export interface Session extends Account {
   expiresAt: Instant;
-  /** True after a sign-out that left records to send. */
+  /** True after a sign-out that left records to send, or a PIN change on another device. */
   isPushOnly: boolean;
   /** Includes deactivated members. */
   memberContexts: MemberContext[];
@@ -60,6 +60,10 @@ export interface AccountStore {
   extendSession(tokenHash: string, expiresAt: Instant): Promise<void>;
   /** Sets `isPushOnly`. Does nothing if the session does not exist. */
   restrictSession(tokenHash: string): Promise<void>;
+  /** Records that the session's device unlocks with the account's PIN. */
+  markPinSession(tokenHash: string): Promise<void>;
+  /** Sets `isPushOnly` on every marked session of `userId` except `keptTokenHash`. */
+  restrictPinSessions(userId: string, keptTokenHash: string): Promise<void>;
   deleteSession(tokenHash: string): Promise<void>;
 
   /** Replaces the member's earlier time. */

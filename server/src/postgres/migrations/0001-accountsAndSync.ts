@@ -32,6 +32,7 @@ CREATE TABLE session (
   token_hash text PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES account,
   is_push_only boolean NOT NULL DEFAULT false,
+  has_pin boolean NOT NULL DEFAULT false,
   expires_at timestamptz NOT NULL
 );
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { setPin, verifyPin } from '@/state/session';
 import type { Person } from '@/state/sessionStore';
-import { PinPad, useHaptics } from '@/ui';
+import { PinPad, Text, useHaptics } from '@/ui';
 
 interface PinFormProps {
   person: Person;
@@ -51,11 +51,16 @@ export function PinForm({ person, onSaved }: PinFormProps): ReactElement {
     repeat: saveNewPin,
   };
   return (
-    <PinPad
-      label={t(`lock.pin.${step}`)}
-      length={PIN_LENGTH}
-      error={error}
-      onSubmit={submitHandlers[step]}
-    />
+    <>
+      <PinPad
+        label={t(`lock.pin.${step}`)}
+        length={PIN_LENGTH}
+        error={error}
+        onSubmit={submitHandlers[step]}
+      />
+      <Text variant="caption" color="secondary">
+        {t('lock.pin.otherDevices')}
+      </Text>
+    </>
   );
 }
