@@ -1,5 +1,7 @@
 import { toMoney } from '../money';
+import { hasPermission } from '../permissions';
 import { defineRecord } from '../records/recordDefinition';
+import { flagRecord } from '../review/flagRecord';
 import { moneyPaymentSchema, postPayments } from '../sales/payments';
 import { requireTill, tillSchema } from '../sales/till';
 import { idSchema } from '../schemas';
@@ -20,5 +22,9 @@ export const recordRepayment = defineRecord({
       outletId,
     });
     postPayments(context, [repayment], { ...till, purpose: 'repayment', customerId });
+    // A driver has no drawer, so no count would ever cover this cash.
+    if (method === 'cash' && !till.shiftId && !hasPermission(context.author, 'sellAtCounter')) {
+      flagRecord(context, { code: 'cash_outside_trip', amount });
+    }
   },
 });

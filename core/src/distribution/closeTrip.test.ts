@@ -189,6 +189,42 @@ test('an offline accept leaves a later reload waiting', () => {
   expect(bakery.getRow('dispatch', loadId).status).toBe('sent');
 });
 
+describe("a driver's repayment", () => {
+  const collectDebt = (naira: number) =>
+    bakery.submitRecord(
+      'customer.pay',
+      { ...bakery.buildRepayment(naira), outletId: vanId },
+      driver
+    );
+
+  beforeEach(() => {
+    bakery.sellOnCredit(4);
+  });
+
+  test('is still expected after the only load is cancelled', () => {
+    closeTrip(30, 0);
+    tripId = loadVan(10);
+    collectDebt(1500);
+    bakery.submitRecord('dispatch.cancel', { dispatchId: tripId });
+    bakery.submitRecord('trip.close', { tripId, returned: [], cashHandedIn: 0 }, driver);
+    expect(getDriverAccount().cash).toBe(fromNaira(1500));
+  });
+
+  test('is not flagged during a trip', () => {
+    collectDebt(1500);
+    expect(bakery.listFlagReasons()).toEqual([]);
+  });
+
+  test('is flagged between trips', () => {
+    closeTrip(30, 0);
+    bakery.books.putRow('member', { ...bakery.getMember('driver'), outletId: vanId });
+    collectDebt(1500);
+    expect(bakery.listFlagReasons()).toEqual([
+      { code: 'cash_outside_trip', amount: fromNaira(1500) },
+    ]);
+  });
+});
+
 test("a cancelled reload's float is not expected from the driver", () => {
   const dispatchId = loadVan(10, { float: fromNaira(2000) });
   bakery.submitRecord('dispatch.cancel', { dispatchId });

@@ -27,6 +27,7 @@ export type FlagReason =
   | { code: 'deposit_refunded'; customerId: string; amount: Money }
   | { code: 'after_close'; shiftId: string }
   | { code: 'cash_handed_over'; amount: Money; takenBy: string }
+  | { code: 'cash_outside_trip'; amount: Money }
   | { code: 'conflicting_cash_count'; shiftId: string; countedCash: Money }
   | { code: 'dispatch_difference'; itemId: string; sentQty: Quantity; acceptedQty: Quantity }
   | { code: 'conflicting_count'; itemId: string; qty: Quantity }

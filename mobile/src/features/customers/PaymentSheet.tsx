@@ -58,7 +58,7 @@ export function PaymentSheet({ customer, direction }: PaymentSheetProps): ReactE
   const focusAmount = useCallback(() => form.setFocus('amount'), [form]);
   const hasReference = methodField.value !== 'cash';
   const title = t(`customers.payment.${direction}.title`);
-  if (!till) return <UnavailableSheet title={title} message={t('customers.payment.noOutlet')} />;
+  if (!till) return <UnavailableSheet title={title} message={t('customers.payment.noTrip')} />;
 
   const savePayment = form.handleSubmit(async ({ amount, method, reference }) => {
     const result = await submitFormRecord({

@@ -120,6 +120,8 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
   after_close: () => t('review.flags.after_close'),
   cash_handed_over: ({ amount, takenBy }, books) =>
     t('review.flags.cash_handed_over', { amount: formatAmount(books, amount), takenBy }),
+  cash_outside_trip: ({ amount }, books) =>
+    t('review.flags.cash_outside_trip', { amount: formatAmount(books, amount) }),
   conflicting_cash_count: ({ countedCash }, books) =>
     t('review.flags.conflicting_cash_count', { amount: formatAmount(books, countedCash) }),
 };
