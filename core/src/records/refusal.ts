@@ -41,6 +41,7 @@ export interface RefusalDetails {
   count_too_old: { maxDays: number };
   already_decided: { requestId: string };
   not_reversible: { movementId: string };
+  not_a_receipt: { movementId: string };
   already_counted: { itemId: string };
   already_reversed: { movementId: string };
   recipe_inactive: { recipeId: string };
@@ -106,6 +107,7 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   count_too_old: 'Later movements span too many days to measure the count against',
   already_decided: 'The adjustment request is not pending',
   not_reversible: 'Only a receipt, issue, waste or adjustment that a person entered can be undone',
+  not_a_receipt: 'The movement must have type "receive"',
   already_counted: 'The item was counted after the movement',
   already_reversed: 'The movement already has a reversal',
   recipe_inactive: 'The recipe is deactivated',

@@ -50,6 +50,7 @@ import { decideAdjustments } from '../stock/decideAdjustments';
 import { issueStock } from '../stock/issueStock';
 import { receiveStock } from '../stock/receiveStock';
 import { removeItem } from '../stock/removeItem';
+import { repriceReceipt } from '../stock/repriceReceipt';
 import { restoreItem } from '../stock/restoreItem';
 import { saveItem } from '../stock/saveItem';
 import { undoMovements } from '../stock/undoMovements';
@@ -80,6 +81,7 @@ export const RECORD_DEFINITIONS = {
   'stock.count': countStock,
   'stock.decide': decideAdjustments,
   'stock.undo': undoMovements,
+  'stock.reprice': repriceReceipt,
   'recipe.save': saveRecipe,
   'recipe.setActive': setRecipeActive,
   'run.start': startRun,

@@ -14,6 +14,7 @@ export type FlagReason =
   | { code: 'former_access'; role: Role; outletId: string | null }
   | { code: 'shortfall'; itemId: string; outletId: string; qty: Quantity }
   | { code: 'reversal'; movementType: MovementType; itemId: string; qty: Quantity }
+  | { code: 'receipt_repriced'; itemId: string; qty: Quantity; previousValue: Money; value: Money }
   | { code: 'run_cancelled'; runId: string; stage: RunStage; reason: string }
   | { code: 'conflicting_cancel'; runId: string; reason: string }
   | { code: 'over_credit_limit'; customerId: string; excess: Money }

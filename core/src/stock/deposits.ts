@@ -23,6 +23,10 @@ function getSettlementKey(deposit: Movement): string {
   return `settlement:${deposit.id}`;
 }
 
+function findSettlement(books: Books, receipt: Movement): Movement | undefined {
+  return books.getRow('movement', getMovementId(receipt.refId, getSettlementKey(receipt)));
+}
+
 /** Takes back as much of the item's shortfall adjustments as `deposit` covers. */
 export function settleShortfall(context: RuleContext, deposit: Movement): void {
   const { itemId, outletId, refId } = deposit;
@@ -45,10 +49,7 @@ export function settleShortfall(context: RuleContext, deposit: Movement): void {
 /** Restores the shortfall that `receipt` settled, if it settled any. */
 export function reverseSettlement(context: RuleContext, receipt: Movement): void {
   const { itemId, outletId, refId } = receipt;
-  const settlement = context.books.getRow(
-    'movement',
-    getMovementId(refId, getSettlementKey(receipt))
-  );
+  const settlement = findSettlement(context.books, receipt);
   if (!settlement) return;
   depositStock(context, {
     key: settlement.id,
@@ -60,4 +61,24 @@ export function reverseSettlement(context: RuleContext, receipt: Movement): void
     refId,
     reversesId: settlement.id,
   });
+}
+
+/** Moves any settlement of `receipt` to `replacement`, so that undoing the latter reverses it. */
+export function transferSettlement(
+  context: RuleContext,
+  receipt: Movement,
+  replacement: Movement
+): void {
+  const settlement = findSettlement(context.books, receipt);
+  if (!settlement) return;
+  const { id, itemId, outletId, type, cause, qty, refId, createdAt } = settlement;
+  const fields = {
+    item: requireRow(context.books, 'item', itemId),
+    outletId,
+    type,
+    cause,
+    createdAt,
+  };
+  postMovement(context, { ...fields, key: id, qty: toQuantity(-qty), refId, reversesId: id });
+  postMovement(context, { ...fields, key: getSettlementKey(replacement), qty });
 }

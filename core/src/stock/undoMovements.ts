@@ -26,15 +26,23 @@ export function getUndoPermission(movement: Movement, userId: string): Permissio
   return movement.userId === userId && movement.type !== 'adjust' ? 'manageStock' : 'supervise';
 }
 
-function undoMovement(context: RuleContext, movementId: string, reason?: string | null): void {
-  const { books, author } = context;
-  const original = requireRow(books, 'movement', movementId);
-  const { itemId, outletId, type, cause, qty, refId, supplier, takenBy } = original;
-  requirePermission(author, getUndoPermission(original, author.userId));
-  if (!isReversible(original)) throw new Refusal('not_reversible', { movementId });
+export function requireUndoableMovement(
+  { books, author }: RuleContext,
+  movementId: string
+): Movement {
+  const movement = requireRow(books, 'movement', movementId);
+  requirePermission(author, getUndoPermission(movement, author.userId));
+  if (!isReversible(movement)) throw new Refusal('not_reversible', { movementId });
   if (books.getRow('movement', getReversalId(movementId))) {
     throw new Refusal('already_reversed', { movementId });
   }
+  return movement;
+}
+
+function undoMovement(context: RuleContext, movementId: string, reason?: string | null): void {
+  const { books, author } = context;
+  const original = requireUndoableMovement(context, movementId);
+  const { itemId, outletId, type, cause, qty, refId, supplier, takenBy } = original;
   // A count since the mistake has already corrected the stock, so a reversal would do it twice.
   const count = findNextCount(books, { itemId, outletId, at: original.createdAt });
   if (count && count.createdAt <= context.at) throw new Refusal('already_counted', { itemId });

@@ -1,5 +1,7 @@
 import type { Role } from '@loafbook/core/permissions';
 
+import { getMovementId } from '@loafbook/core/stock/movements';
+
 import { fromBags, fromUnits } from '../../support/testBakery';
 import { FLOUR_COST, FLOUR_NAME, LOAF_COST, type Actor, type BaseBakery } from '../baseBakery';
 import { ALL_ROLES, MANAGERS, OWNER, SELLERS, STORE_STAFF, type ModulePolicy } from '../policy';
@@ -20,6 +22,13 @@ async function buildUndo(bakery: BaseBakery, author: Actor) {
   const recordId = await client.saveRecord('stock.waste', buildWithdrawal(bakery));
   const { books } = await client.pullAll();
   return { movementIds: books.findRows('movement', 'refId', recordId).map(({ id }) => id) };
+}
+
+async function buildReprice({ actors, outletId, flourId }: BaseBakery, author: Actor) {
+  const { client } = STORE_STAFF.includes(author.role) ? author : actors.owner;
+  const lines = [{ itemId: flourId, qty: fromBags(1), costPerPurchaseUnit: FLOUR_COST + 1 }];
+  const recordId = await client.saveRecord('stock.receive', { outletId, lines });
+  return { movementId: getMovementId(recordId, '0'), costPerPurchaseUnit: FLOUR_COST };
 }
 
 export const stockPolicy: ModulePolicy = {
@@ -95,6 +104,11 @@ export const stockPolicy: ModulePolicy = {
     "stock.undo (the Owner's movement)": {
       roles: MANAGERS,
       buildData: (bakery) => buildUndo(bakery, bakery.actors.owner),
+    },
+    'stock.reprice': { roles: STORE_STAFF, buildData: buildReprice },
+    "stock.reprice (the Owner's receipt)": {
+      roles: MANAGERS,
+      buildData: (bakery) => buildReprice(bakery, bakery.actors.owner),
     },
     'stock.count': {
       roles: STORE_STAFF,

@@ -109,4 +109,13 @@ export const stockActions = {
       return movement && { movementIds: [movement.id] };
     },
   },
+
+  'stock.reprice': {
+    weight: 2,
+    buildData({ runtime, books }) {
+      const receipts = books.findRows('movement', 'type', 'receive').filter(isReversible);
+      const receipt = runtime.pickElement(receipts);
+      return receipt && { movementId: receipt.id, costPerPurchaseUnit: pickPrice(runtime) };
+    },
+  },
 } satisfies Partial<Actions>;

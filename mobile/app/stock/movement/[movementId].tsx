@@ -1,1 +1,4 @@
-export { MovementSheet as default } from '@/features/stock/movement/MovementSheet';
+import { createMovementRoute } from '@/features/stock/movement/createMovementRoute';
+import { MovementDetailsSheet } from '@/features/stock/movement/MovementDetailsSheet';
+
+export default createMovementRoute(MovementDetailsSheet);

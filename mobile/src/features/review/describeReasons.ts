@@ -59,6 +59,13 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
       item: getRowName(books, 'item', itemId),
       quantity: formatItemQuantity(books, itemId, toQuantity(Math.abs(qty))),
     }),
+  receipt_repriced: ({ itemId, qty, previousValue, value }, books) =>
+    t('review.flags.receipt_repriced', {
+      item: getRowName(books, 'item', itemId),
+      quantity: formatItemQuantity(books, itemId, qty),
+      previousValue: formatAmount(books, previousValue),
+      value: formatAmount(books, value),
+    }),
   unlisted_price: ({ itemId, unitPrice }, books) =>
     t('review.flags.unlisted_price', {
       item: getRowName(books, 'item', itemId),

@@ -1,13 +1,13 @@
-// What moved, who recorded it, when and why, and the means to undo it.
+// What moved, who recorded it, when and why, and the means to correct it.
 import type { Books } from '@loafbook/core/books/books';
-import type { HistoryEntry } from '@loafbook/core/history/entries';
 import { toMoney } from '@loafbook/core/money';
 import { hasPermission } from '@loafbook/core/permissions';
 import { formatQuantityChange } from '@loafbook/core/stock/entryUnits';
 import { getReversalId } from '@loafbook/core/stock/movements';
-import type { Item, Movement } from '@loafbook/core/stock/tables';
+import type { Movement } from '@loafbook/core/stock/tables';
 import { getUndoPermission, isReversible } from '@loafbook/core/stock/undoMovements';
 import { calculateValue } from '@loafbook/core/unitCost';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,8 +16,9 @@ import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { selectMember, useBooks, useFormatMoney } from '@/state/books';
 import { useHistoryEntry } from '@/state/history';
-import { LeadCard, Notice, Sheet, showToast, Text } from '@/ui';
+import { Button, LeadCard, Notice, Sheet, showToast, Text } from '@/ui';
 
+import type { MovementProps } from './createMovementRoute';
 import { MovementFacts } from './MovementFacts';
 import { MovementLinks } from './MovementLinks';
 
@@ -30,12 +31,7 @@ function selectUndoStatus(books: Books, movement: Movement): UndoStatus {
     : 'needsManager';
 }
 
-interface MovementDetailsSheetProps {
-  entry: HistoryEntry<'movement'>;
-  item: Item;
-}
-
-export function MovementDetailsSheet({ entry, item }: MovementDetailsSheetProps): ReactElement {
+export function MovementDetailsSheet({ entry, item }: MovementProps): ReactElement {
   const movement = entry.row;
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
@@ -97,6 +93,14 @@ export function MovementDetailsSheet({ entry, item }: MovementDetailsSheetProps)
       )}
       <MovementFacts movement={movement} item={item} />
       <MovementLinks movement={movement} reversalId={reversal?.id} />
+      {isUndoable && undoStatus === 'available' && type === 'receive' && (
+        <Button
+          variant="secondary"
+          icon="edit-2"
+          label={t('movements.reprice.title')}
+          onPress={() => router.push(`/stock/reprice/${movement.id}`)}
+        />
+      )}
       {isUndoable && (
         <Text variant="caption" color="secondary">
           {t(`movements.undo.hints.${undoStatus}`)}

@@ -141,4 +141,11 @@ export const stockDetails = {
     const lines = listQuantityLines(books, 'movement', movementIds);
     return { subtitle: joinDetails(joinLabels(lines), reason), lines };
   },
+  'stock.reprice': ({ movementId, costPerPurchaseUnit, reason }, books) => {
+    const lines = listQuantityLines(books, 'movement', [movementId]);
+    return {
+      subtitle: joinDetails(joinLabels(lines), reason),
+      lines: [...lines, { label: t('sync.fields.cost'), amount: costPerPurchaseUnit }],
+    };
+  },
 } satisfies Partial<DetailBuilders>;
