@@ -41,7 +41,27 @@ test('the comparison covers the same complete hours of both days', () => {
   expect(buildDaySummary(books, DAY, HOUR).comparison).toEqual({
     percentChange: 20,
     previousRevenue: fromNaira(10_000),
+    saleCount: 1,
+    previousSaleCount: 1,
     endHour: 9,
+  });
+});
+
+test('a day without revenue has no percentage change', () => {
+  const { books } = createBakeryWithSales([[PREVIOUS_WEEK_DAY, '08:30', 10]]);
+  expect(buildDaySummary(books, DAY, HOUR).comparison).toMatchObject({
+    percentChange: null,
+    previousRevenue: fromNaira(10_000),
+  });
+});
+
+test("the previous week's cash figures cover its whole day", () => {
+  const bakery = createBakeryWithSales([[PREVIOUS_WEEK_DAY, '17:00', 10]]);
+  const expense = { category: 'Diesel', amount: fromNaira(2500), date: PREVIOUS_WEEK_DAY };
+  bakery.submitRecord('expense.add', expense);
+  expect(buildDaySummary(bakery.books, DAY, HOUR).previousProfit).toMatchObject({
+    expenses: fromNaira(2500),
+    netCash: fromNaira(7500),
   });
 });
 

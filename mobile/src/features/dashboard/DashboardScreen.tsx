@@ -76,6 +76,13 @@ export function DashboardScreen(): ReactElement {
             label={t(`dashboard.${name}`)}
             value={formatMoney(summary.profit[name])}
             valueColor={summary.profit[name] < 0 ? 'red' : undefined}
+            caption={
+              summary.previousProfit &&
+              t('dashboard.comparison.wholeDay', {
+                amount: formatMoney(summary.previousProfit[name]),
+                weekday: formatDay(today, 'weekday'),
+              })
+            }
             onPress={name === 'expenses' ? openExpenses : openProfit}
           />
         ))}

@@ -14,6 +14,7 @@ interface FactTileProps {
   value: string | number;
   valueColor?: TextColor;
   badge?: ReactNode;
+  caption?: string | null;
   onPress?: () => void;
 }
 
@@ -22,6 +23,7 @@ export function FactTile({
   value,
   valueColor,
   badge,
+  caption,
   onPress,
 }: FactTileProps): ReactElement {
   return (
@@ -35,6 +37,11 @@ export function FactTile({
         </Figure>
         {badge}
       </Row>
+      {caption ? (
+        <Text variant="caption" color="secondary">
+          {caption}
+        </Text>
+      ) : null}
     </Card>
   );
 }
