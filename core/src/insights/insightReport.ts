@@ -56,7 +56,7 @@ export function buildInsightReport(books: Books, bakery: Bakery, today: Day): In
   const patterns = [
     findPeakHour(books, today),
     findBestSeller(books, today),
-    findTopPaymentMethod(books, today),
+    findTopPaymentMethod(books),
   ].filter((insight) => insight !== null);
   return { salesDayCount, problems: rankByAmount(problems), patterns };
 }

@@ -1,25 +1,41 @@
 import type { Books } from '../books/books';
-import type { Day } from '../calendar';
-import { sortBy } from '../collections';
-import { sumTotals } from '../finance/totalsQuery';
-import { sumMoney, toMoney, type Money } from '../money';
-import { PAYMENT_METHODS, type PaymentMethod } from '../sales/tables';
-import { getPastWeek, type BaseInsight } from './insightRule';
+import { groupBy, sortBy } from '../collections';
+import { sumMoney } from '../money';
+import type { PaymentMethod } from '../sales/tables';
+import type { BaseInsight } from './insightRule';
+
+/** Under the number of sales that a device keeps, so that devices count the same payments. */
+export const MAX_COUNTED_PAYMENTS = 300;
 
 export interface TopPaymentMethodInsight extends BaseInsight<'topPaymentMethod'> {
   method: PaymentMethod;
-  totalRevenue: Money;
+  paymentCount: number;
+  totalPaymentCount: number;
 }
 
-/** Finds the largest part of the past week's payment mix. */
-export function findTopPaymentMethod(books: Books, today: Day): TopPaymentMethodInsight | null {
-  const [total] = sumTotals(books, { kind: 'dailyTotal', ...getPastWeek(today), groupFields: [] });
-  if (!total) return null;
-  const [method] = sortBy(PAYMENT_METHODS, (name) => -total[name]);
-  if (!method || total[method] <= 0) return null;
-  const totalRevenue = sumMoney(
-    [...PAYMENT_METHODS, 'depositsUsed'] as const,
-    (name) => total[name]
+/** Finds the method used most often in the latest sales. The larger amount breaks a tie. */
+export function findTopPaymentMethod(books: Books): TopPaymentMethodInsight | null {
+  const salePayments = books
+    .listRows('payment')
+    .filter(({ purpose, amount }) => purpose === 'sale' && amount > 0);
+  const latestPayments = sortBy(
+    salePayments,
+    ({ createdAt }) => createdAt,
+    ({ id }) => id
+  ).slice(-MAX_COUNTED_PAYMENTS);
+  const insights = [...groupBy(latestPayments, ({ method }) => method)].map(
+    ([method, payments]): TopPaymentMethodInsight => ({
+      kind: 'topPaymentMethod',
+      amount: sumMoney(payments, ({ amount }) => amount),
+      method,
+      paymentCount: payments.length,
+      totalPaymentCount: latestPayments.length,
+    })
   );
-  return { kind: 'topPaymentMethod', amount: toMoney(total[method]), method, totalRevenue };
+  const [topInsight] = sortBy(
+    insights,
+    ({ paymentCount }) => -paymentCount,
+    ({ amount }) => -amount
+  );
+  return topInsight ?? null;
 }

@@ -42,8 +42,8 @@ export function describeInsight(
       return {
         headline: t(`insights.topPaymentMethod.headline.${insight.method}`),
         evidence: t('insights.topPaymentMethod.evidence', {
-          amount,
-          total: formatMoney(insight.totalRevenue, currency),
+          paymentCount: insight.paymentCount,
+          count: insight.totalPaymentCount,
         }),
       };
     case 'redRun':
