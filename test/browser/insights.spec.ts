@@ -28,7 +28,7 @@ test('insights start with the seventh day of sales, and lead to a debtor offline
   await goOffline(page);
   await page.getByRole('button', { name: 'All insights' }).click();
   await expect(page.getByRole('button', { name: /pay in cash most often/ })).toContainText(
-    '₦10,000'
+    '6 of your latest 7 payments'
   );
   await page.getByRole('button', { name: /See the customer/ }).click();
   await expect(page).toHaveURL(`/customers/${customerId}`);

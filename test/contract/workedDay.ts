@@ -49,6 +49,14 @@ export function describeWorkedDay(getServer: GetServer) {
     });
   });
 
+  it("sums the day's changes in debt", async () => {
+    expect(await getDayReport('/reports/debt-changes')).toMatchObject({
+      sale: fromNaira(49_000),
+      return: fromNaira(-4000),
+      payment: fromNaira(-12_000),
+    });
+  });
+
   it('rates the night run amber at 94.4%', () => {
     const runYield = calculateYield(listRunOutputs(books, day.runIds[0]!));
     expect([formatYield(runYield), runYield.status]).toEqual(['94.4%', 'amber']);

@@ -28,8 +28,16 @@ export interface Customer {
   lastPurchaseAt: Instant | null;
 }
 
-export type CustomerEntryKind =
-  'opening' | 'sale' | 'return' | 'payment' | 'refund' | 'write_off' | 'unreceived';
+export const CUSTOMER_ENTRY_KINDS = [
+  'opening',
+  'sale',
+  'return',
+  'payment',
+  'refund',
+  'write_off',
+  'unreceived',
+] as const;
+export type CustomerEntryKind = (typeof CUSTOMER_ENTRY_KINDS)[number];
 
 export interface CustomerEntry {
   id: string;

@@ -75,7 +75,7 @@ const definitions = {
     timeField: 'createdAt',
     timeType: 'instant',
     tieBreakers: ['sequence'],
-    filters: { customerId: idSchema },
+    filters: { customerId: idSchema, outletId: idSchema },
     indexedFields: ['customerId'],
   },
   expense: {

@@ -1,4 +1,4 @@
-// The inputs of a report on runs or trips: the device's recent entries and the server's older sums.
+// The inputs of a report that has no totals: the device's recent entries and the server's older sums.
 import type { Books } from '@loafbook/core/books/books';
 import type { Day } from '@loafbook/core/calendar';
 import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
@@ -31,7 +31,10 @@ function selectEntries<Kind extends HistoryKind>(
   return listEntries(books, toConditions(kind, filter, selectBakery(books).timeZone));
 }
 
-export function useHistoryReportInputs<Kind extends 'trip' | 'productionRun', Summary>(
+export function useHistoryReportInputs<
+  Kind extends 'trip' | 'productionRun' | 'customerEntry',
+  Summary,
+>(
   kind: Kind,
   scope: TotalsScope,
   fetchSummary: (api: Api, olderScope: TotalsScope) => Promise<Summary>

@@ -1,3 +1,4 @@
+import { mergeDebtChanges, sumDebtChanges } from '@loafbook/core/customers/debtChanges';
 import { mergeDriverResults, sumDriverResults } from '@loafbook/core/distribution/driverReport';
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import { buildSalesReport } from '@loafbook/core/finance/salesReport';
@@ -14,6 +15,7 @@ import { authorizeMember } from '../accounts/authentication';
 import { queryBooks } from '../books/lazyBooks';
 import { parseRequest } from '../http/apiError';
 import type { Services } from '../services';
+import type { MemberContext } from '../store/accountStore';
 import type { BakeryReader } from '../store/bakeryStore';
 import { summarizeHistory } from './summarizeHistory';
 
@@ -38,7 +40,13 @@ const totalsQuerySchema = scopeSchema
     return groupFields.every((field) => dimensions.includes(field));
   }, '"groupFields" must list dimensions of "kind"');
 
-const RANGE_REPORTS: Record<string, (reader: BakeryReader, query: unknown) => Promise<object>> = {
+type RangeReport = (
+  reader: BakeryReader,
+  query: unknown,
+  context: MemberContext
+) => Promise<object>;
+
+const RANGE_REPORTS: Record<string, RangeReport> = {
   async totals(reader, query) {
     return { sums: await reader.sumTotals(parseRequest(totalsQuerySchema, query) as TotalsQuery) };
   },
@@ -58,6 +66,24 @@ const RANGE_REPORTS: Record<string, (reader: BakeryReader, query: unknown) => Pr
       products: await reader.sumTotals({ kind: 'productTotal', ...range, groupFields: ['itemId'] }),
     });
   },
+
+  async yield(reader, query, context) {
+    const scope = parseRequest(scopeSchema, query);
+    const pages = await summarizeHistory(reader, context, 'productionRun', scope, listRunYields);
+    return buildYieldReport(pages.flat());
+  },
+
+  async drivers(reader, query, context) {
+    const scope = parseRequest(scopeSchema, query);
+    const pages = await summarizeHistory(reader, context, 'trip', scope, sumDriverResults);
+    return { drivers: mergeDriverResults(pages.flat()) };
+  },
+
+  async 'debt-changes'(reader, query, context) {
+    const scope = parseRequest(scopeSchema, query);
+    const pages = await summarizeHistory(reader, context, 'customerEntry', scope, sumDebtChanges);
+    return mergeDebtChanges(pages);
+  },
 };
 
 export function registerReportRoutes(app: FastifyInstance, services: Services): void {
@@ -74,29 +100,11 @@ export function registerReportRoutes(app: FastifyInstance, services: Services): 
     });
   });
 
-  app.get('/reports/yield', async (request) => {
-    const context = await authorizeMember(services, request, 'readFinance');
-    const scope = parseRequest(scopeSchema, request.query);
-    const pages = await services.store.bakeries.readConsistently(context.bakery.id, (reader) =>
-      summarizeHistory(reader, context, 'productionRun', scope, listRunYields)
-    );
-    return buildYieldReport(pages.flat());
-  });
-
-  app.get('/reports/drivers', async (request) => {
-    const context = await authorizeMember(services, request, 'readFinance');
-    const scope = parseRequest(scopeSchema, request.query);
-    const pages = await services.store.bakeries.readConsistently(context.bakery.id, (reader) =>
-      summarizeHistory(reader, context, 'trip', scope, sumDriverResults)
-    );
-    return { drivers: mergeDriverResults(pages.flat()) };
-  });
-
   for (const [name, buildReport] of Object.entries(RANGE_REPORTS)) {
     app.get(`/reports/${name}`, async (request) => {
-      const { bakery } = await authorizeMember(services, request, 'readFinance');
-      return services.store.bakeries.readConsistently(bakery.id, (reader) =>
-        buildReport(reader, request.query)
+      const context = await authorizeMember(services, request, 'readFinance');
+      return services.store.bakeries.readConsistently(context.bakery.id, (reader) =>
+        buildReport(reader, request.query, context)
       );
     });
   }

@@ -1,5 +1,4 @@
 import type { Role } from '@loafbook/core/permissions';
-
 import { getMovementId } from '@loafbook/core/stock/movements';
 
 import { fromBags, fromUnits } from '../../support/testBakery';

@@ -1,12 +1,13 @@
-// The debts report, which describes the present and so has no scope.
+// The debts report for the URL's scope.
 import type { ReactElement } from 'react';
 
-import { useBooks, useToday } from '@/state/books';
-
-import { buildDebtsReport } from './definitions/debts';
+import { useDebtsResult } from './definitions/debts';
 import { ReportSheet } from './ReportSheet';
+import { useReportScope } from './useReportScope';
 
 export function DebtsReportSheet(): ReactElement {
-  const report = useBooks(buildDebtsReport, useToday());
-  return <ReportSheet name="debts" current={{ report, coverage: { status: 'complete' } }} />;
+  const { scope, previousScope } = useReportScope();
+  const current = useDebtsResult(scope);
+  const previous = useDebtsResult(previousScope);
+  return <ReportSheet name="debts" current={current} previous={previous} />;
 }

@@ -1,4 +1,4 @@
-// Any report, with its scope and export. It shows no figure unless every day is accounted for.
+// Any report, with its scope and export. It shows no figure for a range with a missing day.
 import { calculatePermille } from '@loafbook/core/finance/breakdowns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,14 +27,20 @@ import { useReportScope } from './useReportScope';
 interface ReportSheetProps {
   name: ReportName;
   current: ReportResult;
-  /** Omitted by a report on the present, which has no scope. */
-  previous?: ReportResult;
+  previous: ReportResult;
 }
 
-function getCompleteReport(current: ReportResult, previous?: ReportResult): Report | null {
-  if (current.coverage.status !== 'complete' || !current.report) return null;
-  if (previous?.coverage.status !== 'complete') return current.report;
-  return addComparison(current.report, previous.report);
+function getUnscopedPart({ lead, tables }: Report): Report | null {
+  return lead.isUnscoped ? { lead, tables: tables.filter((table) => table.isUnscoped) } : null;
+}
+
+function getCompleteReport(
+  { report, coverage }: ReportResult,
+  previous: ReportResult
+): Report | null {
+  if (!report) return null;
+  if (coverage.status !== 'complete') return getUnscopedPart(report);
+  return previous.coverage.status === 'complete' ? addComparison(report, previous.report) : report;
 }
 
 export function ReportSheet({ name, current, previous }: ReportSheetProps): ReactElement {
@@ -48,7 +54,8 @@ export function ReportSheet({ name, current, previous }: ReportSheetProps): Reac
   const report = getCompleteReport(current, previous);
 
   function describeComparison({ lead }: Report): string | null {
-    if (previous?.coverage.status === 'unavailable') return t('reports.comparison.unavailable');
+    if (lead.isUnscoped) return null;
+    if (previous.coverage.status === 'unavailable') return t('reports.comparison.unavailable');
     if (lead.previous === undefined) return null;
     // A period that is still running would always seem to be behind a finished one.
     const isComparable = scope.to < today && lead.format !== 'permille';
@@ -82,13 +89,14 @@ export function ReportSheet({ name, current, previous }: ReportSheetProps): Reac
             variant="secondary"
             buildCsv={() => ({
               title,
-              day: previous && scope.to,
+              day: scope.to,
               rows: buildCsvRows(report),
               warning: offlineMessage ?? undefined,
             })}
             buildPdf={() => ({
               title,
-              ...(previous && { subtitle: scopeLabel, day: scope.to }),
+              subtitle: scopeLabel,
+              day: scope.to,
               isLandscape: name === 'drivers',
               blocks: buildPdfBlocks(report, currency, [comparison, offlineMessage]),
             })}
@@ -96,7 +104,7 @@ export function ReportSheet({ name, current, previous }: ReportSheetProps): Reac
         )
       }
     >
-      {previous && <ScopeBar scope={scope} onChange={setScope} />}
+      <ScopeBar scope={scope} onChange={setScope} />
       <FreshnessNotice
         scope={scope}
         coverage={current.coverage}

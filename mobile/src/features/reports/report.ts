@@ -44,6 +44,8 @@ export interface ReportTable {
   kind: 'list' | 'ranking' | 'timeline';
   /** Tables that have one are alternatives, of which the screen shows one at a time. */
   viewLabel?: string;
+  /** Set on a table that describes the present, whatever the report's days and outlet. */
+  isUnscoped?: boolean;
 }
 
 export interface ReportChart {
@@ -55,7 +57,7 @@ export interface ReportChart {
 }
 
 export interface Report {
-  lead: ReportFigure & { format: ValueFormat; caption?: string };
+  lead: ReportFigure & { format: ValueFormat; caption?: string; isUnscoped?: boolean };
   chart?: ReportChart;
   tables: ReportTable[];
   note?: string;
@@ -92,7 +94,7 @@ export function addComparison(report: Report, previous: Report | null): Report {
   const getDefault = (format: ValueFormat): number | undefined =>
     format === 'permille' ? undefined : 0;
   const tables = report.tables.map((table, index) => {
-    if (table.kind === 'timeline') return table;
+    if (table.kind === 'timeline' || table.isUnscoped) return table;
     const values = new Map(previous?.tables[index]?.rows.map(({ key, value }) => [key, value]));
     const rows = table.rows.map((row) => ({
       ...row,
@@ -100,6 +102,7 @@ export function addComparison(report: Report, previous: Report | null): Report {
     }));
     return { ...table, rows };
   });
+  if (report.lead.isUnscoped) return { ...report, tables };
   const lead = { ...report.lead, previous: previous?.lead.value ?? getDefault(report.lead.format) };
   return { ...report, lead, tables };
 }

@@ -1,47 +1,99 @@
-// What customers owe now, by age and by customer.
+// What customers owe now, by age and by customer, and how it changed within the scope.
 import { sumBy } from '@loafbook/core/arithmetic';
 import type { Books } from '@loafbook/core/books/books';
 import type { Day } from '@loafbook/core/calendar';
 import { getOldestDebtAge, sumDebtsByAge } from '@loafbook/core/customers/debtAges';
+import {
+  mergeDebtChanges,
+  sumDebtChanges,
+  type DebtChanges,
+} from '@loafbook/core/customers/debtChanges';
+import { CUSTOMER_ENTRY_KINDS, type Customer } from '@loafbook/core/customers/tables';
+import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
 
 import { i18next } from '@/i18n';
+import { useBooks, useToday } from '@/state/books';
+import { useHistoryReportInputs } from '@/state/historyReport';
 
-import { rankRows, type Report } from '../report';
+import { rankRows, type Report, type ReportResult, type ReportTable } from '../report';
 import { buildShareTable, getColumn } from './columns';
 
-export function buildDebtsReport(books: Books, today: Day): Report | null {
-  const debtors = books.listRows('customer').filter(({ balance }) => balance > 0);
-  if (debtors.length === 0) return null;
-  const ageRows = sumDebtsByAge(debtors, today).map(({ band, amount }) => ({
+function buildChangesTable(changes: DebtChanges): ReportTable {
+  const rows = CUSTOMER_ENTRY_KINDS.filter(
+    (kind) => kind === 'sale' || kind === 'payment' || changes[kind] !== 0
+  ).map((kind) => ({
+    key: kind,
+    label: i18next.t(`reports.debts.changes.${kind}`),
+    value: changes[kind],
+  }));
+  const totalRow = {
+    key: 'total',
+    label: i18next.t('reports.debts.netChange'),
+    value: sumBy(rows, ({ value }) => value),
+    isTotal: true,
+  };
+  return {
+    kind: 'list',
+    labelHeader: i18next.t('reports.debts.period'),
+    valueColumn: getColumn('amount'),
+    rows: [...rows, totalRow],
+  };
+}
+
+function buildAgeTable(debtors: Customer[], today: Day): ReportTable {
+  const rows = sumDebtsByAge(debtors, today).map(({ band, amount }) => ({
     key: band,
     label: i18next.t(`customers.ages.${band}`),
     value: amount,
   }));
+  return { ...buildShareTable(i18next.t('reports.debts.age'), rows), isUnscoped: true };
+}
+
+function buildDebtorTable(debtors: Customer[], today: Day): ReportTable {
+  return {
+    kind: 'ranking',
+    isUnscoped: true,
+    labelHeader: i18next.t('reports.debts.customer'),
+    valueColumn: getColumn('amount'),
+    detailColumns: [{ header: i18next.t('reports.debts.dayCount'), format: 'count' }],
+    rows: rankRows(
+      debtors.map((customer) => ({
+        key: customer.id,
+        label: customer.name,
+        value: customer.balance,
+        details: [getOldestDebtAge(customer, today)?.dayCount ?? null],
+        link: { pathname: '/customers/[customerId]', params: { customerId: customer.id } },
+      }))
+    ),
+  };
+}
+
+function buildReport(books: Books, changes: DebtChanges, today: Day): Report | null {
+  const debtors = books.listRows('customer').filter(({ balance }) => balance > 0);
+  const hasDebtors = debtors.length > 0;
+  if (!hasDebtors && Object.values(changes).every((amount) => amount === 0)) return null;
+  const presentTables = hasDebtors
+    ? [buildAgeTable(debtors, today), buildDebtorTable(debtors, today)]
+    : [];
   return {
     lead: {
       label: i18next.t('reports.debts.total'),
       value: sumBy(debtors, ({ balance }) => balance),
       format: 'money',
-      caption: i18next.t('customers.list.debtorCount', { count: debtors.length }),
+      caption: i18next.t('reports.debts.debtorCount', { count: debtors.length }),
+      isUnscoped: true,
       link: { pathname: '/customers' },
     },
-    tables: [
-      buildShareTable(i18next.t('reports.debts.age'), ageRows),
-      {
-        kind: 'ranking',
-        labelHeader: i18next.t('reports.debts.customer'),
-        valueColumn: getColumn('amount'),
-        detailColumns: [{ header: i18next.t('reports.debts.dayCount'), format: 'count' }],
-        rows: rankRows(
-          debtors.map((customer) => ({
-            key: customer.id,
-            label: customer.name,
-            value: customer.balance,
-            details: [getOldestDebtAge(customer, today)?.dayCount ?? null],
-            link: { pathname: '/customers/[customerId]', params: { customerId: customer.id } },
-          }))
-        ),
-      },
-    ],
+    tables: [buildChangesTable(changes), ...presentTables],
   };
+}
+
+export function useDebtsResult(scope: TotalsScope): ReportResult {
+  const { recentEntries, olderSummaries, coverage } = useHistoryReportInputs(
+    'customerEntry',
+    scope,
+    (api, olderScope) => api.getDebtChanges(olderScope)
+  );
+  const changes = mergeDebtChanges([...olderSummaries, sumDebtChanges(recentEntries)]);
+  return { report: useBooks(buildReport, changes, useToday()), coverage };
 }
