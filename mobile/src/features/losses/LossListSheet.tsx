@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReportScope } from '@/features/reports/useReportScope';
+import { ListHeading } from '@/features/shared/export/ListHeading';
 import { HistoryFooter } from '@/features/shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '@/features/shared/history/HistoryOfflineNotice';
 import { getUserName, joinDetails } from '@/features/shared/names';
@@ -16,6 +17,7 @@ import { useHistory } from '@/state/history';
 import { useTotals } from '@/state/totals';
 import { LeadCard, Notice, Sheet, VirtualList } from '@/ui';
 
+import { buildLossListCsv } from './buildLossListCsv';
 import { LossRow } from './LossRow';
 
 export function LossListSheet(): ReactElement {
@@ -26,7 +28,8 @@ export function LossListSheet(): ReactElement {
   const userId = idSchema.safeParse(params.userId).data;
   const userName = useBooks(getUserName, userId ?? '');
   const { scope, scopeLabel } = useReportScope();
-  const { entries, ...progress } = useHistory('loss', { ...scope, cause, userId });
+  const filter = { ...scope, cause, userId };
+  const { entries, ...progress } = useHistory('loss', filter);
   const { sums, status } = useTotals('lossTotal', scope, LOSS_GROUP_FIELDS);
   const total = sumMoney(
     sums.filter((sum) => (!cause || sum.cause === cause) && (!userId || sum.userId === userId)),
@@ -53,6 +56,12 @@ export function LossListSheet(): ReactElement {
               />
             )}
             <HistoryOfflineNotice {...progress} />
+            {entries.length > 0 && (
+              <ListHeading
+                label={t('exports.headings.newestFirst')}
+                buildCsv={() => buildLossListCsv(filter)}
+              />
+            )}
           </>
         }
         empty={progress.status === 'complete' && <Notice message={t('losses.empty.title')} />}

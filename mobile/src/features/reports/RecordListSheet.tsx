@@ -4,6 +4,8 @@ import type { HistoryKind } from '@loafbook/core/history/kinds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { BuildCsvContent } from '@/features/shared/export/exportFiles';
+import { ListHeading } from '@/features/shared/export/ListHeading';
 import { HistoryFooter } from '@/features/shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '@/features/shared/history/HistoryOfflineNotice';
 import type { History } from '@/state/history';
@@ -15,12 +17,14 @@ interface RecordListSheetProps<Kind extends HistoryKind> {
   title: string;
   history: History<Kind>;
   renderRow: (entry: HistoryEntry<Kind>) => ReactElement;
+  buildCsv: BuildCsvContent;
 }
 
 export function RecordListSheet<Kind extends HistoryKind>({
   title,
   history: { entries, ...progress },
   renderRow,
+  buildCsv,
 }: RecordListSheetProps<Kind>): ReactElement {
   const { t } = useTranslation();
   const { scopeLabel } = useReportScope();
@@ -30,7 +34,14 @@ export function RecordListSheet<Kind extends HistoryKind>({
         items={entries}
         getKey={({ row }) => row.id}
         renderRow={renderRow}
-        header={<HistoryOfflineNotice {...progress} />}
+        header={
+          <>
+            <HistoryOfflineNotice {...progress} />
+            {entries.length > 0 && (
+              <ListHeading label={t('exports.headings.newestFirst')} buildCsv={buildCsv} />
+            )}
+          </>
+        }
         empty={progress.status === 'complete' && <Notice message={t('reports.empty.message')} />}
         footer={<HistoryFooter {...progress} />}
         onEndReached={progress.status === 'partial' ? progress.loadMore : undefined}

@@ -12,7 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { useBooks, useMember } from '@/state/books';
 import { EmptyState, Screen, Segments, VirtualList } from '@/ui';
 
+import { ListHeading } from '../shared/export/ListHeading';
 import { ApprovalsSection } from '../stock/approvals/ApprovalsSection';
+import { buildReviewCsv } from './buildReviewCsv';
 import { CheckAllButton } from './CheckAllButton';
 import { HeldGroupCard } from './HeldGroupCard';
 import { ReviewRow } from './ReviewRow';
@@ -55,6 +57,12 @@ export function ReviewScreen(): ReactElement {
             {hasApprovals && <ApprovalsSection groups={pendingGroups} />}
             {isOpenList &&
               heldGroups.map((group) => <HeldGroupCard key={group.userId} group={group} />)}
+            {entries[listName].length > 0 && (
+              <ListHeading
+                label={t('exports.headings.newestFirst')}
+                buildCsv={() => buildReviewCsv(entries[listName])}
+              />
+            )}
           </>
         }
         footer={isOpenList && <CheckAllButton entries={settleableEntries} />}

@@ -13,6 +13,8 @@ import { useBooks } from '@/state/books';
 import { useIsOnline } from '@/state/syncStatus';
 import { EmptyState, Notice, SearchField, VirtualList } from '@/ui';
 
+import { ListHeading } from '../shared/export/ListHeading';
+import { buildMembersCsv } from './buildMembersCsv';
 import { describeAccess } from './describeAccess';
 import { MemberRow } from './MemberRow';
 import { useSyncTimes } from './useSyncTimes';
@@ -69,6 +71,12 @@ export function MemberList({ header }: { header: ReactNode }): ReactElement {
             />
           )}
           {!isOnline && <Notice message={t('team.sync.offline')} />}
+          {members.length > 1 && matches.length > 0 && (
+            <ListHeading
+              label={t('exports.headings.byRole')}
+              buildCsv={() => buildMembersCsv(matches)}
+            />
+          )}
         </>
       }
       empty={<Notice message={t('common.picker.noMatches', { query })} />}

@@ -10,7 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { useBooks, useFormatMoney } from '@/state/books';
 import { EmptyState, LeadCard, ListRow, Sheet, VirtualList } from '@/ui';
 
+import { ListHeading } from '../../shared/export/ListHeading';
 import { getUserName } from '../../shared/names';
+import { buildStaffAccountsCsv } from './staffCsv';
 
 function selectAccounts(books: Books): { userId: string; name: string; debt: Money }[] {
   const accounts = books.listRows('staffAccount').map((account) => ({
@@ -45,7 +47,13 @@ export function StaffAccountsSheet(): ReactElement {
         )}
         header={
           accounts.length > 0 && (
-            <LeadCard overline={t('cash.accounts.total')} figure={formatMoney(total)} />
+            <>
+              <LeadCard overline={t('cash.accounts.total')} figure={formatMoney(total)} />
+              <ListHeading
+                label={t('exports.headings.largestDebtFirst')}
+                buildCsv={() => buildStaffAccountsCsv(accounts.map(({ userId }) => userId))}
+              />
+            </>
           )
         }
         empty={

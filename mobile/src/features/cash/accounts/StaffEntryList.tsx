@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useHistory } from '@/state/history';
 import { EmptyState, VirtualList } from '@/ui';
 
+import { ListHeading } from '../../shared/export/ListHeading';
 import { HistoryFooter } from '../../shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '../../shared/history/HistoryOfflineNotice';
+import { buildStaffEntriesCsv } from './staffCsv';
 import { StaffEntryRow } from './StaffEntryRow';
 
 interface StaffEntryListProps {
@@ -27,6 +29,12 @@ export function StaffEntryList({ userId, header }: StaffEntryListProps): ReactEl
         <>
           {header}
           <HistoryOfflineNotice {...progress} />
+          {entries.length > 0 && (
+            <ListHeading
+              label={t('exports.headings.newestFirst')}
+              buildCsv={() => buildStaffEntriesCsv(userId)}
+            />
+          )}
         </>
       }
       empty={

@@ -4,18 +4,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { i18next } from '@/i18n';
 import { useBooks, useFormatMoney } from '@/state/books';
 import { ListRow } from '@/ui';
 
 import { getUserName, joinDetails } from '../../shared/names';
 import { useDateFormat } from '../../shared/useDateFormat';
 import { selectShiftHref } from '../shiftDetails';
-
-function getEntryTitle({ action, amount, debtKind }: StaffEntry): string {
-  if (action !== 'charge') return i18next.t(`cash.accounts.actions.${action}`);
-  return i18next.t(amount < 0 ? 'cash.accounts.correction' : `cash.accounts.kinds.${debtKind}`);
-}
+import { getEntryTitle } from './getEntryTitle';
 
 export function StaffEntryRow({ entry }: { entry: StaffEntry }): ReactElement {
   const { t } = useTranslation();

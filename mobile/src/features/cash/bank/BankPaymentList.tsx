@@ -3,14 +3,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/state/books';
+import { useIsOnline } from '@/state/syncStatus';
 import { Chip, EmptyState, Row, Segments, showToast, VirtualList } from '@/ui';
 
 import { DayPicker } from '../../shared/dates/DayPicker';
+import type { CsvContent } from '../../shared/export/exportFiles';
+import { ListHeading } from '../../shared/export/ListHeading';
 import { HistoryFooter } from '../../shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '../../shared/history/HistoryOfflineNotice';
 import { useDateFormat } from '../../shared/useDateFormat';
 import { BankPaymentRow } from './BankPaymentRow';
 import { BankTotals } from './BankTotals';
+import { buildBankCheckCsvRows } from './paymentsCsv';
 import { useBankPayments, type BankMethod } from './useBankPayments';
 
 const METHODS: BankMethod[] = ['transfer', 'card'];
@@ -23,6 +27,17 @@ export function BankPaymentList(): ReactElement {
   const [method, setMethod] = useState<BankMethod>('transfer');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { payments, progress, setConfirmed } = useBankPayments(day, method);
+  const isOnline = useIsOnline();
+
+  function buildCsv(): CsvContent {
+    const isComplete = isOnline && progress.status === 'complete';
+    return {
+      title: t('cash.bank.title'),
+      day,
+      rows: buildBankCheckCsvRows(payments),
+      warning: isComplete ? undefined : t('exports.partial.offline'),
+    };
+  }
 
   async function confirmAll(paymentIds: string[]): Promise<void> {
     if (!(await setConfirmed(paymentIds, true))) return;
@@ -60,6 +75,9 @@ export function BankPaymentList(): ReactElement {
             </Row>
             <HistoryOfflineNotice {...progress} />
             {payments.length > 0 && <BankTotals payments={payments} onConfirmAll={confirmAll} />}
+            {payments.length > 0 && (
+              <ListHeading label={t('exports.headings.newestFirst')} buildCsv={buildCsv} />
+            )}
           </>
         }
         empty={

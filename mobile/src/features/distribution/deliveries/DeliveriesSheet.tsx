@@ -4,8 +4,10 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListHeading } from '@/features/shared/export/ListHeading';
 import { Button, EmptyState, Segments, Sheet, VirtualList } from '@/ui';
 
+import { buildDeliveriesCsv } from './buildDeliveriesCsv';
 import { DeliveryRow } from './DeliveryRow';
 import { useCanSendStock, useDeliveries } from './useDeliveries';
 
@@ -35,15 +37,23 @@ export function DeliveriesSheet(): ReactElement {
         getKey={(dispatch) => dispatch.id}
         renderRow={(dispatch) => <DeliveryRow dispatch={dispatch} />}
         header={
-          <Segments
-            label={t('deliveries.title')}
-            options={DELIVERY_GROUPS.map((value) => ({
-              value,
-              label: t(`deliveries.groups.${value}.label`),
-            }))}
-            value={group}
-            onChange={setSelectedGroup}
-          />
+          <>
+            <Segments
+              label={t('deliveries.title')}
+              options={DELIVERY_GROUPS.map((value) => ({
+                value,
+                label: t(`deliveries.groups.${value}.label`),
+              }))}
+              value={group}
+              onChange={setSelectedGroup}
+            />
+            {deliveries[group].length > 0 && (
+              <ListHeading
+                label={t('exports.headings.newestFirst')}
+                buildCsv={() => buildDeliveriesCsv(deliveries[group])}
+              />
+            )}
+          </>
         }
         empty={
           <EmptyState

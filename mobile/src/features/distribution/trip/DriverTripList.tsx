@@ -3,10 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHistory } from '@/state/history';
-import { SectionLabel, VirtualList } from '@/ui';
+import { VirtualList } from '@/ui';
 
+import { ListHeading } from '../../shared/export/ListHeading';
 import { HistoryFooter } from '../../shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '../../shared/history/HistoryOfflineNotice';
+import { buildTripsCsv } from './buildTripsCsv';
 import { TripRow } from './TripRow';
 
 interface DriverTripListProps {
@@ -33,7 +35,12 @@ export function DriverTripList({
       header={
         <>
           {header}
-          {hasTrips && <SectionLabel>{t('trip.pastTrips')}</SectionLabel>}
+          {hasTrips && (
+            <ListHeading
+              label={t('trip.pastTrips')}
+              buildCsv={() => buildTripsCsv({ driverMemberId })}
+            />
+          )}
         </>
       }
       empty={progress.status === 'complete' && empty}
