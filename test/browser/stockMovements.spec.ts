@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getMovementId } from '@loafbook/core/stock/movements';
 
 import type { MemberClient } from '../../dev/api/memberClient';
+import { ALL_DAYS } from '../support/stockedBakery';
 import { fromBags, fromNaira } from '../support/testBakery';
 import { blockSync, expect, goOffline, goOnline, test, unblockSync } from './support';
 import { addMaterial, getListRow, getServerStock, pressButton } from './support/stock';
@@ -103,4 +104,29 @@ test("a Manager undoes someone else's waste from its sheet", async ({ bakery, op
 
   await expect(page.getByRole('dialog')).toContainText(/\+1 bag.*Recorded byTunde/);
   await expect.poll(() => getServerStock(owner)).toMatchObject([{ qty: fromBags(4) }]);
+});
+
+test("a receipt's price is corrected offline after its item was counted", async ({
+  bakery,
+  openAsRole,
+}) => {
+  const { owner, outletId } = bakery;
+  const itemId = await addMaterial(owner, 'Flour');
+  const lines = [{ itemId, qty: fromBags(2), costPerPurchaseUnit: fromNaira(66_000) }];
+  const recordId = await owner.saveRecord('stock.receive', { outletId, lines });
+  await owner.saveRecord('stock.count', { outletId, lines: [{ itemId, countedQty: fromBags(2) }] });
+  const page = await openAsRole('owner', {
+    path: `/stock/movement/${getMovementId(recordId, '0')}`,
+  });
+
+  await pressButton(page, 'Correct price');
+  await page.getByLabel('Cost per bag').fill('60,000');
+  await goOffline(page);
+  await pressButton(page, 'Save price');
+  await expect(page.getByText('The delivery now counts as ₦120,000.')).toBeVisible();
+
+  await goOnline(page);
+  await expect
+    .poll(() => owner.get('/reports/profit', ALL_DAYS))
+    .toMatchObject({ purchases: fromNaira(120_000) });
 });

@@ -28,14 +28,14 @@ export function BankPaymentList(): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { payments, progress, setConfirmed } = useBankPayments(day, method);
   const isOnline = useIsOnline();
+  const canExport = payments.length > 0 && (progress.status === 'complete' || !isOnline);
 
   function buildCsv(): CsvContent {
-    const isComplete = isOnline && progress.status === 'complete';
     return {
       title: t('cash.bank.title'),
       day,
       rows: buildBankCheckCsvRows(payments),
-      warning: isComplete ? undefined : t('exports.partial.offline'),
+      warning: isOnline ? undefined : t('exports.partial.offline'),
     };
   }
 
@@ -75,7 +75,7 @@ export function BankPaymentList(): ReactElement {
             </Row>
             <HistoryOfflineNotice {...progress} />
             {payments.length > 0 && <BankTotals payments={payments} onConfirmAll={confirmAll} />}
-            {payments.length > 0 && (
+            {canExport && (
               <ListHeading label={t('exports.headings.newestFirst')} buildCsv={buildCsv} />
             )}
           </>
