@@ -24,7 +24,7 @@ interface Schema extends DBSchema {
 type ValueStore = IDBPObjectStore<Schema, ['values'], 'values', 'readwrite'>;
 
 /** Reads and adds in one transaction, so that two tabs opening at once agree on the key. */
-async function loadEncryptionKey(database: IDBPDatabase<Schema>): Promise<CryptoKey> {
+async function addEncryptionKey(database: IDBPDatabase<Schema>): Promise<CryptoKey> {
   const newKey = await crypto.subtle.generateKey({ name: ALGORITHM, length: 256 }, false, [
     'encrypt',
     'decrypt',
@@ -62,7 +62,8 @@ export const openStorage: OpenStorage = async (namespace) => {
       newDatabase.createObjectStore('values');
     },
   });
-  const encryptionKey = await loadEncryptionKey(database);
+  const encryptionKey =
+    (await database.get('keys', KEY_NAME)) ?? (await addEncryptionKey(database));
   // Encryption is asynchronous, so without this a later write could overtake an earlier one.
   const mutex = new Mutex();
 

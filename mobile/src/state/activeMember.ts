@@ -34,9 +34,11 @@ export async function startActiveMember(
   listener: MemberListener
 ): Promise<ActiveMember> {
   const { bakeryId, memberId } = identity;
-  const storedValues = await openStoredValues(services, `values-${memberId}`);
+  const [storedValues, photoValues] = await Promise.all([
+    openStoredValues(services, `values-${memberId}`),
+    openPhotoValues(services, memberId),
+  ]);
   const memberValues = await PersistedValues.load(storedValues, services.reportError);
-  const photoValues = await openPhotoValues(services, memberId);
   const api = services.createApi({ token: account.token, bakeryId });
   const engine = await startSyncEngine(services, identity, api);
   const photoCache = new PhotoCache(services, photoValues, engine);

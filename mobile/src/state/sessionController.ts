@@ -120,8 +120,10 @@ export class SessionController {
 
   private async openSession(): Promise<DeviceSession> {
     const values = await openStoredValues(this.services, 'device');
-    await restorePreferences(values, this.services.reportError);
-    const storage = await AccountStorage.open(values, this.services);
+    const [storage] = await Promise.all([
+      AccountStorage.open(values, this.services),
+      restorePreferences(values, this.services.reportError),
+    ]);
     return new DeviceSession(this.services, storage, this.listener);
   }
 

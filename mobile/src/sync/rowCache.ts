@@ -15,12 +15,15 @@ const ROWS_PER_CHUNK = 500;
 export const MAX_JOURNAL_PAGES = 100;
 const MAX_JOURNAL_CHANGES = 5000;
 
-const changeSchema = z.object({
-  kind: z.string(),
-  id: z.string(),
-  row: z.looseObject({ id: z.string() }).nullable(),
-});
-const changesSchema = z.array(changeSchema).transform((changes) => changes as StoredChange[]);
+function isStoredChange(change: Partial<StoredChange> | null): boolean {
+  const hasKey = typeof change?.kind === 'string' && typeof change.id === 'string';
+  return hasKey && (change.row === null || typeof change.row?.id === 'string');
+}
+
+// An object schema would copy every row, which takes twice as long as parsing its JSON.
+const changesSchema = z.custom<StoredChange[]>(
+  (value) => Array.isArray(value) && value.every(isStoredChange)
+);
 const positionShape = { cursor: z.string(), acknowledgedIds: z.array(z.string()) };
 const journalPageSchema = z.object({
   ...positionShape,
