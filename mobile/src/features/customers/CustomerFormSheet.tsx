@@ -23,6 +23,7 @@ import { FormMoneyField } from '../shared/FormMoneyField';
 import { pickChangedFields } from '../shared/pickChangedFields';
 import { SubmitFooter } from '../shared/SubmitFooter';
 import { useRecordSubmission } from '../shared/useRecordSubmission';
+import { CreditLimitChanges } from './CreditLimitChanges';
 
 const PHONE_PATTERN = /^\+?[\d\s-]+$/;
 
@@ -143,6 +144,7 @@ export function CustomerFormSheet({
             label={t('customers.form.openingBalance')}
             hint={t('customers.form.openingBalanceHint')}
           />
+          {original && <CreditLimitChanges customerId={customerId} />}
         </>
       ) : (
         <Notice message={t('customers.form.managerSetsLimit')} />
