@@ -8,24 +8,48 @@ import {
   sumDebtChanges,
   type DebtChanges,
 } from '@loafbook/core/customers/debtChanges';
-import { CUSTOMER_ENTRY_KINDS, type Customer } from '@loafbook/core/customers/tables';
+import {
+  CUSTOMER_ENTRY_KINDS,
+  type Customer,
+  type CustomerEntryKind,
+} from '@loafbook/core/customers/tables';
 import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
+import type { HistoryFilter } from '@loafbook/core/history/kinds';
 
 import { i18next } from '@/i18n';
 import { useBooks, useToday } from '@/state/books';
 import { useHistoryReportInputs } from '@/state/historyReport';
 
-import { rankRows, type Report, type ReportResult, type ReportTable } from '../report';
+import {
+  rankRows,
+  type Report,
+  type ReportResult,
+  type ReportRow,
+  type ReportTable,
+} from '../report';
 import { buildShareTable, getColumn } from './columns';
 
-function buildChangesTable(changes: DebtChanges): ReportTable {
-  const rows = CUSTOMER_ENTRY_KINDS.filter(
-    (kind) => kind === 'sale' || kind === 'payment' || changes[kind] !== 0
-  ).map((kind) => ({
+/** Filters of the payment list. Its rows for credit include both sales and returns. */
+const PAYMENT_FILTERS: Partial<Record<CustomerEntryKind, HistoryFilter<'payment'>>> = {
+  sale: { method: 'credit' },
+  return: { method: 'credit' },
+  payment: { purpose: 'repayment' },
+};
+
+function buildChangeRow(kind: CustomerEntryKind, value: number, scope: TotalsScope): ReportRow {
+  const filter = PAYMENT_FILTERS[kind];
+  return {
     key: kind,
     label: i18next.t(`reports.debts.changes.${kind}`),
-    value: changes[kind],
-  }));
+    value,
+    link: filter && { pathname: '/reports/payment-list', params: { ...scope, ...filter } },
+  };
+}
+
+function buildChangesTable(changes: DebtChanges, scope: TotalsScope): ReportTable {
+  const rows = CUSTOMER_ENTRY_KINDS.filter(
+    (kind) => kind === 'sale' || kind === 'payment' || changes[kind] !== 0
+  ).map((kind) => buildChangeRow(kind, changes[kind], scope));
   const totalRow = {
     key: 'total',
     label: i18next.t('reports.debts.netChange'),
@@ -68,7 +92,12 @@ function buildDebtorTable(debtors: Customer[], today: Day): ReportTable {
   };
 }
 
-function buildReport(books: Books, changes: DebtChanges, today: Day): Report | null {
+function buildReport(
+  books: Books,
+  changes: DebtChanges,
+  scope: TotalsScope,
+  today: Day
+): Report | null {
   const debtors = books.listRows('customer').filter(({ balance }) => balance > 0);
   const hasDebtors = debtors.length > 0;
   if (!hasDebtors && Object.values(changes).every((amount) => amount === 0)) return null;
@@ -84,7 +113,7 @@ function buildReport(books: Books, changes: DebtChanges, today: Day): Report | n
       isUnscoped: true,
       link: { pathname: '/customers' },
     },
-    tables: [buildChangesTable(changes), ...presentTables],
+    tables: [buildChangesTable(changes, scope), ...presentTables],
   };
 }
 
@@ -95,5 +124,5 @@ export function useDebtsResult(scope: TotalsScope): ReportResult {
     (api, olderScope) => api.getDebtChanges(olderScope)
   );
   const changes = mergeDebtChanges([...olderSummaries, sumDebtChanges(recentEntries)]);
-  return { report: useBooks(buildReport, changes, useToday()), coverage };
+  return { report: useBooks(buildReport, changes, scope, useToday()), coverage };
 }
