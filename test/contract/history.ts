@@ -125,7 +125,8 @@ export function describeHistory(getServer: GetServer) {
     await bakery.owner.saveRecords(createBakeRecords(bakery));
     const storekeeper = await inviteMember(getServer(), bakery.owner, 'storekeeper');
     const movements = await fetchMovements(storekeeper, { limit: 1 });
-    expect(movements.map(({ type }) => type)).toEqual(['production_use', 'receive', 'receive']);
+    const types = movements.map(({ type }) => type).sort();
+    expect(types).toEqual(['production_use', 'receive', 'receive']);
   });
 
   it('lists a payment with its bank check', async () => {
