@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { applyChanges, MemoryBooks } from '@loafbook/core/books/memoryBooks';
 import { toInstant } from '@loafbook/core/calendar';
+import { createTimeOrderedId, ID_RANDOM_BYTE_COUNT } from '@loafbook/core/ids';
 import { LIMITS } from '@loafbook/core/limits';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RecordData, RecordType } from '@loafbook/core/records/registry';
@@ -51,8 +52,9 @@ export class MemberClient extends HttpClient {
     data: RecordData<Type>,
     options: RecordOptions = {}
   ): RecordEnvelope {
-    const at = toInstant(this.clock.now());
-    return { id: randomUUID(), deviceId: this.deviceId, type, at, data, ...options };
+    const now = this.clock.now();
+    const id = createTimeOrderedId(now, randomBytes(ID_RANDOM_BYTE_COUNT));
+    return { id, deviceId: this.deviceId, type, at: toInstant(now), data, ...options };
   }
 
   /** Sends one push and returns its results, rejections included. */

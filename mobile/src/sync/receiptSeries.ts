@@ -9,8 +9,9 @@ export const receiptSeriesSchema = z.object({ prefix: z.string(), lastNumber: z.
 export type ReceiptSeries = z.output<typeof receiptSeriesSchema>;
 
 /** A prefix has 30 bits: among 100 series, the chance of a shared one is 1 in 200,000. */
-export function createReceiptSeries(randomId: string): ReceiptSeries {
-  const randomBits = Number.parseInt(randomId.slice(0, 8), 16);
+export function createReceiptSeries(id: string): ReceiptSeries {
+  // The start of an id is its time.
+  const randomBits = Number.parseInt(id.slice(-8), 16);
   const characters = Array.from({ length: RECEIPT_PREFIX_LENGTH }, (_, index) =>
     PREFIX_ALPHABET.charAt((randomBits >>> (5 * index)) % PREFIX_ALPHABET.length)
   );
