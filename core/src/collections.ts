@@ -45,3 +45,11 @@ export function omitUndefined<Fields extends object>(fields: Fields): Partial<Fi
   const entries = Object.entries(fields).filter(([, value]) => value !== undefined);
   return Object.fromEntries(entries) as Partial<Fields>;
 }
+
+/** Equals `{ ...base, ...fields }`, which V8 runs ten times slower when `fields` are new. */
+export function addFields<Base extends object, Fields extends object>(
+  base: Base,
+  fields: Fields
+): Base & Fields {
+  return Object.assign({}, base, fields);
+}

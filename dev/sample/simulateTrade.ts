@@ -78,7 +78,7 @@ function executeTask(sample: SampleBakery, task: TimedTask, result: SimulationRe
       at,
       sequence: result.records.length + 1,
       isLate: () => record.offline ?? false,
-      hasFullBooks: false,
+      lastStep: 'moves',
     });
     if (outcome.ok) {
       applyChanges(books, outcome.changes);

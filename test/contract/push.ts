@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { RECORDS_PER_SLICE } from '@loafbook/server/sync/writePushes';
+
 import { inviteMember } from '../../dev/api/accounts';
 import { createBakeRecords, createStockedBakery, updateMember } from '../support/stockedBakery';
 import { summarizeResults, type GetServer } from './context';
@@ -25,6 +27,19 @@ export function describePush(getServer: GetServer) {
     const sale = createSale(2);
     const results = await owner.pushRecords([sale, sale, { ...sale, id: randomUUID() }]);
     expect(summarizeResults(results)).toEqual(['accepted', 'duplicate', 'accepted']);
+  });
+
+  it('writes stock levels when the last slice of a push holds only repeats', async () => {
+    const { owner, createSales, getLoafCount } = await createStockedBakery(getServer(), 100);
+    const sales = createSales(RECORDS_PER_SLICE);
+    await owner.saveRecords([...sales, ...sales]);
+    expect(await getLoafCount()).toBe(100 - RECORDS_PER_SLICE);
+  });
+
+  it('refuses a sale of stock that an earlier slice of its push has sold', async () => {
+    const { owner, createSales } = await createStockedBakery(getServer(), RECORDS_PER_SLICE);
+    const results = await owner.pushRecords(createSales(RECORDS_PER_SLICE + 1));
+    expect(summarizeResults(results).slice(-2)).toEqual(['accepted', 'insufficient_stock']);
   });
 
   it('recognises a repeat with other key order, id case, offline and seen', async () => {

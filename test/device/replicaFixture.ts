@@ -71,7 +71,7 @@ export class ReplicaFixture {
     const records = this.state.pendingRecords.slice(0, recordCount);
     const changes = records.flatMap((record) => {
       const context = { author: this.member, at: record.at, sequence: 100, isLate: () => true };
-      const result = applyRecord(books, record, { ...context, bakeryId, hasFullBooks: true });
+      const result = applyRecord(books, record, { ...context, bakeryId, lastStep: 'totals' });
       if (!result.ok) throw new Error(`Record was refused with ${result.reason.code}`);
       applyChanges(books, result.changes);
       return redactChanges(this.member, result.changes);

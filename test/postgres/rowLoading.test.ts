@@ -1,4 +1,5 @@
 import { PostgresBakeryReader } from '@loafbook/server/postgres/bakeryReader';
+import { RECORDS_PER_SLICE } from '@loafbook/server/sync/writePushes';
 
 import { createBakeRecords, createStockedBakery } from '../support/stockedBakery';
 import { startTestServer, type TestServer } from '../support/testServer';
@@ -7,7 +8,7 @@ let server: TestServer;
 
 beforeAll(async () => {
   server = await startTestServer();
-  // A new hour would need a new hourly total.
+  // A new day would need its totals loaded.
   jest.spyOn(server.clock, 'now').mockReturnValue(Date.now());
 });
 afterAll(() => server.close());
@@ -24,11 +25,12 @@ it('loads no rows for a sale that follows a similar one', async () => {
   expect(await countLoads(() => owner.saveRecords([createSale(2)]))).toBe(0);
 });
 
-it('loads the rows for a full push of dependent records in a few round trips', async () => {
+it('loads the rows for a full push of dependent records in about one round trip per slice', async () => {
   const bakery = await createStockedBakery(server, 1);
   const records = Array.from({ length: 62 }, () => [
     ...createBakeRecords(bakery),
     bakery.createSale(45),
   ]).flat();
-  expect(await countLoads(() => bakery.owner.saveRecords(records))).toBeLessThanOrEqual(3);
+  const loadCount = await countLoads(() => bakery.owner.saveRecords(records));
+  expect(loadCount).toBeLessThanOrEqual(Math.ceil(records.length / RECORDS_PER_SLICE) + 2);
 });

@@ -190,7 +190,7 @@ export class TestBakery {
         at,
         sequence: this.sequence,
         isLate: () => isLate,
-        hasFullBooks: true,
+        lastStep: 'totals',
       }
     );
     return { id, result };

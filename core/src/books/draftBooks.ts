@@ -42,6 +42,10 @@ export class DraftBooks implements WritableBooks {
     return this.changedIds.has(kind) ? this.writtenRows.listRows(kind) : [];
   }
 
+  countChanges(kind: RowKind): number {
+    return this.changedIds.get(kind)?.size ?? 0;
+  }
+
   /** Lists the final state of every row that this draft wrote or removed. */
   listChanges(): RowChange[] {
     const changes: RowChange[] = [];

@@ -84,7 +84,7 @@ export function updateShift(context: RuleContext, shiftId: string, changes: Part
   const shortBefore = calculateCashShort(before);
   const short = calculateCashShort(shift);
   if (closedAt === null || short === shortBefore) return;
-  const lossKey = `cash:${books.listWrittenRows('loss').length}`;
+  const lossKey = `cash:${books.countChanges('loss')}`;
   postLoss(
     context,
     lossKey,

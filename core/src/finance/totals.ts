@@ -16,6 +16,14 @@ export function isLedgerKind(kind: RowKind): kind is LedgerKind {
   return LEDGER_KINDS.some((ledgerKind) => ledgerKind === kind);
 }
 
+export function isTotalKind(kind: RowKind): kind is TotalKind {
+  return kind in TOTAL_MEASURES;
+}
+
+export function getTotalDay(totalId: string): Day {
+  return totalId.slice(0, totalId.indexOf(':'));
+}
+
 type Dimensions<Kind extends TotalKind> = Omit<Row<Kind>, 'id' | keyof Measures<Kind>>;
 
 function createZeroMeasures(kind: TotalKind): Record<string, number> {
@@ -73,30 +81,30 @@ const ACCUMULATORS: {
   [Kind in LedgerKind]: (books: WritableBooks, row: Row<Kind>, timeZone: string) => void;
 } = {
   sale(books, sale, timeZone) {
-    const dimensions = getDayAndOutlet(sale, timeZone);
+    const { day, outletId } = getDayAndOutlet(sale, timeZone);
     const hour = getLocalHour(sale.createdAt, timeZone);
     const { userId, mode } = sale;
     const isReturn = mode === 'return';
     addToTotal(
       books,
       'dailyTotal',
-      dimensions,
+      { day, outletId },
       isReturn ? { returns: -sale.total } : { sales: sale.total, depositsUsed: sale.depositUsed }
     );
     const increments = { count: isReturn || mode === 'keptDeposit' ? 0 : 1, revenue: sale.total };
-    addToTotal(books, 'hourlyTotal', { ...dimensions, hour }, increments);
-    addToTotal(books, 'sellerTotal', { ...dimensions, userId, mode }, increments);
+    addToTotal(books, 'hourlyTotal', { day, outletId, hour }, increments);
+    addToTotal(books, 'sellerTotal', { day, outletId, userId, mode }, increments);
   },
 
   saleLine(books, line, timeZone) {
     const { itemId, orderedUnits, amount: revenue, cost: cogs } = line;
-    const dimensions = getDayAndOutlet(line, timeZone);
+    const { day, outletId } = getDayAndOutlet(line, timeZone);
     const units = convertQuantityToUnits(line.qty);
-    addToTotal(books, 'dailyTotal', dimensions, { cogs });
+    addToTotal(books, 'dailyTotal', { day, outletId }, { cogs });
     addToTotal(
       books,
       'productTotal',
-      { ...dimensions, itemId },
+      { day, outletId, itemId },
       { units, orderedUnits, revenue, cogs }
     );
   },
@@ -114,18 +122,18 @@ const ACCUMULATORS: {
   movement(books, movement, timeZone) {
     const { type, itemId, isProduct, qty, supplier } = movement;
     if (type === 'sale' || type === 'return') return;
-    const dimensions = getDayAndOutlet(movement, timeZone);
+    const { day, outletId } = getDayAndOutlet(movement, timeZone);
     const usedQty = type === 'production_use' || type === 'issue' ? -qty : 0;
     const netDispatchedQty = isDispatchMovement(movement) ? -qty : 0;
     addToTotal(
       books,
       'stockTotal',
-      { ...dimensions, itemId, isProduct },
+      { day, outletId, itemId, isProduct },
       { netQty: qty, usedQty, netDispatchedQty }
     );
     if (type === 'receive' && movement.cause !== 'opening') {
-      addToTotal(books, 'dailyTotal', dimensions, { purchases: movement.value });
-      addToTotal(books, 'supplierTotal', { ...dimensions, supplier }, { amount: movement.value });
+      addToTotal(books, 'dailyTotal', { day, outletId }, { purchases: movement.value });
+      addToTotal(books, 'supplierTotal', { day, outletId, supplier }, { amount: movement.value });
     }
   },
 
@@ -136,9 +144,9 @@ const ACCUMULATORS: {
 
   loss(books, loss, timeZone) {
     const { kind, cause, userId, amount } = loss;
-    const dimensions = getDayAndOutlet(loss, timeZone);
-    addToTotal(books, 'dailyTotal', dimensions, { [`${kind}Loss`]: amount });
-    addToTotal(books, 'lossTotal', { ...dimensions, userId, cause }, { amount });
+    const { day, outletId } = getDayAndOutlet(loss, timeZone);
+    addToTotal(books, 'dailyTotal', { day, outletId }, { [`${kind}Loss`]: amount });
+    addToTotal(books, 'lossTotal', { day, outletId, userId, cause }, { amount });
   },
 };
 

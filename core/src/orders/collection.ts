@@ -45,7 +45,7 @@ export function matchOrderLines(
     const agreed = unmatchedLines.get(line.itemId);
     const orderedUnits = Math.min(line.units, agreed?.units ?? 0);
     if (agreed) unmatchedLines.set(line.itemId, { ...agreed, units: agreed.units - orderedUnits });
-    return { ...line, orderedUnits, hasAgreedPrice: line.unitPrice === agreed?.unitPrice };
+    return { orderedUnits, hasAgreedPrice: line.unitPrice === agreed?.unitPrice, ...line };
   });
 }
 

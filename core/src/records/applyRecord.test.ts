@@ -70,12 +70,12 @@ test.each([
   const at = bakery.advanceClock();
   const record = { id: randomUUID(), deviceId: 'phone', type, at, data };
   const options = { bakeryId: bakery.id, author, at, sequence: 99, isLate: () => false };
-  const computeVisibleChanges = (hasFullBooks: boolean) => {
-    const books = hasFullBooks ? bakery.books : bakery.buildVisibleBooks(role);
-    const result = applyRecord(books, record, { ...options, hasFullBooks });
+  const computeVisibleChanges = (lastStep: 'moves' | 'totals') => {
+    const books = lastStep === 'totals' ? bakery.books : bakery.buildVisibleBooks(role);
+    const result = applyRecord(books, record, { ...options, lastStep });
     if (!result.ok) throw new Error(result.reason.code);
     // Totals belong to the cost step.
     return redactChanges(author, result.changes).filter(({ kind }) => kind !== 'stockTotal');
   };
-  expect(computeVisibleChanges(false)).toEqual(computeVisibleChanges(true));
+  expect(computeVisibleChanges('moves')).toEqual(computeVisibleChanges('totals'));
 });

@@ -26,10 +26,11 @@ import { isRecordType, RECORD_DEFINITIONS } from './registry';
 
 export interface ApplyOptions extends Pick<RuleContext, 'author' | 'at' | 'sequence' | 'isLate'> {
   bakeryId: string;
-  /** True on the server and on devices whose member may read finance. Enables the cost step. */
-  hasFullBooks: boolean;
-  /** For a caller that adds the ledger rows of many records to the totals at once. */
-  omitTotals?: boolean;
+  /**
+   * The steps after `moves` need the full books, which only the server and members who may read
+   * finance hold. The server stops at `costs`, and adds many records to the totals at once.
+   */
+  lastStep: 'moves' | 'costs' | 'totals';
 }
 
 export type ApplyResult = { ok: true; changes: RowChange[] } | { ok: false; reason: RefusalReason };
@@ -89,11 +90,11 @@ function runRules(
     flagRecord(context, { code: 'override', reason, approvedBy });
   }
   if (formerAccess) flagRecord(context, { code: 'former_access', ...formerAccess });
-  if (options.hasFullBooks) {
+  if (options.lastStep !== 'moves') {
     definition.applyCosts?.(context, data);
     applyCommonCosts(context);
-    if (!options.omitTotals) updateTotals(context);
   }
+  if (options.lastStep === 'totals') updateTotals(context);
   attachDataToFlags(context, data);
 
   const delegated = definition.getDelegatedRecord?.(context, data);
@@ -152,7 +153,7 @@ export function previewOverride(
     at: record.at,
     sequence: Number.MAX_SAFE_INTEGER,
     isLate: () => false,
-    hasFullBooks: false,
+    lastStep: 'moves',
   };
   const result = catchRefusal(() => runRules(books, record, options, override));
   return result.ok ? override.waivedRefusals : [];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { requireRow } from '../books/books';
 import { getLaterInstant } from '../calendar';
+import { addFields } from '../collections';
 import { checkCreditLimit } from '../customers/credit';
 import type { Customer } from '../customers/tables';
 import { withdrawFromTrip } from '../distribution/tripCounts';
@@ -12,6 +13,7 @@ import {
   collectOrder,
   matchOrderLines,
   requireCustomerOrder,
+  type MatchedLine,
 } from '../orders/collection';
 import { convertUnitsToQuantity } from '../quantity';
 import { defineRecord, requirePermission, type RuleContext } from '../records/recordDefinition';
@@ -33,7 +35,7 @@ import { buildDiscountedLines, checkDiscount } from './discounts';
 import { checkPaymentsTotal, paymentPartsSchema } from './payments';
 import { postSale, saleHeaderSchema } from './postSale';
 import { checkSalePrice } from './priceCheck';
-import { requireTill } from './till';
+import { requireTill, type Till } from './till';
 
 const schema = saleHeaderSchema.extend({
   mode: z.enum(['retail', 'wholesale', 'van']),
@@ -49,6 +51,8 @@ const schema = saleHeaderSchema.extend({
   collection: collectionSchema.nullish(),
 });
 
+type SaleData = z.output<typeof schema>;
+
 const NO_DEPOSIT = { depositUsed: ZERO_MONEY, addedDebt: ZERO_MONEY };
 
 function countPurchase({ books, at }: RuleContext, customer: Customer, total: Money): void {
@@ -62,26 +66,44 @@ function countPurchase({ books, at }: RuleContext, customer: Customer, total: Mo
   });
 }
 
+function requireSellingTill(context: RuleContext, sale: SaleData): Till {
+  const till = requireTill(context, sale);
+  if (!till.tripId) {
+    if (sale.mode === 'van') throw new Refusal('trip_required', { outletId: sale.outletId });
+    requirePermission(context.author, 'sellAtCounter');
+  }
+  return till;
+}
+
+function checkTender({ cashTendered, payments }: SaleData): void {
+  if (cashTendered !== null && calculateChange(cashTendered, payments) < 0) {
+    throw new Refusal('tender_too_low', { cashTendered, cashDue: sumPayments(payments, 'cash') });
+  }
+}
+
+function withdrawLines(
+  context: RuleContext,
+  { outletId, tripId }: Till,
+  sale: SaleData,
+  lines: readonly MatchedLine[]
+): void {
+  lines.forEach((line, index) => {
+    const item = requireProduct(context.books, line.itemId);
+    checkSalePrice(context, item, line, sale);
+    const qty = convertUnitsToQuantity(line.units);
+    const withdrawal = { key: String(index), item, outletId, qty, type: 'sale' } as const;
+    if (tripId) withdrawFromTrip(context, tripId, withdrawal);
+    else withdrawStock(context, withdrawal);
+  });
+}
+
 export const makeSale = defineRecord({
   permission: 'sell',
   schema,
 
   checkAndMove(context, sale) {
-    const {
-      outletId,
-      mode,
-      customerId,
-      collection,
-      discount,
-      payments,
-      receiptNumber,
-      cashTendered,
-    } = sale;
-    const till = requireTill(context, sale);
-    if (!till.tripId) {
-      if (mode === 'van') throw new Refusal('trip_required', { outletId });
-      requirePermission(context.author, 'sellAtCounter');
-    }
+    const { mode, customerId, collection, discount, payments, receiptNumber, cashTendered } = sale;
+    const till = requireSellingTill(context, sale);
     const order = collection ? requireCustomerOrder(context, collection.orderId, customerId) : null;
     const lines = matchOrderLines(sale.lines, order);
     const subtotal = calculateSaleTotal(lines);
@@ -90,13 +112,12 @@ export const makeSale = defineRecord({
       ? calculateUncheckedMarkdown(context.books, order, lines, discountAmount)
       : ZERO_MONEY;
     checkDiscount(context, discountAmount, subtotal, markdown);
+
     const total = toMoney(subtotal - discountAmount);
     const { depositUsed, addedDebt } =
       order && collection ? collectOrder(context, order, collection) : NO_DEPOSIT;
     checkPaymentsTotal(payments, toMoney(total - depositUsed - addedDebt));
-    if (cashTendered !== null && calculateChange(cashTendered, payments) < 0) {
-      throw new Refusal('tender_too_low', { cashTendered, cashDue: sumPayments(payments, 'cash') });
-    }
+    checkTender(sale);
     if (customerId) {
       const customer = requireRow(context.books, 'customer', customerId);
       checkCreditLimit(context, customer, sumPayments(payments, 'credit'));
@@ -114,25 +135,14 @@ export const makeSale = defineRecord({
       depositUsed,
       payments: [...payments, { method: 'credit', amount: addedDebt }],
     });
-    lines.forEach((line, index) => {
-      const item = requireProduct(context.books, line.itemId);
-      checkSalePrice(context, item, line, sale);
-      const withdrawal = {
-        key: String(index),
-        item,
-        outletId,
-        qty: convertUnitsToQuantity(line.units),
-        type: 'sale',
-      } as const;
-      if (till.tripId) withdrawFromTrip(context, till.tripId, withdrawal);
-      else withdrawStock(context, withdrawal);
-    });
+    withdrawLines(context, till, sale, lines);
   },
 
   applyCosts({ books, at }) {
     for (const line of books.listWrittenRows('saleLine')) {
       const unitCost = getCostAt(books, requireRow(books, 'item', line.itemId), at);
-      books.putRow('saleLine', { ...line, unitCost, cost: calculateValue(line.qty, unitCost) });
+      const cost = calculateValue(line.qty, unitCost);
+      books.putRow('saleLine', addFields(line, { unitCost, cost }));
     }
   },
 });

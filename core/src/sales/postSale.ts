@@ -47,17 +47,14 @@ export function isCustomerMissing(
 }
 
 /** The caller has checked that `payments` and `depositUsed` add up to the amount of any lines. */
-export function postSale(
-  context: RuleContext,
-  till: Till,
-  { lines, payments, ...header }: NewSale
-): void {
+export function postSale(context: RuleContext, till: Till, sale: NewSale): void {
   const { books, recordId: saleId } = context;
   const { outletId, tripId } = till;
-  const { customerId, mode, receiptNumber, originalSaleId, depositUsed = ZERO_MONEY } = header;
+  const { customerId, mode, receiptNumber, lines, payments } = sale;
+  const { originalSaleId = null, depositUsed = ZERO_MONEY } = sale;
   const total = toMoney(sumPayments(payments) + depositUsed);
   const credit = sumPayments(payments, 'credit');
-  if (isCustomerMissing(header, payments)) throw new Refusal('customer_required', { mode });
+  if (isCustomerMissing(sale, payments)) throw new Refusal('customer_required', { mode });
 
   if (customerId) {
     postCustomerEntry(context, {
@@ -72,12 +69,15 @@ export function postSale(
   }
 
   const common = { outletId, customerId, userId: context.author.userId, createdAt: context.at };
-  const defaults = { cashTendered: null, discount: null, originalSaleId: null, orderId: null };
   books.putRow('sale', {
     id: saleId,
     ...common,
-    ...defaults,
-    ...header,
+    mode,
+    receiptNumber,
+    originalSaleId,
+    cashTendered: sale.cashTendered ?? null,
+    discount: sale.discount ?? null,
+    orderId: sale.orderId ?? null,
     tripId,
     total,
     depositUsed,

@@ -1,6 +1,7 @@
 // Posting a movement is the only way that a stock level changes.
 import { requireRow, type Books, type WritableBooks } from '../books/books';
 import { getLaterInstant, getUtcDate } from '../calendar';
+import { addFields } from '../collections';
 import { deriveRowId } from '../ids';
 import { toQuantity, type Quantity } from '../quantity';
 import type { RuleContext } from '../records/recordDefinition';
@@ -100,7 +101,7 @@ export function postMovement(context: RuleContext, input: NewMovement): Movement
     userId: input.userId ?? context.author.userId,
     utcDate: getUtcDate(createdAt),
     sequence: context.sequence,
-    ordinal: books.listWrittenRows('movement').length,
+    ordinal: books.countChanges('movement'),
   };
   books.putRow('movement', movement);
   return movement;
@@ -111,7 +112,7 @@ export function stampMovement(
   movement: Movement,
   unitCost: UnitCost | null
 ): StampedMovement {
-  const stamped = { ...movement, unitCost, value: calculateValue(movement.qty, unitCost) };
+  const stamped = addFields(movement, { unitCost, value: calculateValue(movement.qty, unitCost) });
   context.books.putRow('movement', stamped);
   return stamped;
 }

@@ -66,7 +66,7 @@ export class LocalBooks {
       at: this.clock.correctTime(record.at),
       sequence: this.nextSequence,
       isLate,
-      hasFullBooks: hasPermission(author, 'readFinance'),
+      lastStep: hasPermission(author, 'readFinance') ? 'totals' : 'moves',
     });
     return result.ok ? { ok: true, changes: redactChanges(author, result.changes) } : result;
   }

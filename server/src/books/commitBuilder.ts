@@ -1,5 +1,6 @@
 import { TABLES, type RowChange, type RowKind } from '@loafbook/core/books/tables';
 import type { Instant } from '@loafbook/core/calendar';
+import { addFields } from '@loafbook/core/collections';
 
 import type {
   Commit,
@@ -69,7 +70,8 @@ export class CommitBuilder implements RevisionSource {
     if (TABLES[change.kind].isAppendOnly) return change;
     const previousRevision = this.getRevision(change.kind, change.id);
     const otherDeviceSequence = getOtherDeviceSequence(previousRevision, deviceId);
-    return { ...change, revision: { sequence: this.sequence, deviceId, otherDeviceSequence } };
+    const revision = { sequence: this.sequence, deviceId, otherDeviceSequence };
+    return addFields(change, { revision });
   }
 
   private flushEntry(): void {

@@ -1,9 +1,10 @@
-// Totals are added once per log entry instead of once per record. A new hour or product then costs
-// one load of its total, and never a second pass over the rules.
+// Totals are added once per log entry instead of once per record. A total that isn't loaded then
+// costs one read, and never a second pass over the rules.
 import { requireRow, type Books } from '@loafbook/core/books/books';
 import { DraftBooks } from '@loafbook/core/books/draftBooks';
 import { MemoryBooks } from '@loafbook/core/books/memoryBooks';
 import type { Row } from '@loafbook/core/books/tables';
+import { getLocalDay } from '@loafbook/core/calendar';
 import {
   addIncrement,
   addLedgerRowToTotals,
@@ -62,5 +63,10 @@ export async function addCommitTotals(
 ): Promise<Commit> {
   const { timeZone } = await books.evaluate(reader, () => requireRow(books, 'bakery', bakeryId));
   const entries = commit.logEntries.map((entry) => calculateIncrements(entry, timeZone));
-  return books.evaluate(reader, () => applyIncrements(books, commit, entries));
+  const today = getLocalDay(commit.position.committedAt, timeZone);
+  return books.evaluate(reader, () => {
+    // With the whole day loaded, the first sale of an hour or a product needs no read.
+    for (const kind of TOTAL_KINDS) books.requestRows(kind, 'day', today);
+    return applyIncrements(books, commit, entries);
+  });
 }

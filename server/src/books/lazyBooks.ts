@@ -3,6 +3,7 @@ import type { Books } from '@loafbook/core/books/books';
 import { MemoryBooks } from '@loafbook/core/books/memoryBooks';
 import type { StringField } from '@loafbook/core/books/tableDefinition';
 import { TABLES, type Row, type RowKind } from '@loafbook/core/books/tables';
+import { getTotalDay, isTotalKind } from '@loafbook/core/finance/totals';
 
 import type { BakeryReader } from '../store/bakeryStore';
 import type { Revision, StoredChange } from '../store/changeLog';
@@ -42,7 +43,7 @@ export class LazyBooks implements Books, RevisionSource {
 
   getRow<Kind extends RowKind>(kind: Kind, id: string): Row<Kind> | undefined {
     const row = this.rows.getRow(kind, id);
-    if (!row) this.trackRead(kind, 'id', id);
+    if (!row && !this.hasDayOfTotal(kind, id)) this.requestRows(kind, 'id', id);
     return row;
   }
 
@@ -51,7 +52,7 @@ export class LazyBooks implements Books, RevisionSource {
     field: StringField<Row<Kind>>,
     value: string
   ): Row<Kind>[] {
-    this.trackRead(kind, field, value);
+    this.requestRows(kind, field, value);
     return this.rows.findRows(kind, field, value);
   }
 
@@ -65,7 +66,7 @@ export class LazyBooks implements Books, RevisionSource {
     return this.revisions.get(getRowKey(kind, id));
   }
 
-  /** Applies committed changes. A row that no past read selects, such as a sale, is not kept. */
+  /** A row that no past read selects, such as a sale, is not kept. */
   applyChanges(changes: readonly StoredChange[]): void {
     for (const { kind, id, row, revision } of changes) {
       if (row && this.loaded.hasRow(kind, row)) {
@@ -78,12 +79,17 @@ export class LazyBooks implements Books, RevisionSource {
     }
   }
 
-  private trackRead(kind: RowKind, field: string, value: string): void {
+  /** Counts as a miss unless the rows whose `field` is `value` are loaded. */
+  requestRows(kind: RowKind, field: string, value: string): void {
     if (this.loaded.hasValue(kind, field, value)) return;
     // A rule stops at its first missing item, so loading by row would take one pass per line.
     // Tables that every device holds whole are small enough to load whole.
     const isMasterData = TABLES[kind].retention.type === 'all';
     this.misses.addQuery(isMasterData ? { kind } : { kind, filter: { field, values: [value] } });
+  }
+
+  private hasDayOfTotal(kind: RowKind, id: string): boolean {
+    return isTotalKind(kind) && this.loaded.hasValue(kind, 'day', getTotalDay(id));
   }
 
   private async loadMisses(reader: BakeryReader): Promise<void> {
@@ -93,7 +99,8 @@ export class LazyBooks implements Books, RevisionSource {
       this.loaded.addQuery(query);
       this.loadedValueCount += query.filter?.values.length ?? 1;
     }
-    this.applyChanges(rows);
+    // A row that is already held may have changes that are not written yet.
+    this.applyChanges(rows.filter(({ kind, id }) => !this.rows.getRow(kind, id)));
   }
 }
 

@@ -3,13 +3,13 @@ import { INITIAL_POSITION, type BakeryHead, type Commit } from '../store/changeL
 import { PostgresBakeryReader, selectHead } from './bakeryReader';
 import type { CommitNotifier } from './commitNotifier';
 import { buildCommitStatement } from './commitStatement';
-import type { Database, Queryable } from './database';
+import type { Database, Transaction } from './database';
 import { ParameterList } from './parameterList';
 import type { Tables } from './rowTables';
 
 class PostgresBakeryTransaction extends PostgresBakeryReader implements BakeryTransaction {
   constructor(
-    connection: Queryable,
+    protected override readonly connection: Transaction,
     tables: Tables,
     bakeryId: string,
     readonly head: BakeryHead
@@ -20,7 +20,7 @@ class PostgresBakeryTransaction extends PostgresBakeryReader implements BakeryTr
   async writeCommit(commit: Commit): Promise<void> {
     const parameters = new ParameterList(this.bakeryId);
     const statement = buildCommitStatement(this.tables, commit, parameters);
-    await this.connection.query(statement, parameters.values);
+    await this.connection.startQuery(statement, parameters.values);
   }
 
   async deleteInvite(inviteId: string): Promise<boolean> {

@@ -74,8 +74,8 @@ export function buildCommitStatement(
       buildTableWrites(tables[kind], changesByKind.get(kind) ?? [], parameters)
     ),
     buildInsert(tables.record, records, parameters),
-    buildLogInsert(logEntries, parameters),
   ];
+  if (logEntries.length > 0) writes.push(buildLogInsert(logEntries, parameters));
   return `
     WITH ${writes.map((write, index) => `write_${index} AS (${write})`).join(', ')}
     UPDATE bakery_head

@@ -11,6 +11,11 @@ export interface Queryable {
   query<Row = unknown>(text: string, values?: readonly unknown[]): Promise<Row[]>;
 }
 
+export interface Transaction extends Queryable {
+  /** Resolves once the statement is sent. If it fails, so does the next query or the commit. */
+  startQuery(text: string, values: readonly unknown[]): Promise<void>;
+}
+
 const BEGIN_STATEMENTS = {
   readWrite: 'BEGIN ISOLATION LEVEL READ COMMITTED',
   consistentRead: 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
@@ -82,6 +87,23 @@ function toQueryable(client: PoolClient): Queryable {
   };
 }
 
+function toTransaction(connection: Queryable): Transaction {
+  let startedQuery: Promise<unknown> | undefined;
+  return {
+    async query(text, values) {
+      await startedQuery;
+      return connection.query(text, values);
+    },
+
+    async startQuery(text, values) {
+      await startedQuery;
+      startedQuery = connection.query(text, values);
+      // The rejection is handled later, by whichever call awaits it.
+      startedQuery.catch(() => undefined);
+    },
+  };
+}
+
 export class Database implements Queryable {
   readonly pool: Pool;
 
@@ -110,13 +132,14 @@ export class Database implements Queryable {
 
   runTransaction<Result>(
     mode: keyof typeof BEGIN_STATEMENTS,
-    callback: (connection: Queryable) => Promise<Result>
+    callback: (transaction: Transaction) => Promise<Result>
   ): Promise<Result> {
     return this.borrowConnection(async (connection) => {
       await connection.query(BEGIN_STATEMENTS[mode]);
+      const transaction = toTransaction(connection);
       try {
-        const result = await callback(connection);
-        await connection.query('COMMIT');
+        const result = await callback(transaction);
+        await transaction.query('COMMIT');
         return result;
       } catch (error) {
         await connection.query('ROLLBACK');

@@ -5,15 +5,15 @@ import { requireRow } from '@loafbook/core/books/books';
 import { MemoryBooks } from '@loafbook/core/books/memoryBooks';
 import type { Row, RowChange, RowKind } from '@loafbook/core/books/tables';
 import { toInstant } from '@loafbook/core/calendar';
-import { addLedgerRowToTotals, LEDGER_KINDS, TOTAL_KINDS } from '@loafbook/core/finance/totals';
+import { addLedgerRowToTotals, LEDGER_KINDS } from '@loafbook/core/finance/totals';
 import { addToStockLevel } from '@loafbook/core/stock/movements';
 
+import { CACHE_KINDS } from '../books/cacheKinds';
 import { CommitBuilder } from '../books/commitBuilder';
 import { queryBooks } from '../books/lazyBooks';
 import type { Services } from '../services';
 import type { BakeryReader, BakeryTransaction, ScanKey } from '../store/bakeryStore';
 
-const CACHE_KINDS = ['stockLevel', ...TOTAL_KINDS] as const;
 const ROWS_PER_READ = 1000;
 
 /** A null row does not exist on that side. */

@@ -99,7 +99,10 @@ export interface BakeryReader {
 export interface BakeryTransaction extends BakeryReader {
   /** As of the moment that the lock was acquired. */
   readonly head: BakeryHead;
-  /** Rejects with `ConstraintViolationError` if the storage refuses a value. */
+  /**
+   * May resolve before the write completes. If the storage refuses a value, a later call or the
+   * transaction rejects with `ConstraintViolationError`.
+   */
   writeCommit(commit: Commit): Promise<void>;
   /** Returns whether this call deleted the invite. */
   deleteInvite(inviteId: string): Promise<boolean>;

@@ -45,7 +45,7 @@ export function parseIncomingRecord(input: unknown): IncomingRecord {
   };
   const result = recordEnvelopeSchema.safeParse(input);
   if (lengthRefusal) return { ...fields, envelope: result.data, refusal: lengthRefusal };
-  if (result.success) return { ...fields, envelope: result.data };
+  if (result.success) return { envelope: result.data, ...fields };
   const problem = describeSchemaError(result.error);
   return { ...fields, refusal: { code: 'invalid_record', problem } };
 }

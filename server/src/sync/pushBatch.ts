@@ -1,4 +1,4 @@
-// Decides the records of one transaction in memory. It has no side effects, so it can be repeated.
+// Decides records in memory. It has no side effects, so it can be repeated.
 import { requireRow } from '@loafbook/core/books/books';
 import { DraftBooks } from '@loafbook/core/books/draftBooks';
 import { applyChanges } from '@loafbook/core/books/memoryBooks';
@@ -36,13 +36,23 @@ export interface Push {
   records: IncomingRecord[];
 }
 
-export interface BatchInput {
+interface BatchInput {
   bakeryId: string;
   head: BakeryHead;
   books: LazyBooks;
-  /** The outcomes of those records that an earlier transaction decided. */
-  storedOutcomes: RecordOutcome[];
+  /** The records that have already been decided, by id. */
+  outcomes: ReadonlyMap<string, RecordOutcome>;
   committedAt: Instant;
+}
+
+interface Decision {
+  /** One per record, in order. */
+  results: PushResult[];
+  /** It has no totals. */
+  commit: Commit;
+  /** Unexpected exceptions from rules, by record id. */
+  ruleErrors: Map<string, unknown>;
+  hasTimeZoneChange: boolean;
 }
 
 /** A fault that recurs on every retry would block the device's queue, so it rejects the record. */
@@ -84,18 +94,16 @@ function getRecordTime(push: Push, envelope?: RecordEnvelope, seen?: LogPosition
   return correctRecordTime({ madeAt: Date.parse(envelope.at), sentAt, receivedAt, seenAt });
 }
 
-export class PushBatch {
-  /** Unexpected exceptions from rules, by record id. */
+class PushBatch {
   readonly ruleErrors = new Map<string, unknown>();
   hasTimeZoneChange = false;
   private readonly books: DraftBooks;
   private readonly builder: CommitBuilder;
-  private readonly outcomes: Map<string, RecordOutcome>;
+  private readonly newOutcomes = new Map<string, RecordOutcome>();
 
   constructor(private readonly input: BatchInput) {
     this.books = new DraftBooks(input.books);
     this.builder = new CommitBuilder(input.head.position, input.committedAt, input.books);
-    this.outcomes = new Map(input.storedOutcomes.map((outcome) => [outcome.id, outcome]));
   }
 
   addPush(push: Push): PushResult[] {
@@ -118,7 +126,7 @@ export class PushBatch {
     if (id === null) {
       return createRejectedResult(sentId, { code: 'invalid_record', problem: 'id: Invalid UUID' });
     }
-    const outcome = this.outcomes.get(id);
+    const outcome = this.input.outcomes.get(id) ?? this.newOutcomes.get(id);
     if (outcome) return createRepeatResult(incoming, outcome);
 
     const { refusal } = this.addNewRecord(push, id, incoming);
@@ -156,7 +164,7 @@ export class PushBatch {
     );
     applyChanges(this.books, changes);
     this.builder.addChanges(changes, record);
-    this.outcomes.set(id, record);
+    this.newOutcomes.set(id, record);
     return record;
   }
 
@@ -179,12 +187,18 @@ export class PushBatch {
         at,
         sequence: this.builder.nextSequence,
         isLate,
-        hasFullBooks: true,
-        omitTotals: true,
+        lastStep: 'costs',
       });
     } catch (error) {
       this.ruleErrors.set(envelope.id, error);
       return { ok: false, reason: SERVER_FAULT_REFUSAL };
     }
   }
+}
+
+export function decidePushes(input: BatchInput, pushes: readonly Push[]): Decision {
+  const batch = new PushBatch(input);
+  const results = pushes.flatMap((push) => batch.addPush(push));
+  const { ruleErrors, hasTimeZoneChange } = batch;
+  return { results, commit: batch.buildCommit(), ruleErrors, hasTimeZoneChange };
 }

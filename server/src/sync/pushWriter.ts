@@ -1,18 +1,12 @@
 import { UnsafeIntegerError } from '@loafbook/core/arithmetic';
-import { toInstant } from '@loafbook/core/calendar';
 import type { PushResult } from '@loafbook/core/sync/protocol';
 
 import { BooksCache } from '../books/booksCache';
-import { CommitBuilder } from '../books/commitBuilder';
-import { addCommitTotals } from '../books/commitTotals';
-import type { LazyBooks } from '../books/lazyBooks';
-import { correctCaches } from '../reports/rebuildCaches';
 import type { ErrorLogger, Services } from '../services';
-import type { BakeryTransaction } from '../store/bakeryStore';
-import type { Commit } from '../store/changeLog';
 import { ConstraintViolationError } from '../store/store';
 import type { IncomingRecord } from './incomingRecord';
-import { PushBatch, SERVER_FAULT_REFUSAL, type Push } from './pushBatch';
+import { SERVER_FAULT_REFUSAL, type Push } from './pushBatch';
+import { writePushes } from './writePushes';
 
 /** Commits pushes under their bakery's lock. */
 export class PushWriter {
@@ -25,13 +19,17 @@ export class PushWriter {
 
   /** Commits all of `pushes` in one transaction, and returns the results of each. */
   async commitGroup(bakeryId: string, pushes: readonly Push[]): Promise<PushResult[][]> {
-    const { books, epoch, commit, results } = await this.services.store.bakeries.runTransaction(
+    const { store, clock } = this.services;
+    const { books, epoch, position, resultsByPush } = await store.bakeries.runTransaction(
       bakeryId,
-      (transaction) => this.writePushes(bakeryId, transaction, pushes)
+      async (transaction) => {
+        const books = await this.cache.takeBooks(bakeryId, transaction);
+        const context = { bakeryId, transaction, books, clock, logError: this.logError };
+        return { books, epoch: transaction.head.epoch, ...(await writePushes(context, pushes)) };
+      }
     );
-    books.applyChanges(commit.changes);
-    this.cache.putBooks(bakeryId, books, { epoch, position: commit.position });
-    return results;
+    this.cache.putBooks(bakeryId, books, { epoch, position });
+    return resultsByPush;
   }
 
   /** If a value is refused or a total overflows, bisects the push to reject only that record. */
@@ -56,38 +54,5 @@ export class PushWriter {
       this.logError(error, `The store refused the rows of record ${record.id}`);
       return commitRecords([{ ...record, refusal: SERVER_FAULT_REFUSAL }]);
     }
-  }
-
-  private async writePushes(
-    bakeryId: string,
-    transaction: BakeryTransaction,
-    pushes: readonly Push[]
-  ): Promise<{ books: LazyBooks; epoch: string; commit: Commit; results: PushResult[][] }> {
-    const recordIds = pushes.flatMap((push) => push.records.flatMap((record) => record.id ?? []));
-    const storedOutcomes = await transaction.findOutcomes(recordIds);
-    const books = await this.cache.takeBooks(bakeryId, transaction);
-    const committedAt = toInstant(this.services.clock.now());
-    const input = { bakeryId, head: transaction.head, books, storedOutcomes, committedAt };
-
-    const { results, ledgerCommit, ruleErrors, hasTimeZoneChange } = await books.evaluate(
-      transaction,
-      () => {
-        const batch = new PushBatch(input);
-        return {
-          results: pushes.map((push) => batch.addPush(push)),
-          ledgerCommit: batch.buildCommit(),
-          ruleErrors: batch.ruleErrors,
-          hasTimeZoneChange: batch.hasTimeZoneChange,
-        };
-      }
-    );
-    ruleErrors.forEach((error, id) => this.logError(error, `The rule of record ${id} threw`));
-    const commit = await addCommitTotals(ledgerCommit, bakeryId, books, transaction);
-    if (commit.records.length > 0) await transaction.writeCommit(commit);
-    if (hasTimeZoneChange) {
-      // Totals are keyed by local day and hour. In this transaction, no crash can leave them stale.
-      await correctCaches(transaction, bakeryId, new CommitBuilder(commit.position, committedAt));
-    }
-    return { books, epoch: transaction.head.epoch, commit, results };
   }
 }

@@ -58,7 +58,7 @@ CREATE TABLE stock_level (
   PRIMARY KEY (bakery_id, id),
   FOREIGN KEY (bakery_id, item_id) REFERENCES item,
   FOREIGN KEY (bakery_id, outlet_id) REFERENCES outlet
-);
+) WITH (fillfactor = 80); -- Free space in a page lets an update skip the indexes.
 CREATE INDEX ON stock_level (item_id);
 
 CREATE TABLE movement (

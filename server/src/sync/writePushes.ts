@@ -1,0 +1,96 @@
+// Decides and writes a transaction's records a slice at a time. The database stores one slice while
+// the rules run on the next, and other requests are served between slices.
+import { toInstant } from '@loafbook/core/calendar';
+import { groupBy, splitIntoChunks } from '@loafbook/core/collections';
+import type { PushResult } from '@loafbook/core/sync/protocol';
+
+import { CACHE_KINDS } from '../books/cacheKinds';
+import { CommitBuilder } from '../books/commitBuilder';
+import { addCommitTotals } from '../books/commitTotals';
+import type { LazyBooks } from '../books/lazyBooks';
+import { getRowKey } from '../books/revisions';
+import { correctCaches } from '../reports/rebuildCaches';
+import type { Clock, ErrorLogger } from '../services';
+import type { BakeryTransaction } from '../store/bakeryStore';
+import type { LogPosition, StoredChange } from '../store/changeLog';
+import { decidePushes, type Push } from './pushBatch';
+
+export const RECORDS_PER_SLICE = 40;
+
+interface WriteContext {
+  bakeryId: string;
+  transaction: BakeryTransaction;
+  /** As of the transaction's head. They receive the writes, so a failure invalidates them. */
+  books: LazyBooks;
+  clock: Clock;
+  logError: ErrorLogger;
+}
+
+export interface WriteResult {
+  position: LogPosition;
+  resultsByPush: PushResult[][];
+}
+
+function slicePushes(pushes: readonly Push[]): Push[][] {
+  const entries = pushes.flatMap((push) => push.records.map((record) => ({ push, record })));
+  return splitIntoChunks(entries, RECORDS_PER_SLICE).map((slice) =>
+    [...groupBy(slice, ({ push }) => push)].map(([push, pushEntries]) => ({
+      ...push,
+      records: pushEntries.map(({ record }) => record),
+    }))
+  );
+}
+
+/** Most slices change the same stock levels and totals, so those are written once, at the end. */
+class CacheChangeBuffer {
+  private readonly changes = new Map<string, StoredChange>();
+
+  /** Returns the changes to write now. */
+  filterChanges(changes: readonly StoredChange[], isLastSlice: boolean): StoredChange[] {
+    const otherChanges: StoredChange[] = [];
+    for (const change of changes) {
+      if (CACHE_KINDS.has(change.kind)) this.changes.set(getRowKey(change.kind, change.id), change);
+      else otherChanges.push(change);
+    }
+    return isLastSlice ? [...otherChanges, ...this.changes.values()] : otherChanges;
+  }
+}
+
+export async function writePushes(
+  { bakeryId, transaction, books, clock, logError }: WriteContext,
+  pushes: readonly Push[]
+): Promise<WriteResult> {
+  const recordIds = pushes.flatMap((push) => push.records.flatMap((record) => record.id ?? []));
+  const storedOutcomes = await transaction.findOutcomes(recordIds);
+  const outcomes = new Map(storedOutcomes.map((outcome) => [outcome.id, outcome]));
+  const committedAt = toInstant(clock.now());
+  const slices = slicePushes(pushes);
+  const cacheChanges = new CacheChangeBuffer();
+  const results: PushResult[] = [];
+  let head = transaction.head;
+  let hasTimeZoneChange = false;
+
+  for (const slice of slices) {
+    const input = { bakeryId, head, books, outcomes, committedAt };
+    const decision = await books.evaluate(transaction, () => decidePushes(input, slice));
+    decision.ruleErrors.forEach((error, id) => logError(error, `The rule of record ${id} threw`));
+    const commit = await addCommitTotals(decision.commit, bakeryId, books, transaction);
+    const changes = cacheChanges.filterChanges(commit.changes, slice === slices.at(-1));
+    if (changes.length > 0 || commit.records.length > 0) {
+      await transaction.writeCommit({ ...commit, changes });
+    }
+
+    books.applyChanges(commit.changes);
+    for (const record of commit.records) outcomes.set(record.id, record);
+    results.push(...decision.results);
+    head = { ...head, position: commit.position };
+    hasTimeZoneChange ||= decision.hasTimeZoneChange;
+  }
+
+  if (hasTimeZoneChange) {
+    // Totals are keyed by local day and hour. In this transaction, no crash can leave them stale.
+    await correctCaches(transaction, bakeryId, new CommitBuilder(head.position, committedAt));
+  }
+  const resultsByPush = pushes.map((push) => results.splice(0, push.records.length));
+  return { position: head.position, resultsByPush };
+}
