@@ -1,6 +1,7 @@
 import { inviteMember } from '../../dev/api/accounts';
 import { createStockedBakery } from '../support/stockedBakery';
 import { expect, goOffline, goOnline, test } from './support';
+import { waitForPdfPreload } from './support/pdf';
 import { waitForServiceWorker } from './support/serviceWorker';
 import { getTile, sellLoaves } from './support/till';
 
@@ -9,6 +10,7 @@ test('the app reopens offline with its sale still queued', async ({ openAsMember
   const cashier = await inviteMember(server, owner, 'cashier');
   const firstPage = await openAsMember(cashier, { serviceWorkers: 'allow' });
   await waitForServiceWorker(firstPage);
+  await waitForPdfPreload(firstPage);
   await goOffline(firstPage);
   await sellLoaves(firstPage, 2);
   await firstPage.close();

@@ -1,2 +1,4 @@
-/** A phone app's code and fonts are installed with it, so there is nothing to cache. */
-export function cacheAppFiles(): void {}
+import type { CacheAppFiles } from './appCache.types';
+
+/** A phone's app store installs and updates the code and fonts, so there is nothing to cache. */
+export const cacheAppFiles: CacheAppFiles = () => {};

@@ -18,7 +18,7 @@ import { collectErrors } from './pageErrors';
 import { signInOnPage } from './signIn';
 import { waitPastMidnight } from './waitPastMidnight';
 
-const WEB_DIRECTORY = path.resolve(__dirname, '../../../mobile/dist');
+export const WEB_DIRECTORY = path.resolve(__dirname, '../../../mobile/dist');
 
 type DeviceOptions = BrowserContextOptions & { path?: string };
 

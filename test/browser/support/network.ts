@@ -20,7 +20,7 @@ async function applyFault(page: Page, startFault: () => Promise<unknown>) {
   await Promise.all([failedPull, startFault()]);
 }
 
-async function dispatchOnlineEvent(page: Page) {
+export async function dispatchOnlineEvent(page: Page) {
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
 }
 

@@ -8,6 +8,7 @@ import { setPreferences, usePreferences } from '@/state/preferences';
 import { ListCard, ListRow, SectionLabel, Segments, Sheet, Toggle } from '@/ui';
 
 import { DownloadDataRow } from '../settings/DownloadDataRow';
+import { UpdateNotice } from '../settings/UpdateNotice';
 import { joinDetails } from '../shared/names';
 import { AccountSettings } from './AccountSettings';
 
@@ -27,6 +28,7 @@ export function SettingsSheet(): ReactElement {
 
   return (
     <Sheet title={t('account.settings.title')} overline={bakery.name}>
+      <UpdateNotice />
       <ListCard>
         <ListRow
           icon="user"
