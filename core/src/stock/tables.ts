@@ -181,11 +181,8 @@ const costVersion: TableDefinition<CostVersion> = {
 const stockLevel: TableDefinition<StockLevel> = {
   isAppendOnly: false,
   retention: { type: 'all' },
-  // Drivers share vans, so each reads the stock on board from their own trip's lines.
   isVisible: (viewer, row) =>
-    row.isProduct && hasPermission(viewer, 'sellAtCounter')
-      ? canAccessOutlet(viewer, row.outletId)
-      : hasPermission(viewer, 'readAllStock'),
+    row.isProduct ? canAccessOutlet(viewer, row.outletId) : hasPermission(viewer, 'readAllStock'),
 };
 
 const movement: TableDefinition<Movement> = {

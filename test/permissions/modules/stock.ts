@@ -48,9 +48,7 @@ export const stockPolicy: ModulePolicy = {
     },
     stockLevel: {
       roles: (row, viewer) =>
-        row.isProduct && row.outletId === viewer.outletId
-          ? [...INGREDIENT_READERS, 'cashier']
-          : INGREDIENT_READERS,
+        row.isProduct && row.outletId === viewer.outletId ? ALL_ROLES : INGREDIENT_READERS,
       fields: 'id itemId outletId isProduct qty shortfallQty netDispatchedQty lastMovedAt',
     },
     movement: {
