@@ -8,7 +8,7 @@ import { createBakeRecords, createStockedBakery } from '../support/stockedBakery
 import { fromUnits } from '../support/testBakery';
 import { listIds, type GetServer } from './context';
 
-const MAX_SALES = 400;
+const MAX_SALES = 250;
 
 export function describeSnapshot(getServer: GetServer) {
   const getTimeDaysAgo = (dayCount: number) =>

@@ -32,7 +32,7 @@ test('compaction bounds the stored values and rows', async () => {
 
   expect(fixture.listStoredKeys('cache', /journal/)).toEqual([]);
   expect(fixture.listStoredKeys('queue', /./)).toEqual(['summary']);
-  expect(fixture.getBooks().listRows('saleLine')).toHaveLength(400);
+  expect(fixture.getBooks().listRows('saleLine')).toHaveLength(250);
   expect(fixture.getLoafCount()).toBe(-550);
 });
 

@@ -67,7 +67,7 @@ const customer: TableDefinition<Customer> = {
 
 const customerEntry: TableDefinition<CustomerEntry> = {
   isAppendOnly: true,
-  retention: { type: 'recent', field: 'createdAt', days: 62, maxRows: 400 },
+  retention: { type: 'recent', field: 'createdAt', days: 62, maxRows: 250 },
   isVisible: allowPermission('sell'),
 };
 

@@ -5,7 +5,7 @@ import type { PaymentMethod } from '../sales/tables';
 import type { BaseInsight } from './insightRule';
 
 /** Under the number of sales that a device keeps, so that devices count the same payments. */
-export const MAX_COUNTED_PAYMENTS = 300;
+export const MAX_COUNTED_PAYMENTS = 200;
 
 export interface TopPaymentMethodInsight extends BaseInsight<'topPaymentMethod'> {
   method: PaymentMethod;

@@ -89,7 +89,7 @@ export function isTillRowVisible(viewer: Member, row: TillRow): boolean {
   return hasPermission(viewer, 'sellAtCounter') && canAccessOutlet(viewer, row.outletId);
 }
 
-const TILL_WINDOW = { field: 'createdAt', days: 14, maxRows: 400 } as const;
+const TILL_WINDOW = { field: 'createdAt', days: 14, maxRows: 250 } as const;
 
 const sale: TableDefinition<Sale> = {
   isAppendOnly: true,

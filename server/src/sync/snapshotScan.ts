@@ -8,7 +8,7 @@ import type { BakeryReader, ScanKey, ScanRange } from '../store/bakeryStore';
 import { toVisibleChanges } from './page';
 
 /** Bounds the scan for a member who may see few or none of a capped table's rows. */
-const MAX_SCANNED_PER_VISIBLE_ROW = 12;
+const MAX_SCANNED_PER_VISIBLE_ROW = 25;
 
 export interface SnapshotScan {
   kind: RowKind;
