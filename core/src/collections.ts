@@ -14,19 +14,26 @@ export function groupBy<Element, Key>(
   return groups;
 }
 
+type SortKey = string | number | bigint;
+
+function compareKeys(left: readonly SortKey[], right: readonly SortKey[]): number {
+  const index = left.findIndex((key, keyIndex) => key !== right[keyIndex]);
+  if (index < 0) return 0;
+  return (left[index] as SortKey) < (right[index] as SortKey) ? -1 : 1;
+}
+
 /** Returns a copy in ascending order of the first key, then the next. The sort is stable. */
 export function sortBy<Element>(
   elements: readonly Element[],
-  ...keySelectors: ((element: Element) => string | number | bigint)[]
+  ...keySelectors: ((element: Element) => SortKey)[]
 ): Element[] {
-  return [...elements].sort((left, right) => {
-    for (const getKey of keySelectors) {
-      const leftKey = getKey(left);
-      const rightKey = getKey(right);
-      if (leftKey !== rightKey) return leftKey < rightKey ? -1 : 1;
-    }
-    return 0;
-  });
+  // Each key is computed once, because some normalise a name.
+  const entries = elements.map((element) => ({
+    element,
+    keys: keySelectors.map((getKey) => getKey(element)),
+  }));
+  entries.sort((left, right) => compareKeys(left.keys, right.keys));
+  return entries.map(({ element }) => element);
 }
 
 export function splitIntoChunks<Element>(
