@@ -2,6 +2,7 @@
 import { requireRow, type Books } from '@loafbook/core/books/books';
 import { getStaffAccount } from '@loafbook/core/cash/staffAccounts';
 import type { ProfitReport } from '@loafbook/core/finance/profitReport';
+import type { DebtTotal } from '@loafbook/core/finance/tables';
 import { listRunOutputs } from '@loafbook/core/production/outputs';
 import { calculateYield, formatYield } from '@loafbook/core/production/yield';
 import type { StockReport } from '@loafbook/core/stock/valuation';
@@ -50,7 +51,9 @@ export function describeWorkedDay(getServer: GetServer) {
   });
 
   it("sums the day's changes in debt", async () => {
-    expect(await getDayReport('/reports/debt-changes')).toMatchObject({
+    const query = { kind: 'debtTotal', groupFields: 'entryKind', from: day.date, to: day.date };
+    const { sums } = await bakery.owner.get<{ sums: DebtTotal[] }>('/reports/totals', query);
+    expect(Object.fromEntries(sums.map((sum) => [sum.entryKind, sum.amount]))).toMatchObject({
       sale: fromNaira(49_000),
       return: fromNaira(-4000),
       payment: fromNaira(-12_000),

@@ -1,6 +1,7 @@
 import { allowPermission, type TableDefinition } from '../books/tableDefinition';
 import type { Day, Instant } from '../calendar';
 import { isOwnOrSupervised } from '../cash/tables';
+import type { CustomerEntryKind } from '../customers/tables';
 import type { Money } from '../money';
 import { hasPermission } from '../permissions';
 import type { Quantity } from '../quantity';
@@ -82,6 +83,7 @@ export const TOTAL_MEASURES = {
   lossTotal: ['amount'],
   expenseTotal: ['amount'],
   supplierTotal: ['amount'],
+  debtTotal: ['amount'],
 } as const;
 
 export type TotalKind = keyof typeof TOTAL_MEASURES;
@@ -126,6 +128,11 @@ export interface SupplierTotal extends Total, Measures<'supplierTotal'> {
   supplier: string | null;
 }
 
+/** A positive amount raised what customers owe. */
+export interface DebtTotal extends Total, Measures<'debtTotal'> {
+  entryKind: CustomerEntryKind;
+}
+
 export const DAILY_TOTAL_RETENTION_DAYS = 62;
 
 /** Covers every movement except sales and returns, whose units `ProductTotal` already holds. */
@@ -168,6 +175,7 @@ const breakdownTable = {
 
 const hourlyTotal: TableDefinition<HourlyTotal> = breakdownTable;
 const productTotal: TableDefinition<ProductTotal> = breakdownTable;
+const debtTotal: TableDefinition<DebtTotal> = breakdownTable;
 const sellerTotal: TableDefinition<SellerTotal> = breakdownTable;
 
 const stockTotal: TableDefinition<StockTotal> = {
@@ -187,4 +195,5 @@ export const financeTables = {
   lossTotal,
   expenseTotal,
   supplierTotal,
+  debtTotal,
 };

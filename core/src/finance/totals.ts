@@ -7,7 +7,15 @@ import { convertQuantityToUnits } from '../quantity';
 import { isDispatchMovement } from '../stock/tables';
 import { TOTAL_MEASURES, type Measures, type TotalKind } from './tables';
 
-export const LEDGER_KINDS = ['sale', 'saleLine', 'payment', 'movement', 'expense', 'loss'] as const;
+export const LEDGER_KINDS = [
+  'sale',
+  'saleLine',
+  'payment',
+  'movement',
+  'expense',
+  'loss',
+  'customerEntry',
+] as const;
 export type LedgerKind = (typeof LEDGER_KINDS)[number];
 
 export const TOTAL_KINDS = Object.keys(TOTAL_MEASURES) as TotalKind[];
@@ -147,6 +155,12 @@ const ACCUMULATORS: {
     const { day, outletId } = getDayAndOutlet(loss, timeZone);
     addToTotal(books, 'dailyTotal', { day, outletId }, { [`${kind}Loss`]: amount });
     addToTotal(books, 'lossTotal', { day, outletId, userId, cause }, { amount });
+  },
+
+  customerEntry(books, entry, timeZone) {
+    const { kind: entryKind, amount } = entry;
+    const { day, outletId } = getDayAndOutlet(entry, timeZone);
+    if (amount !== 0) addToTotal(books, 'debtTotal', { day, outletId, entryKind }, { amount });
   },
 };
 

@@ -17,6 +17,7 @@ export const TOTAL_DIMENSIONS = {
   lossTotal: ['day', 'outletId', 'userId', 'cause'],
   expenseTotal: ['day', 'outletId', 'category'],
   supplierTotal: ['day', 'outletId', 'supplier'],
+  debtTotal: ['day', 'outletId', 'entryKind'],
 } as const satisfies { [Kind in TotalKind]: readonly (keyof Row<Kind>)[] };
 
 export type Dimension<Kind extends TotalKind> = (typeof TOTAL_DIMENSIONS)[Kind][number] &

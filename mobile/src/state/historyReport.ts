@@ -31,10 +31,7 @@ function selectEntries<Kind extends HistoryKind>(
   return listEntries(books, toConditions(kind, filter, selectBakery(books).timeZone));
 }
 
-export function useHistoryReportInputs<
-  Kind extends 'trip' | 'productionRun' | 'customerEntry',
-  Summary,
->(
+export function useHistoryReportInputs<Kind extends 'trip' | 'productionRun', Summary>(
   kind: Kind,
   scope: TotalsScope,
   fetchSummary: (api: Api, olderScope: TotalsScope) => Promise<Summary>

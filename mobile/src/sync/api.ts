@@ -3,7 +3,6 @@ import type { Day } from '@loafbook/core/calendar';
 import type { ExportLink } from '@loafbook/core/exports/protocol';
 import type { ApiErrorCode } from '@loafbook/core/sync/apiErrors';
 import type { TotalKind } from '@loafbook/core/finance/tables';
-import type { DebtChanges } from '@loafbook/core/customers/debtChanges';
 import type { DriverResult } from '@loafbook/core/distribution/driverReport';
 import type {
   Dimension,
@@ -78,7 +77,6 @@ export interface Api extends SyncTransport {
     query: TotalsQuery<Kind, Field>
   ): Promise<{ sums: TotalSum<Kind, Field>[] }>;
   getYieldReport(scope: TotalsScope): Promise<YieldReport>;
-  getDebtChanges(scope: TotalsScope): Promise<DebtChanges>;
   getDriverReport(scope: TotalsScope): Promise<{ drivers: DriverResult[] }>;
   listMemberships(): Promise<{ memberships: Membership[] }>;
   listSyncTimes(): Promise<{ syncTimes: SyncTime[] }>;

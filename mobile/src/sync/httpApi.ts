@@ -70,7 +70,6 @@ export function createHttpApi(serverUrl: string, { token, bakeryId }: Credential
         params: { ...query, groupFields: query.groupFields.join() },
       }),
     getYieldReport: (params) => sendRequest({ url: '/reports/yield', params }),
-    getDebtChanges: (params) => sendRequest({ url: '/reports/debt-changes', params }),
     getDriverReport: (params) => sendRequest({ url: '/reports/drivers', params }),
     listMemberships: () => sendRequest({ url: '/memberships' }),
     listSyncTimes: () => sendRequest({ url: '/members/sync-times' }),

@@ -166,7 +166,7 @@ export class PostgresBakeryReader implements BakeryReader {
     ];
     return this.connection.query(
       `SELECT ${columns.join(', ')} FROM (${buildTotalRowsQuery(query, parameters)}) AS totals
-       GROUP BY (${groupFields.map(toIdentifier).join(', ')}) HAVING count(*) > 0`,
+       GROUP BY (${groupFields.map(toIdentifier).join(', ')}) HAVING sum(row_count) > 0`,
       parameters.values
     );
   }

@@ -1,4 +1,3 @@
-import { mergeDebtChanges, sumDebtChanges } from '@loafbook/core/customers/debtChanges';
 import { mergeDriverResults, sumDriverResults } from '@loafbook/core/distribution/driverReport';
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import { buildSalesReport } from '@loafbook/core/finance/salesReport';
@@ -77,12 +76,6 @@ const RANGE_REPORTS: Record<string, RangeReport> = {
     const scope = parseRequest(scopeSchema, query);
     const pages = await summarizeHistory(reader, context, 'trip', scope, sumDriverResults);
     return { drivers: mergeDriverResults(pages.flat()) };
-  },
-
-  async 'debt-changes'(reader, query, context) {
-    const scope = parseRequest(scopeSchema, query);
-    const pages = await summarizeHistory(reader, context, 'customerEntry', scope, sumDebtChanges);
-    return mergeDebtChanges(pages);
   },
 };
 

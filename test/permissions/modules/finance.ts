@@ -33,6 +33,7 @@ export const financePolicy: ModulePolicy = {
     sellerTotal: { roles, fields: 'id day outletId userId mode count revenue' },
     lossTotal: { roles, fields: 'id day outletId userId cause amount' },
     expenseTotal: { roles, fields: 'id day outletId category amount' },
+    debtTotal: { roles, fields: 'id day outletId entryKind amount' },
     supplierTotal: { roles, fields: 'id day outletId supplier amount' },
     stockTotal: {
       roles: (row) => (row.isProduct ? MANAGERS : STORE_STAFF),

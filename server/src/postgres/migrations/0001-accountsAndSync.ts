@@ -151,4 +151,11 @@ CREATE TABLE change_log (
   PRIMARY KEY (bakery_id, from_sequence)
 );
 CREATE INDEX ON change_log (committed_at);
+
+-- The default method, pglz, is several times slower. LZ4 is an option of PostgreSQL's build.
+DO $$
+BEGIN
+  ALTER TABLE change_log ALTER entry_json SET COMPRESSION lz4;
+EXCEPTION WHEN feature_not_supported THEN NULL;
+END $$;
 `;

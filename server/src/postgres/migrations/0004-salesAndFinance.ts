@@ -171,5 +171,6 @@ CALL create_total_table('loss_total', $$
 $$);
 
 CALL create_total_table('expense_total', 'category text NOT NULL, amount bigint NOT NULL');
+CALL create_total_table('debt_total', 'entry_kind text NOT NULL, amount bigint NOT NULL');
 CALL create_total_table('supplier_total', 'supplier text, amount bigint NOT NULL');
 `;

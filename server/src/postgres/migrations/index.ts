@@ -11,7 +11,6 @@ import { distribution } from './0009-distribution';
 import { summaries } from './0010-summaries';
 import { orders } from './0011-orders';
 import { rollups } from './0012-rollups';
-import { logCompression } from './0013-logCompression';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accountsAndSync': accountsAndSync,
@@ -26,5 +25,4 @@ export const MIGRATIONS: Record<string, string> = {
   '0010-summaries': summaries,
   '0011-orders': orders,
   '0012-rollups': rollups,
-  '0013-logCompression': logCompression,
 };

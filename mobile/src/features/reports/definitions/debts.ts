@@ -4,21 +4,16 @@ import type { Books } from '@loafbook/core/books/books';
 import type { Day } from '@loafbook/core/calendar';
 import { getOldestDebtAge, sumDebtsByAge } from '@loafbook/core/customers/debtAges';
 import {
-  mergeDebtChanges,
-  sumDebtChanges,
-  type DebtChanges,
-} from '@loafbook/core/customers/debtChanges';
-import {
   CUSTOMER_ENTRY_KINDS,
   type Customer,
   type CustomerEntryKind,
 } from '@loafbook/core/customers/tables';
-import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
+import type { TotalsScope, TotalSum } from '@loafbook/core/finance/totalsQuery';
 import type { HistoryFilter } from '@loafbook/core/history/kinds';
 
 import { i18next } from '@/i18n';
 import { useBooks, useToday } from '@/state/books';
-import { useHistoryReportInputs } from '@/state/historyReport';
+import { useTotals } from '@/state/totals';
 
 import {
   rankRows,
@@ -28,6 +23,8 @@ import {
   type ReportTable,
 } from '../report';
 import { buildShareTable, getColumn } from './columns';
+
+type DebtChanges = TotalSum<'debtTotal', 'entryKind'>[];
 
 /** Filters of the payment list. Its rows for credit include both sales and returns. */
 const PAYMENT_FILTERS: Partial<Record<CustomerEntryKind, HistoryFilter<'payment'>>> = {
@@ -47,9 +44,10 @@ function buildChangeRow(kind: CustomerEntryKind, value: number, scope: TotalsSco
 }
 
 function buildChangesTable(changes: DebtChanges, scope: TotalsScope): ReportTable {
+  const amounts = new Map(changes.map(({ entryKind, amount }) => [entryKind, amount]));
   const rows = CUSTOMER_ENTRY_KINDS.filter(
-    (kind) => kind === 'sale' || kind === 'payment' || changes[kind] !== 0
-  ).map((kind) => buildChangeRow(kind, changes[kind], scope));
+    (kind) => kind === 'sale' || kind === 'payment' || amounts.has(kind)
+  ).map((kind) => buildChangeRow(kind, amounts.get(kind) ?? 0, scope));
   const totalRow = {
     key: 'total',
     label: i18next.t('reports.debts.netChange'),
@@ -100,7 +98,7 @@ function buildReport(
 ): Report | null {
   const debtors = books.listRows('customer').filter(({ balance }) => balance > 0);
   const hasDebtors = debtors.length > 0;
-  if (!hasDebtors && Object.values(changes).every((amount) => amount === 0)) return null;
+  if (!hasDebtors && changes.length === 0) return null;
   const presentTables = hasDebtors
     ? [buildAgeTable(debtors, today), buildDebtorTable(debtors, today)]
     : [];
@@ -118,11 +116,6 @@ function buildReport(
 }
 
 export function useDebtsResult(scope: TotalsScope): ReportResult {
-  const { recentEntries, olderSummaries, coverage } = useHistoryReportInputs(
-    'customerEntry',
-    scope,
-    (api, olderScope) => api.getDebtChanges(olderScope)
-  );
-  const changes = mergeDebtChanges([...olderSummaries, sumDebtChanges(recentEntries)]);
+  const { sums: changes, ...coverage } = useTotals('debtTotal', scope, ['entryKind']);
   return { report: useBooks(buildReport, changes, scope, useToday()), coverage };
 }
