@@ -20,7 +20,7 @@ export const financeActions = {
     buildData: (context) => ({ ...buildExpense(context), shiftId: pickShift(context, 'open')?.id }),
   },
   'expense.void': {
-    weight: 1,
+    weight: 8,
     buildData(context) {
       const { random } = context.runtime;
       const expenses = context.books.listRows('expense');
