@@ -31,7 +31,7 @@ test('compaction bounds the stored values and rows', async () => {
   await fixture.restartReplica();
 
   expect(fixture.listStoredKeys('cache', /journal/)).toEqual([]);
-  expect(fixture.listStoredKeys('queue', /./)).toEqual(['summary']);
+  expect(fixture.listStoredKeys('queue', /^record/)).toEqual([]);
   expect(fixture.getBooks().listRows('saleLine')).toHaveLength(250);
   expect(fixture.getLoafCount()).toBe(-550);
 });

@@ -4,60 +4,20 @@ import { randomUUID } from 'node:crypto';
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import { getTotalStock } from '@loafbook/core/stock/levels';
 
-import { startSyncEngine, type SyncEngine } from '@/sync/syncEngine';
-
 import { fromBags, fromNaira } from '../support/testBakery';
 import { startTestServer, type TestServer } from '../support/testServer';
+import { OwnerDevice } from './ownerDevice';
 import { createServerBakery, type ServerBakery } from './serverBakery';
-import { TestEnvironment } from './testEnvironment';
-import { TestNetwork, waitUntil } from './testNetwork';
+import { waitUntil } from './testNetwork';
 
-const engines: SyncEngine[] = [];
+const devices: OwnerDevice[] = [];
 let server: TestServer;
 let bakery: ServerBakery;
 let device: OwnerDevice;
 
-class OwnerDevice extends TestEnvironment {
-  readonly network = new TestNetwork(server.url);
-  private readonly identity = { ...bakery.owner.identity, deviceId: randomUUID() };
-  engine!: SyncEngine;
-
-  async restartEngine() {
-    await this.engine?.stop();
-    this.storage.allowWrites();
-    this.engine = await startSyncEngine(this, this.identity, this.network.createApi(this.identity));
-    engines.push(this.engine);
-  }
-
-  setConnected(isConnected: boolean) {
-    this.network.isReachable = isConnected;
-    this.emitConnectivity(isConnected);
-  }
-
-  getBooks() {
-    return this.engine.getState().view!.books;
-  }
-
-  countLoaves() {
-    return bakery.countLoaves(this.getBooks());
-  }
-
-  submitSale(units: number, id?: string) {
-    return this.engine.submitRecord('sale.make', bakery.buildSale(units), { id });
-  }
-
-  isSynced() {
-    const { view, pendingRecords } = this.engine.getState();
-    return view !== null && pendingRecords.length === 0;
-  }
-
-  waitUntilSynced() {
-    return waitUntil(() => this.isSynced());
-  }
-}
-
 async function startDevice() {
-  const newDevice = new OwnerDevice();
+  const newDevice = new OwnerDevice(server.url, bakery);
+  devices.push(newDevice);
   await newDevice.restartEngine();
   await newDevice.waitUntilSynced();
   return newDevice;
@@ -71,7 +31,7 @@ beforeEach(async () => {
   bakery = await createServerBakery(server);
   device = await startDevice();
 });
-afterEach(() => Promise.all(engines.splice(0).map((engine) => engine.stop())));
+afterEach(() => Promise.all(devices.splice(0).map(({ engine }) => engine.stop())));
 
 test('a sale posted twice after a lost response is one sale', async () => {
   device.setConnected(false);

@@ -9,11 +9,12 @@ const BACKOFF_DELAY_MS = 10;
 
 export class TestEnvironment implements SyncEnvironment {
   readonly storage = new MemoryStorage();
+  clockOffsetMs = 0;
   private readonly listeners = new Set<(isConnected: boolean) => void>();
 
   readonly openStorage = this.storage.openStorage;
   readonly createId = randomUUID;
-  readonly getTime = Date.now;
+  readonly getTime = () => Date.now() + this.clockOffsetMs;
   readonly getRandom = Math.random;
 
   readonly connectivity: SyncEnvironment['connectivity'] = {

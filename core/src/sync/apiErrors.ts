@@ -14,6 +14,8 @@ export const API_ERROR_STATUSES = {
   already_a_member: 409,
   pin_not_set: 409,
   export_in_progress: 409,
+  previous_record_missing: 409,
+  atomic_push_refused: 409,
   payload_too_large: 413,
   rate_limited: 429,
   pin_locked: 429,

@@ -5,12 +5,16 @@ import type { RowChange } from '../books/tables';
 import type { Instant } from '../calendar';
 import { LIMITS } from '../limits';
 import type { RefusalCode } from '../records/refusal';
-import { instantSchema } from '../schemas';
+import { idSchema, instantSchema } from '../schemas';
 
 /** Records are validated one by one, so that a malformed record is rejected alone. */
 export const pushRequestSchema = z.object({
   sentAt: instantSchema,
   records: z.array(z.unknown()).max(LIMITS.recordsPerPush),
+  /** The record that the device sent last. A server that lacks it has been restored from a backup. */
+  previousRecordId: idSchema.optional(),
+  /** Fails the whole push if a rule refuses a record, so that the record can be sent again. */
+  atomic: z.boolean().optional(),
 });
 
 export interface PushResult {

@@ -18,7 +18,12 @@ import type { YieldReport } from '@loafbook/core/production/yieldReport';
 import type { Approval, ApprovalRequest } from '@loafbook/core/records/approval';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { PastStockReport } from '@loafbook/core/stock/pastValuation';
-import type { PullQuery, PullResponse, PushResponse } from '@loafbook/core/sync/protocol';
+import type {
+  PullQuery,
+  PullResponse,
+  pushRequestSchema,
+  PushResponse,
+} from '@loafbook/core/sync/protocol';
 import type {
   createBakeryRequestSchema,
   CreateBakeryResponse,
@@ -47,8 +52,7 @@ export class ApiError extends Error {
 export type CreateBakeryRequest = z.input<typeof createBakeryRequestSchema>;
 export type RedeemInviteRequest = z.input<typeof redeemInviteRequestSchema>;
 
-export interface PushRequest {
-  sentAt: string;
+export interface PushRequest extends z.input<typeof pushRequestSchema> {
   records: RecordEnvelope[];
 }
 

@@ -16,14 +16,23 @@ export async function drainQueue(
   await clearCache(environment, memberId);
   const queue = await loadQueue(environment, memberId);
   const source = {
+    sentLog: queue.sentLog,
     listPendingRecords: () => queue.listRecords(),
     quarantineRecord: (recordId: string) => queue.quarantineRecord(recordId),
   };
-  const sender = new Sender(source, transport, environment.getTime);
+  const rejectedIds = new Set<string>();
+  const pushRecords: SyncTransport['pushRecords'] = async (...request) => {
+    const response = await transport.pushRecords(...request);
+    for (const { id, status } of response.results) {
+      if (id && status === 'rejected') rejectedIds.add(id);
+    }
+    return response;
+  };
+  const sender = new Sender(source, { pushRecords }, environment.getTime);
   while (queue.listRecords().length > 0 && !signal.aborted) {
     const records = selectBatch(queue.listRecords());
     await sender.runAttempt(signal);
-    queue.acknowledgeRecords(new Set(records.map(({ id }) => id)));
+    queue.acknowledgeRecords(new Set(records.map(({ id }) => id)), rejectedIds);
     await queue.flushRemovals();
   }
 }

@@ -4,6 +4,7 @@ import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/record
 import { z } from 'zod';
 
 import { createReceiptSeries, receiptSeriesSchema, type ReceiptSeries } from './receiptSeries';
+import { SentLog } from './sentLog';
 import type { StoredValues } from './storedValues';
 
 const ENTRY_PREFIX = 'record/';
@@ -41,10 +42,13 @@ export function calculateFingerprint({ id, type, data }: RecordEnvelope): string
 export class RecordQueue {
   /** Keys of acknowledged entries that are still in storage. */
   private obsoleteKeys: string[] = [];
+  /** The accepted ones among them, until they are in `sentLog`. */
+  private unloggedRecords: RecordEnvelope[] = [];
   private records: readonly RecordEnvelope[] | undefined;
 
   private constructor(
     private readonly values: StoredValues,
+    readonly sentLog: SentLog,
     private entries: Entry[],
     private counters: Counters,
     private acknowledged: Summary['acknowledged'],
@@ -69,6 +73,7 @@ export class RecordQueue {
     const counters = { lastIndex: latest?.lastIndex ?? 0, receiptSeries, quarantinedCount };
     return new RecordQueue(
       values,
+      await SentLog.load(values),
       entries,
       counters,
       summary?.acknowledged ?? [],
@@ -108,11 +113,16 @@ export class RecordQueue {
   }
 
   /** Removes the records from memory and returns their count. `flushRemovals` makes it durable. */
-  acknowledgeRecords(recordIds: ReadonlySet<string>): number {
+  acknowledgeRecords(recordIds: ReadonlySet<string>, rejectedIds: ReadonlySet<string>): number {
     const removedEntries = this.entries.filter((entry) => recordIds.has(entry.record.id));
     if (removedEntries.length === 0) return 0;
     this.setEntries(this.entries.filter((entry) => !recordIds.has(entry.record.id)));
     this.obsoleteKeys = [...this.obsoleteKeys, ...removedEntries.map(getEntryKey)];
+    // A rejected record may have been entered again since, so it must never be sent again.
+    const acceptedRecords = removedEntries
+      .map(({ record }) => record)
+      .filter(({ id }) => !rejectedIds.has(id));
+    this.unloggedRecords = [...this.unloggedRecords, ...acceptedRecords];
     const fingerprints = removedEntries
       .slice(-MAX_ACKNOWLEDGED_FINGERPRINTS)
       .map(({ record }) => ({ id: record.id, fingerprint: calculateFingerprint(record) }));
@@ -122,12 +132,15 @@ export class RecordQueue {
     return removedEntries.length;
   }
 
-  /** Removes acknowledged entries from storage, after saving the counters that they carry. */
+  /** Moves acknowledged entries to `sentLog`, after saving the counters that they carry. */
   async flushRemovals(): Promise<void> {
     const keys = this.obsoleteKeys;
     if (keys.length === 0) return;
     const summary: Summary = { counters: this.counters, acknowledged: this.acknowledged };
     await this.values.writeValue(SUMMARY_KEY, summary);
+    const records = this.unloggedRecords;
+    await this.sentLog.appendRecords(records);
+    this.unloggedRecords = this.unloggedRecords.slice(records.length);
     await this.values.removeValues(keys);
     this.obsoleteKeys = this.obsoleteKeys.slice(keys.length);
   }

@@ -19,6 +19,7 @@ import type { Page } from './page';
 import { advanceReceiptSeries, type ReceiptSeries } from './receiptSeries';
 import { calculateFingerprint, type RecordQueue } from './recordQueue';
 import type { RowCache } from './rowCache';
+import type { SentLog } from './sentLog';
 import { ServerClock } from './serverClock';
 
 /** A queue up to this length is replayed after every page. */
@@ -46,6 +47,7 @@ export interface ReplicaState {
 }
 
 export class Replica {
+  readonly sentLog: SentLog;
   private readonly books: LocalBooks;
   /** Held from checking a record to applying it, so that no page changes the books in between. */
   private readonly booksMutex = new Mutex();
@@ -67,6 +69,7 @@ export class Replica {
     readonly clock: ServerClock,
     private readonly onChange: (state: ReplicaState) => void
   ) {
+    this.sentLog = queue.sentLog;
     this.books = new LocalBooks(identity, environment.reportError, clock);
   }
 
@@ -197,8 +200,14 @@ export class Replica {
     return { ok: true, id };
   }
 
-  private applyPage({ changes, acknowledgedIds, cursor }: Page): void {
-    const acknowledgedCount = this.queue.acknowledgeRecords(new Set(acknowledgedIds));
+  private acknowledgeRecords({ changes, acknowledgedIds }: Page): number {
+    const rejectedIds = changes.filter(({ kind }) => kind === 'rejection').map(({ id }) => id);
+    return this.queue.acknowledgeRecords(new Set(acknowledgedIds), new Set(rejectedIds));
+  }
+
+  private applyPage(page: Page): void {
+    const { changes, cursor } = page;
+    const acknowledgedCount = this.acknowledgeRecords(page);
     const recordCount = this.deferred.recordCount + acknowledgedCount;
     this.deferred = { changes: [...this.deferred.changes, ...changes], recordCount };
     this.pullCursor = cursor;
@@ -217,8 +226,9 @@ export class Replica {
     this.deferred = { changes: [], recordCount: 0 };
   }
 
-  private replaceBooks({ changes, acknowledgedIds, cursor }: Page): void {
-    this.queue.acknowledgeRecords(new Set(acknowledgedIds));
+  private replaceBooks(page: Page): void {
+    const { changes, cursor } = page;
+    this.acknowledgeRecords(page);
     this.books.replaceConfirmedRows(changes, this.queue.listRecords());
     this.deferred = { changes: [], recordCount: 0 };
     this.pullCursor = cursor;

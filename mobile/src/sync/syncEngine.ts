@@ -88,7 +88,8 @@ export async function startSyncEngine<Transport extends SyncTransport>(
   function handleError(error: unknown): void {
     const failure = getFailureCode(error);
     if (failure === 'storage_failed') environment.reportError(error);
-    setState(failure === 'storage_failed' ? { failure } : { failure, isOnline: false });
+    const isServerUsable = failure === 'storage_failed' || failure === 'atomic_push_refused';
+    setState(isServerUsable ? { failure } : { failure, isOnline: false });
     // While offline, each retry checks whether the device's clock has been set.
     void replica.updateClock();
   }
@@ -117,7 +118,7 @@ export async function startSyncEngine<Transport extends SyncTransport>(
     onSnapshotSaved() {
       setState({ isCaughtUp: true });
       // A server restored from a backup may have lost records that it had accepted.
-      sender.markAllUnsent();
+      sender.requestCheck();
       sendLoop.requestRun();
     },
   });

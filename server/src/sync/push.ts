@@ -16,11 +16,13 @@ export async function pushRecords(
 ): Promise<PushResponse> {
   const receivedAt = services.clock.now();
   const { bakery, member } = await authenticateRequest();
-  const { sentAt, records } = parseRequest(pushRequestSchema, body);
+  const { sentAt, records, previousRecordId, atomic } = parseRequest(pushRequestSchema, body);
   const results = await queue.enqueuePush(bakery.id, {
     memberId: member.id,
     sentAt: Date.parse(sentAt),
     receivedAt,
+    previousRecordId,
+    atomic,
     records: await verifyApprovals(services, member.id, records.map(parseIncomingRecord)),
   });
   return { results };

@@ -34,6 +34,8 @@ export interface Push {
   sentAt: number;
   receivedAt: number;
   records: IncomingRecord[];
+  previousRecordId?: string;
+  atomic?: boolean;
 }
 
 interface BatchInput {
@@ -130,6 +132,9 @@ class PushBatch {
     if (outcome) return createRepeatResult(incoming, outcome);
 
     const { refusal } = this.addNewRecord(push, id, incoming);
+    if (refusal && push.atomic) {
+      throw new ApiError('atomic_push_refused', `Record ${id}: ${describeRefusal(refusal)}`);
+    }
     return refusal ? createRejectedResult(sentId, refusal) : { id: sentId, status: 'accepted' };
   }
 

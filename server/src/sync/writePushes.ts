@@ -9,10 +9,11 @@ import { CommitBuilder } from '../books/commitBuilder';
 import { addCommitTotals } from '../books/commitTotals';
 import type { LazyBooks } from '../books/lazyBooks';
 import { getRowKey } from '../books/revisions';
+import { ApiError } from '../http/apiError';
 import { correctCaches } from '../reports/rebuildCaches';
 import type { Clock, ErrorLogger } from '../services';
 import type { BakeryTransaction } from '../store/bakeryStore';
-import type { LogPosition, StoredChange } from '../store/changeLog';
+import type { LogPosition, RecordOutcome, StoredChange } from '../store/changeLog';
 import { decidePushes, type Push } from './pushBatch';
 
 export const RECORDS_PER_SLICE = 40;
@@ -56,13 +57,25 @@ class CacheChangeBuffer {
   }
 }
 
+/** Returns the stored outcomes of the pushed records by id, and checks each `previousRecordId`. */
+async function loadOutcomes(
+  transaction: BakeryTransaction,
+  pushes: readonly Push[]
+): Promise<Map<string, RecordOutcome>> {
+  const recordIds = pushes.flatMap((push) => push.records.flatMap((record) => record.id ?? []));
+  const previousIds = pushes.flatMap((push) => push.previousRecordId ?? []);
+  const storedOutcomes = await transaction.findOutcomes([...recordIds, ...previousIds]);
+  const outcomes = new Map(storedOutcomes.map((outcome) => [outcome.id, outcome]));
+  const missingId = previousIds.find((id) => !outcomes.has(id));
+  if (missingId) throw new ApiError('previous_record_missing', `No record has id ${missingId}`);
+  return outcomes;
+}
+
 export async function writePushes(
   { bakeryId, transaction, books, clock, logError }: WriteContext,
   pushes: readonly Push[]
 ): Promise<WriteResult> {
-  const recordIds = pushes.flatMap((push) => push.records.flatMap((record) => record.id ?? []));
-  const storedOutcomes = await transaction.findOutcomes(recordIds);
-  const outcomes = new Map(storedOutcomes.map((outcome) => [outcome.id, outcome]));
+  const outcomes = await loadOutcomes(transaction, pushes);
   const committedAt = toInstant(clock.now());
   const slices = slicePushes(pushes);
   const cacheChanges = new CacheChangeBuffer();
