@@ -55,8 +55,8 @@ async function createCache() {
 test('keeps every recipe row kind out of MMKV', async () => {
   const { storage } = await createCache();
   const text = (await Promise.all((await storage.listKeys()).map(storage.getValue))).join();
-  expect(text).toContain('"kind":"item"');
-  expect(text).not.toContain('"kind":"recipe');
+  expect(text).toContain('["item",{');
+  expect(text).not.toContain('["recipe');
 });
 
 test('splits recipes into chunks under 2,048 bytes', async () => {

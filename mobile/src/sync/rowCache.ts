@@ -4,8 +4,9 @@ import { ROW_KINDS } from '@loafbook/core/books/tables';
 import { z } from 'zod';
 
 import type { SecretStore } from '../device/secrets.types';
+import { packChanges, packedChangesSchema } from './packedChanges';
 import type { Page } from './page';
-import { SecureRecipes, type StoredChange } from './secureRecipes';
+import { SecureRecipes } from './secureRecipes';
 import type { StoredValues } from './storedValues';
 
 const MANIFEST_KEY = 'manifest';
@@ -15,20 +16,11 @@ const ROWS_PER_CHUNK = 500;
 export const MAX_JOURNAL_PAGES = 100;
 const MAX_JOURNAL_CHANGES = 5000;
 
-function isStoredChange(change: Partial<StoredChange> | null): boolean {
-  const hasKey = typeof change?.kind === 'string' && typeof change.id === 'string';
-  return hasKey && (change.row === null || typeof change.row?.id === 'string');
-}
-
-// An object schema would copy every row, which takes twice as long as parsing its JSON.
-const changesSchema = z.custom<StoredChange[]>(
-  (value) => Array.isArray(value) && value.every(isStoredChange)
-);
 const positionShape = { cursor: z.string(), acknowledgedIds: z.array(z.string()) };
 const journalPageSchema = z.object({
   ...positionShape,
   previousCursor: z.string(),
-  changes: changesSchema,
+  changes: packedChangesSchema,
 });
 const manifestSchema = z.object({
   ...positionShape,
@@ -75,7 +67,7 @@ export class RowCache {
     const journalPrefix = getKeyPrefix(id, 'journal');
     const journalPageCount = (await this.values.listKeys(journalPrefix)).length;
     const [chunks, journal] = await Promise.all([
-      this.readSequence(getKeyPrefix(id, 'chunk'), chunkCount, changesSchema),
+      this.readSequence(getKeyPrefix(id, 'chunk'), chunkCount, packedChangesSchema),
       this.readSequence(journalPrefix, journalPageCount, journalPageSchema),
     ]);
     if (!chunks || !journal) return null;
@@ -102,7 +94,7 @@ export class RowCache {
     if (!generation) throw new Error('appendPage requires a loaded or written checkpoint');
     const key = getKeyPrefix(generation.id, 'journal') + generation.journalPageCount;
     const indexPrefix = getKeyPrefix(generation.id, 'secure');
-    const changes = await this.secureRecipes.extractRecipes(page.changes, indexPrefix);
+    const changes = packChanges(await this.secureRecipes.extractRecipes(page.changes, indexPrefix));
     await this.values.writeValue(key, { ...page, changes, previousCursor: generation.cursor });
     generation.cursor = page.cursor;
     generation.journalPageCount += 1;
@@ -125,7 +117,7 @@ export class RowCache {
           chunk,
           getKeyPrefix(id, 'secure')
         );
-        await this.values.writeValue(getKeyPrefix(id, 'chunk') + index, storedChunk);
+        await this.values.writeValue(getKeyPrefix(id, 'chunk') + index, packChanges(storedChunk));
       }
     } catch (error) {
       // On a full disk, the queue needs the space that the partial checkpoint took.
