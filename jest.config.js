@@ -3,6 +3,7 @@ const { availableParallelism } = require('node:os');
 const nodeProject = {
   testEnvironment: 'node',
   transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  setupFiles: ['<rootDir>/test/setupFastCheck.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/src/$1' },
 };
 

@@ -22,8 +22,8 @@ function calculateExactValue({ qty, unitCost }: { qty: number; unitCost?: UnitCo
   return unitCost ? (qty * unitCost.amount) / unitCost.qty : 0;
 }
 
-function createOpenedBakery() {
-  const bakery = new TestBakery();
+function createOpenedBakery(runtime: Runtime) {
+  const bakery = new TestBakery(runtime.createId);
   bakery.addOutlet('shop');
   bakery.books.putRow('member', {
     ...bakery.getMember('driver'),
@@ -92,7 +92,7 @@ test('opening + purchases + shortfalls + revaluation − cost of goods − losse
   const appliedTypes = new Set<RecordType>();
   const property = fc.property(fc.noShrink(fc.noBias(fc.nat())), (seed) => {
     const runtime = new Runtime(seed, new Map());
-    const { bakery, recipe } = createOpenedBakery();
+    const { bakery, recipe } = createOpenedBakery(runtime);
     let revaluation = measureRevaluation(bakery, () => bakery.addRecipe(recipe));
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
       revaluation += measureRevaluation(bakery, () =>
