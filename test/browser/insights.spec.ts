@@ -20,10 +20,11 @@ test('insights start with the seventh day of sales, and lead to a debtor offline
   await expect(topInsights).toHaveText([/Not enough data yet/]);
 
   await owner.saveRecords([createSale(1)]);
-  await expect(topInsights).toHaveText(
-    [/Corner shop has owed ₦4,000/, /You sell most from/, /Loaf is your best seller/],
-    { timeout: 15_000 }
-  );
+  await expect(topInsights).toHaveText([
+    /Corner shop has owed ₦4,000/,
+    /You sell most from/,
+    /Loaf is your best seller/,
+  ]);
 
   await goOffline(page);
   await page.getByRole('button', { name: 'All insights' }).click();

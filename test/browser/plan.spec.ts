@@ -4,6 +4,7 @@ import { buildPayments } from '../support/shopBakery';
 import { fromBags, fromNaira, fromUnits } from '../support/testBakery';
 import { allowConsoleError, countTaps, expect, goOffline, goOnline, test } from './support';
 import { saveDoughRecipe } from './support/doughRecords';
+import { waitForMemberValue } from './support/storedValues';
 
 test('an adjusted plan becomes a run, a shopping list and a receipt, offline', async ({
   bakery,
@@ -80,6 +81,7 @@ test('expected sales survive a restart while the totals are unreachable', async 
 
   allowConsoleError(page, /net::ERR_FAILED/);
   await page.route(/\/totals/, (route) => route.abort());
+  await waitForMemberValue(page, 'planSalesHistory', '"units":30');
   await page.reload();
   await expect(page.getByText('About 40 should sell')).toBeVisible();
 });

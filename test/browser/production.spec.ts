@@ -5,6 +5,7 @@ import type { MemberClient } from '../../dev/api/memberClient';
 import { fromBags, fromUnits } from '../support/testBakery';
 import { countTaps, expect, goOffline, goOnline, test } from './support';
 import { saveDoughRecipe } from './support/doughRecords';
+import { doubleTap } from './support/till';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getCard = (page: Page) => page.getByRole('article', { name: 'White dough' });
@@ -113,7 +114,7 @@ test('a double tap advances a run by one stage', async ({ bakery, openAsRole }) 
   await bakery.owner.saveRecord('run.start', { recipeId, outletId: bakery.outletId, batches: 1 });
   const page = await openAsRole('owner', { path: '/bake' });
 
-  await getButton(page, 'Move to baking').dblclick({ delay: 50 });
+  await doubleTap(getButton(page, 'Move to baking'));
   await getButton(page, 'Move to packaging').click({ trial: true });
   await expect(page.getByRole('radio', { name: 'Baking 1' })).toBeChecked();
 });

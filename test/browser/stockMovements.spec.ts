@@ -7,6 +7,7 @@ import { ALL_DAYS } from '../support/stockedBakery';
 import { fromBags, fromNaira } from '../support/testBakery';
 import { blockSync, expect, goOffline, goOnline, test, unblockSync } from './support';
 import { addMaterial, getListRow, getServerStock, pressButton } from './support/stock';
+import { waitForMemberValue } from './support/storedValues';
 
 async function addFourBags(
   { owner, outletId }: { owner: MemberClient; outletId: string },
@@ -32,6 +33,7 @@ test("a storekeeper's offline count survives a restart and moves stock once appr
   await storePage.getByLabel('Flour, Plus kg').fill('12');
   await expect(storePage.getByRole('dialog')).toContainText('1 of 2 counted');
   await expect(storePage.getByRole('dialog')).not.toContainText('4 bags');
+  await waitForMemberValue(storePage, 'countDrafts', '"remainder":"12"');
   await storePage.reload();
   await pressButton(storePage, 'Finish count');
   await pressButton(storePage, 'Finish');

@@ -2,6 +2,7 @@ import { inviteMember } from '../../dev/api/accounts';
 import { ALL_DAYS, createStockedBakery, type StockedBakery } from '../support/stockedBakery';
 import { fromNaira } from '../support/testBakery';
 import { countTaps, expect, test, WIDE_VIEWPORT } from './support';
+import { waitForMemberValue } from './support/storedValues';
 import { addToCart, doubleTap, getButton, getCartBar, getTile } from './support/till';
 
 let shop: StockedBakery;
@@ -81,6 +82,7 @@ test('the cart survives a restart and takes the latest price', async ({ openAsMe
 
   await shop.owner.saveRecord('item.save', { itemId: shop.loafId, retailPrice: fromNaira(1200) });
   await expect(total).toContainText('₦4,800');
+  await waitForMemberValue(page, 'cart', '"units":4');
   await page.reload();
   await expect(total).toContainText('₦4,800');
 });

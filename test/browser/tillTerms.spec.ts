@@ -6,6 +6,7 @@ import { inviteMember } from '../../dev/api/accounts';
 import { createStockedBakery, type StockedBakery } from '../support/stockedBakery';
 import { fromNaira } from '../support/testBakery';
 import { countTaps, expect, test, WIDE_VIEWPORT } from './support';
+import { waitForMemberValue } from './support/storedValues';
 import { addToCart, getButton, getCartBar, getTile } from './support/till';
 
 let shop: StockedBakery;
@@ -77,6 +78,7 @@ test("a cashier's discount within the limit survives parking and a restart", asy
   await getButton(page, 'Apply discount').click();
   await getButton(page, 'Park sale').click();
   await expect(page).toHaveURL(/till$/);
+  await waitForMemberValue(page, 'cart', '"parkedAt"');
   await page.reload();
 
   await page.getByRole('button', { name: /Parked sales/ }).click();

@@ -114,8 +114,9 @@ describe('a PIN changed on another device', () => {
   });
 
   test('signs the active person out with the reason', async () => {
+    await app.deactivateTab();
     await cashier.post('/auth/pin', { pin: NEW_PIN });
-    await app.relaunchApp();
+    await app.launchApp();
     await waitUntil(() => sessionStore.getState().notice !== null);
 
     expect(findPerson(cashier)).toBeUndefined();

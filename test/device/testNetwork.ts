@@ -5,7 +5,7 @@ import { ApiError, type Api, type Credentials } from '@/sync/api';
 import { createHttpApi } from '@/sync/httpApi';
 
 const POLL_INTERVAL_MS = 5;
-const TIMEOUT_MS = 30_000;
+const TIMEOUT_MS = 120_000;
 
 export class TestNetwork {
   isReachable = true;

@@ -12,6 +12,7 @@ import {
   LOAF_PRICE,
   type StockedBakery,
 } from '../support/stockedBakery';
+import { fromUnits } from '../support/testBakery';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import { installCommitBreakpoint, setBreakpoint, type Breakpoint } from './breakpoints';
 import { startDatabaseProxy, type DatabaseProxy } from './databaseProxy';
@@ -31,14 +32,19 @@ let initialCursor: string;
 let acknowledgedSales: Sales;
 
 /** Runs the source, because production.test.ts may be rewriting the bundle. */
-function startServer(port = '0') {
+function startServer() {
   const nodeArguments = ['--import', 'tsx', 'src/main.ts'];
-  return startServerProcess(proxy.url, mailCatcher, { PORT: port }, nodeArguments);
+  return startServerProcess(proxy.url, mailCatcher, {}, nodeArguments);
+}
+
+/** A restarted server takes a new port, because another process may have taken the old one. */
+function connectOwner() {
+  return new MemberClient(server.url, bakery.owner.identity);
 }
 
 /** Checks the tables, the change log, the acknowledgements, the stock level and the totals. */
 async function expectEachSaleOnce(sales: Sales) {
-  const { owner, getLoafCount } = bakery;
+  const owner = connectOwner();
   const saleIds = sales.map((sale) => sale.id).sort();
   const snapshot = await owner.pullAll();
   const delta = await owner.pullAll({ since: initialCursor });
@@ -46,7 +52,9 @@ async function expectEachSaleOnce(sales: Sales) {
   expect(listIds(snapshot.changes, 'sale').sort()).toEqual(saleIds);
   expect(listIds(delta.changes, 'sale').sort()).toEqual(saleIds);
   expect(listIds(delta.changes, 'acknowledgement').sort()).toEqual(saleIds);
-  expect(await getLoafCount()).toBe(LOAF_COUNT - sales.length);
+  expect(await owner.get('/reports/stock')).toMatchObject({
+    items: [{ qty: fromUnits(LOAF_COUNT - sales.length) }],
+  });
   expect(await owner.get('/reports/sales', ALL_DAYS)).toMatchObject({
     count: sales.length,
     payments: { cash: sales.length * LOAF_PRICE },
@@ -85,7 +93,7 @@ describe.each<[Breakpoint, string]>([
   }
 
   async function expectRetryToCountOnce(sales: Sales) {
-    const results = await bakery.owner.pushRecords(sales);
+    const results = await connectOwner().pushRecords(sales);
     expect(summarizeResults(results)).toEqual(sales.map(() => retryStatus));
     await expectEachSaleOnce([...acknowledgedSales, ...sales]);
   }
@@ -96,7 +104,7 @@ describe.each<[Breakpoint, string]>([
       server.child.kill('SIGKILL');
       return once(server.child, 'exit');
     });
-    server = await startServer(new URL(server.url).port);
+    server = await startServer();
 
     expect(failure).toBe('fetch failed');
     await expectRetryToCountOnce(sales);

@@ -5,6 +5,7 @@ import { openPostgresStore } from '@loafbook/server/postgres/postgresStore';
 import { MemberClient } from '../../dev/api/memberClient';
 import { runMaintenanceQuery } from '../../dev/database';
 import { listIds, summarizeResults } from '../contract/context';
+import { waitUntil } from '../device/testNetwork';
 import { createCreditBakery } from '../support/creditBakery';
 import { startLongPoll } from '../support/longPoll';
 import { createStockedBakery } from '../support/stockedBakery';
@@ -24,6 +25,17 @@ async function startServer({ url }: TestDatabase) {
 async function stopServer(server: TestServer) {
   await server.close();
   await server.store.close();
+}
+
+/** pg_terminate_backend only sends a signal, so it is repeated until no backend remains. */
+function terminateConnections() {
+  return waitUntil(async () => {
+    const backends = await runMaintenanceQuery(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+      [database.name]
+    );
+    return backends.length === 0;
+  });
 }
 
 beforeAll(async () => {
@@ -85,10 +97,7 @@ describe('two servers on one database', () => {
     const { owner, secondDevice, createSale } = await createSharedBakery();
     const sale = createSale(1);
     await runMaintenanceQuery(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS false`);
-    await runMaintenanceQuery(
-      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
-      [database.name]
-    );
+    await terminateConnections();
     await expect(owner.pushRecords([sale])).rejects.toThrow('503 database_unavailable');
     await expect(secondDevice.get('/health')).rejects.toThrow('503 database_unavailable');
 
