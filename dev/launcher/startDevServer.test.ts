@@ -1,5 +1,6 @@
 import { DAY_MS } from '@loafbook/core/calendar';
 
+import { createTestClock } from '../../test/support/testClock';
 import { createTestDatabase } from '../../test/support/testDatabase';
 import { requestSignInCode } from '../api/accounts';
 import { HttpClient } from '../api/httpClient';
@@ -14,7 +15,7 @@ let server: DevServer;
 
 beforeAll(async () => {
   database = await createTestDatabase();
-  server = await startDevServer(database.url, 0);
+  server = await startDevServer(database.url, 0, createTestClock());
 });
 
 afterAll(async () => {

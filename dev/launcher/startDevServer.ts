@@ -5,6 +5,7 @@ import { buildServer } from '@loafbook/server/buildServer';
 import { parseRequest } from '@loafbook/server/http/apiError';
 import { createSmtpMailer } from '@loafbook/server/mail/smtpMailer';
 import { openPostgresStore } from '@loafbook/server/postgres/postgresStore';
+import type { Clock } from '@loafbook/server/services';
 import type { Store } from '@loafbook/server/store/store';
 import { pino } from 'pino';
 
@@ -34,7 +35,11 @@ function exemptSampleStaffFromRateLimits(store: Store): Store {
 }
 
 /** Migrates the database and listens on loopback. */
-export async function startDevServer(databaseUrl: string, port: number): Promise<DevServer> {
+export async function startDevServer(
+  databaseUrl: string,
+  port: number,
+  clock: Clock = Date
+): Promise<DevServer> {
   const logger = pino({ level: 'warn' });
   const store = await openPostgresStore(databaseUrl, (error, message) =>
     logger.error({ err: error }, message)
@@ -43,7 +48,7 @@ export async function startDevServer(databaseUrl: string, port: number): Promise
   const app = await buildServer({
     store: exemptSampleStaffFromRateLimits(store),
     mailer: createSmtpMailer(mailCatcher.smtpUrl, 'Loafbook <no-reply@loafbook.example>'),
-    clock: Date,
+    clock,
     logger,
   });
   app.get(CAUGHT_CODE_PATH, async (request, reply): Promise<CaughtCodeResponse> => {
@@ -55,6 +60,7 @@ export async function startDevServer(databaseUrl: string, port: number): Promise
   return {
     url: await app.listen({ host: LOOPBACK_HOST, port }),
     mailCatcher,
+    clock,
     async close() {
       await app.close();
       await mailCatcher.close();

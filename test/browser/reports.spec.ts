@@ -31,7 +31,7 @@ test('a long range shows no total until the server sends its older days', async 
 }) => {
   const { owner, createSale, getToday } = await createStockedBakery(server);
   await owner.saveRecords([
-    createSale(7, { at: toInstant(Date.now() - 20 * DAY_MS) }),
+    createSale(7, { at: toInstant(server.clock.now() - 20 * DAY_MS) }),
     createSale(4),
   ]);
   const page = await openAsMember(owner, { path: '/reports' });

@@ -1,3 +1,4 @@
+import { sortBy } from '@loafbook/core/collections';
 import type { Page } from '@playwright/test';
 
 import { inviteMember, type ApiServer } from '../../dev/api/accounts';
@@ -69,8 +70,9 @@ test('two people sell offline on one phone, and each sale keeps its author', asy
   await goOnline(page);
 
   await expect(page.getByText('kept on this device')).toBeHidden();
-  const sales = (await owner.pullAll()).books.listRows('sale');
-  expect(sales.sort((first, second) => first.total - second.total)).toMatchObject([
+  const listSales = async () =>
+    sortBy((await owner.pullAll()).books.listRows('sale'), (sale) => sale.total);
+  await expect.poll(listSales).toMatchObject([
     { userId: ngozi.identity.userId, total: fromNaira(2000) },
     { userId: tunde.identity.userId, total: fromNaira(3000) },
   ]);
@@ -107,10 +109,13 @@ test('a Manager on the same phone approves offline, and only someone else may se
   await expect(getButton(page, 'Mark as checked')).toBeHidden();
 });
 
-test('an idle device locks, and unlocking restores a half-typed form', async ({ openAsRole }) => {
+test('an idle device locks, and unlocking restores a half-typed form', async ({
+  openAsRole,
+  server,
+}) => {
   const page = await openAsRole('owner');
   await setPin(page, '1357');
-  await page.clock.install();
+  await page.clock.install({ time: server.clock.now() });
   await page.goto('/expenses/new');
   await enterPin(page, '1357');
   const amountField = page.getByRole('textbox', { name: 'Amount', includeHidden: true });

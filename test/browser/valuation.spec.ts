@@ -55,7 +55,7 @@ test("a storekeeper's stock list has products but not their value", async ({
 test('a past day shows the stock and the cost of that day', async ({ server, openAsMember }) => {
   const { owner, outletId, loafId } = await createStockedBakery(server);
   const lines = [{ itemId: loafId, qty: fromUnits(10), costPerPurchaseUnit: fromNaira(550) }];
-  const at = toInstant(Date.now() - DAY_MS);
+  const at = toInstant(server.clock.now() - DAY_MS);
   await owner.saveRecords([owner.createRecord('stock.receive', { outletId, lines }, { at })]);
   const page = await openAsMember(owner, { path: '/stock/valuation' });
   await expect(page.getByRole('group', { name: 'Your stock is worth' })).toContainText('₦36,000');

@@ -101,7 +101,7 @@ test('a clock correction before the first snapshot keeps the queue and reports n
   await fixture.submitSale(1);
   fixture.getStoredValues('cache').clear();
   await fixture.restartReplica();
-  const now = Date.now();
+  const now = fixture.environment.getTime();
 
   await fixture.replica.updateClock({ startedAt: now, finishedAt: now, serverTime: now + HOUR_MS });
 

@@ -6,6 +6,7 @@ import { LIMITS } from '@loafbook/core/limits';
 import { ApiError, type PushRequest } from '@/sync/api';
 import { Sender } from '@/sync/sender';
 
+import { getTestTime } from '../support/testClock';
 import { ReplicaFixture } from './replicaFixture';
 
 let fixture: ReplicaFixture;
@@ -40,7 +41,11 @@ describe.each(['invalid_request', 'payload_too_large'] as const)('%s', (code) =>
       acceptedIds.push(...recordIds);
       return { results: recordIds.map((id) => ({ id, status: 'accepted' as const })) };
     }
-    const sender = new Sender(fixture.replica, { pushRecords, pullChanges: jest.fn() }, Date.now);
+    const sender = new Sender(
+      fixture.replica,
+      { pushRecords, pullChanges: jest.fn() },
+      getTestTime
+    );
     await sender.runAttempt(new AbortController().signal);
     return acceptedIds;
   }

@@ -154,7 +154,7 @@ test('the snapshot after a damaged cache acknowledges a sale that was already se
 test('a crash while saving the second page of 1,200 sales loses none', async () => {
   const { owner } = bakery;
   const getRevenue = () => buildProfitReport(device.getBooks().listRows('dailyTotal')).revenue;
-  const options = { offline: true, at: new Date().toISOString() };
+  const options = { offline: true, at: new Date(server.clock.now()).toISOString() };
   device.setConnected(false);
   await owner.saveRecords(
     Array.from({ length: 1200 }, () =>

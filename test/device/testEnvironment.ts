@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { SyncEnvironment } from '@/sync/environment';
 
 import { InjectedWriteError, MemoryStorage } from '../support/memoryStorage';
+import { getTestTime } from '../support/testClock';
 
 const BACKOFF_DELAY_MS = 10;
 
@@ -14,8 +15,8 @@ export class TestEnvironment implements SyncEnvironment {
 
   readonly openStorage = this.storage.openStorage;
   readonly createId = randomUUID;
-  readonly getTime = () => Date.now() + this.clockOffsetMs;
-  readonly getRandom = Math.random;
+  readonly getTime = () => getTestTime() + this.clockOffsetMs;
+  readonly getRandom = () => 0;
 
   readonly connectivity: SyncEnvironment['connectivity'] = {
     subscribe: (listener) => {

@@ -8,8 +8,6 @@ let server: TestServer;
 
 beforeAll(async () => {
   server = await startTestServer();
-  // A new day would need its totals loaded.
-  jest.spyOn(server.clock, 'now').mockReturnValue(Date.now());
 });
 afterAll(() => server.close());
 

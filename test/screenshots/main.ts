@@ -69,7 +69,7 @@ async function main(): Promise<void> {
   const server = await startTestServer({ webDirectory: path.join(ROOT_DIRECTORY, 'mobile/dist') });
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
-    server.clock.advanceTime(calculateCaptureTime() - Date.now());
+    server.clock.advanceTime(calculateCaptureTime() - server.clock.now());
     await seedSampleBakery(server, server.database.url);
     await saveSideBySide(browser, await captureScreens(browser, server));
   } finally {

@@ -4,22 +4,12 @@ import { openPostgresStore } from '@loafbook/server/postgres/postgresStore';
 import type { Store } from '@loafbook/server/store/store';
 
 import { startMailCatcher } from '../../dev/mailCatcher';
+import { createTestClock } from './testClock';
 import { createTestDatabase } from './testDatabase';
 
 export type TestServerOptions = Partial<Omit<ServerOptions, 'store' | 'clock'>> & { port?: number };
 export type TestServer = Awaited<ReturnType<typeof startServerOnStore>>;
 export type PostgresTestServer = Awaited<ReturnType<typeof startTestServer>>;
-
-/** Follows real time, plus an offset that a test can increase. */
-function createTestClock() {
-  let offsetMs = 0;
-  return {
-    now: () => Date.now() + offsetMs,
-    advanceTime(durationMs: number) {
-      offsetMs += durationMs;
-    },
-  };
-}
 
 /** Starts the real server on loopback, with a real SMTP catcher. Closing it leaves `store` open. */
 export async function startServerOnStore(

@@ -14,17 +14,15 @@ import {
 import { createBakery, inviteMember } from '../../../dev/api/accounts';
 import type { MemberClient } from '../../../dev/api/memberClient';
 import { startTestServer, type PostgresTestServer } from '../../support/testServer';
+import { installTestTime } from './clock';
 import { collectErrors } from './pageErrors';
 import { signInOnPage } from './signIn';
-import { waitPastMidnight } from './waitPastMidnight';
 
 export const WEB_DIRECTORY = path.resolve(__dirname, '../../../mobile/dist');
 
 type DeviceOptions = BrowserContextOptions & { path?: string };
 
 interface TestFixtures {
-  /** Runs before every test, so that the test starts and ends on the same day. */
-  sameDay: void;
   /** A new, empty bakery. `bakery.owner` is an API client for setting up data. */
   bakery: Awaited<ReturnType<typeof createBakery>>;
   /** Opens the app, signed out, on a new device. A console or page error fails the test. */
@@ -49,15 +47,6 @@ export const test = baseTest.extend<TestFixtures, { server: PostgresTestServer }
     { scope: 'worker' },
   ],
 
-  sameDay: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
-    async ({}, provideFixture) => {
-      await waitPastMidnight();
-      await provideFixture();
-    },
-    { auto: true },
-  ],
-
   async bakery({ server }, provideFixture) {
     await provideFixture(await createBakery(server, { memberName: 'Ada' }));
   },
@@ -69,6 +58,7 @@ export const test = baseTest.extend<TestFixtures, { server: PostgresTestServer }
       const context = await browser.newContext({ baseURL: server.url, ...contextOptions });
       contexts.push(context);
       collectErrors(context, errors);
+      await installTestTime(context);
       const page = await context.newPage();
       await page.goto(initialPath);
       return page;
