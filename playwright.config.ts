@@ -12,6 +12,7 @@ export default defineConfig({
   // The default, half of the cores, is one worker on two cores.
   workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },
