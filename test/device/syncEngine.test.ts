@@ -1,6 +1,4 @@
 // The sync engine against the real server and PostgreSQL.
-import { randomUUID } from 'node:crypto';
-
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import { getTotalStock } from '@loafbook/core/stock/levels';
 
