@@ -50,6 +50,7 @@ export { FigureRow } from './lists/FigureRow';
 export { ListCard } from './lists/ListCard';
 export { ListCell } from './lists/ListCell';
 export { ListRow } from './lists/ListRow';
+export { useDrawDistance } from './lists/useDrawDistance';
 export { VirtualList } from './lists/VirtualList';
 export { PAGE_OPTIONS, SheetStack } from './navigation/SheetStack';
 export { SideRail } from './navigation/SideRail';

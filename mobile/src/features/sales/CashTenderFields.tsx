@@ -29,7 +29,10 @@ export function CashTenderFields({ form, cashDue }: CashTenderFieldsProps): Reac
   const fieldText = useWatch({ control: form.control, name: 'cashTendered' });
   const tenderText = isDisabled ? '' : fieldText;
   const [isOtherChosen, setIsOtherChosen] = useState(false);
-  useEffect(() => void form.trigger('cashTendered'), [form, cashDue]);
+  useEffect(() => {
+    // A blank field is valid for any amount, and validating renders the whole form.
+    if (form.getValues('cashTendered') !== '') void form.trigger('cashTendered');
+  }, [form, cashDue]);
 
   // Each option's value is the text that it puts in the field.
   const presetOptions = [

@@ -8,7 +8,7 @@ import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'r
 
 import { useIsWide } from '@/hooks/useIsWide';
 import { layout, spacing } from '@/theme';
-import { Notice, useTheme } from '@/ui';
+import { Notice, useDrawDistance, useTheme } from '@/ui';
 
 import { ProductTile } from './ProductTile';
 
@@ -35,6 +35,7 @@ export const ProductGrid = memo(function ProductGrid({
   const [width, setWidth] = useState(0);
   const fittingColumnCount = Math.floor((width - 2 * GRID_PADDING) / (minCellWidth * textScale));
 
+  const drawDistanceProps = useDrawDistance();
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
@@ -47,9 +48,9 @@ export const ProductGrid = memo(function ProductGrid({
     <View style={styles.container} onLayout={handleLayout}>
       {width > 0 && (
         <FlashList
+          {...drawDistanceProps}
           ref={listRef}
           data={products}
-          drawDistance={layout.listDrawDistance}
           numColumns={Math.max(MIN_COLUMN_COUNT, fittingColumnCount)}
           keyExtractor={(product) => product.id}
           renderItem={({ item }) => (

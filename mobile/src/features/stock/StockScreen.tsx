@@ -7,7 +7,7 @@ import {
 } from '@loafbook/core/stock/summaries';
 import { ITEM_CATEGORIES, type ItemCategory } from '@loafbook/core/stock/tables';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IncomingDeliveryNotice } from '@/features/distribution/deliveries/IncomingDeliveryNotice';
@@ -78,6 +78,13 @@ export function StockScreen(): ReactElement {
       router.push({ pathname: '/stock/item/new', params: { category, name: query.trim() } }),
   };
 
+  const renderRow = useCallback(
+    (summary: StockSummary) => (
+      <StockRow summary={summary} outletId={outletId} onPress={openItem} />
+    ),
+    [outletId]
+  );
+
   function renderEmptyList(): ReactElement {
     if (isSearching) {
       return <Notice message={t('stock.list.noMatches', { query })} action={addAction} />;
@@ -108,9 +115,7 @@ export function StockScreen(): ReactElement {
       <VirtualList
         items={isSearching ? matches : viewSummaries}
         getKey={(summary) => summary.itemId}
-        renderRow={(summary) => (
-          <StockRow summary={summary} outletId={outletId} onPress={openItem} />
-        )}
+        renderRow={renderRow}
         empty={renderEmptyList()}
         footer={
           <>

@@ -35,13 +35,17 @@ export function Segments<Value extends string | number>({
 }: SegmentsProps<Value>): ReactElement {
   const overflow = isEdgeToEdge ? layout.gutter : spacing.xxs;
   const scrollViewRef = useRef<ScrollView>(null);
+  const isMountedRef = useRef(false);
   const isFirstSelected = options[0]?.value === value;
   const isLastSelected = options.at(-1)?.value === value;
 
   // A selection at either end may be outside the visible part of the row.
   useEffect(() => {
-    if (isFirstSelected) scrollViewRef.current?.scrollTo({ x: 0, animated: false });
-    else if (isLastSelected) scrollViewRef.current?.scrollToEnd({ animated: false });
+    const scrollView = scrollViewRef.current;
+    // A row mounts at its start, and scrolling it there would force a layout.
+    if (isFirstSelected && isMountedRef.current) scrollView?.scrollTo({ x: 0, animated: false });
+    else if (isLastSelected) scrollView?.scrollToEnd({ animated: false });
+    isMountedRef.current = true;
   }, [isFirstSelected, isLastSelected]);
 
   return (

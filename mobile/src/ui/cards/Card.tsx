@@ -2,9 +2,10 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { spacing, type SpacingName } from '@/theme';
+import type { SpacingName } from '@/theme';
 
 import { RaisedPressable } from '../buttons/RaisedPressable';
+import { gapStyles, paddingStyles } from '../layout/Column';
 import { RaisedSurface, type RaisedSurfaceProps } from '../layout/RaisedSurface';
 
 interface CardProps extends Pick<RaisedSurfaceProps, 'surface' | 'radius' | 'shadow' | 'children'> {
@@ -24,7 +25,7 @@ export function Card({
   style,
   ...surfaceProps
 }: CardProps): ReactElement {
-  const contentStyle = { gap: spacing[gap], padding: spacing[padding] };
+  const contentStyle = [gapStyles[gap], paddingStyles[padding]];
   if (onPress) {
     return (
       <RaisedPressable

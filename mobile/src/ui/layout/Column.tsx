@@ -33,8 +33,8 @@ export function Column({
   return <View {...viewProps} style={[flexStyles, style]} />;
 }
 
-const gapStyles = createTokenStyles(spacing, (gap) => ({ gap }));
-const paddingStyles = createTokenStyles(spacing, (padding) => ({ padding }));
+export const gapStyles = createTokenStyles(spacing, (gap) => ({ gap }));
+export const paddingStyles = createTokenStyles(spacing, (padding) => ({ padding }));
 const alignStyles = StyleSheet.create({
   'flex-start': { alignItems: 'flex-start' },
   'flex-end': { alignItems: 'flex-end' },

@@ -4,9 +4,12 @@ import { View } from 'react-native';
 
 import { borderWidths } from '@/theme';
 
-import { useTheme } from '../theme/themeContext';
+import { createThemedStyles } from '../theme/styles';
 
 export function Divider(): ReactElement {
-  const { colors } = useTheme();
-  return <View style={{ height: borderWidths.thin, backgroundColor: colors.divider }} />;
+  return <View style={useStyles().divider} />;
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  divider: { height: borderWidths.thin, backgroundColor: colors.divider },
+}));

@@ -18,6 +18,10 @@ import { useTheme } from '../theme/themeContext';
 import { Surface } from './Surface';
 
 export const cornerStyles = createTokenStyles(radii, (borderRadius) => ({ borderRadius }));
+const shadowOpacityStyles = createTokenStyles(shadows, ({ opacity }) => ({ opacity }));
+const shadowOffsetStyles = createTokenStyles(shadows, ({ offset }) => ({
+  transform: [{ translateX: offset }, { translateY: offset }],
+}));
 
 export interface RaisedSurfaceProps {
   surface?: SurfaceName;
@@ -39,18 +43,18 @@ export function RaisedSurface({
   const styles = useStyles();
   const { isDark } = useTheme();
   const corners = cornerStyles[radius];
-  const visibleShadow = isDark || shadow === 'none' ? null : shadows[shadow];
-  const translation = visibleShadow && {
-    transform: [{ translateX: visibleShadow.offset }, { translateY: visibleShadow.offset }],
-  };
+  const hasShadow = !isDark && shadow !== 'none';
+  const pressedStyle = hasShadow ? shadowOffsetStyles[shadow] : styles.dimmed;
   return (
     <>
-      {visibleShadow && (
-        <View style={[styles.shadow, corners, translation, { opacity: visibleShadow.opacity }]} />
+      {hasShadow && (
+        <View
+          style={[styles.shadow, corners, shadowOffsetStyles[shadow], shadowOpacityStyles[shadow]]}
+        />
       )}
       <Surface
         name={surface}
-        style={[styles.content, corners, contentStyle, isPressed && (translation ?? styles.dimmed)]}
+        style={[styles.content, corners, contentStyle, isPressed && pressedStyle]}
       >
         {children}
       </Surface>

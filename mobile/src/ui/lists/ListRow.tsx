@@ -1,10 +1,10 @@
 // One row of a ListCard or VirtualList.
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { spacing, type TextColor, type TextVariant } from '@/theme';
 
 import { FlatPressable } from '../buttons/FlatPressable';
-import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { Figure } from '../text/Figure';
 import { Icon, type IconName } from '../text/Icon';
@@ -44,22 +44,20 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const content = (
-    <Row style={styles.content}>
+    <>
       {icon && <Icon name={icon} />}
       {leading}
-      <Column flex={1} gap="xxs">
-        <Column gap="none">
-          <Text variant={titleVariant}>{title}</Text>
-          {subtitle ? (
-            <Text variant="caption" color="secondary">
-              {subtitle}
-            </Text>
-          ) : null}
-        </Column>
+      <View style={styles.labels}>
+        <Text variant={titleVariant}>{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" color="secondary" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        ) : null}
         {children}
-      </Column>
+      </View>
       {value || valueCaption ? (
-        <Column gap="none" style={styles.values}>
+        <View style={styles.values}>
           {value ? (
             <Figure color={valueColor} align="right">
               {value}
@@ -70,29 +68,38 @@ export function ListRow({
               {valueCaption}
             </Text>
           ) : null}
-        </Column>
+        </View>
       ) : null}
       {hasChevron && <Icon name="chevron-right" />}
-    </Row>
+    </>
   );
   return (
-    <Row>
-      <Column flex={1}>
-        {onPress ? (
-          <FlatPressable isSingleTap onPress={onPress}>
-            {content}
-          </FlatPressable>
-        ) : (
-          content
-        )}
-      </Column>
+    <View style={styles.row}>
+      {onPress ? (
+        <FlatPressable isSingleTap onPress={onPress} style={styles.content}>
+          {content}
+        </FlatPressable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
       {trailing ? <Row style={styles.trailing}>{trailing}</Row> : null}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ sizes }) => ({
-  content: { minHeight: sizes.row, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.row,
+    paddingVertical: spacing.sm,
+  },
+  labels: { flex: 1, gap: spacing.xxs },
+  // Cancels the gap, which would otherwise take one more view in every row.
+  subtitle: { marginTop: -spacing.xxs },
   values: { maxWidth: '55%' },
   trailing: { paddingVertical: spacing.xs },
 }));

@@ -1,20 +1,21 @@
-// A virtualised list drawn as one card of ruled rows. Each row draws its part of the outline.
+// A virtualised list drawn as one card of ruled rows.
 // It is the body of a Screen or Sheet with `isScrollable={false}`.
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { borderWidths, layout, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { useBodyPadding } from '../layout/Body';
 import { Column } from '../layout/Column';
-import { Divider } from '../layout/Divider';
-import { Surface } from '../layout/Surface';
-import { createThemedStyles, selectStyles } from '../theme/styles';
 import { ListCell } from './ListCell';
+import { useDrawDistance } from './useDrawDistance';
+import { VirtualRow } from './VirtualRow';
 
 interface VirtualListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
+  /** When it is memoised, a row renders again only if its item changes. */
   renderRow: (item: Item) => ReactNode;
   /** Scrolls with the rows, above the card. */
   header?: ReactNode;
@@ -33,26 +34,21 @@ export function VirtualList<Item>({
   footer,
   onEndReached,
 }: VirtualListProps<Item>): ReactElement {
-  const styles = useStyles();
+  const drawDistanceProps = useDrawDistance();
   const padding = useBodyPadding();
   return (
     <FlashList
+      {...drawDistanceProps}
       data={items}
-      drawDistance={layout.listDrawDistance}
       keyExtractor={getKey}
       CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
-        <Surface
-          name="card"
-          role="listitem"
-          style={selectStyles(styles, 'row', {
-            first: index === 0,
-            last: index === items.length - 1,
-          })}
-        >
-          {renderRow(item)}
-          {index < items.length - 1 && <Divider />}
-        </Surface>
+        <VirtualRow
+          item={item}
+          renderRow={renderRow}
+          isFirst={index === 0}
+          isLast={index === items.length - 1}
+        />
       )}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListEmptyComponent={<Column>{empty}</Column>}
@@ -66,28 +62,7 @@ export function VirtualList<Item>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
-  row: {
-    // FlashList positions rows to within 1 px, so rows overlap to keep the outline unbroken.
-    paddingBottom: borderWidths.strong,
-    marginBottom: -borderWidths.strong,
-    paddingHorizontal: spacing.md,
-    borderColor: colors.outline,
-    borderLeftWidth: borderWidths.strong,
-    borderRightWidth: borderWidths.strong,
-  },
-  first: {
-    paddingTop: spacing.xxs,
-    borderTopWidth: borderWidths.strong,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: {
-    paddingBottom: spacing.xxs,
-    borderBottomWidth: borderWidths.strong,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
+});

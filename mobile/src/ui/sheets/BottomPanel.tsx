@@ -3,9 +3,10 @@ import BottomSheet, { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ReduceMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ReduceMotion, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing, springs } from '@/theme';
 
 import { InputComponentContext } from '../fields/InputComponentContext';
@@ -30,10 +31,17 @@ export function BottomPanel({ onRequestClose, children }: BottomPanelProps): Rea
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
+  const topInset = insets.top + spacing.xxl;
+  // The sheet corrects this estimate once it is measured, and opens a frame sooner with it.
+  const containerLayout = useSharedValue({
+    height: useSafeAreaFrame().height - topInset,
+    offset: { top: topInset, right: 0, bottom: 0, left: 0 },
+  });
 
-  async function handleSwipeClose(): Promise<void> {
+  // The sheet rebuilds its gestures and worklets whenever `onClose` changes.
+  const handleSwipeClose = useStableCallback(async () => {
     if ((await onRequestClose()) === false) sheetRef.current?.expand();
-  }
+  });
 
   return (
     <GestureHandlerRootView>
@@ -41,7 +49,8 @@ export function BottomPanel({ onRequestClose, children }: BottomPanelProps): Rea
       <BottomSheet
         ref={sheetRef}
         snapPoints={SNAP_POINTS}
-        topInset={insets.top + spacing.xxl}
+        topInset={topInset}
+        containerLayoutState={containerLayout}
         enableDynamicSizing={false}
         enablePanDownToClose
         // Removes overflow clipping: a browser would scroll the clipped container to a focused input.

@@ -1,7 +1,9 @@
 // The root of every sheet route. It asks before the user dismisses unsaved input.
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { useIsWide } from '@/hooks/useIsWide';
 
 import { requestConfirmation, useConfirmStore } from '../feedback/confirmStore';
 import { closeSheet } from './closeSheet';
@@ -17,11 +19,20 @@ interface SheetProps extends SheetContent {
   onShow?: () => void;
 }
 
-export function Sheet({ isDirty = false, onShow, ...content }: SheetProps): ReactElement {
+export function Sheet({
+  isDirty = false,
+  onShow,
+  footer,
+  children,
+  ...frameProps
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const isConfirming = useConfirmStore((state) => state.request !== null);
+  // A bottom sheet starts to slide in while its content renders. A dialog is sized by its content.
+  const isWide = useIsWide();
+  const isContentMounted = useDeferredValue(true, isWide);
 
   function confirmDiscard(): Promise<boolean> {
     return requestConfirmation({
@@ -43,13 +54,19 @@ export function Sheet({ isDirty = false, onShow, ...content }: SheetProps): Reac
 
   return (
     <ModalLayer
-      label={content.title}
-      onShow={onShow}
+      label={frameProps.title}
+      onShow={isContentMounted ? onShow : undefined}
       isActive={isFocused && !isPickerVisible && !isConfirming}
       onRequestClose={requestClose}
     >
       <PickerVisibilityContext value={setIsPickerVisible}>
-        <SheetFrame {...content} onRequestClose={requestClose} />
+        <SheetFrame
+          {...frameProps}
+          footer={isContentMounted && footer}
+          onRequestClose={requestClose}
+        >
+          {isContentMounted && children}
+        </SheetFrame>
       </PickerVisibilityContext>
     </ModalLayer>
   );
