@@ -4,11 +4,12 @@ import { getLocalDay, type Day } from '@loafbook/core/calendar';
 import { formatMoney, type Money } from '@loafbook/core/money';
 import { hasPermission, type Permission } from '@loafbook/core/permissions';
 import type { Bakery, Member } from '@loafbook/core/team/tables';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getCurrentTime, subscribeToTime } from './clock';
 import { createTrackedSelector } from './trackedSelector';
+import { useGatedStore } from './updateGate';
 import { getWorkspace, workspaceStore } from './workspace';
 
 /** Returns the current books, queued records included, for use in event handlers. */
@@ -30,7 +31,7 @@ export function useBooks<Args extends unknown[], Value>(
     () => createTrackedSelector((books) => selector(books, ...stableArgs)),
     [selector, stableArgs]
   );
-  return useSyncExternalStore(workspaceStore.subscribe, getValue);
+  return useGatedStore(workspaceStore.subscribe, getValue);
 }
 
 export function selectMember(books: Books): Member {
@@ -61,5 +62,5 @@ export function useFormatMoney(): (amount: Money) => string {
 /** Returns the day in the bakery's time zone, and renders again when it ends. */
 export function useToday(): Day {
   const { timeZone } = useBakery();
-  return useSyncExternalStore(subscribeToTime, () => getLocalDay(getCurrentTime(), timeZone));
+  return useGatedStore(subscribeToTime, () => getLocalDay(getCurrentTime(), timeZone));
 }

@@ -1,8 +1,9 @@
 // The time that screens show.
 import { MINUTE_MS, type Instant } from '@loafbook/core/calendar';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 
+import { UpdateGateContext } from './updateGate';
 import { getWorkspace, workspaceStore } from './workspace';
 
 const REFRESH_INTERVAL_MS = MINUTE_MS / 2;
@@ -30,6 +31,7 @@ export function subscribeToTime(listener: () => void): () => void {
 /** Returns the current time, refreshed often enough for figures in whole minutes. */
 export function useNow(): Instant {
   const [now, setNow] = useState(getCurrentTime);
-  useEffect(() => subscribeToTime(() => setNow(getCurrentTime())), []);
+  const gate = use(UpdateGateContext);
+  useEffect(() => gate.subscribeToStore(subscribeToTime, () => setNow(getCurrentTime())), [gate]);
   return now;
 }

@@ -9,11 +9,13 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { use } from 'react';
 
 import type { Api, ApiError } from '@/sync/api';
 
 import { useMember } from './books';
 import { useIsOnline } from './syncStatus';
+import { IsPausedContext } from './updateGate';
 import { getWorkspace } from './workspace';
 
 const REFETCH_INTERVAL_MS = 30_000;
@@ -33,11 +35,13 @@ export function useServerQuery<Data>(
 ): UseQueryResult<Data, ApiError> {
   const { identity, engine } = getWorkspace();
   const isOnline = useIsOnline();
+  const isPaused = use(IsPausedContext);
   return useQuery<Data, ApiError>(
     {
       queryKey: [identity.memberId, name],
       queryFn: () => sendRequest(engine.transport),
       enabled: isOnline,
+      subscribed: !isPaused,
     },
     queryClient
   );
@@ -52,14 +56,15 @@ export function useServerPages<Page extends { nextCursor: string | null }>(
   const { identity, engine } = getWorkspace();
   const { role, outletId } = useMember();
   const isOnline = useIsOnline();
+  const isPaused = use(IsPausedContext);
   return useInfiniteQuery(
     {
-      // The server redacts pages by role and outlet.
-      queryKey: [identity.memberId, role, outletId, ...key],
+      // The server redacts pages by role and outlet. A pause discards them, as unmounting does.
+      queryKey: [identity.memberId, role, outletId, isPaused, ...key],
       queryFn: ({ pageParam }) => sendRequest(engine.transport, pageParam),
       initialPageParam: undefined as string | undefined,
       getNextPageParam: (page: Page) => page.nextCursor,
-      enabled: isEnabled && isOnline,
+      enabled: isEnabled && isOnline && !isPaused,
       // A refetch would download every loaded page again.
       refetchInterval: false,
       staleTime: Infinity,

@@ -4,11 +4,12 @@ import { sortBy } from '@loafbook/core/collections';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import { isOpen } from '@loafbook/core/review/entries';
 import type { Rejection } from '@loafbook/core/review/tables';
-import { createStore, useStore } from 'zustand';
+import { createStore } from 'zustand';
 
-import { INITIAL_SYNC_STATE } from '@/sync/syncEngine';
+import { INITIAL_SYNC_STATE, type SyncState } from '@/sync/syncEngine';
 
 import { selectMember, useBooks } from './books';
+import { useGatedStore } from './updateGate';
 
 /** A copy of the current engine's state, which the session keeps up to date. */
 export const syncStore = createStore(() => INITIAL_SYNC_STATE);
@@ -34,14 +35,18 @@ function selectOwnRejections(books: Books): Rejection[] {
   );
 }
 
+function useSyncState<Value>(selector: (state: SyncState) => Value): Value {
+  return useGatedStore(syncStore.subscribe, () => selector(syncStore.getState()));
+}
+
 /** False without a network, and also while the server is unreachable. */
 export function useIsOnline(): boolean {
-  return useStore(syncStore, (state) => state.isOnline);
+  return useSyncState((state) => state.isOnline);
 }
 
 /** Lists the member's unacknowledged records, oldest first. */
 export function usePendingRecords(): readonly RecordEnvelope[] {
-  return useStore(syncStore, (state) => state.pendingRecords);
+  return useSyncState((state) => state.pendingRecords);
 }
 
 /** Calls `listener` whenever the last pending record is acknowledged. Returns the unsubscriber. */
@@ -57,13 +62,13 @@ export function useFailedRecords(): Rejection[] {
 }
 
 export function useSyncStatus(): SyncStatus {
-  const quarantinedCount = useStore(syncStore, (state) => state.quarantinedCount);
+  const quarantinedCount = useSyncState((state) => state.quarantinedCount);
   return {
     isOnline: useIsOnline(),
     pendingCount: usePendingRecords().length,
     failedCount: useFailedRecords().length + quarantinedCount,
     quarantinedCount,
-    isStorageFailing: useStore(syncStore, (state) => state.failure === 'storage_failed'),
-    clockOffsetMs: useStore(syncStore, (state) => state.clockOffsetMs),
+    isStorageFailing: useSyncState((state) => state.failure === 'storage_failed'),
+    clockOffsetMs: useSyncState((state) => state.clockOffsetMs),
   };
 }

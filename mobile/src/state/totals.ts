@@ -10,12 +10,13 @@ import {
   type TotalsScope,
   type TotalSum,
 } from '@loafbook/core/finance/totalsQuery';
-import { useEffect, useMemo } from 'react';
+import { use, useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useBooks, useToday } from './books';
 import { useServerQuery } from './serverData';
 import { subscribeToEmptyQueue } from './syncStatus';
+import { UpdateGateContext } from './updateGate';
 
 export interface TotalsResult<Sum> {
   sums: Sum[];
@@ -51,12 +52,13 @@ export function useTotals<Kind extends TotalKind, Field extends Dimension<Kind> 
   } = useServerQuery(`totals:${JSON.stringify(olderQuery)}`, async (api) =>
     olderQuery ? (await api.getTotals(olderQuery)).sums : []
   );
+  const gate = use(UpdateGateContext);
   const hasOlderDays = olderQuery !== null;
   // A record that has just been sent may correct an older day.
-  useEffect(
-    () => (hasOlderDays ? subscribeToEmptyQueue(() => void refetch()) : undefined),
-    [hasOlderDays, refetch]
-  );
+  useEffect(() => {
+    if (!hasOlderDays) return undefined;
+    return gate.subscribeToStore(subscribeToEmptyQueue, () => void refetch());
+  }, [gate, hasOlderDays, refetch]);
   const sums = useMemo(
     () => mergeTotalSums({ kind, groupFields }, [...(olderSums ?? []), ...recentSums]),
     [kind, groupFields, olderSums, recentSums]

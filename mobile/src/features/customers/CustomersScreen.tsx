@@ -31,6 +31,10 @@ function openCustomer(customerId: string): void {
   router.push(`/customers/${customerId}`);
 }
 
+function renderCustomer(customer: Customer): ReactElement {
+  return <CustomerRow customer={customer} onPress={openCustomer} />;
+}
+
 export function CustomersScreen(): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -52,7 +56,7 @@ export function CustomersScreen(): ReactElement {
       <VirtualList
         items={matches}
         getKey={(customer) => customer.id}
-        renderRow={(customer) => <CustomerRow customer={customer} onPress={openCustomer} />}
+        renderRow={renderCustomer}
         header={
           hasCustomers && (
             <>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsWide } from '@/hooks/useIsWide';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useMember } from '@/state/books';
 import { useIsDriving } from '@/state/ownTrip';
 import { SideRail, TabBar } from '@/ui';
@@ -17,6 +18,13 @@ export function ModuleBar({ state, navigation }: BottomTabBarProps): ReactElemen
   const isDriving = useIsDriving();
   const modules = isWide ? listModules(role, isDriving) : splitModules(role, isDriving).tabs;
   const routeName = state.routes[state.index]?.name;
+
+  const selectModule = useStableCallback((name: string) => {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  });
+
   const barProps = {
     items: modules.map(({ name, icon }) => ({
       key: name,
@@ -24,7 +32,7 @@ export function ModuleBar({ state, navigation }: BottomTabBarProps): ReactElemen
       label: t(`navigation.modules.${name}`),
     })),
     selectedKey: (modules.find(({ name }) => name === routeName) ?? MORE_MODULE).name,
-    onSelect: (name: string) => navigation.navigate(name),
+    onSelect: selectModule,
   };
   return isWide ? <SideRail title={t('common.appName')} {...barProps} /> : <TabBar {...barProps} />;
 }

@@ -12,12 +12,12 @@ import { Text } from '../text/Text';
 import { createThemedStyles } from '../theme/styles';
 import type { NavigationProps } from './TabBar';
 
-export function SideRail<Key extends string>({
+export function SideRail({
   title,
   items,
   selectedKey,
   onSelect,
-}: NavigationProps<Key> & { title: string }): ReactElement {
+}: NavigationProps & { title: string }): ReactElement {
   const styles = useStyles();
   const { top, bottom, left } = useSafeAreaInsets();
   return (

@@ -5,56 +5,37 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/theme';
 
-import { FlatPressable } from '../buttons/FlatPressable';
 import { Surface } from '../layout/Surface';
-import { Icon, type IconName } from '../text/Icon';
-import { Text } from '../text/Text';
+import type { IconName } from '../text/Icon';
+import { TabBarItem } from './TabBarItem';
 
-export interface NavigationItem<Key extends string = string> {
-  key: Key;
+export interface NavigationItem {
+  key: string;
   label: string;
   icon: IconName;
 }
 
-export interface NavigationProps<Key extends string> {
-  items: readonly NavigationItem<Key>[];
-  selectedKey: Key | undefined;
-  onSelect: (key: Key) => void;
+export interface NavigationProps {
+  items: readonly NavigationItem[];
+  selectedKey: string | undefined;
+  onSelect: (key: string) => void;
 }
 
-export function TabBar<Key extends string>({
-  items,
-  selectedKey,
-  onSelect,
-}: NavigationProps<Key>): ReactElement {
+export function TabBar({ items, selectedKey, onSelect }: NavigationProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Surface name="page">
       <Surface name="bar" role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {items.map(({ key, label, icon }) => {
-          const isSelected = key === selectedKey;
-          return (
-            <FlatPressable
-              key={key}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onSelect(key)}
-              style={styles.tab}
-            >
-              <Surface name={isSelected ? 'yellow' : 'bar'} style={styles.capsule}>
-                <Icon name={icon} color="secondary" />
-              </Surface>
-              <Text
-                variant="badge"
-                color={isSelected ? 'yellow' : 'secondary'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {label}
-              </Text>
-            </FlatPressable>
-          );
-        })}
+        {items.map(({ key, label, icon }) => (
+          <TabBarItem
+            key={key}
+            itemKey={key}
+            label={label}
+            icon={icon}
+            isSelected={key === selectedKey}
+            onSelect={onSelect}
+          />
+        ))}
       </Surface>
     </Surface>
   );
@@ -66,20 +47,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderTopLeftRadius: radii.lead,
     borderTopRightRadius: radii.lead,
-  },
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: spacing.xxs,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.button,
-  },
-  capsule: {
-    width: 48,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.button,
   },
 });
