@@ -7,6 +7,7 @@ import { Spinner } from '../feedback/Spinner';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
 import { createThemedStyles, selectStyles } from '../theme/styles';
+import { memoizeControl } from './memoizeControl';
 import { RaisedPressable } from './RaisedPressable';
 
 export interface Action {
@@ -33,7 +34,7 @@ interface ButtonProps extends Action {
   'aria-label'?: string;
 }
 
-export function Button({
+export const Button = memoizeControl(function Button({
   label,
   variant = 'primary',
   size = 'regular',
@@ -71,7 +72,7 @@ export function Button({
       {trailingIcon && <Icon name={trailingIcon} color={color} />}
     </RaisedPressable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
   content: {

@@ -10,6 +10,7 @@ import { createThemedStyles, selectStyles } from '../theme/styles';
 import { SurfaceContext } from '../theme/themeContext';
 import type { Action } from './Button';
 import { FlatPressable } from './FlatPressable';
+import { memoizeControl } from './memoizeControl';
 
 interface ChipProps extends Action {
   icon?: IconName;
@@ -19,7 +20,7 @@ interface ChipProps extends Action {
   role?: 'button' | 'checkbox' | 'radio';
 }
 
-export function Chip({
+export const Chip = memoizeControl(function Chip({
   label,
   onPress,
   icon,
@@ -48,7 +49,7 @@ export function Chip({
       </Surface>
     </FlatPressable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
   chip: { borderRadius: radii.pill, maxWidth: '100%' },

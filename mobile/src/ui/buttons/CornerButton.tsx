@@ -6,11 +6,15 @@ import { layout, spacing } from '@/theme';
 
 import { Icon } from '../text/Icon';
 import type { Action } from './Button';
+import { memoizeControl } from './memoizeControl';
 import { RaisedPressable } from './RaisedPressable';
 
 export const CORNER_BUTTON_SIZE = 60;
 
-export function CornerButton({ label, onPress }: Action): ReactElement {
+export const CornerButton = memoizeControl(function CornerButton({
+  label,
+  onPress,
+}: Action): ReactElement {
   return (
     <RaisedPressable
       aria-label={label}
@@ -25,7 +29,7 @@ export function CornerButton({ label, onPress }: Action): ReactElement {
       <Icon name="plus" size="large" />
     </RaisedPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -8,6 +8,7 @@ import { CountBadge } from '../feedback/CountBadge';
 import { Icon, type IconName } from '../text/Icon';
 import { createThemedStyles, selectStyles } from '../theme/styles';
 import type { Action } from './Button';
+import { memoizeControl } from './memoizeControl';
 import { RaisedPressable } from './RaisedPressable';
 
 interface IconButtonProps extends Action {
@@ -19,7 +20,7 @@ interface IconButtonProps extends Action {
   isSingleTap?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   icon,
   label,
   shape = 'square',
@@ -42,7 +43,7 @@ export function IconButton({
       {badgeCount > 0 && <CountBadge count={badgeCount} style={styles.badge} />}
     </RaisedPressable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
   content: {

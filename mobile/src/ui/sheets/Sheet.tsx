@@ -4,6 +4,7 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsWide } from '@/hooks/useIsWide';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 import { requestConfirmation, useConfirmStore } from '../feedback/confirmStore';
 import { closeSheet } from './closeSheet';
@@ -44,11 +45,11 @@ export function Sheet({
     });
   }
 
-  async function requestClose(): Promise<boolean> {
+  const requestClose = useStableCallback(async () => {
     const shouldClose = !isDirty || (await confirmDiscard());
     if (shouldClose) closeSheet();
     return shouldClose;
-  }
+  });
 
   useHistoryGuard(isDirty && isFocused, requestClose);
 

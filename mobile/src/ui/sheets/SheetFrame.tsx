@@ -1,5 +1,5 @@
 // The header, body and footer of a sheet: a bottom panel on phones, a centred dialog when wide.
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,7 +23,7 @@ interface SheetFrameProps extends SheetContent {
   onRequestClose: () => Promise<boolean> | void;
 }
 
-export function SheetFrame({
+export const SheetFrame = memo(function SheetFrame({
   onRequestClose,
   footer,
   isScrollable = true,
@@ -61,7 +61,7 @@ export function SheetFrame({
       {content}
     </DialogPanel>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   dialog: { paddingTop: spacing.sm },
