@@ -66,15 +66,18 @@ export function sumUnits(sales: readonly { units: number }[]): number {
 /** Measures the share only on the weekdays on which the product sells, so a special keeps its day. */
 function calculateShare(
   itemSales: readonly DailySales[],
-  openDays: readonly OpenDay[],
+  historyDays: readonly OpenDay[],
+  shareDays: readonly OpenDay[],
   weekday: number
 ): number {
+  const unitsByDay = new Map(itemSales.map(({ day, units }) => [day, units]));
   const sellingWeekdays = new Set(
-    itemSales.filter(({ units }) => units > 0).map(({ day }) => getWeekday(day))
+    historyDays
+      .filter(({ day }) => (unitsByDay.get(day) ?? 0) > 0)
+      .map((openDay) => openDay.weekday)
   );
   if (!sellingWeekdays.has(weekday)) return 0;
-  const sellingDays = openDays.filter((openDay) => sellingWeekdays.has(openDay.weekday));
-  const unitsByDay = new Map(itemSales.map(({ day, units }) => [day, units]));
+  const sellingDays = shareDays.filter((openDay) => sellingWeekdays.has(openDay.weekday));
   const itemUnits = sumBy(sellingDays, ({ day }) => unitsByDay.get(day) ?? 0);
   return itemUnits === 0 ? 0 : itemUnits / sumUnits(sellingDays);
 }
@@ -113,7 +116,7 @@ export function forecastSales(history: readonly DailySales[], day: Day, today: D
     const firstSaleDay = findFirstDay(itemSales, today);
     const isOnSale = (openDay: OpenDay): boolean => openDay.day >= firstSaleDay;
     if (samples.filter(isOnSale).length < MIN_SAMPLE_COUNT) continue;
-    const share = calculateShare(itemSales, recentDays.filter(isOnSale), weekday);
+    const share = calculateShare(itemSales, openDays, recentDays.filter(isOnSale), weekday);
     unitsByItemId.set(itemId, Math.round(totalUnits * share));
   }
   return { basis: 'history', sampleCount, unitsByItemId };
