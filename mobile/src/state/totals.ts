@@ -45,13 +45,10 @@ export function useTotals<Kind extends TotalKind, Field extends Dimension<Kind> 
     outletId,
     groupFields,
   };
-  const {
-    data: olderSums,
-    isFetching,
-    refetch,
-  } = useServerQuery(`totals:${JSON.stringify(olderQuery)}`, async (api) =>
+  const serverQuery = useServerQuery(`totals:${JSON.stringify(olderQuery)}`, async (api) =>
     olderQuery ? (await api.getTotals(olderQuery)).sums : []
   );
+  const { data: olderSums, refetch } = serverQuery;
   const gate = use(UpdateGateContext);
   const hasOlderDays = olderQuery !== null;
   // A record that has just been sent may correct an older day.
@@ -64,5 +61,6 @@ export function useTotals<Kind extends TotalKind, Field extends Dimension<Kind> 
     [kind, groupFields, olderSums, recentSums]
   );
   if (!olderQuery || olderSums) return { sums, status: 'complete', firstDeviceDay: from };
-  return { sums, status: isFetching ? 'loading' : 'unavailable', firstDeviceDay: from };
+  // Reading `isFetching` subscribes to it, and each refetch would then render the caller twice.
+  return { sums, status: serverQuery.isFetching ? 'loading' : 'unavailable', firstDeviceDay: from };
 }

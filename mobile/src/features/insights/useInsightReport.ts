@@ -1,8 +1,9 @@
 import { buildInsightReport, type InsightReport } from '@loafbook/core/insights/insightReport';
-import { useMemo, useSyncExternalStore } from 'react';
+import { use, useMemo, useSyncExternalStore } from 'react';
 
 import { useBakery, useToday } from '@/state/books';
 import { createTrackedSelector } from '@/state/trackedSelector';
+import { type UpdateGate, UpdateGateContext } from '@/state/updateGate';
 
 const POLL_INTERVAL_MS = 5000;
 
@@ -11,28 +12,42 @@ interface ReportStore {
   getSnapshot: () => InsightReport;
 }
 
-function createPolledStore(getReport: () => InsightReport): ReportStore {
+function subscribeToPolls(listener: () => void): () => void {
+  const interval = setInterval(listener, POLL_INTERVAL_MS);
+  return () => clearInterval(interval);
+}
+
+function createPolledStore(gate: UpdateGate, getReport: () => InsightReport): ReportStore {
   let report = getReport();
   return {
     getSnapshot: () => report,
     subscribe(listener) {
-      const interval = setInterval(() => {
+      function refreshReport(): void {
         report = getReport();
         listener();
-      }, POLL_INTERVAL_MS);
-      return () => clearInterval(interval);
+      }
+      const unsubscribeFromPolls = gate.subscribeToStore(subscribeToPolls, refreshReport);
+      const unsubscribeFromResume = gate.subscribeToResume(refreshReport);
+      return () => {
+        unsubscribeFromPolls();
+        unsubscribeFromResume();
+      };
     },
   };
 }
 
 /** The rules read every customer and item, so the books are polled instead of observed per sale. */
 export function useInsightReport(): InsightReport {
+  const gate = use(UpdateGateContext);
   const bakery = useBakery();
   const today = useToday();
   const { subscribe, getSnapshot } = useMemo(
     () =>
-      createPolledStore(createTrackedSelector((books) => buildInsightReport(books, bakery, today))),
-    [bakery, today]
+      createPolledStore(
+        gate,
+        createTrackedSelector((books) => buildInsightReport(books, bakery, today))
+      ),
+    [gate, bakery, today]
   );
   return useSyncExternalStore(subscribe, getSnapshot);
 }

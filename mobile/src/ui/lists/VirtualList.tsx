@@ -12,6 +12,8 @@ import { ListCell } from './ListCell';
 import { useDrawDistance } from './useDrawDistance';
 import { VirtualRow } from './VirtualRow';
 
+const INITIAL_BATCH_SIZE = 12;
+
 interface VirtualListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
@@ -40,6 +42,8 @@ export function VirtualList<Item>({
     <FlashList
       {...drawDistanceProps}
       data={items}
+      // The default mounts the visible rows two at a time, with a layout after each pair.
+      overrideProps={{ initialDrawBatchSize: INITIAL_BATCH_SIZE }}
       keyExtractor={getKey}
       CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
