@@ -114,7 +114,8 @@ test('full storage refuses a save, and keeps the form and the queue', async ({
   await page.getByRole('button', { name: 'Save expense' }).click();
 
   await expect(page.getByText("This device couldn't save that.")).toBeVisible();
-  await setQuota(page, QUOTA_BYTES);
+  // The aborted write of exhaustQuota may still count as used space.
+  await setQuota(page, 10 * QUOTA_BYTES);
   await page.getByRole('button', { name: 'Save expense' }).click();
   await expect(page).toHaveURL('/expenses');
   await unblockSync(page);
