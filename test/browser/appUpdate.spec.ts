@@ -8,7 +8,7 @@ import { dispatchOnlineEvent } from './support/network';
 import { waitForPdfPreload } from './support/pdf';
 import { waitForServiceWorker } from './support/serviceWorker';
 import { signInOnPage } from './support/signIn';
-import { addToCart, getButton, getCartBar, getTile, sellLoaves } from './support/till';
+import { addToCart, getButton, getCartBar, sellLoaves } from './support/till';
 
 const NEW_TITLE = 'Loafbook 2';
 const SETTINGS_WITH_BADGE = 'Settings, 1 new';
