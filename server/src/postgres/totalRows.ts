@@ -5,7 +5,8 @@ import { TOTAL_MEASURES, type TotalKind } from '@loafbook/core/finance/tables';
 import type { ParameterList } from './parameterList';
 import { toIdentifier } from './rowTables';
 
-const ROLLUP_KINDS: readonly TotalKind[] = ['productTotal', 'hourlyTotal'];
+const OUTLET_ROLLUP_KINDS: readonly TotalKind[] = ['productTotal', 'hourlyTotal'];
+const BAKERY_ROLLUP_KINDS: readonly TotalKind[] = [...OUTLET_ROLLUP_KINDS, 'dailyTotal'];
 const MIN_DAYS_FOR_MONTH_ROLLUP = 28;
 
 interface TotalRowsQuery extends DayRange {
@@ -42,8 +43,10 @@ export function buildTotalRowsQuery(query: TotalRowsQuery, parameters: Parameter
         AND day >= ${firstDay} AND day < ${endDay} ${outletCondition}`;
   }
 
-  if (!ROLLUP_KINDS.includes(kind)) return selectRows(null, from, end);
   const needsOutlets = Boolean(outletId) || groupFields.includes('outletId');
+  const rollupKinds = needsOutlets ? OUTLET_ROLLUP_KINDS : BAKERY_ROLLUP_KINDS;
+  if (!rollupKinds.includes(kind)) return selectRows(null, from, end);
+
   const dayLevel = needsOutlets ? null : 'bakeryDay';
   if (groupFields.includes('day') || countDays(query) < MIN_DAYS_FOR_MONTH_ROLLUP) {
     return selectRows(dayLevel, from, end);

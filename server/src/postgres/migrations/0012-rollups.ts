@@ -1,8 +1,17 @@
-// Coarser copies of the two largest kinds of total. Triggers keep them equal to the daily rows.
+// Coarser copies of the largest kinds of total. Triggers keep them equal to the daily rows.
+const MONTH = "date_trunc('month', day::timestamp)::date";
+
+/** The `day` and `outlet_id` of each level. */
+const LEVELS = {
+  bakeryDay: 'day, bakery_id',
+  bakeryMonth: `${MONTH}, bakery_id`,
+  outletMonth: `${MONTH}, outlet_id`,
+};
+
 interface Rollup {
   table: string;
-  dimension: string;
-  dimensionType: string;
+  levels: (keyof typeof LEVELS)[];
+  dimensions: { name: string; type: string }[];
   measures: string[];
 }
 
@@ -20,24 +29,32 @@ const TRIGGERS = [
   },
 ];
 
-function buildUpsert({ table, dimension, measures }: Rollup, changes: string): string {
+function listKeyColumns({ dimensions }: Rollup): string[] {
+  return ['bakery_id', 'level', 'day', 'outlet_id', ...dimensions.map(({ name }) => name)];
+}
+
+function buildUpsert(rollup: Rollup, changes: string): string {
+  const { table, levels, dimensions, measures } = rollup;
+  const keyColumns = listKeyColumns(rollup);
+  const keyPositions = keyColumns.map((_, index) => index + 1).join();
+  const values = [
+    ...dimensions.map(({ name }) => name),
+    'sum(sign)',
+    ...measures.map((name) => `sum(sign * ${name})`),
+  ];
+  const targets = levels.map((level) => `('${level}', ${LEVELS[level]})`);
   const sums = ['row_count', ...measures];
   return `
     INSERT INTO ${table}_rollup AS stored
-    SELECT bakery_id, target.*, ${dimension}, sum(sign),
-      ${measures.map((name) => `sum(sign * ${name})`).join()}
-    FROM (${changes}) AS changes, LATERAL (VALUES
-      ('bakeryDay', day, bakery_id),
-      ('bakeryMonth', date_trunc('month', day::timestamp)::date, bakery_id),
-      ('outletMonth', date_trunc('month', day::timestamp)::date, outlet_id)
-    ) AS target
-    GROUP BY 1, 2, 3, 4, 5 ORDER BY 1, 2, 3, 4, 5
-    ON CONFLICT (bakery_id, level, day, outlet_id, ${dimension}) DO UPDATE
+    SELECT bakery_id, target.*, ${values.join()}
+    FROM (${changes}) AS changes, LATERAL (VALUES ${targets.join()}) AS target
+    GROUP BY ${keyPositions} ORDER BY ${keyPositions}
+    ON CONFLICT (${keyColumns.join()}) DO UPDATE
     SET ${sums.map((name) => `${name} = stored.${name} + excluded.${name}`).join()}`;
 }
 
 function buildRollup(rollup: Rollup): string {
-  const { table, dimension, dimensionType, measures } = rollup;
+  const { table, dimensions, measures } = rollup;
   const triggers = TRIGGERS.map(
     ({ event, transitionTables, changes }) => `
       CREATE FUNCTION roll_up_${table}_${event}() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -56,11 +73,11 @@ function buildRollup(rollup: Rollup): string {
       day date NOT NULL,
       -- The bakery's id at the levels that cover all outlets.
       outlet_id uuid NOT NULL,
-      ${dimension} ${dimensionType} NOT NULL,
+      ${dimensions.map(({ name, type }) => `${name} ${type} NOT NULL,`).join('')}
       -- The number of daily rows. It is zero after a rebuild has removed them all.
       row_count integer NOT NULL,
       ${measures.map((name) => `${name} bigint NOT NULL`).join()},
-      PRIMARY KEY (bakery_id, level, day, outlet_id, ${dimension})
+      PRIMARY KEY (${listKeyColumns(rollup).join()})
     );
     ${triggers.join('')}`;
 }
@@ -68,14 +85,24 @@ function buildRollup(rollup: Rollup): string {
 export const rollups = [
   buildRollup({
     table: 'product_total',
-    dimension: 'item_id',
-    dimensionType: 'uuid',
+    levels: ['bakeryDay', 'bakeryMonth', 'outletMonth'],
+    dimensions: [{ name: 'item_id', type: 'uuid' }],
     measures: ['units', 'ordered_units', 'revenue', 'cogs'],
   }),
   buildRollup({
     table: 'hourly_total',
-    dimension: 'hour',
-    dimensionType: 'smallint',
+    levels: ['bakeryDay', 'bakeryMonth', 'outletMonth'],
+    dimensions: [{ name: 'hour', type: 'smallint' }],
     measures: ['count', 'revenue'],
+  }),
+  buildRollup({
+    table: 'daily_total',
+    levels: ['bakeryDay', 'bakeryMonth'],
+    dimensions: [],
+    measures: [
+      ...['sales', 'returns', 'cogs', 'cash', 'transfer', 'card', 'credit', 'deposits_used'],
+      ...['cash_in', 'expenses', 'purchases', 'yield_loss', 'waste_loss', 'issued_loss'],
+      ...['shortage_loss', 'count_loss', 'cash_loss', 'bad_debt_loss'],
+    ],
   }),
 ].join('');
