@@ -1,5 +1,5 @@
 // The app's only text component. Its colour comes from the enclosing surface.
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -31,7 +31,7 @@ function getColorStyles(textColors: TextColors): Record<TextColor, TextStyle> {
   return colorStyles;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'primary',
   align,
@@ -61,7 +61,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const useStyles = createThemedStyles((theme) => ({
   base: { flexShrink: 1 },
