@@ -75,7 +75,12 @@ export function getDayStart(day: Day, timeZone: string): Instant {
 }
 
 export function addDays(day: Day, dayCount: number): Day {
-  return toInstant(Date.parse(day) + dayCount * DAY_MS).slice(0, 10);
+  return getUtcDate(toInstant(Date.parse(day) + dayCount * DAY_MS));
+}
+
+/** Monday is 1 and Sunday is 7. */
+export function getIsoWeekday(day: Day): number {
+  return new Date(day).getUTCDay() || 7;
 }
 
 export function countDays({ from, to }: DayRange): number {

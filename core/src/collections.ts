@@ -3,8 +3,8 @@
 export function groupBy<Element, Key>(
   elements: readonly Element[],
   getKey: (element: Element) => Key
-): Map<Key, Element[]> {
-  const groups = new Map<Key, Element[]>();
+): Map<Key, [Element, ...Element[]]> {
+  const groups = new Map<Key, [Element, ...Element[]]>();
   for (const element of elements) {
     const key = getKey(element);
     const group = groups.get(key);
@@ -22,15 +22,18 @@ function compareKeys(left: readonly SortKey[], right: readonly SortKey[]): numbe
   return (left[index] as SortKey) < (right[index] as SortKey) ? -1 : 1;
 }
 
-/** Returns a copy in ascending order of the first key, then the next. The sort is stable. */
+/**
+ * Returns a copy in ascending order of the first key, then the next. The sort is stable, and a null
+ * key sorts as an empty string.
+ */
 export function sortBy<Element>(
   elements: readonly Element[],
-  ...keySelectors: ((element: Element) => SortKey)[]
+  ...keySelectors: ((element: Element) => SortKey | null)[]
 ): Element[] {
   // Each key is computed once, because some normalise a name.
   const entries = elements.map((element) => ({
     element,
-    keys: keySelectors.map((getKey) => getKey(element)),
+    keys: keySelectors.map((getKey) => getKey(element) ?? ''),
   }));
   entries.sort((left, right) => compareKeys(left.keys, right.keys));
   return entries.map(({ element }) => element);

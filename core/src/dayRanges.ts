@@ -1,14 +1,14 @@
 // Months, and the day ranges that date pickers offer.
 import { DateTime } from 'luxon';
 
-import { addDays, countDays, type Day, type DayRange } from './calendar';
+import { addDays, countDays, getUtcDate, toInstant, type Day, type DayRange } from './calendar';
 
 /** Returns the first day of the month that is `monthOffset` months after that of `day`. */
 export function getMonthStart(day: Day, monthOffset = 0): Day {
   const month = DateTime.fromISO(day, { zone: 'utc' })
     .startOf('month')
     .plus({ months: monthOffset });
-  return month.toISODate() ?? day;
+  return getUtcDate(toInstant(month.toMillis()));
 }
 
 const PRESET_RANGES = {
@@ -19,7 +19,7 @@ const PRESET_RANGES = {
   lastMonth: (today) => ({ from: getMonthStart(today, -1), to: addDays(getMonthStart(today), -1) }),
 } satisfies Record<string, (today: Day) => DayRange>;
 
-export type RangePreset = keyof typeof PRESET_RANGES;
+type RangePreset = keyof typeof PRESET_RANGES;
 
 export const RANGE_PRESETS = Object.keys(PRESET_RANGES) as RangePreset[];
 

@@ -1,6 +1,6 @@
 // The parser and formatter for typed numbers. Neither uses Intl, whose data varies by phone.
 
-export type ParseFailure = 'empty' | 'notANumber' | 'tooManyDecimals' | 'tooLarge';
+type ParseFailure = 'empty' | 'notANumber' | 'tooManyDecimals' | 'tooLarge';
 
 export type ParseResult<Value> = { ok: true; value: Value } | { ok: false; failure: ParseFailure };
 

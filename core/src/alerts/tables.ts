@@ -38,7 +38,7 @@ export type Alert = AlertContent & {
 };
 
 /** The worst status that a product has alerted for and not recovered from. Its `id` is the item's. */
-export interface MarginAlertState {
+interface MarginAlertState {
   id: string;
   status: MarginStatus;
 }

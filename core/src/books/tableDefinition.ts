@@ -8,7 +8,7 @@ export type StringField<Row> = {
   string;
 
 /** A field that some roles never receive is optional in its row type. */
-export type RestrictedField<Row> = {
+type RestrictedField<Row> = {
   [Field in keyof Row]-?: undefined extends Row[Field] ? Field : never;
 }[keyof Row];
 

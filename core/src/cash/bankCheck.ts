@@ -4,7 +4,7 @@ import { sumMoney, type Money } from '../money';
 import type { Payment } from '../sales/tables';
 import type { PaymentCheck } from './tables';
 
-export type BankStatus = 'unchecked' | 'arrived' | 'unreceived';
+type BankStatus = 'unchecked' | 'arrived' | 'unreceived';
 
 export interface BankPayment extends Payment {
   status: BankStatus;

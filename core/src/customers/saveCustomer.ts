@@ -7,6 +7,7 @@ import { defineRecord, requirePermission, type RuleContext } from '../records/re
 import { parseOrRefuse } from '../records/refusal';
 import { addFieldVersion } from '../review/fieldVersions';
 import { idSchema, moneySchema, nameSchema, phoneSchema } from '../schemas';
+import { getBakerySetting } from '../team/tables';
 import { postCustomerEntry } from './ledger';
 import type { Customer } from './tables';
 
@@ -14,7 +15,7 @@ const requiredFieldsSchema = z.object({ customerId: idSchema, name: nameSchema }
 
 function createCustomer({ author, bakery }: RuleContext, edit: unknown): Customer {
   const { customerId: id, name } = parseOrRefuse(requiredFieldsSchema, edit);
-  const { defaultCreditLimit = ZERO_MONEY } = bakery;
+  const defaultCreditLimit = getBakerySetting(bakery, 'defaultCreditLimit');
   return {
     id,
     name,

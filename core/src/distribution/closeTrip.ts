@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { addToTally, requireShift, updateShift } from '../cash/shifts';
-import { sumMoney } from '../money';
 import { defineRecord, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { flagRecord } from '../review/flagRecord';
@@ -35,10 +34,12 @@ function resolveUnacceptedLoads(context: RuleContext, trip: Trip): void {
     outletId: trip.outletId,
     driverMemberId: trip.driverMemberId,
   });
-  for (const load of nextLoads) books.putRow('dispatch', { ...load, tripId: id });
-  const float = sumMoney(nextLoads, (load) => load.float ?? 0);
-  addToTally(context, trip.id, 'float', -float);
-  addToTally(context, id, 'float', float);
+  for (const load of nextLoads) {
+    books.putRow('dispatch', { ...load, tripId: id });
+    if (!load.float) continue;
+    addToTally(context, trip.id, 'float', -load.float);
+    addToTally(context, id, 'float', load.float);
+  }
 }
 
 export const closeTrip = defineRecord({

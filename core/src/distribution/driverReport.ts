@@ -28,8 +28,9 @@ export function mergeDriverResults(results: readonly DriverResult[]): DriverResu
 
 export function sumDriverResults(entries: readonly HistoryEntry<'trip'>[]): DriverResult[] {
   const results = entries.flatMap(({ row, children }) => {
-    const { tripLine: lines = [], shift: [shift] = [] } = children;
-    if (row.status !== 'closed' || !shift) return [];
+    const lines = children.tripLine;
+    const shift = children.shift?.[0];
+    if (row.status !== 'closed' || !lines || !shift) return [];
     return {
       ...calculateTripResult(lines, shift),
       userId: shift.userId,

@@ -34,6 +34,6 @@ export function restoreLoad(context: RuleContext, load: Dispatch, tripId: string
   }
   const trip = requireRow(books, 'trip', tripId);
   if (trip.status === 'cancelled') reopenTrip(context, trip);
-  addToTally(context, tripId, 'float', load.float ?? 0);
+  if (load.float) addToTally(context, tripId, 'float', load.float);
   flagRecord(context, { code: 'cancelled_load_accepted', dispatchId: load.id });
 }

@@ -6,7 +6,7 @@ import type { ItemUnits, Quantity } from '../quantity';
 import type { Member } from '../team/tables';
 
 export const OPEN_TRIP_STATUSES = ['dispatched', 'accepted'] as const;
-export type TripStatus = (typeof OPEN_TRIP_STATUSES)[number] | 'closed' | 'cancelled';
+type TripStatus = (typeof OPEN_TRIP_STATUSES)[number] | 'closed' | 'cancelled';
 
 /** Its `id` is that of its first dispatch. The shift with the same id holds the trip's cash. */
 export interface Trip {

@@ -55,8 +55,7 @@ export function addTripCounts(
 ): void {
   const trip = requireRow(context.books, 'trip', tripId);
   const line = { ...getTripLine(context.books, trip, itemId) };
-  for (const field of Object.keys(increments) as (keyof TripCounts)[])
-    line[field] += increments[field] ?? 0;
+  for (const [field, units] of Object.entries(increments)) line[field as keyof TripCounts] += units;
   if (trip.closedAt) settleShortage(context, trip, line, trip.closedAt);
   else context.books.putRow('tripLine', line);
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../arithmetic';
 import { calculateCashShort } from '../cash/shifts';
 import type { Shift } from '../cash/tables';
 import { sumMoney, toMoney, type Money } from '../money';
@@ -24,8 +25,8 @@ export function calculateTripResult(
     (line) => Math.max(line.shortage, 0) * (line.retailPrice ?? 0)
   );
   return {
-    shortUnits: lines.reduce((sum, line) => sum + Math.max(line.shortage, 0), 0),
-    surplusUnits: lines.reduce((sum, line) => sum + Math.max(-line.shortage, 0), 0),
+    shortUnits: sumBy(lines, (line) => Math.max(line.shortage, 0)),
+    surplusUnits: sumBy(lines, (line) => Math.max(-line.shortage, 0)),
     cashShort,
     cashOver: toMoney(Math.max(-cashDifference, 0)),
     totalShort: toMoney(shortageValue + cashShort),

@@ -11,7 +11,7 @@ const MAX_DAILY_TREND_DAYS = 62;
 
 type HourSum = TotalSum<'hourlyTotal', 'hour'>;
 
-export interface Trend {
+interface Trend {
   interval: 'day' | 'month';
   /** Oldest first, without gaps. A month is clipped to the trend's range. */
   periods: { range: DayRange; profit: ProfitReport }[];

@@ -6,7 +6,7 @@ import { normalizeName } from '../search';
 import { isProduct } from '../stock/tables';
 import type { Expense } from './tables';
 
-export interface CategorySum {
+interface CategorySum {
   category: string;
   amount: Money;
 }
@@ -30,8 +30,8 @@ export function sumByCategory(
     sortBy(nonZeroTotals, ({ amount }) => -amount),
     ({ category }) => normalizeName(category)
   );
-  const sums = [...groups].map(([name, group]) => ({
-    category: group[0]?.category ?? name,
+  const sums = [...groups.values()].map((group) => ({
+    category: group[0].category,
     amount: sumMoney(group, ({ amount }) => amount),
   }));
   return sortBy(sums, ({ amount }) => -amount);

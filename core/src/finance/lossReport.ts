@@ -1,6 +1,6 @@
 // Losses ranked by cause and by the person who held the stock or cash.
 import { scaleInteger } from '../arithmetic';
-import { groupBy } from '../collections';
+import { groupBy, sortBy } from '../collections';
 import { sumMoney, toMoney, type Money } from '../money';
 import type { LossCause } from './tables';
 import type { TotalSum } from './totalsQuery';
@@ -13,7 +13,7 @@ export type LossGroupField = (typeof LOSS_GROUP_FIELDS)[number];
 /** The revenue that a loss rate is quoted against: 100 in the bakery's currency. */
 export const LOSS_RATE_BASE = toMoney(10_000);
 
-export interface LossGroup<Key> {
+interface LossGroup<Key> {
   key: Key;
   /** Net of recoveries, so it may be zero or negative. */
   amount: Money;
@@ -28,21 +28,20 @@ export interface LossReport {
   byPerson: LossGroup<string>[];
 }
 
-function compareAmounts(left: { amount: number }, right: { amount: number }): number {
-  return right.amount - left.amount;
-}
-
 function rankGroups<Key extends string>(
   sums: readonly LossSum[],
   getKey: (sum: LossSum) => Key
 ): LossGroup<Key>[] {
-  return [...groupBy(sums, getKey)]
-    .map(([key, parts]) => ({
-      key,
-      amount: sumMoney(parts, ({ amount }) => amount),
-      parts: parts.sort(compareAmounts),
-    }))
-    .sort((left, right) => compareAmounts(left, right) || left.key.localeCompare(right.key));
+  const groups = [...groupBy(sums, getKey)].map(([key, parts]) => ({
+    key,
+    amount: sumMoney(parts, ({ amount }) => amount),
+    parts: sortBy(parts, ({ amount }) => -amount),
+  }));
+  return sortBy(
+    groups,
+    ({ amount }) => -amount,
+    ({ key }) => key
+  );
 }
 
 export function buildLossReport(sums: readonly LossSum[]): LossReport {

@@ -4,7 +4,7 @@ import { sumMoney, type Money } from '../money';
 import { PAYMENT_METHODS, type PaymentMethod } from '../sales/tables';
 import type { Measures } from './tables';
 
-export interface SalesTotals {
+interface SalesTotals {
   daily: readonly Measures<'dailyTotal'>[];
   hourly: readonly (Measures<'hourlyTotal'> & { hour: number })[];
   products: readonly (Measures<'productTotal'> & { itemId: string })[];

@@ -96,35 +96,35 @@ export type Measures<Kind extends TotalKind> = Record<
 interface Total {
   id: string;
   day: Day;
-  /** Null for expenses of the bakery as a whole. */
+  /** Null for what belongs to no outlet, such as a write-off or an expense of the whole bakery. */
   outletId: string | null;
 }
 
-export interface DailyTotal extends Total, Measures<'dailyTotal'> {}
+interface DailyTotal extends Total, Measures<'dailyTotal'> {}
 
-export interface HourlyTotal extends Total, Measures<'hourlyTotal'> {
+interface HourlyTotal extends Total, Measures<'hourlyTotal'> {
   hour: number;
 }
 
-export interface ProductTotal extends Total, Measures<'productTotal'> {
+interface ProductTotal extends Total, Measures<'productTotal'> {
   itemId: string;
 }
 
-export interface SellerTotal extends Total, Measures<'sellerTotal'> {
+interface SellerTotal extends Total, Measures<'sellerTotal'> {
   userId: string;
   mode: SaleMode;
 }
 
-export interface LossTotal extends Total, Measures<'lossTotal'> {
+interface LossTotal extends Total, Measures<'lossTotal'> {
   userId: string;
   cause: LossCause;
 }
 
-export interface ExpenseTotal extends Total, Measures<'expenseTotal'> {
+interface ExpenseTotal extends Total, Measures<'expenseTotal'> {
   category: string;
 }
 
-export interface SupplierTotal extends Total, Measures<'supplierTotal'> {
+interface SupplierTotal extends Total, Measures<'supplierTotal'> {
   supplier: string | null;
 }
 
@@ -155,17 +155,19 @@ const loss: TableDefinition<Loss> = {
   isVisible,
 };
 
-// Totals have no row cap, because part of a day would add up to a wrong figure.
+/** Totals have no row cap, because part of a day would add up to a wrong figure. */
+type TotalTable<Row> = TableDefinition<Row> & { retention: { days: number } };
+
 const summaryTable = {
   isAppendOnly: false,
   retention: { type: 'recent', field: 'day', days: DAILY_TOTAL_RETENTION_DAYS },
   isVisible,
 } as const;
 
-const dailyTotal: TableDefinition<DailyTotal> = summaryTable;
-const lossTotal: TableDefinition<LossTotal> = summaryTable;
-const expenseTotal: TableDefinition<ExpenseTotal> = summaryTable;
-const supplierTotal: TableDefinition<SupplierTotal> = summaryTable;
+const dailyTotal: TotalTable<DailyTotal> = summaryTable;
+const lossTotal: TotalTable<LossTotal> = summaryTable;
+const expenseTotal: TotalTable<ExpenseTotal> = summaryTable;
+const supplierTotal: TotalTable<SupplierTotal> = summaryTable;
 
 const breakdownTable = {
   isAppendOnly: false,
@@ -173,12 +175,12 @@ const breakdownTable = {
   isVisible,
 } as const;
 
-const hourlyTotal: TableDefinition<HourlyTotal> = breakdownTable;
-const productTotal: TableDefinition<ProductTotal> = breakdownTable;
-const debtTotal: TableDefinition<DebtTotal> = breakdownTable;
-const sellerTotal: TableDefinition<SellerTotal> = breakdownTable;
+const hourlyTotal: TotalTable<HourlyTotal> = breakdownTable;
+const productTotal: TotalTable<ProductTotal> = breakdownTable;
+const debtTotal: TotalTable<DebtTotal> = breakdownTable;
+const sellerTotal: TotalTable<SellerTotal> = breakdownTable;
 
-const stockTotal: TableDefinition<StockTotal> = {
+const stockTotal: TotalTable<StockTotal> = {
   isAppendOnly: false,
   retention: { type: 'recent', field: 'day', days: 8 },
   isVisible: (viewer, row) => hasPermission(viewer, row.isProduct ? 'readFinance' : 'manageStock'),

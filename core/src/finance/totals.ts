@@ -16,7 +16,7 @@ export const LEDGER_KINDS = [
   'loss',
   'customerEntry',
 ] as const;
-export type LedgerKind = (typeof LEDGER_KINDS)[number];
+type LedgerKind = (typeof LEDGER_KINDS)[number];
 
 export const TOTAL_KINDS = Object.keys(TOTAL_MEASURES) as TotalKind[];
 
@@ -42,11 +42,11 @@ function putSum<Kind extends TotalKind>(
   books: WritableBooks,
   kind: Kind,
   previous: object,
-  increments: Partial<Measures<Kind>>,
-  measures: readonly string[]
+  increments: Partial<Measures<Kind>>
 ): Row<Kind> {
+  const measures: readonly (keyof Measures<Kind>)[] = TOTAL_MEASURES[kind];
   const total = { ...previous } as Measures<Kind>;
-  for (const measure of measures as (keyof Measures<Kind>)[]) {
+  for (const measure of measures) {
     total[measure] = requireSafeInteger(total[measure] + (increments[measure] ?? 0));
   }
   books.putRow(kind, total as Row<Kind>);
@@ -63,7 +63,7 @@ export function addIncrement(
     ...increment,
     ...createZeroMeasures(kind),
   };
-  return putSum(books, kind, previous, increment, TOTAL_MEASURES[kind]);
+  return putSum(books, kind, previous, increment);
 }
 
 /** A total's id joins its dimension values: the day, the outlet, then any other. */
@@ -75,7 +75,7 @@ function addToTotal<Kind extends TotalKind>(
 ): void {
   const id = Object.values(dimensions).join(':');
   const previous = books.getRow(kind, id) ?? { id, ...dimensions, ...createZeroMeasures(kind) };
-  putSum(books, kind, previous, increments, Object.keys(increments));
+  putSum(books, kind, previous, increments);
 }
 
 function getDayAndOutlet(

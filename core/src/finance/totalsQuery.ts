@@ -1,11 +1,11 @@
 // Sums of totals over a range of days. Every report is built from these, on devices and the server.
 import { sumBy } from '../arithmetic';
 import type { Books } from '../books/books';
-import { TABLES, type Row } from '../books/tables';
+import type { Row } from '../books/tables';
 import { addDays, isDayInRange, type Day, type DayRange } from '../calendar';
 import { groupBy } from '../collections';
 import { splitDayRange, type SplitDayRange } from '../dayRanges';
-import { TOTAL_MEASURES, type Measures, type TotalKind } from './tables';
+import { financeTables, TOTAL_MEASURES, type Measures, type TotalKind } from './tables';
 
 /** The fields that each kind of total can be grouped by. */
 export const TOTAL_DIMENSIONS = {
@@ -49,7 +49,7 @@ export function mergeTotalSums<Kind extends TotalKind, Field extends Dimension<K
   const groups = groupBy(sums, (sum) => JSON.stringify(groupFields.map((field) => sum[field])));
   return [...groups.values()].map((group) =>
     Object.fromEntries([
-      ...groupFields.map((field) => [field, group[0]?.[field]]),
+      ...groupFields.map((field) => [field, group[0][field]]),
       ...measures.map((measure) => [measure, sumBy(group, (sum) => sum[measure])]),
     ])
   );
@@ -69,7 +69,5 @@ export function sumTotals<Kind extends TotalKind, Field extends Dimension<Kind>>
 
 /** Splits `range` into the days whose totals a device holds whole, and the earlier days. */
 export function splitAtRetention(kind: TotalKind, range: DayRange, today: Day): SplitDayRange {
-  const { retention } = TABLES[kind];
-  const firstDay = retention.type === 'recent' ? addDays(today, 1 - retention.days) : range.from;
-  return splitDayRange(range, firstDay);
+  return splitDayRange(range, addDays(today, 1 - financeTables[kind].retention.days));
 }

@@ -47,7 +47,7 @@ export function findUnitSize(units: ItemUnits, unitName: string): Quantity | und
 function findSizeInName(unitName: string): UnitSize | undefined {
   const match = /^(\D*?)(\d+(?:[.,]\d{1,2})?) ?([a-z]*)\D*$/i.exec(unitName);
   if (!match) return findStandardUnit(unitName);
-  const [, lead = '', count = '', measure = ''] = match;
+  const [lead, count, measure] = match.slice(1) as [string, string, string];
   const unit =
     findStandardUnit(measure) ?? (/ of $/i.test(lead) && !measure ? ONE_PIECE : undefined);
   if (!unit) return undefined;

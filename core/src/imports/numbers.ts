@@ -31,7 +31,7 @@ export function splitNumber(text: string): NumberParts | undefined {
   const signedText = text.normalize('NFKC').replace(/^\((.*)\)$/, '-$1');
   const match = /^([^\d.,]*)([\d.,'’ ]*\d)\.?(\D*)$/.exec(signedText);
   if (!match) return undefined;
-  const [, prefix = '', digits = '', suffix = ''] = match;
+  const [prefix, digits, suffix] = match.slice(1) as [string, string, string];
   return { prefix: prefix.trim(), digits: digits.replace(/['’]/g, ' '), suffix: suffix.trim() };
 }
 

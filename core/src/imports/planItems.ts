@@ -33,7 +33,8 @@ function readCategory(
 
 function getHeaderUnit({ header, mapping }: Layout, field: ImportField): string {
   const index = mapping[field];
-  const { qualifier } = parseHeader(typeof index === 'number' ? (header[index] ?? '') : '');
+  const cell = typeof index === 'number' ? header[index] : undefined;
+  const { qualifier } = parseHeader(cell ?? '');
   return findStandardUnit(qualifier) ? qualifier : '';
 }
 

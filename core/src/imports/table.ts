@@ -16,7 +16,7 @@ export interface Worksheet {
   rows: TableRow[];
 }
 
-export type FileErrorCode =
+type FileErrorCode =
   | 'tooLarge'
   | 'tooManyRows'
   | 'tooManyColumns'

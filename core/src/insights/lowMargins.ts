@@ -6,7 +6,7 @@ import { toMoney, type Money } from '../money';
 import { findHighestCost } from '../prices/replacementCost';
 import { convertUnitsToQuantity, ONE_RECIPE_UNIT } from '../quantity';
 import { calculateMargin } from '../recipes/margins';
-import { DEFAULT_BAKERY_SETTINGS, type Bakery } from '../team/tables';
+import { getBakerySetting, type Bakery } from '../team/tables';
 import { calculateValue } from '../unitCost';
 import { getPastWeek, type BaseInsight } from './insightRule';
 
@@ -29,7 +29,7 @@ export function listLowMargins(
   today: Day,
   bakery: Pick<Bakery, 'minMarginPercent'>
 ): LowMarginInsight[] {
-  const { minMarginPercent = DEFAULT_BAKERY_SETTINGS.minMarginPercent } = bakery;
+  const minMarginPercent = getBakerySetting(bakery, 'minMarginPercent');
   const products = sumTotals(books, {
     kind: 'productTotal',
     ...getPastWeek(today),

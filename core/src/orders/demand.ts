@@ -5,7 +5,7 @@ import { groupBy } from '../collections';
 import { getDayStatus, isOverdue } from './schedule';
 import type { CustomerOrder } from './tables';
 
-export interface OrderedUnits {
+interface OrderedUnits {
   itemId: string;
   units: number;
 }

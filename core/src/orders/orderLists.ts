@@ -7,7 +7,7 @@ import type { CustomerOrder } from './tables';
 
 const END_OF_DAY = '24:00';
 
-export interface OrderLists {
+interface OrderLists {
   /** Unsettled single orders and today's standing orders, earliest first. */
   pending: CustomerOrder[];
   standing: CustomerOrder[];
@@ -35,7 +35,7 @@ export function buildOrderLists(books: Books, today: Day): OrderLists {
   return {
     pending,
     standing: orders.filter(isRepeating),
-    settled: sortBy(settled, (order) => order.settledAt ?? '').reverse(),
+    settled: sortBy(settled, (order) => order.settledAt).reverse(),
     dueCount: pending.filter((order) => order.status === 'open' && getDueDay(order) <= today)
       .length,
     depositsHeld: sumMoney(orders, (order) => order.depositHeld),

@@ -1,5 +1,5 @@
 // On which days an order is due.
-import { addDays, listDays, type Day } from '../calendar';
+import { addDays, getIsoWeekday, listDays, type Day } from '../calendar';
 import type { CustomerOrder } from './tables';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
@@ -16,8 +16,7 @@ export function isStandingOrder({ weekdays }: Pick<CustomerOrder, 'weekdays'>): 
 
 function isScheduledOn(order: CustomerOrder, day: Day): boolean {
   if (!isStandingOrder(order)) return day === order.dueDay;
-  const isoWeekday = new Date(day).getUTCDay() || 7;
-  return day >= order.dueDay && order.weekdays.includes(isoWeekday);
+  return day >= order.dueDay && order.weekdays.includes(getIsoWeekday(day));
 }
 
 export function getDayStatus(order: CustomerOrder, day: Day): OrderDayStatus {

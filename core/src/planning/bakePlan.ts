@@ -7,12 +7,12 @@ import { normalizeName } from '../search';
 import { isProduct, type Item } from '../stock/tables';
 import { assignRecipes, planBatches, type PlannedRun } from './batches';
 import { forecastSales, type DailySales, type DayForecast } from './forecast';
-import { sumReservedUnits, sumSupply } from './supply';
+import { listSupplies, sumReservedUnits } from './supply';
 
 export const PLAN_DAY_COUNT = 7;
 
 /** Units added to a product's demand by hand, or removed from it, by day and then by item id. */
-export type PlanAdjustments = Record<Day, Record<string, number>>;
+type PlanAdjustments = Record<Day, Record<string, number>>;
 
 export interface PlanLine {
   item: Item;
@@ -73,7 +73,7 @@ export function buildBakePlan(books: Books, input: PlanInput): DayPlan[] {
     books.listRows('item').filter((item) => isProduct(item) && !item.archived),
     (item) => normalizeName(item.name)
   );
-  const supply = sumSupply(books, products);
+  const supplies = listSupplies(books, products);
   const assignments = assignRecipes(books);
   const assignedIds = new Set(assignments.flatMap(({ productIds }) => [...productIds]));
 
@@ -89,14 +89,14 @@ export function buildBakePlan(books: Books, input: PlanInput): DayPlan[] {
       listOrderedUnits(books, day, today).map(({ itemId, units }) => [itemId, units])
     );
     const reservedUnits = sumReservedUnits(books, day);
-    const lines = products.map((item): PlanLine => {
+    const lines = supplies.map((supply): PlanLine => {
+      const { item } = supply;
       const orderedUnits = orders.get(item.id) ?? 0;
       const expectedUnits = unitsByItemId.get(item.id) ?? null;
       const adjustmentUnits = adjustments[day]?.[item.id] ?? 0;
       const demandUnits = Math.max(orderedUnits + (expectedUnits ?? 0) + adjustmentUnits, 0);
-      const supplyUnits = supply.get(item.id) ?? 0;
-      const availableUnits = Math.max(supplyUnits - (reservedUnits.get(item.id) ?? 0), 0);
-      supply.set(item.id, supplyUnits - Math.min(availableUnits, demandUnits));
+      const availableUnits = Math.max(supply.units - (reservedUnits.get(item.id) ?? 0), 0);
+      supply.units -= Math.min(availableUnits, demandUnits);
       return {
         item,
         source: getSource(item),

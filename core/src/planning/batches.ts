@@ -14,7 +14,7 @@ export interface PlannedRun extends RecipeContent {
   batches: number;
 }
 
-export interface RecipeAssignment {
+interface RecipeAssignment {
   recipe: Recipe;
   content: RecipeContent;
   /** The products whose need decides the recipe's batch count. */

@@ -1,6 +1,13 @@
 // Expected sales: the bakery's median total on a weekday × each product's share of recent sales.
 import { sumBy } from '../arithmetic';
-import { addDays, isDayInRange, listDays, type Day, type DayRange } from '../calendar';
+import {
+  addDays,
+  getIsoWeekday,
+  isDayInRange,
+  listDays,
+  type Day,
+  type DayRange,
+} from '../calendar';
 import { groupBy, sortBy } from '../collections';
 import type { TotalSum } from '../finance/totalsQuery';
 
@@ -55,10 +62,6 @@ function findFirstDay(sales: readonly DailySales[], fallback: Day): Day {
   return sales.reduce((firstDay, { day }) => (day < firstDay ? day : firstDay), fallback);
 }
 
-function getWeekday(day: Day): number {
-  return new Date(day).getUTCDay();
-}
-
 export function sumUnits(sales: readonly { units: number }[]): number {
   return sumBy(sales, ({ units }) => units);
 }
@@ -89,17 +92,17 @@ export function forecastSales(history: readonly DailySales[], day: Day, today: D
   const openDays = [...groupBy(pastSales, (sales) => sales.day)].map(
     ([openDay, sales]): OpenDay => ({
       day: openDay,
-      weekday: getWeekday(openDay),
+      weekday: getIsoWeekday(openDay),
       units: sumUnits(sales),
     })
   );
-  const weekday = getWeekday(day);
+  const weekday = getIsoWeekday(day);
   const samples = openDays.filter((openDay) => openDay.weekday === weekday);
   const sampleCount = samples.length;
   const unitsByItemId = new Map<string, number>();
 
   const pastDays = listDays({ ...range, from: findFirstDay(pastSales, today) }).filter(
-    (pastDay) => getWeekday(pastDay) === weekday
+    (pastDay) => getIsoWeekday(pastDay) === weekday
   );
   const isMostlyClosed = pastDays.length >= MIN_SAMPLE_COUNT && sampleCount < pastDays.length / 2;
   if (isMostlyClosed && !samples.some((sample) => sample.day === pastDays.at(-1))) {

@@ -17,14 +17,15 @@ function sumOutputs(books: Books, runs: readonly ProductionRun[]): Map<string, n
   return unitsByItemId;
 }
 
-export function sumSupply(books: Books, products: readonly Item[]): Map<string, number> {
+export function listSupplies(
+  books: Books,
+  products: readonly Item[]
+): { item: Item; units: number }[] {
   const unpackedUnits = sumOutputs(books, listUnpackedRuns(books));
-  return new Map(
-    products.map(({ id }) => {
-      const stockUnits = Math.floor(convertQuantityToUnits(getTotalStock(books, id)));
-      return [id, Math.max(stockUnits, 0) + (unpackedUnits.get(id) ?? 0)];
-    })
-  );
+  return products.map((item) => {
+    const stockUnits = Math.floor(convertQuantityToUnits(getTotalStock(books, item.id)));
+    return { item, units: Math.max(stockUnits, 0) + (unpackedUnits.get(item.id) ?? 0) };
+  });
 }
 
 /** Sums the output of the runs that were started for a day after `day`. */

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
-import { requireRow } from '../books/books';
 import { defineRecord } from '../records/recordDefinition';
-import { Refusal } from '../records/refusal';
 import { createUniqueItemLinesSchema, idSchema, positiveMoneySchema } from '../schemas';
+import { requireProduct } from '../stock/products';
 import { saveItem } from '../stock/saveItem';
-import { isProduct } from '../stock/tables';
 
 const lineSchema = z.object({
   itemId: idSchema,
@@ -22,10 +20,7 @@ export const setPrices = defineRecord({
 
   checkAndMove(context, { lines }) {
     for (const line of lines) {
-      const { itemId } = line;
-      if (!isProduct(requireRow(context.books, 'item', itemId))) {
-        throw new Refusal('not_a_product', { itemId });
-      }
+      requireProduct(context.books, line.itemId);
       saveItem.checkAndMove(context, line);
     }
   },

@@ -52,8 +52,8 @@ function suggestWholesalePrice(
   scenario: Scenario
 ): Money | undefined {
   const targetPrice = suggestPrice(wholesalePrice, unitCost, scenario);
-  if (!wholesalePrice || !targetPrice) return undefined;
-  const price = toMoney(Math.min(targetPrice, retailPrice ?? targetPrice));
+  if (!retailPrice || !wholesalePrice || !targetPrice) return undefined;
+  const price = toMoney(Math.min(targetPrice, retailPrice));
   return price > wholesalePrice ? price : undefined;
 }
 

@@ -5,9 +5,9 @@ import { convertUnitsToQuantity } from '../quantity';
 import { defineRecord } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { idSchema, reasonSchema } from '../schemas';
-import { changeStock } from '../stock/adjustments';
+import { changeStock } from '../stock/withdrawals';
 import { applyOutputCosts } from './outputCosts';
-import { matchOutputCounts, outputCountsSchema } from './outputs';
+import { getPackedUnits, matchOutputCounts, outputCountsSchema } from './outputs';
 
 /** Corrects a mistyped yield as of the time of packing, so that day's figures become right. */
 export const correctRun = defineRecord({
@@ -27,7 +27,7 @@ export const correctRun = defineRecord({
         key: output.productItemId,
         item: requireRow(books, 'item', output.productItemId),
         outletId,
-        qty: convertUnitsToQuantity(units - (output.actual ?? 0)),
+        qty: convertUnitsToQuantity(units - getPackedUnits(output)),
         type: 'production_output',
         refId: runId,
         reason,

@@ -4,7 +4,7 @@ import { toMoney } from '../money';
 import { convertUnitsToQuantity } from '../quantity';
 import type { RuleContext } from '../records/recordDefinition';
 import { stampMovement } from '../stock/movements';
-import { getFrozenUnitCost } from './outputs';
+import { getFrozenUnitCost, getPackedUnits } from './outputs';
 import { calculateYieldLoss } from './yield';
 
 /** Stamps the outputs that the record counted at their frozen cost, and books the yield loss. */
@@ -22,9 +22,9 @@ export function applyOutputCosts(context: RuleContext): void {
     const amount =
       previous && previous.actual !== null ? toMoney(-value) : calculateYieldLoss(output);
     const qty = convertUnitsToQuantity(
-      (previous?.actual ?? output.expected) - (output.actual ?? 0)
+      (previous?.actual ?? output.expected) - getPackedUnits(output)
     );
-    const { outletId, startedBy: userId, packedAt } = requireRow(books, 'productionRun', refId);
+    const { outletId, startedBy: userId } = requireRow(books, 'productionRun', refId);
     postLoss(
       context,
       itemId,
@@ -38,7 +38,8 @@ export function applyOutputCosts(context: RuleContext): void {
         source: { kind: 'productionRun', id: refId },
         userId,
       },
-      packedAt ?? context.at
+      // A correction's movement has the time of packing.
+      movement?.createdAt
     );
   }
 }

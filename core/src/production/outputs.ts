@@ -18,6 +18,11 @@ export function listRunOutputs(books: Books, runId: string): RunOutput[] {
   return sortBy(books.findRows('runOutput', 'runId', runId), (output) => output.ordinal);
 }
 
+/** Zero until the run is packed. */
+export function getPackedUnits({ actual }: Pick<RunOutput, 'actual'>): number {
+  return actual ?? 0;
+}
+
 /** Divides by expected units, not actual, so missing units show as a loss instead of as cost. */
 export function getFrozenUnitCost(output: RunOutput): UnitCost {
   return calculateOutputUnitCost(output.costShare ?? ZERO_MONEY, output.expected);

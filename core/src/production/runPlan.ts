@@ -18,7 +18,7 @@ export interface Requirement {
   shortfall: Quantity;
 }
 
-export interface RunPlan {
+interface RunPlan {
   requirements: Requirement[];
   outputs: ExpectedOutput[];
 }

@@ -3,7 +3,7 @@ import { formatDecimal } from '../decimal';
 import { toMoney, type Money } from '../money';
 import { convertUnitsToQuantity } from '../quantity';
 import { calculateValue } from '../unitCost';
-import { getFrozenUnitCost } from './outputs';
+import { getFrozenUnitCost, getPackedUnits } from './outputs';
 import type { RunOutput } from './tables';
 
 export type YieldStatus = 'good' | 'amber' | 'red';
@@ -26,7 +26,7 @@ function getYieldStatus(actual: number, expected: number): YieldStatus {
 
 export function calculateYield(outputs: readonly Pick<RunOutput, 'expected' | 'actual'>[]): Yield {
   const expected = sumBy(outputs, (output) => output.expected);
-  const actual = sumBy(outputs, (output) => output.actual ?? 0);
+  const actual = sumBy(outputs, getPackedUnits);
   return { expected, actual, status: getYieldStatus(actual, expected) };
 }
 
@@ -38,7 +38,7 @@ export function formatYield({ actual, expected }: Yield): string {
 /** The part of the output's cost share that became no stock. Extra units make it negative. */
 export function calculateYieldLoss(output: RunOutput): Money {
   const unitCost = getFrozenUnitCost(output);
-  const packedValue = calculateValue(convertUnitsToQuantity(output.actual ?? 0), unitCost);
+  const packedValue = calculateValue(convertUnitsToQuantity(getPackedUnits(output)), unitCost);
   return toMoney(unitCost.amount - packedValue);
 }
 

@@ -29,8 +29,9 @@ export interface YieldReport {
 export function listRunYields(entries: RunEntries): PackedRunYield[] {
   return entries.flatMap(({ row, children }) => {
     const { id: runId, recipeId, startedBy, packedAt, stage } = row;
-    if (packedAt === null || stage === 'cancelled') return [];
-    return { runId, recipeId, startedBy, packedAt, ...calculateYield(children.runOutput ?? []) };
+    const outputs = children.runOutput;
+    if (!outputs || packedAt === null || stage === 'cancelled') return [];
+    return { runId, recipeId, startedBy, packedAt, ...calculateYield(outputs) };
   });
 }
 

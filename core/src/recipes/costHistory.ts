@@ -7,7 +7,7 @@ import type { Recipe } from './tables';
 
 const MAX_POINT_COUNT = 30;
 
-export interface DatedRecipeCost {
+interface DatedRecipeCost {
   at: Instant;
   cost: RecipeCost;
 }

@@ -7,11 +7,11 @@ import type { Item } from '../stock/tables';
 import { calculateValue, type UnitCost } from '../unitCost';
 import type { ExpectedOutput, Ingredient, RecipeContent } from './tables';
 
-export interface PricedOutput extends ExpectedOutput {
+interface PricedOutput extends ExpectedOutput {
   retailPrice: Money | null | undefined;
 }
 
-export interface OutputCost extends ExpectedOutput {
+interface OutputCost extends ExpectedOutput {
   share: Money;
   unitCost: UnitCost;
 }

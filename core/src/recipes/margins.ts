@@ -1,7 +1,7 @@
 import { scaleInteger } from '../arithmetic';
 import type { Money } from '../money';
 import { ONE_RECIPE_UNIT } from '../quantity';
-import { DEFAULT_BAKERY_SETTINGS, type Bakery } from '../team/tables';
+import { getBakerySetting, type Bakery } from '../team/tables';
 import { calculateValue, type UnitCost } from '../unitCost';
 
 export type MarginStatus = 'healthy' | 'low' | 'negative';
@@ -30,7 +30,7 @@ export function calculateMargin(
   unitCost: UnitCost,
   bakery: Pick<Bakery, 'minMarginPercent'>
 ): Margin {
-  const { minMarginPercent = DEFAULT_BAKERY_SETTINGS.minMarginPercent } = bakery;
+  const minMarginPercent = getBakerySetting(bakery, 'minMarginPercent');
   const profit = price - calculateValue(ONE_RECIPE_UNIT, unitCost);
   return {
     percent: scaleInteger(profit, 100, price),

@@ -13,6 +13,7 @@ import {
   positiveUnitsSchema,
   unitNameSchema,
 } from '../schemas';
+import { requireProduct } from '../stock/products';
 import { isProduct } from '../stock/tables';
 import type { RecipeContent } from './tables';
 
@@ -22,10 +23,7 @@ function checkCategories(books: Books, { lines, outputs }: RecipeContent): void 
     if (isProduct(requireRow(books, 'item', itemId)))
       throw new Refusal('not_a_material', { itemId });
   }
-  for (const { itemId } of outputs) {
-    if (!isProduct(requireRow(books, 'item', itemId)))
-      throw new Refusal('not_a_product', { itemId });
-  }
+  for (const { itemId } of outputs) requireProduct(books, itemId);
 }
 
 function replaceContent(books: WritableBooks, recipeId: string, content: RecipeContent): void {

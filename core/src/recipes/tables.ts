@@ -28,13 +28,13 @@ export interface Recipe {
   effectiveAt: Instant;
 }
 
-export interface RecipeLine extends Ingredient {
+interface RecipeLine extends Ingredient {
   id: string;
   recipeId: string;
   ordinal: number;
 }
 
-export interface RecipeOutput {
+interface RecipeOutput {
   id: string;
   recipeId: string;
   productItemId: string;

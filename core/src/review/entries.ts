@@ -41,7 +41,7 @@ export function findReviewEntry(books: Books, recordId: string): ReviewEntry | u
   const rejection = books.getRow('rejection', recordId);
   const flags = books.findRows('reviewFlag', 'recordId', recordId);
   const rows = rejection ? [rejection, ...flags] : flags;
-  const decidingRow = rows.find(isOpen) ?? sortBy(rows, (row) => row.settledAt ?? '').at(-1);
+  const decidingRow = rows.find(isOpen) ?? sortBy(rows, (row) => row.settledAt).at(-1);
   if (!decidingRow) return undefined;
 
   const { recordType, userId, createdAt, settledAt, settledBy } = decidingRow;
@@ -73,7 +73,9 @@ export function listReviewEntries(books: Books): Record<'open' | 'settled', Revi
     ...books.listRows('rejection').map((rejection) => rejection.id),
     ...books.listRows('reviewFlag').map((flag) => flag.recordId),
   ]);
-  const entries = [...recordIds].flatMap((recordId) => findReviewEntry(books, recordId) ?? []);
+  const entries = [...recordIds]
+    .map((recordId) => findReviewEntry(books, recordId))
+    .filter((entry) => entry !== undefined);
   const open = sortBy(
     entries.filter(isOpen),
     (entry) => Number(entry.status !== 'held'),
@@ -81,7 +83,7 @@ export function listReviewEntries(books: Books): Record<'open' | 'settled', Revi
   );
   const settled = sortBy(
     entries.filter((entry) => !isOpen(entry)),
-    (entry) => entry.settledAt ?? ''
+    (entry) => entry.settledAt
   );
   return { open: open.reverse(), settled: settled.reverse() };
 }

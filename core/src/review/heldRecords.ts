@@ -1,4 +1,5 @@
 // A deactivated member's records are stored as rejections until a Manager accepts them.
+import { sumBy } from '../arithmetic';
 import type { Books } from '../books/books';
 import { LIMITS } from '../limits';
 import type { Member } from '../team/tables';
@@ -19,6 +20,6 @@ export function isOverHeldLimit(books: Books, member: Member): boolean {
   const rejections = books
     .findRows('rejection', 'userId', member.userId)
     .filter((rejection) => rejection.sequence > deactivationSequence);
-  const dataLength = rejections.reduce((total, { dataJson }) => total + dataJson.length, 0);
+  const dataLength = sumBy(rejections, ({ dataJson }) => dataJson.length);
   return rejections.length > LIMITS.heldRecords || dataLength > LIMITS.heldDataLength;
 }

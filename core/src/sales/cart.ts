@@ -26,7 +26,7 @@ export interface PricedCartLine extends CartLine {
 export type CartDiscount = { reason: string } & ({ amount: Money } | { percent: number });
 
 /** Everything besides the books that decides what a cart costs. */
-export interface CartTerms {
+interface CartTerms {
   mode: SellingMode;
   discount: CartDiscount | null;
   /** The order that the cart collects. */

@@ -4,12 +4,12 @@ import { refuseUnlessOverridden } from '../records/override';
 import type { RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { flagRecord } from '../review/flagRecord';
-import type { Bakery } from '../team/tables';
+import { getBakerySetting, type Bakery } from '../team/tables';
 import { calculateLineAmount, type PricedLine } from './amounts';
 import type { NewSaleLine } from './postSale';
 
 export function isOverDiscountLimit(bakery: Bakery, discount: Money, subtotal: Money): boolean {
-  return discount * 100 > subtotal * (bakery.maxDiscountPercent ?? 0);
+  return discount * 100 > subtotal * getBakerySetting(bakery, 'maxDiscountPercent');
 }
 
 /** Flags a discount over the limit. It needs an override unless the limit or the price is late. */
@@ -18,8 +18,8 @@ export function reportExcessDiscount(
   discount: Money,
   { isPriceLate = false } = {}
 ): void {
-  const { id: bakeryId, maxDiscountPercent: maxPercent = 0 } = context.bakery;
-  if (!isPriceLate && !context.isLate('bakery', bakeryId)) {
+  const maxPercent = getBakerySetting(context.bakery, 'maxDiscountPercent');
+  if (!isPriceLate && !context.isLate('bakery', context.bakery.id)) {
     refuseUnlessOverridden(context.override, { code: 'discount_over_limit', discount, maxPercent });
   }
   flagRecord(context, { code: 'discount_over_limit', discount, maxPercent });

@@ -8,7 +8,7 @@ export const SELLING_MODES = ['retail', 'wholesale'] as const;
 export type SellingMode = (typeof SELLING_MODES)[number];
 
 /** Returns the price that the till charges. Zero counts as not set; wholesale defaults to retail. */
-export function getSellingPrice(item: Item, mode: SellingMode = 'retail'): Money | null {
+export function getSellingPrice(item: Item, mode: SellingMode): Money | null {
   return (mode === 'wholesale' && item.wholesalePrice) || item.retailPrice || null;
 }
 

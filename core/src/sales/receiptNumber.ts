@@ -3,7 +3,7 @@ export const RECEIPT_PREFIX_LENGTH = 6;
 const COUNTER_DIGITS = 4;
 const TYPED_NUMBER_PATTERN = new RegExp(`^(\\w{${RECEIPT_PREFIX_LENGTH}})?(\\d{1,9})$`);
 
-export interface ReceiptFilter {
+interface ReceiptFilter {
   receiptNumber?: string;
   receiptCounter?: string;
 }

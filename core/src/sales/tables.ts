@@ -78,7 +78,7 @@ export interface Payment extends TillRow {
  * Marks a sale, by `id`, that has returns. Sales never change, so this is the row whose revision
  * tells whether another device returned part of the sale first.
  */
-export interface ReturnedSale {
+interface ReturnedSale {
   id: string;
   lastReturnAt: Instant;
 }

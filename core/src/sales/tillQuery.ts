@@ -2,7 +2,7 @@ import { normalizeName } from '../search';
 
 const QUANTITY_PREFIX = /^([1-9]\d{0,2},\d{3}|[1-9]\d{0,5})(?:\s*[*×]\s*|\s*x\s+|\s+)(.*)$/i;
 
-export interface TillQuery {
+interface TillQuery {
   units: number;
   searchText: string;
 }

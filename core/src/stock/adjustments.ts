@@ -1,18 +1,9 @@
 // The approval of adjustments and counts.
 import { requireRow } from '../books/books';
 import { hasPermission } from '../permissions';
-import { toQuantity } from '../quantity';
 import type { RuleContext } from '../records/recordDefinition';
-import { depositStock } from './deposits';
-import type { NewMovement } from './movements';
-import type { AdjustmentRequest, Movement } from './tables';
-import { withdrawStock } from './withdrawals';
-
-/** Deposits a positive `change.qty` and withdraws a negative one. */
-export function changeStock(context: RuleContext, change: NewMovement): Movement {
-  if (change.qty > 0) return depositStock(context, change);
-  return withdrawStock(context, { ...change, qty: toQuantity(-change.qty) });
-}
+import type { AdjustmentRequest } from './tables';
+import { changeStock } from './withdrawals';
 
 /** An approval moves the stock as of the request's time and under its author's name. */
 export function decideAdjustment(

@@ -3,7 +3,7 @@ import type { UnitCost } from '../unitCost';
 
 const MAX_COST_CHANGE_PERCENT = 20n;
 
-export type CostWarning = 'zero' | 'increase' | 'decrease';
+type CostWarning = 'zero' | 'increase' | 'decrease';
 
 /** Compares per recipe unit. A decrease counts too, since a missing zero is the usual mistake. */
 export function getCostWarning(

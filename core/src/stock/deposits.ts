@@ -33,7 +33,7 @@ export function settleShortfall(context: RuleContext, deposit: Movement): void {
   const shortfall = getUnsettledShortfall(context.books, itemId, outletId);
   const settledQty = Math.min(shortfall, deposit.qty, deposit.balanceAfter);
   if (settledQty <= 0) return;
-  const settlement: NewMovement = {
+  depositStock(context, {
     key: getSettlementKey(deposit),
     item: requireRow(context.books, 'item', itemId),
     outletId,
@@ -41,9 +41,7 @@ export function settleShortfall(context: RuleContext, deposit: Movement): void {
     type: 'adjust',
     cause: 'shortfall',
     refId,
-  };
-  correctLaterCount(context, settlement);
-  postMovement(context, settlement);
+  });
 }
 
 /** Restores the shortfall that `receipt` settled, if it settled any. */

@@ -14,7 +14,7 @@ export interface Difference extends AdjustmentRequest {
   value: Money | null;
 }
 
-export interface DifferenceTotals {
+interface DifferenceTotals {
   /** The number of lines that change the stock. */
   changedCount: number;
   /** The number of those lines that `value` leaves out. */
@@ -80,7 +80,9 @@ export function listPendingGroups(books: Books): RequestGroup[] {
   const requests = books.findRows('adjustmentRequest', 'status', 'pending');
   const recordIds = [...groupBy(requests, ({ recordId }) => recordId).keys()];
   return sortBy(
-    recordIds.flatMap((recordId) => findPendingGroup(books, recordId) ?? []),
+    recordIds
+      .map((recordId) => findPendingGroup(books, recordId))
+      .filter((group) => group !== undefined),
     ({ createdAt }) => createdAt
   );
 }
@@ -88,6 +90,9 @@ export function listPendingGroups(books: Books): RequestGroup[] {
 /** Lists the latest decisions first. */
 export function listDeclinedDifferences(books: Books): Difference[] {
   const requests = books.findRows('adjustmentRequest', 'status', 'declined');
-  const changes = listDifferences(books, requests).filter(({ qty }) => qty !== 0);
-  return sortBy(changes, ({ decidedAt, createdAt }) => -Date.parse(decidedAt ?? createdAt));
+  const decisions = groupBy(requests, ({ decidedAt }) => decidedAt);
+  return sortBy([...decisions], ([decidedAt]) => decidedAt)
+    .reverse()
+    .flatMap(([, group]) => listDifferences(books, group))
+    .filter(({ qty }) => qty !== 0);
 }

@@ -51,7 +51,8 @@ export function findRemainderUnit(units: ItemUnits, unit: EntryUnit): EntryUnit 
 /** Returns the first unit in which `formatUnitCount` shows `qty` without rounding. */
 export function findExactUnit(units: ItemUnits, qty: Quantity): EntryUnit {
   const isExact = (unit: EntryUnit): boolean => (BigInt(qty) * 1000n) % BigInt(unit.size) === 0n;
-  return listEntryUnits(units).find(isExact) ?? getPurchaseUnit(units);
+  const largerUnits = listEntryUnits(units).filter(({ kind }) => kind !== 'recipe');
+  return largerUnits.find(isExact) ?? getEntryUnit(units, 'recipe');
 }
 
 /** Formats `qty` as a count of `unit`, to the three decimals that `parseQuantity` accepts. */

@@ -44,7 +44,7 @@ export interface CostVersion {
 }
 
 /** The sum of an item's movements at one outlet. */
-export interface StockLevel {
+interface StockLevel {
   id: string;
   itemId: string;
   outletId: string;
@@ -58,7 +58,7 @@ export interface StockLevel {
 }
 
 /** When an item was last counted at an outlet. Its `id` is that of the stock level. */
-export interface LastCount {
+interface LastCount {
   id: string;
   countedAt: Instant;
 }

@@ -7,12 +7,12 @@ import { defineRecord, requirePermission, type RuleContext } from '../records/re
 import { Refusal } from '../records/refusal';
 import { flagRecord } from '../review/flagRecord';
 import { createLinesSchema, idSchema, reasonSchema } from '../schemas';
-import { changeStock } from './adjustments';
 import { voidReceiptCost } from './costs';
 import { findNextCount } from './counts';
 import { reverseSettlement } from './deposits';
 import { getReversalId } from './movements';
 import type { Movement, MovementType } from './tables';
+import { changeStock } from './withdrawals';
 
 const REVERSIBLE_TYPES: MovementType[] = ['receive', 'issue', 'waste', 'adjust'];
 

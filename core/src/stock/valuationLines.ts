@@ -88,7 +88,7 @@ export function listValuedItems(books: Books, lines: readonly ValuationLine[]): 
   const itemLines = lines.filter((line) => line.category !== 'inProduction');
   const entries = [...groupBy(itemLines, ({ itemId }) => itemId)].flatMap(([itemId, group]) => {
     const item = books.getRow('item', itemId);
-    if (!item || !group[0]) return [];
+    if (!item) return [];
     const { factor, costPerPurchaseUnit } = group[0];
     return {
       item: { ...item, factor, costPerPurchaseUnit },

@@ -48,3 +48,9 @@ export function withdrawStock(context: RuleContext, withdrawal: NewMovement): Mo
   }
   return postMovement(context, { ...withdrawal, qty: toQuantity(-required) });
 }
+
+/** Deposits a positive `change.qty` and withdraws a negative one. */
+export function changeStock(context: RuleContext, change: NewMovement): Movement {
+  if (change.qty > 0) return depositStock(context, change);
+  return withdrawStock(context, { ...change, qty: toQuantity(-change.qty) });
+}

@@ -6,7 +6,7 @@ const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
 const MAX_PLAUSIBLE_OUTAGE_MS = 30 * DAY_MS;
 
 /** All in epoch milliseconds. The first two are by the device's clock. */
-export interface RecordTimes {
+interface RecordTimes {
   madeAt: number;
   sentAt: number;
   receivedAt: number;

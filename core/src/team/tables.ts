@@ -35,6 +35,19 @@ export const DEFAULT_BAKERY_SETTINGS = {
   summaryStartDay: null,
 } satisfies Required<Omit<Bakery, 'id' | 'name' | 'createdAt'>>;
 
+type LimitSettings = Required<
+  Pick<Bakery, 'minMarginPercent' | 'maxDiscountPercent' | 'defaultCreditLimit'>
+>;
+
+/** Falls back to the default on a device whose role does not receive the setting. */
+export function getBakerySetting<Name extends keyof LimitSettings>(
+  bakery: Partial<LimitSettings>,
+  name: Name
+): LimitSettings[Name] {
+  const defaults: LimitSettings = DEFAULT_BAKERY_SETTINGS;
+  return bakery[name] ?? defaults[name];
+}
+
 export const OUTLET_KINDS = ['store', 'shop', 'van'] as const;
 export type OutletKind = (typeof OUTLET_KINDS)[number];
 
