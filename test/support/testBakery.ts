@@ -1,7 +1,7 @@
 // An in-memory bakery for rule tests. It applies records to the full books, as the server does.
 import { randomUUID } from 'node:crypto';
 
-import { requireRow } from '@loafbook/core/books/books';
+import { requireRow, type Books } from '@loafbook/core/books/books';
 import { applyChanges, MemoryBooks } from '@loafbook/core/books/memoryBooks';
 import { ROW_KINDS, type RowChange, type RowKind } from '@loafbook/core/books/tables';
 import { redactChanges } from '@loafbook/core/books/visibility';
@@ -10,7 +10,7 @@ import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import { toMoney } from '@loafbook/core/money';
 import { ROLES, type Role } from '@loafbook/core/permissions';
 import { toQuantity } from '@loafbook/core/quantity';
-import { applyRecord } from '@loafbook/core/records/applyRecord';
+import { applyRecord, type ApplyOptions } from '@loafbook/core/records/applyRecord';
 import { describeRefusal } from '@loafbook/core/records/refusal';
 import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 import { getTotalStock } from '@loafbook/core/stock/levels';
@@ -28,6 +28,11 @@ export interface RecordOptions {
   at?: string;
   isLate?: boolean;
   override?: string;
+}
+
+interface Evaluation {
+  books: Books;
+  lastStep: ApplyOptions['lastStep'];
 }
 
 type ItemFields = Omit<RecordData<'item.save'>, 'itemId'>;
@@ -121,6 +126,12 @@ export class TestBakery {
     return result.ok ? null : result.reason;
   }
 
+  /** Returns the changes that the device of `role` would make, from its partial books. */
+  applyOnDevice<Type extends RecordType>(role: Role, type: Type, data: RecordData<Type>) {
+    const books = this.buildVisibleBooks(role);
+    return this.evaluateRecord(type, data, { role }, { books, lastStep: 'moves' }).result;
+  }
+
   addOutlet(kind: OutletKind) {
     const outletId = this.createId();
     this.submitRecord('outlet.save', { outletId, name: kind, kind });
@@ -178,12 +189,17 @@ export class TestBakery {
     };
   }
 
-  private evaluateRecord(type: string, data: unknown, options: RecordOptions = {}) {
+  private evaluateRecord(
+    type: string,
+    data: unknown,
+    options: RecordOptions = {},
+    { books, lastStep }: Evaluation = { books: this.books, lastStep: 'totals' }
+  ) {
     const { role = 'owner', at = this.advanceClock(), isLate = false, override } = options;
     const id = this.createId();
     this.sequence += 1;
     const result = applyRecord(
-      this.books,
+      books,
       { id, deviceId: 'test-device', type, at, data, override },
       {
         bakeryId: this.id,
@@ -191,7 +207,7 @@ export class TestBakery {
         at,
         sequence: this.sequence,
         isLate: () => isLate,
-        lastStep: 'totals',
+        lastStep,
       }
     );
     return { id, result };
