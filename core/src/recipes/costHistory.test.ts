@@ -15,3 +15,14 @@ test('costs each change with the content and prices in force at its time', () =>
     [60_000, 66_000, 132_000].map(fromNaira)
   );
 });
+
+test('an ingredient that left the recipe and was then removed stays in its history', () => {
+  const bakery = new DoughBakery();
+  const itemId = bakery.addMaterial({ name: 'Sugar', costPerPurchaseUnit: fromNaira(80_000) });
+  bakery.editRecipe({ lines: [{ itemId, qty: fromBags(1) }] });
+  bakery.editRecipe({ lines: bakery.content.lines });
+  bakery.submitRecord('item.remove', { itemId });
+
+  const history = listRecipeCostHistory(bakery.books, bakery.getRow('recipe', bakery.recipeId));
+  expect(history.at(-2)?.cost.batchCost).toBe(fromNaira(80_000));
+});

@@ -16,9 +16,11 @@ test('an item with history is archived', () => {
   expect(bakery.getRow('item', bakery.flourId).archived).toBe(true);
 });
 
-test('a product that a run is still making is archived', () => {
+test('a product that a run is still making is archived, even if its recipe version is pruned', () => {
   bakery.startRun();
   bakery.editRecipe({ outputs: [{ itemId: bakery.loafId, expectedUnits: 50 }] });
+  for (const { id } of bakery.listRows('recipeVersion'))
+    bakery.books.removeRow('recipeVersion', id);
   bakery.submitRecord('item.remove', { itemId: bakery.bunId });
   expect(bakery.getRow('item', bakery.bunId).archived).toBe(true);
 });

@@ -12,10 +12,14 @@ import { isItemInUse } from './saveItem';
 export function hasItemHistory(books: Books, itemId: string): boolean {
   const pendingOutputs = listUnpackedRuns(books).flatMap((run) => listRunOutputs(books, run.id));
   const orderLines = listOpenOrders(books).flatMap((order) => order.lines);
+  // Cost history and queued runs refer to a recipe's past versions.
+  const versionLines = books
+    .listRows('recipeVersion')
+    .flatMap(({ lines, outputs }) => [...lines, ...outputs]);
   return (
     isItemInUse(books, itemId) ||
     books.findRows('adjustmentRequest', 'itemId', itemId).length > 0 ||
-    orderLines.some((line) => line.itemId === itemId) ||
+    [...orderLines, ...versionLines].some((line) => line.itemId === itemId) ||
     pendingOutputs.some((output) => output.productItemId === itemId)
   );
 }
