@@ -1,4 +1,6 @@
+import { buildPayments } from '@loafbook/test/support/shopBakery';
 import { fromNaira, fromUnits, TestBakery } from '@loafbook/test/support/testBakery';
+import { AS_DRIVER, VanBakery } from '@loafbook/test/support/vanBakery';
 
 let bakery: TestBakery;
 let itemId: string;
@@ -52,4 +54,34 @@ test.each([
 ])('a sale of an archived item with isLate %p has the refusal %p', (isLate, code) => {
   bakery.books.putRow('item', { ...bakery.getRow('item', itemId), archived: true });
   expect(bakery.getRefusal('sale.make', buildSaleAtPrice(1000), { isLate })?.code).toBe(code);
+});
+
+test('a late sale of one product at two unlisted prices is flagged with both', () => {
+  const lines = [1, 999].flatMap((naira) => buildSaleAtPrice(naira).lines);
+  bakery.submitRecord('sale.make', { ...buildSaleAtPrice(1000), lines }, { isLate: true });
+  expect(bakery.listFlagReasons()).toMatchObject([
+    { unitPrice: fromNaira(1) },
+    { unitPrice: fromNaira(999) },
+  ]);
+});
+
+describe('a van sale at the wholesale price', () => {
+  const shop = new VanBakery();
+  const sale = {
+    outletId: shop.vanId,
+    tripId: shop.startTrip(10),
+    mode: 'van',
+    lines: [{ itemId: shop.loafId, units: 1, unitPrice: fromNaira(850) }],
+    payments: buildPayments('cash', 850),
+  };
+
+  test('is accepted for a named customer', () => {
+    expect(
+      shop.getRefusal('sale.make', { ...sale, customerId: shop.customerId }, AS_DRIVER)
+    ).toBeNull();
+  });
+
+  test('is refused without a customer', () => {
+    expect(shop.getRefusal('sale.make', sale, AS_DRIVER)?.code).toBe('price_mismatch');
+  });
 });

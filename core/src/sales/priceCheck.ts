@@ -48,6 +48,6 @@ export function checkSalePrice(
     listFieldVersions(context.books, itemId, field)
   );
   if (!pastPrices.some((version) => version.value === unitPrice)) {
-    flagRecord(context, { code: 'unlisted_price', itemId, unitPrice }, itemId);
+    flagRecord(context, { code: 'unlisted_price', itemId, unitPrice }, `${itemId}:${unitPrice}`);
   }
 }

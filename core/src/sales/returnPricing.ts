@@ -47,6 +47,7 @@ export function priceFromSale(
   const { books } = context;
   const products = listReturnableProducts(books, saleId);
   const soldLines = listSaleLines(books, saleId);
+  const excessByItemId = new Map<string, number>();
   return lines.map((line) => {
     const { itemId, units } = line;
     const product = products.find((candidate) => candidate.itemId === itemId);
@@ -56,11 +57,9 @@ export function priceFromSale(
     if (units > returnableUnits) {
       if (!context.isLate('returnedSale', saleId))
         throw new Refusal('over_return', { itemId, returnableUnits });
-      flagRecord(
-        context,
-        { code: 'over_return', itemId, excessUnits: units - returnableUnits },
-        itemId
-      );
+      const excessUnits = (excessByItemId.get(itemId) ?? 0) + units - returnableUnits;
+      excessByItemId.set(itemId, excessUnits);
+      flagRecord(context, { code: 'over_return', itemId, excessUnits }, itemId);
     }
     const refund = calculateRefund(product, units);
     // One return may list a product twice, as good and as stale.

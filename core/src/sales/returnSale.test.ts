@@ -88,3 +88,39 @@ test("a cashier cannot return another outlet's anonymous sale", () => {
   const saleId = bakery.sellLoaves(1, { outletId: bakery.addOutlet('shop') }, { isLate: true });
   expect(() => bakery.returnLoaves(saleId, 1, {}, { role: 'cashier' })).toThrow('wrong_outlet');
 });
+
+test('the excess of a late return covers both its good and its stale units', () => {
+  const saleId = bakery.sellLoaves(5);
+  bakery.returnLoaves(saleId, 5);
+  const lines = [
+    { itemId, units: 4 },
+    { itemId, units: 1, stale: true },
+  ];
+  bakery.returnLoaves(saleId, 5, { lines }, { isLate: true });
+  expect(bakery.listFlagReasons()).toEqual([{ code: 'over_return', itemId, excessUnits: 5 }]);
+});
+
+describe('a return of the bun from a sale of a loaf and a bun whose cost was unknown', () => {
+  beforeEach(() => {
+    const bunId = bakery.addProduct({ name: 'Bun', retailPrice: fromNaira(200) });
+    const lines = [itemId, bunId].flatMap((id) => bakery.buildSale(id, 1).lines);
+    const saleId = bakery.sellLoaves(
+      1,
+      { lines, payments: buildPayments('cash', 1200) },
+      { isLate: true }
+    );
+    bakery.receiveStock(bunId, fromUnits(10), fromNaira(120));
+    bakery.returnLoaves(saleId, 1, {
+      lines: [{ itemId: bunId, units: 1 }],
+      refunds: buildPayments('cash', 200),
+    });
+  });
+
+  test("leaves the loaf's revenue", () => {
+    expect(bakery.getProfit().revenue).toBe(fromNaira(1000));
+  });
+
+  test('takes back no cost, because the sale booked none', () => {
+    expect(bakery.getProfit().cogs).toBe(fromNaira(600));
+  });
+});
