@@ -79,7 +79,9 @@ function readFileUnits(
   }
   if (reader.getText('unitSize')) {
     const size = readSizeColumn(reader, isProduct ? 'piece' : '');
-    return size && { ...size, purchaseUnit: unitName || (isProduct ? 'piece' : 'pack') };
+    if (!size) return undefined;
+    const isOnePiece = size.recipeUnit === 'piece' && size.factor === ONE_RECIPE_UNIT;
+    return { ...size, purchaseUnit: unitName || (isOnePiece ? 'piece' : 'pack') };
   }
   if (existing && isSameUnitName(unitName, existing.purchaseUnit)) return existing;
 
