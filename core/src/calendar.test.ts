@@ -1,6 +1,7 @@
 import {
   addDays,
   formatDay,
+  formatLocalDateTime,
   formatTime,
   getDayStart,
   getLocalDay,
@@ -48,4 +49,10 @@ test('formatDay puts the day before the month', () => {
 
 test("formatTime uses the bakery's zone", () => {
   expect(formatTime('2026-03-02T16:30:00.000Z', 'Africa/Lagos')).toBe('5:30 pm');
+});
+
+test("an exported time is the bakery's local time", () => {
+  expect(formatLocalDateTime('2026-03-31T23:05:09.000Z', 'Africa/Lagos')).toBe(
+    '2026-04-01 00:05:09'
+  );
 });

@@ -10,3 +10,7 @@ test('groupBy keeps input order within a group', () => {
 test('sortBy keeps input order between equal keys', () => {
   expect(sortBy(['bb', 'c', 'aa'], (text) => text.length)).toEqual(['c', 'bb', 'aa']);
 });
+
+test('sortBy puts a null key before any text', () => {
+  expect(sortBy(['b', null, 'a'], (key) => key)).toEqual([null, 'a', 'b']);
+});

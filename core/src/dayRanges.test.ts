@@ -35,3 +35,17 @@ test.each([
 ])('the period before %s to %s is %j', (from, to, expectedRange) => {
   expect(getPreviousRange({ from, to })).toEqual(expectedRange);
 });
+
+test('this month ends today', () => {
+  expect(getPresetRange('thisMonth', '2026-03-18')).toEqual({
+    from: '2026-03-01',
+    to: '2026-03-18',
+  });
+});
+
+test('a range keeps ends that are given in order', () => {
+  expect(createDayRange('2026-03-01', '2026-03-05')).toEqual({
+    from: '2026-03-01',
+    to: '2026-03-05',
+  });
+});

@@ -62,3 +62,10 @@ test('a new product with a low margin is saved without an alert', () => {
   bakery.addProduct({ costPerPurchaseUnit: fromNaira(950) });
   expect(bakery.listRows('alert')).toEqual([]);
 });
+
+test('the minimum margin can change after a product that alerted is deleted', () => {
+  const itemId = bakery.addProduct({ name: 'Cola', costPerPurchaseUnit: fromNaira(500) });
+  bakery.submitRecord('item.save', { itemId, costPerPurchaseUnit: fromNaira(950) });
+  bakery.submitRecord('item.remove', { itemId });
+  expect(bakery.getRefusal('bakery.update', { minMarginPercent: 3 })).toBeNull();
+});

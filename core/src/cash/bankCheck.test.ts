@@ -23,3 +23,7 @@ test('unreceived payments are grouped by user, largest amount first', () => {
     { userId: 'ada', count: 1, amount: 500 },
   ]);
 });
+
+test('a day without payments totals zero', () => {
+  expect(summarizeBankCheck([]).totals).toEqual({ unchecked: 0, arrived: 0, unreceived: 0 });
+});

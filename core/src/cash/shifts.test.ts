@@ -123,3 +123,39 @@ describe('a transfer that never arrived', () => {
     );
   });
 });
+
+test('a second close that is not late is refused', () => {
+  closeShift(5000);
+  expect(() => closeShift(4000)).toThrow('already_closed');
+});
+
+test('a late second close with the same count is not flagged', () => {
+  closeShift(5000);
+  closeShift(5000, { isLate: true });
+  expect(bakery.listFlagReasons()).toEqual([]);
+});
+
+test('an open shift has no count to correct', () => {
+  expect(bakery.getRefusal('shift.correct', { shiftId, countedCash: 0 })?.code).toBe('not_closed');
+});
+
+test.each([
+  ['cashier', 1],
+  ['manager', 0],
+] as const)("a %s's handover raises %i flags", (role, flagCount) => {
+  bakery.submitRecord(
+    'shift.handOver',
+    { shiftId, amount: fromNaira(1000), takenBy: 'Bank run' },
+    { role }
+  );
+  expect(bakery.listFlagReasons()).toHaveLength(flagCount);
+});
+
+test("a sale cannot put its cash into another outlet's shift", () => {
+  const sale = {
+    ...bakery.buildSale(bakery.loafId, 1),
+    outletId: bakery.addOutlet('shop'),
+    shiftId,
+  };
+  expect(bakery.getRefusal('sale.make', sale)?.code).toBe('wrong_outlet');
+});

@@ -37,3 +37,7 @@ test('an edited customer does not duplicate itself', () => {
   const customer = bakery.getCustomer();
   expect(findDuplicateCustomer(bakery.books, customer, customer)).toBeUndefined();
 });
+
+test('a customer without a phone is searched by name alone', () => {
+  expect(getCustomerSearchText({ name: 'Canteen', phone: null })).toBe('Canteen');
+});

@@ -30,3 +30,7 @@ test("one customer's debts are split between bands", () => {
     { band: 'overdue', amount: 0 },
   ]);
 });
+
+test('a customer who owes nothing has no debt age', () => {
+  expect(getOldestDebtAge(new ShopBakery().getCustomer(), '2026-03-02')).toBeNull();
+});

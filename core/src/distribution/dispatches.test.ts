@@ -1,6 +1,12 @@
 import { ShopBakery } from '@loafbook/test/support/shopBakery';
-import { fromNaira, fromUnits, type RecordOptions } from '@loafbook/test/support/testBakery';
+import {
+  fromBags,
+  fromNaira,
+  fromUnits,
+  type RecordOptions,
+} from '@loafbook/test/support/testBakery';
 
+import type { RecordData } from '../records/registry';
 import { getOutletStock } from '../stock/levels';
 import { buildStockReport } from '../stock/valuation';
 
@@ -70,4 +76,62 @@ test("cancelling a trip's only load cancels the trip", () => {
   });
   bakery.submitRecord('dispatch.cancel', { dispatchId: tripId });
   expect(bakery.getRow('trip', tripId).status).toBe('cancelled');
+});
+
+test('a count of an item that was not sent is refused', () => {
+  const counts = [{ itemId: bakery.addProduct({ name: 'Bun' }), qty: fromUnits(5) }];
+  expect(bakery.getRefusal('dispatch.accept', { dispatchId, counts })?.code).toBe('not_found');
+});
+
+test('a second accept that is not late is refused', () => {
+  acceptUnits(30);
+  expect(() => acceptUnits(30)).toThrow('dispatch_decided');
+});
+
+test('a late second accept with the same count is not flagged', () => {
+  acceptUnits(30);
+  acceptUnits(30, { isLate: true });
+  expect(bakery.listFlagReasons()).toEqual([]);
+});
+
+test("a storekeeper cannot cancel another member's dispatch", () => {
+  expect(bakery.getRefusal('dispatch.cancel', { dispatchId }, { role: 'storekeeper' })?.code).toBe(
+    'forbidden'
+  );
+});
+
+describe('a dispatch of flour', () => {
+  let flourDispatch: RecordData<'dispatch.send'>;
+  beforeEach(() => {
+    const itemId = bakery.addMaterial();
+    bakery.receiveStock(itemId, fromBags(1), fromNaira(60_000));
+    flourDispatch = {
+      fromOutletId: bakery.outletId,
+      toOutletId: shopId,
+      lines: [{ itemId, qty: fromBags(1) }],
+    };
+  });
+
+  test('cannot go to its own source', () => {
+    expect(
+      bakery.getRefusal('dispatch.send', { ...flourDispatch, toOutletId: bakery.outletId })?.code
+    ).toBe('invalid_destination');
+  });
+
+  test('cannot be sent by a cashier', () => {
+    expect(bakery.getRefusal('dispatch.send', flourDispatch, { role: 'cashier' })?.code).toBe(
+      'forbidden'
+    );
+  });
+
+  test("can be accepted on a cashier's device, which holds no materials", () => {
+    bakery.submitRecord('member.update', {
+      memberId: bakery.getMember('cashier').id,
+      outletId: shopId,
+    });
+    const id = bakery.submitRecord('dispatch.send', flourDispatch);
+    expect(bakery.applyOnDevice('cashier', 'dispatch.accept', { dispatchId: id })).toMatchObject({
+      changes: [{ kind: 'dispatch', row: { status: 'accepted' } }],
+    });
+  });
 });

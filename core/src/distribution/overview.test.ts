@@ -1,30 +1,29 @@
-import { ShopBakery } from '@loafbook/test/support/shopBakery';
+import { VanBakery } from '@loafbook/test/support/vanBakery';
 
 import { toInstant, type Day } from '../calendar';
-import { findLastLoad, findUrgentTrip, getShopFigures, getTripFigures } from './overview';
+import {
+  findLastLoad,
+  findUrgentTrip,
+  getShopFigures,
+  getTripFigures,
+  listDispatchesInTransit,
+} from './overview';
 
 const DAY = '2026-03-04' as Day;
 const getInstant = (time: string) => toInstant(Date.parse(`${DAY}T${time}+01:00`));
 
-let bakery: ShopBakery;
+let bakery: VanBakery;
 let vanId: string;
 let tripId: string;
 beforeEach(() => {
-  bakery = new ShopBakery();
-  vanId = bakery.addOutlet('van');
+  bakery = new VanBakery();
+  vanId = bakery.vanId;
   tripId = loadVan(10, '05:00');
   bakery.submitRecord('trip.accept', { tripId }, { at: getInstant('05:10') });
 });
 
-function loadVan(units: number, time: string) {
-  const lines = [{ itemId: bakery.loafId, units }];
-  const driverId = bakery.getMember('driver').id;
-  return bakery.submitRecord(
-    'trip.dispatch',
-    { fromOutletId: bakery.outletId, vanId, driverId, lines },
-    { at: getInstant(time) }
-  );
-}
+const loadVan = (units: number, time: string) =>
+  bakery.loadVan(units, {}, { at: getInstant(time) });
 
 function sellForCash(outletId: string, mode: 'van' | 'retail', units: number) {
   const unitPrice = bakery.getRow('item', bakery.loafId).retailPrice!;
@@ -80,4 +79,19 @@ test('a closed trip is urgent until it is confirmed', () => {
   expect(findUrgentTrip(bakery.books, getInstant('00:00'))?.id).toBe(tripId);
   bakery.submitRecord('trip.confirm', { tripId });
   expect(findUrgentTrip(bakery.books, getInstant('00:00'))).toBeUndefined();
+});
+
+test('only a load that awaits its count is in transit', () => {
+  const id = loadVan(5, '09:00');
+  expect(listDispatchesInTransit(bakery.books, vanId)).toMatchObject([{ id }]);
+});
+
+test("a cashier's books reveal no figure of a trip", () => {
+  sellForCash(vanId, 'van', 2);
+  expect(getTripFigures(bakery.buildVisibleBooks('cashier'), tripId)).toEqual({
+    unitsInStock: 0,
+    unitsSold: 0,
+    cash: 0,
+    credit: 0,
+  });
 });

@@ -28,3 +28,9 @@ test('cash over does not offset missing units', () => {
   const result = calculateTripResult([createLine(1)], createCountedShift(5000, 6000));
   expect(result).toMatchObject({ cashShort: 0, cashOver: 1000, totalShort: 1000 });
 });
+
+test('missing units without a price are counted but not charged', () => {
+  expect(
+    calculateTripResult([{ shortage: 2, retailPrice: null }], createCountedShift(0, 0))
+  ).toMatchObject({ shortUnits: 2, totalShort: 0 });
+});

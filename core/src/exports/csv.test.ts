@@ -26,3 +26,7 @@ it('distinguishes an unknown amount from zero', () => {
 it('quotes commas and quotation marks', () => {
   expect(formatCsvLines([['Cake, 8"']])).toBe('"Cake, 8"""\r\n');
 });
+
+it('adds no blank line for a page without rows', () => {
+  expect(formatCsvLines([])).toBe('');
+});

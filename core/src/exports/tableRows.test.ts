@@ -18,3 +18,10 @@ it.each([
 ] as const)('converts the %s fields %j', (kind, row, expected) => {
   expect(toTableCells(kind, row as never)).toMatchObject(expected);
 });
+
+it("keeps a flag's reason in kobo, like the record's data beside it", () => {
+  const reason = { code: 'cash_outside_trip', amount: 5000 };
+  expect(toTableCells('reviewFlag', { reason } as never)).toEqual({
+    reason: JSON.stringify(reason),
+  });
+});

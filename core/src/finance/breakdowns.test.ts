@@ -3,6 +3,7 @@ import {
   buildTradingHours,
   buildTrend,
   calculatePermille,
+  calculateProductProfit,
 } from './breakdowns';
 import { buildProfitReport } from './profitReport';
 import { TOTAL_MEASURES, type Measures } from './tables';
@@ -73,4 +74,12 @@ test('a statement shows deductions as negative amounts', () => {
     purchases: -60,
     cashAfterPurchases: 10,
   });
+});
+
+test('a long trend without totals has no periods', () => {
+  expect(buildTrend([], { from: '2025-01-01', to: '2025-12-31' }).periods).toEqual([]);
+});
+
+test('a product sold under its cost has a negative profit', () => {
+  expect(calculateProductProfit({ units: 1, orderedUnits: 0, revenue: 500, cogs: 600 })).toBe(-100);
 });

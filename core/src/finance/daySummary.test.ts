@@ -1,4 +1,5 @@
-import { fromNaira, fromUnits, TestBakery } from '../../../test/support/testBakery';
+import { fromNaira, fromUnits, TestBakery } from '@loafbook/test/support/testBakery';
+
 import { buildDaySummary } from './daySummary';
 
 const DAY = '2026-03-10';

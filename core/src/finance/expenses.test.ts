@@ -1,6 +1,6 @@
 import { TestBakery } from '@loafbook/test/support/testBakery';
 
-import { findMaterialName, omitVoidedExpenses, sumByCategory } from './expenses';
+import { findMaterialName, isSameCategory, omitVoidedExpenses, sumByCategory } from './expenses';
 
 test('categories that differ only in case have one sum', () => {
   const totals = [
@@ -28,4 +28,11 @@ test.each([
   bakery.addMaterial({ name: 'Bread bags' });
   bakery.addProduct();
   expect(findMaterialName(bakery.books, text, ['Flour'])).toBe(expected);
+});
+
+test.each([
+  [' DIESEL ', true],
+  ['Diesel oil', false],
+])('whether "%s" is the category Diesel is %s', (category, expected) => {
+  expect(isSameCategory(category, 'Diesel')).toBe(expected);
 });

@@ -34,3 +34,11 @@ it.each([
 ])('gives a loss of %i on revenue of %i the rate %p', (loss, revenue, expected) => {
   expect(calculateLossRate(toMoney(loss), toMoney(revenue))).toBe(expected);
 });
+
+test('ranks equal amounts in the same order whatever order the sums came in', () => {
+  const sums = [
+    { cause: 'waste', userId: 'tunde', amount: 200 },
+    { cause: 'cash', userId: 'sani', amount: 200 },
+  ] as const;
+  expect(buildLossReport(sums)).toEqual(buildLossReport([...sums].reverse()));
+});

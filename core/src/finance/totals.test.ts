@@ -1,8 +1,20 @@
 import { DoughBakery } from '@loafbook/test/support/doughBakery';
 import { fromNaira } from '@loafbook/test/support/testBakery';
 
+import type { Books } from '../books/books';
+import { MemoryBooks } from '../books/memoryBooks';
+import { ROW_KINDS } from '../books/tables';
+import { DEFAULT_TIME_ZONE } from '../calendar';
+import { sortBy } from '../collections';
 import { buildProfitReport } from './profitReport';
 import { buildSalesReport } from './salesReport';
+import {
+  addIncrement,
+  addLedgerRowToTotals,
+  getTotalDay,
+  isLedgerKind,
+  isTotalKind,
+} from './totals';
 
 const bakery = new DoughBakery();
 const { loafId, bunId, outletId } = bakery;
@@ -56,4 +68,38 @@ test('payments add up by method', () => {
     card: 0,
     credit: 0,
   });
+});
+
+describe('rebuilding from the ledger', () => {
+  const listLedgerRows = () =>
+    ROW_KINDS.filter(isLedgerKind).flatMap((kind) =>
+      bakery.listRows(kind).map((row) => ({ kind, row }))
+    );
+  const listTotals = (books: Books) =>
+    ROW_KINDS.filter(isTotalKind).flatMap((kind) =>
+      sortBy(books.listRows(kind), ({ id }) => id).map((row) => ({ kind, row }))
+    );
+
+  test('gives the totals that posting gave', () => {
+    const books = new MemoryBooks();
+    for (const { kind, row } of listLedgerRows())
+      addLedgerRowToTotals(books, kind, row, DEFAULT_TIME_ZONE);
+    expect(listTotals(books)).toEqual(listTotals(bakery.books));
+  });
+
+  test('gives the same totals from increments that were calculated apart', () => {
+    const increments = listLedgerRows().flatMap(({ kind, row }) => {
+      const rowBooks = new MemoryBooks();
+      addLedgerRowToTotals(rowBooks, kind, row, DEFAULT_TIME_ZONE);
+      return listTotals(rowBooks);
+    });
+    const books = new MemoryBooks();
+    for (const { kind, row } of increments) addIncrement(books, kind, row);
+    expect(listTotals(books)).toEqual(listTotals(bakery.books));
+  });
+});
+
+test("a total's day can be read from its id", () => {
+  const days = bakery.listRows('expenseTotal').map(({ id }) => getTotalDay(id));
+  expect(days).toEqual(['2026-03-02', '2026-03-01']);
 });

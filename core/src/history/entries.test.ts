@@ -1,5 +1,7 @@
 import { MemoryBooks } from '../books/memoryBooks';
 import { MINUTE_MS, toInstant } from '../calendar';
+import type { Loss } from '../finance/tables';
+import type { Payment } from '../sales/tables';
 import type { Movement } from '../stock/tables';
 import { findRetentionBoundary, getFirstHeldDay, isHeldByDevice, mergeEntries } from './entries';
 import { toConditions } from './filter';
@@ -59,4 +61,28 @@ test('below maxRows, a device holds every day of the retention period', () => {
 test('at maxRows, a device does not hold the day of its oldest row', () => {
   const books = createBooks(Array.from({ length: 200 }, (_, index) => index - 120));
   expect(getFirstHeldDay(books, 'movement', TODAY, 'Africa/Lagos')).toBe(TODAY);
+});
+
+test('a kind without maxRows is held back to its oldest row', () => {
+  const books = new MemoryBooks();
+  for (const minute of [2, 1])
+    books.putRow('loss', {
+      id: `loss-${minute}`,
+      createdAt: createEntry(minute).row.createdAt,
+    } as Loss);
+  expect(findRetentionBoundary(books, 'loss', TODAY)?.id).toBe('loss-1');
+});
+
+describe('payments, which are retained with their sales,', () => {
+  test('have no retention boundary', () => {
+    const books = new MemoryBooks();
+    books.putRow('payment', { id: 'payment', createdAt: createEntry(1).row.createdAt } as Payment);
+    expect(findRetentionBoundary(books, 'payment', TODAY)).toBeUndefined();
+  });
+
+  test('have no first held day', () => {
+    expect(() => getFirstHeldDay(new MemoryBooks(), 'payment', TODAY, 'Africa/Lagos')).toThrow(
+      'has no retention period'
+    );
+  });
 });

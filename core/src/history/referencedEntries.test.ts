@@ -26,3 +26,15 @@ describe('includeEntries', () => {
     expect(includeEntries(books, entries).getRow('sale', sale.id)).toBe(deviceSale);
   });
 });
+
+test("the device's version of a child row takes precedence", () => {
+  const books = new MemoryBooks();
+  const deviceLine = { ...line, ordinal: 1 };
+  books.putRow('saleLine', deviceLine);
+  expect(includeEntries(books, entries).getRow('saleLine', line.id)).toBe(deviceLine);
+});
+
+test('without entries, the books are used as they are', () => {
+  const books = new MemoryBooks();
+  expect(includeEntries(books)).toBe(books);
+});

@@ -1,7 +1,8 @@
 import { ImportBakery, listProblemCodes } from '@loafbook/test/support/importBakery';
-import { fromBags, fromNaira } from '@loafbook/test/support/testBakery';
+import { fromBags, fromNaira, fromUnits } from '@loafbook/test/support/testBakery';
 
 import { formatCsv } from '../exports/csv';
+import { LIMITS } from '../limits';
 import { buildItemFile, ITEM_TEMPLATE } from './ownFiles';
 
 const HEADER = 'Name,Category,Unit,Cost,Stock';
@@ -129,4 +130,106 @@ test('an exported file imports unchanged', () => {
   expect(bakery.importCsv('items', formatCsv([header, ...rows]))).toMatchObject(
     Array(3).fill({ action: 'unchanged', problems: [], questions: [] })
   );
+});
+
+test.each([
+  ['Bun,Product,,90,2.5', 'notInPieces'],
+  ['Flour,Raw,50kg bag,60000,3 sacks', 'unknownUnit'],
+  ['Saffron,Raw,g,9000000,9000000', 'tooLarge'],
+  ['Salt,Raw,kg,100,99999999999', 'tooLarge'],
+  ['Salt,Raw,kg,100,1.2.3', 'notANumber'],
+  [`Salt,Raw,kg,100,${'1'.repeat(100)}`, 'notANumber'],
+])('the stock of "%s" is left out with %s', (line, code) => {
+  const rows = bakery.importCsv('items', `${HEADER}\n${line}`);
+  expect(rows).toMatchObject([{ action: 'add', problems: [{ code, field: 'stock' }] }]);
+  expect(bakery.listRows('movement')).toEqual([]);
+});
+
+test('a stock cell may name the purchase unit in the plural', () => {
+  const itemId = bakery.addMaterial();
+  bakery.importCsv('items', 'Name,Stock\nFlour,3 Bags');
+  expect(bakery.getStock(itemId)).toBe(fromBags(3));
+});
+
+test("a product's opening stock is valued at its cost", () => {
+  bakery.importCsv('items', `${HEADER}\nBun,Product,,90,5`);
+  expect(bakery.listRows('movement')).toMatchObject([{ value: fromNaira(450) }]);
+});
+
+test("a storekeeper's import of a product's stock is refused, because it would reveal the cost", () => {
+  const lines = [{ itemId: bakery.addProduct(), openingQty: fromUnits(5) }];
+  expect(
+    bakery.getRefusal('item.import', { outletId: bakery.outletId, lines }, { role: 'storekeeper' })
+      ?.code
+  ).toBe('forbidden');
+});
+
+test.each([
+  ['a placeholder', 'Salt,Raw,kg,N/A,-'],
+  ['a missing cell', 'Salt,Raw,kg'],
+])('%s is blank', (_description, line) => {
+  expect(bakery.importCsv('items', `${HEADER}\n${line}`)).toMatchObject([
+    { action: 'add', problems: [] },
+  ]);
+});
+
+test.each([
+  ['1,500', '2.500'],
+  ['1.500', '2,5'],
+])('a cost of %s and a stock of %s show what the separators mean', (cost, stock) => {
+  expect(bakery.importCsv('items', `${HEADER}\nSalt,Raw,kg,"${cost}","${stock}"`)).toMatchObject([
+    { edit: { costPerPurchaseUnit: fromNaira(1500), openingQty: fromUnits(2500) }, questions: [] },
+  ]);
+});
+
+test('a material gets no selling price', () => {
+  expect(
+    listProblemCodes(bakery.importCsv('items', 'Name,Type,Unit,Price\nSalt,Raw,kg,500'))
+  ).toEqual(['notSold']);
+});
+
+test("a file cannot replace the cost that a product's recipe gives", () => {
+  bakery.addRecipe({
+    lines: [{ itemId: bakery.addMaterial(), qty: fromBags(1) }],
+    outputs: [{ itemId: bakery.addProduct(), expectedUnits: 100 }],
+  });
+  expect(listProblemCodes(bakery.importCsv('items', 'Name,Cost\nLoaf,450'))).toEqual([
+    'calculatedCost',
+  ]);
+});
+
+test('a raw material can become packaging', () => {
+  const itemId = bakery.addMaterial({ name: 'Wrapper' });
+  bakery.importCsv('items', 'Name,Category\nWrapper,Packaging');
+  expect(bakery.getRow('item', itemId).category).toBe('packaging');
+});
+
+test('a name that two items have updates neither', () => {
+  bakery.addMaterial();
+  bakery.addMaterial();
+  expect(bakery.importCsv('items', CLEAN_FILE)).toMatchObject([
+    { action: 'skip', problems: [{ code: 'severalMatches' }] },
+  ]);
+});
+
+test('an archived item is not added again', () => {
+  const itemId = bakery.addMaterial();
+  bakery.receiveStock(itemId, fromBags(1), fromNaira(60_000));
+  bakery.submitRecord('item.remove', { itemId });
+  expect(bakery.importCsv('items', CLEAN_FILE)).toMatchObject([
+    { action: 'skip', problems: [{ code: 'archived' }] },
+  ]);
+});
+
+test("a storekeeper's export leaves a product's cost and prices blank", () => {
+  bakery.addProduct({ costPerPurchaseUnit: fromNaira(600) });
+  expect(buildItemFile(bakery.buildVisibleBooks('storekeeper')).rows).toEqual([
+    ['Loaf', 'Finished good', 'piece', '1', 'piece', '', '', '', '0', '0'],
+  ]);
+});
+
+test('a row whose name is too long is skipped', () => {
+  expect(
+    bakery.importCsv('items', `${HEADER}\n${'x'.repeat(LIMITS.nameLength + 1)},Raw,kg,,`)
+  ).toMatchObject([{ action: 'skip', problems: [{ code: 'invalidText' }] }]);
 });

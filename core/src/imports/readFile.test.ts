@@ -1,5 +1,5 @@
 import { buildWorkbook } from '@loafbook/test/support/buildWorkbook';
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 
 import { LIMITS } from '../limits';
 import { readImportFile } from './readFile';
@@ -27,6 +27,13 @@ test('a workbook keeps numbers apart from text', async () => {
 test.each([
   ['a file over the size limit', () => Buffer.alloc(LIMITS.importBytes + 1), 'tooLarge'],
   ['a file over the row limit', () => 'Bun\n'.repeat(30_000), 'tooManyRows'],
+  ['a file over the column limit', () => 'Name,'.repeat(LIMITS.importColumns), 'tooManyColumns'],
+  ['an .xls file', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'invalidWorkbook'],
+  [
+    'a workbook with corrupt content',
+    () => buildWorkbook([['Name']]).fill(0xff, 45, 60),
+    'invalidWorkbook',
+  ],
   ['Latin-1 text', () => Buffer.from('Name\nCafé', 'latin1'), 'notUtf8'],
   ['UTF-16 text', () => Buffer.from('Name\nBun', 'utf16le'), 'notUtf8'],
   ['an unclosed quote', () => 'Name\n"Bun\nLoaf', 'invalidQuotes'],
@@ -41,3 +48,21 @@ test.each([
   },
   60_000
 );
+
+test.each([
+  ['a date', new Date('2026-03-02'), '2026-03-02'],
+  ['a boolean', true, 'true'],
+  ['an empty cell', null, ''],
+])('%s in a workbook is read as text', async (_description, value, expected) => {
+  expect(await readRows(buildWorkbook([[value, 'Bun']]))).toMatchObject([
+    { cells: [expected, 'Bun'] },
+  ]);
+});
+
+test('a picture in a workbook is ignored', async () => {
+  const entries = {
+    ...unzipSync(buildWorkbook([['Bun']])),
+    'xl/media/logo.png': new Uint8Array(100),
+  };
+  expect(await readRows(zipSync(entries))).toMatchObject([{ cells: ['Bun'] }]);
+});

@@ -28,3 +28,15 @@ test('a margin at the minimum is left out', () => {
 test("the bakery's own minimum applies", () => {
   expect(listAtLoafCost(900, 5)).toEqual([]);
 });
+
+test('an archived product is left out', () => {
+  listAtLoafCost(950);
+  bakery.submitRecord('item.remove', { itemId: bakery.loafId });
+  expect(listLowMargins(bakery.books, TODAY, { minMarginPercent: 15 })).toEqual([]);
+});
+
+test('a product whose cost is unknown is left out', () => {
+  bakery.sellUnits(200);
+  bakery.submitRecord('item.save', { itemId: bakery.flourId, costPerPurchaseUnit: null });
+  expect(listLowMargins(bakery.books, TODAY, { minMarginPercent: 15 })).toEqual([]);
+});

@@ -28,3 +28,9 @@ test('a product that sold out is left out', () => {
   bakery.sellUnits(500);
   expect(listStockouts(bakery.books, TODAY)).toEqual([]);
 });
+
+test('an archived material is left out', () => {
+  bakery.startRun(2, { at: getPastInstant(1) });
+  bakery.submitRecord('item.remove', { itemId: bakery.flourId });
+  expect(listStockouts(bakery.books, TODAY)).toEqual([]);
+});

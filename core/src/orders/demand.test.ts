@@ -1,4 +1,5 @@
-import { MONDAY, OrderBakery } from '../../../test/support/orderBakery';
+import { MONDAY, OrderBakery } from '@loafbook/test/support/orderBakery';
+
 import { addDays } from '../calendar';
 
 let bakery: OrderBakery;

@@ -1,5 +1,6 @@
-import { buildCashPayment, OrderBakery } from '../../../test/support/orderBakery';
-import { fromNaira } from '../../../test/support/testBakery';
+import { buildCashPayment, OrderBakery } from '@loafbook/test/support/orderBakery';
+import { fromNaira } from '@loafbook/test/support/testBakery';
+
 import { calculateExpectedCash } from '../cash/shifts';
 
 const LATE = { isLate: true };

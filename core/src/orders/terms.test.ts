@@ -1,5 +1,7 @@
-import { OrderBakery } from '../../../test/support/orderBakery';
-import { fromNaira } from '../../../test/support/testBakery';
+import { OrderBakery } from '@loafbook/test/support/orderBakery';
+import { fromNaira } from '@loafbook/test/support/testBakery';
+
+import { LIMITS } from '../limits';
 
 const CASHIER = { role: 'cashier' } as const;
 
@@ -40,4 +42,54 @@ test('removing a product that is only on an order archives it', () => {
   bakery.placeOrder({ lines: [{ itemId, units: 1, unitPrice: fromNaira(15_000) }] });
   bakery.submitRecord('item.remove', { itemId });
   expect(bakery.getRow('item', itemId).archived).toBe(true);
+});
+
+test('repeating an approved discount on more days needs a new approval', () => {
+  const edit = { ...bakery.buildOrder({ lines, weekdays: [1] }), orderId };
+  expect(bakery.getRefusal('order.update', edit, CASHIER)?.code).toBe('discount_over_limit');
+});
+
+test('a product without a list price can be ordered at any price', () => {
+  const itemId = bakery.addProduct({ name: 'Wedding cake', retailPrice: null });
+  const order = bakery.buildOrder({ lines: [{ itemId, units: 1, unitPrice: fromNaira(90_000) }] });
+  expect(bakery.getRefusal('order.place', order, CASHIER)).toBeNull();
+});
+
+test('an order above the money limit is refused', () => {
+  const order = bakery.buildOrder({ lines: bakery.buildLines(LIMITS.units, 2000) });
+  expect(bakery.getRefusal('order.place', order)?.code).toBe('amount_too_large');
+});
+
+test.each([
+  [false, 'item_archived'],
+  [true, undefined],
+])(
+  'when isLate is %s, the refusal of an order for an archived product is %s',
+  (isLate, expectedCode) => {
+    const shop = new OrderBakery();
+    shop.submitRecord('item.remove', { itemId: shop.loafId });
+    expect(shop.getRefusal('order.place', shop.buildOrder(), { isLate })?.code).toBe(expectedCode);
+  }
+);
+
+test('a cancelled order cannot be edited, even by a late record', () => {
+  const cancelledId = bakery.placeOrder();
+  bakery.submitRecord('order.cancel', bakery.buildCancellation(cancelledId));
+  const edit = { ...bakery.buildOrder(), orderId: cancelledId };
+  expect(bakery.getRefusal('order.update', edit, { isLate: true })?.code).toBe('order_not_due');
+});
+
+describe("another outlet's order", () => {
+  const otherOrderId = bakery.placeOrder({ outletId: bakery.addOutlet('shop') });
+
+  test('cannot be edited by a cashier', () => {
+    const edit = { ...bakery.buildOrder(), orderId: otherOrderId };
+    expect(bakery.getRefusal('order.update', edit, CASHIER)?.code).toBe('wrong_outlet');
+  });
+
+  test("does not reach a cashier's device", () => {
+    expect(
+      bakery.buildVisibleBooks('cashier').getRow('customerOrder', otherOrderId)
+    ).toBeUndefined();
+  });
 });

@@ -1,6 +1,8 @@
 import { DoughBakery } from '@loafbook/test/support/doughBakery';
 import { JPEG_BASE64 } from '@loafbook/test/support/sampleJpeg';
 
+import { redactChanges } from '../books/visibility';
+
 let bakery: DoughBakery;
 let itemId: string;
 
@@ -33,4 +35,18 @@ test('an edit of the item keeps its photo', () => {
 test('deleting the item deletes its photo', () => {
   bakery.submitRecord('item.remove', { itemId });
   expect(bakery.books.listRows('photo')).toEqual([]);
+});
+
+test('a photo that another device has removed can be removed again', () => {
+  bakery.submitRecord('item.setPhoto', { itemId, jpegBase64: null });
+  expect(bakery.getRefusal('item.setPhoto', { itemId, jpegBase64: null })).toBeNull();
+});
+
+test('sync carries neither a photo nor its removal', () => {
+  const changes = [bakery.getRow('photo', itemId), null].map((row) => ({
+    kind: 'photo' as const,
+    id: itemId,
+    row,
+  }));
+  expect(redactChanges(bakery.getMember('owner'), changes)).toEqual([]);
 });

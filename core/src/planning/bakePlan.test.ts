@@ -88,3 +88,13 @@ test('an adjustment gives the typed figure although stock exceeds demand', () =>
   bakery.receiveStock(bakery.loafId, fromUnits(70), 0);
   expect(listNeededUnits(adjustToday(10))[0]).toBe(10);
 });
+
+test('typing the suggested figure clears the adjustment', () => {
+  const [line] = listLoafLines(adjustToday(80));
+  expect(calculateAdjustment(line!, 50)).toBe(0);
+});
+
+test('a product without a forecast is adjusted from zero', () => {
+  const [line] = listLoafLines({ history: [] });
+  expect(calculateAdjustment(line!, 30)).toBe(30);
+});

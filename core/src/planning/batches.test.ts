@@ -1,5 +1,7 @@
 import { PlanBakery } from '@loafbook/test/support/planBakery';
 
+import { assignRecipes, planBatches } from './batches';
+
 let bakery: PlanBakery;
 beforeEach(() => {
   bakery = new PlanBakery();
@@ -34,4 +36,15 @@ test('a recipe with an archived ingredient is not planned', () => {
   bakery.addDailySales(bakery.loafId, 50);
   bakery.submitRecord('item.remove', { itemId: bakery.flourId });
   expect(getBatchesByRecipeId()).toEqual({});
+});
+
+test('a run for one product makes its other products too', () => {
+  const runs = planBatches(
+    bakery.books,
+    assignRecipes(bakery.books),
+    new Map([[bakery.loafId, 100]])
+  );
+  expect(runs).toMatchObject([
+    { batches: 2, outputs: [{ expectedUnits: 100 }, { expectedUnits: 40 }] },
+  ]);
 });

@@ -56,3 +56,17 @@ test('collected orders are excluded from the history', () => {
   const sum = { day: TODAY, itemId: 'loaf', units: 30, orderedUnits: 20, revenue: 0, cogs: 0 };
   expect(excludeOrderedUnits([sum])).toEqual([{ day: TODAY, itemId: 'loaf', units: 10 }]);
 });
+
+test('a product that has not sold for four weeks is expected to sell nothing', () => {
+  const history = [
+    ...buildHistory('bun', [20, 20, 20, 20, 20, 20]),
+    ...buildHistory('loaf', [null, null, null, null, 50, 50]),
+  ];
+  expect(forecastLoaves(history)).toBe(0);
+});
+
+test('a product that first sold last week has no forecast yet', () => {
+  expect(
+    forecastLoaves([...buildHistory('bun', [20, 20, 20]), ...buildHistory('loaf', [50])])
+  ).toBeUndefined();
+});

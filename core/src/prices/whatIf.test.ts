@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { DoughBakery } from '@loafbook/test/support/doughBakery';
-import { fromNaira } from '@loafbook/test/support/testBakery';
+import { fromNaira, TestBakery } from '@loafbook/test/support/testBakery';
 import fc from 'fast-check';
 
 import { calculateMargin } from '../recipes/margins';
 import { PRICE_FIELDS } from '../stock/tables';
-import { DEFAULT_PRICE_STEP, forecastPrices } from './whatIf';
+import { DEFAULT_PRICE_STEP, forecastPrices, type Scenario } from './whatIf';
 
 function forecastFlourCost(
   bakery: DoughBakery,
@@ -80,4 +82,48 @@ test('one refused line leaves every price unchanged', () => {
   const lines = [bakery.loafId, bakery.flourId].map((itemId) => ({ itemId, retailPrice: 1 }));
   expect(() => bakery.submitRecord('item.setPrices', { lines })).toThrow();
   expect(bakery.books.getRow('item', bakery.loafId)?.retailPrice).toBe(fromNaira(1000));
+});
+
+describe('a product that is bought in', () => {
+  function forecastProduct(
+    fields: Parameters<TestBakery['addProduct']>[0],
+    costs: Scenario['costs'] = []
+  ) {
+    const bakery = new TestBakery();
+    bakery.addProduct(fields);
+    return forecastPrices(
+      bakery.books,
+      { costs, targetPercent: 20, step: DEFAULT_PRICE_STEP },
+      new Set()
+    )[0];
+  }
+
+  test('gets no suggestion while its cost is unknown', () => {
+    expect(forecastProduct({})?.suggestion).toBeNull();
+  });
+
+  test('has its wholesale price raised no higher than retail', () => {
+    const prices = { retailPrice: fromNaira(1010), wholesalePrice: fromNaira(1000) };
+    const forecast = forecastProduct({ ...prices, costPerPurchaseUnit: fromNaira(805) });
+    expect(forecast?.suggestion).toEqual({
+      itemId: forecast?.product.id,
+      wholesalePrice: prices.retailPrice,
+    });
+  });
+
+  test('ignores the trial cost of an item that has been deleted', () => {
+    const costs = [{ itemId: randomUUID(), cost: fromNaira(90_000) }];
+    expect(forecastProduct({ costPerPurchaseUnit: fromNaira(500) }, costs)?.suggestion).toBeNull();
+  });
+});
+
+test('a wholesale price that already equals retail is not raised', () => {
+  const bakery = new DoughBakery();
+  bakery.submitRecord('item.save', { itemId: bakery.loafId, wholesalePrice: fromNaira(1250) });
+  // The bun keeps its price, so the loaf's share grows and ₦1,250 falls just short of the target.
+  const forecasts = forecastFlourCost(bakery, 54_000, 20, [bakery.bunId]);
+  expect(forecasts.find(({ product }) => product.id === bakery.loafId)?.suggestion).toEqual({
+    itemId: bakery.loafId,
+    retailPrice: fromNaira(1250),
+  });
 });

@@ -2,6 +2,8 @@ import { DoughBakery } from '@loafbook/test/support/doughBakery';
 import { fromNaira, fromUnits } from '@loafbook/test/support/testBakery';
 
 import { buildStockReport } from '../stock/valuation';
+import { listRunOutputs } from './outputs';
+import { calculateYieldLoss } from './yield';
 
 let bakery: DoughBakery;
 let runId: string;
@@ -64,4 +66,28 @@ describe('a second pack', () => {
     bakery.packRun(runId, 45, 20, { isLate: true });
     expect(bakery.listFlagReasons()).toEqual([]);
   });
+});
+
+test('a product that was all lost is a yield loss of its whole share', () => {
+  bakery.packRun(runId, 50, 0);
+  expect(bakery.getProfit().losses.yield).toBe(fromNaira(4444.44));
+});
+
+test('a pack settles the shortfall of loaves that were sold before it was entered', () => {
+  bakery.submitRecord('sale.make', bakery.buildSale(bakery.loafId, 5), {
+    override: 'Hot from the oven',
+  });
+  const outputs = [
+    { itemId: bakery.loafId, units: 50 },
+    { itemId: bakery.bunId, units: 20 },
+  ];
+  bakery.submitRecord('run.pack', { runId, outputs, settlesShortfall: true });
+  expect(bakery.getStock(bakery.loafId)).toBe(fromUnits(45));
+});
+
+test("production staff's books reveal no yield loss", () => {
+  bakery.packRun(runId, 40, 10);
+  expect(
+    listRunOutputs(bakery.buildVisibleBooks('production'), runId).map(calculateYieldLoss)
+  ).toEqual([0, 0]);
 });

@@ -25,3 +25,14 @@ test.each([
 ])('a product with %i of 10,000 units has deviation %s', (actual, deviation) => {
   expect(getOutputDeviation({ expected: 10_000, actual })).toBe(deviation);
 });
+
+test('an output is not marked before it is packed', () => {
+  expect(getOutputDeviation({ expected: 50, actual: null })).toBeNull();
+});
+
+test('an output that is not packed adds no actual units', () => {
+  expect(calculateYield([{ expected: 50, actual: null }])).toMatchObject({
+    expected: 50,
+    actual: 0,
+  });
+});

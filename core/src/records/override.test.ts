@@ -1,23 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { fromNaira, fromUnits, TestBakery } from '../../../test/support/testBakery';
+import { fromNaira, fromUnits, TestBakery } from '@loafbook/test/support/testBakery';
+
 import { previewOverride } from './applyRecord';
-import { listApprovers } from './override';
+import { deriveApprovalKey, signApproval } from './approval';
+import { getOverride, listApprovers } from './override';
 
 let bakery: TestBakery;
 let itemId: string;
 beforeEach(() => {
   bakery = new TestBakery();
-  itemId = randomUUID();
-  bakery.submitRecord('item.save', {
-    itemId,
-    name: 'Loaf',
-    category: 'finished',
-    recipeUnit: 'piece',
-    purchaseUnit: 'piece',
-    factor: fromUnits(1),
-    retailPrice: fromNaira(1000),
-  });
+  itemId = bakery.addProduct();
 });
 
 test('a preview lists every refusal that an override would waive', () => {
@@ -37,4 +30,39 @@ test('a preview lists every refusal that an override would waive', () => {
 test('only active Owners and Managers are approvers', () => {
   bakery.books.putRow('member', { ...bakery.getMember('manager'), active: false });
   expect(listApprovers(bakery.books)).toEqual([bakery.getMember('owner')]);
+});
+
+function buildRecord(data: unknown) {
+  return { id: randomUUID(), deviceId: 'till', type: 'sale.make', at: bakery.advanceClock(), data };
+}
+
+test('a preview offers no override for a record that would be refused anyway', () => {
+  const unpaidSale = { ...bakery.buildSale(itemId, 2), payments: [] };
+  const options = { bakeryId: bakery.id, author: bakery.getMember('cashier') };
+  expect(previewOverride(bakery.books, buildRecord(unpaidSale), options)).toEqual([]);
+});
+
+describe("a cashier's record that a Manager approved", () => {
+  function getApprovedOverride() {
+    const cashier = bakery.getMember('cashier');
+    const record = { ...buildRecord(bakery.buildSale(itemId, 2)), override: 'Just baked' };
+    const approval = signApproval(
+      deriveApprovalKey(bakery.getMember('manager').userId, 'token'),
+      cashier.id,
+      record
+    );
+    return getOverride(bakery.books, { ...record, approval }, cashier);
+  }
+
+  test("is overridden in the Manager's name", () => {
+    expect(getApprovedOverride()?.approvedBy).toBe(bakery.getMember('manager').userId);
+  });
+
+  test('is refused if the Manager has been demoted since', () => {
+    bakery.submitRecord('member.update', {
+      memberId: bakery.getMember('manager').id,
+      role: 'cashier',
+    });
+    expect(getApprovedOverride).toThrow("not an active Manager's signature");
+  });
 });

@@ -1,7 +1,13 @@
 import { addRejection, FORBIDDEN } from '@loafbook/test/support/addRejection';
 import { TestBakery } from '@loafbook/test/support/testBakery';
 
-import { findReviewEntry, isReapplicable, listHeldGroups, listReviewEntries } from './entries';
+import {
+  countOpenRecords,
+  findReviewEntry,
+  isReapplicable,
+  listHeldGroups,
+  listReviewEntries,
+} from './entries';
 
 let bakery: TestBakery;
 let oversale: ReturnType<TestBakery['buildSale']>;
@@ -74,4 +80,37 @@ test.each([
 ])('isReapplicable for %s with %j is %s', (recordType, data, expected) => {
   const rejection = bakery.getRow('rejection', addRejection(bakery, recordType, data));
   expect(isReapplicable(rejection)).toBe(expected);
+});
+
+describe("a Manager's own override", () => {
+  beforeEach(() => {
+    bakery.submitRecord('sale.make', oversale, { role: 'manager', override: 'Just baked' });
+  });
+
+  test('awaits the Owner', () => {
+    expect(countOpenRecords(bakery.books, bakery.getMember('owner'))).toBe(1);
+  });
+
+  test('does not await that Manager', () => {
+    expect(countOpenRecords(bakery.books, bakery.getMember('manager'))).toBe(0);
+  });
+});
+
+test("a Manager's own refused record awaits them", () => {
+  addRejection(bakery, 'sale.make', oversale, { role: 'manager', reason: FORBIDDEN });
+  expect(countOpenRecords(bakery.books, bakery.getMember('manager'))).toBe(1);
+});
+
+test('a record that raised nothing has no entry', () => {
+  const recordId = bakery.submitRecord('bakery.update', { name: 'Sunrise' });
+  expect(findReviewEntry(bakery.books, recordId)).toBeUndefined();
+});
+
+test('an entry has no data once the device has pruned its first flag', () => {
+  const recordId = bakery.submitRecord('sale.make', oversale, { override: 'Just baked' });
+  bakery.books.removeRow(
+    'reviewFlag',
+    bakery.listRows('reviewFlag').find(({ dataJson }) => dataJson)!.id
+  );
+  expect(findReviewEntry(bakery.books, recordId)?.dataJson).toBeNull();
 });

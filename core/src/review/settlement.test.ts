@@ -139,3 +139,17 @@ describe('review.settle', () => {
     expect(bakery.getRefusal('review.settle', { flagIds: listFlagIds() })).toBeNull();
   });
 });
+
+test("an accepted record without a deviceId takes the Manager's", () => {
+  const rejectionId = addRejection(bakery, 'sale.make', sale, { deviceId: null });
+  bakery.submitRecord('review.accept', { rejectionId });
+  expect(bakery.getRow('sale', rejectionId).deviceId).toBe('test-device');
+});
+
+test('a record whose author is not a member cannot be accepted', () => {
+  const rejectionId = addRejection(bakery, 'sale.make', sale, { userId: randomUUID() });
+  expect(bakery.getRefusal('review.accept', { rejectionId })).toMatchObject({
+    code: 'not_found',
+    kind: 'member',
+  });
+});

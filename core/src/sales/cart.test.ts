@@ -1,3 +1,5 @@
+import { buildCashPayment, OrderBakery } from '@loafbook/test/support/orderBakery';
+import { ShopBakery } from '@loafbook/test/support/shopBakery';
 import { fromNaira, TestBakery } from '@loafbook/test/support/testBakery';
 
 import { LIMITS } from '../limits';
@@ -82,4 +84,22 @@ describe('priceCart', () => {
   test('omits a line whose item does not exist', () => {
     expect(priceCart(bakery.books, createLines({ missing: 1 })).lines).toEqual([]);
   });
+});
+
+test('a discount by amount comes off the total', () => {
+  const { books, loafId } = new ShopBakery();
+  const discount = { amount: fromNaira(150), reason: 'Regular' };
+  expect(priceCart(books, [{ itemId: loafId, units: 2 }], { discount }).total).toBe(
+    fromNaira(1850)
+  );
+});
+
+test('a collection is due at the agreed price, less the deposit', () => {
+  const shop = new OrderBakery();
+  const orderId = shop.placeOrder({ deposit: buildCashPayment(4000) });
+  shop.submitRecord('item.save', { itemId: shop.loafId, retailPrice: fromNaira(1200) });
+  const cart = priceCart(shop.books, [{ itemId: shop.loafId, units: 10 }], {
+    collection: { orderId },
+  });
+  expect(cart).toMatchObject({ total: fromNaira(10_000), amountDue: fromNaira(6000) });
 });

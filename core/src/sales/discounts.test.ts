@@ -15,3 +15,16 @@ test.each([
   };
   expect(bakery.getRefusal('sale.make', sale)?.code).toBe(code);
 });
+
+test('a late discount over the limit is kept and flagged', () => {
+  const bakery = new ShopBakery();
+  const discount = { amount: fromNaira(100), reason: 'Regular' };
+  bakery.sellLoaves(
+    1,
+    { discount, payments: buildPayments('cash', 900) },
+    { role: 'cashier', isLate: true }
+  );
+  expect(bakery.listFlagReasons()).toEqual([
+    { code: 'discount_over_limit', discount: fromNaira(100), maxPercent: 0 },
+  ]);
+});

@@ -107,3 +107,9 @@ describe('cost of goods', () => {
     expect(bakery.listRows('saleLine')).toMatchObject([{ unitCost: null, cost: 0 }]);
   });
 });
+
+test('a van sale needs a trip', () => {
+  expect(
+    bakery.getRefusal('sale.make', { ...bakery.buildSale(itemId, 1), mode: 'van' })?.code
+  ).toBe('trip_required');
+});

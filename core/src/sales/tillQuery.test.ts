@@ -18,3 +18,13 @@ test('an exact name is preferred to an earlier match', () => {
     name: 'Loaf',
   });
 });
+
+test('without an exact name, the first match is best', () => {
+  expect(findBestMatch([{ name: 'Family loaf' }, { name: 'Mini loaf' }], 'loaf')).toEqual({
+    name: 'Family loaf',
+  });
+});
+
+test('blank text has no best match', () => {
+  expect(findBestMatch([{ name: 'Family loaf' }], ' ')).toBeUndefined();
+});

@@ -37,3 +37,8 @@ test('undoing a settling receipt restores the shortfall', () => {
   expect(bakery.getStock(itemId)).toBe(0);
   expect(getUnsettledShortfall(bakery.books, itemId, outletId)).toBe(fromBags(1));
 });
+
+test('an item that never moved has no shortfall to settle', () => {
+  const { books, loafId, outletId } = new DoughBakery();
+  expect(getUnsettledShortfall(books, loafId, outletId)).toBe(0);
+});

@@ -3,6 +3,7 @@ import { fromNaira, fromUnits, TestBakery } from '@loafbook/test/support/testBak
 import {
   findPendingGroup,
   listDeclinedDifferences,
+  listDifferences,
   listPendingGroups,
   sumDifferences,
 } from './differences';
@@ -81,4 +82,25 @@ test('a declined line moves from its group to the declined list', () => {
   decideFirstLine(recordId, 'declined');
   expect(getDifferences(recordId)).toMatchObject([{ itemId: pendingId }]);
   expect(listDeclinedDifferences(bakery.books)).toMatchObject([{ itemId: declinedId }]);
+});
+
+test('a count whose lines are all decided is no longer pending', () => {
+  const recordId = submitCount({ [addTenUnits(600)]: 8 });
+  decideFirstLine(recordId, 'approved');
+  expect(findPendingGroup(bakery.books, recordId)).toBeUndefined();
+});
+
+test('the line that was declined last is listed first', () => {
+  const recordIds = [900, 600].map((cost) => submitCount({ [addTenUnits(cost)]: 8 }));
+  for (const recordId of recordIds) decideFirstLine(recordId, 'declined');
+  expect(listDeclinedDifferences(bakery.books).map(({ recordId }) => recordId)).toEqual(
+    recordIds.reverse()
+  );
+});
+
+test('a line whose item is not in the books is omitted', () => {
+  submitCount({ [bakery.addMaterial()]: 8 });
+  expect(
+    listDifferences(bakery.buildVisibleBooks('cashier'), bakery.listRows('adjustmentRequest'))
+  ).toEqual([]);
 });

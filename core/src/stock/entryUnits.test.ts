@@ -3,6 +3,7 @@ import {
   findExactUnit,
   findRemainderUnit,
   formatExactQuantity,
+  formatQuantityChange,
   formatUnitCount,
   getEntryUnit,
   listEntryUnits,
@@ -57,4 +58,11 @@ test.each([
   [undefined, { ...eggs, factor: toQuantity(1000) }],
 ])('the remainder of a purchase unit is typed in %s', (expected, units) => {
   expect(findRemainderUnit(units, getEntryUnit(units, 'purchase'))?.name).toBe(expected);
+});
+
+test.each([
+  [60_000, '+2 crates'],
+  [-10_000, '−10 pieces'],
+])('a change of %i in eggs reads "%s"', (qty, expected) => {
+  expect(formatQuantityChange(toQuantity(qty), eggs)).toBe(expected);
 });

@@ -84,3 +84,9 @@ test('an unused item can change its unit', () => {
   const edit = { itemId: bakery.addMaterial(), recipeUnit: 'piece' };
   expect(bakery.getRefusal('item.save', edit)).toBeNull();
 });
+
+test('a new factor leaves an unknown cost unknown', () => {
+  const itemId = bakery.addMaterial({ costPerPurchaseUnit: null });
+  bakery.submitRecord('item.save', { itemId, factor: fromBags(0.5) });
+  expect(bakery.getRow('item', itemId).unitCost).toBeNull();
+});

@@ -3,7 +3,12 @@ import { fromBags, fromNaira } from '@loafbook/test/support/testBakery';
 
 import { MemoryBooks } from '../books/memoryBooks';
 import { addToStockLevel } from './movements';
-import { listStockSummaries, restrictToOutlet } from './summaries';
+import {
+  listArchivedSummaries,
+  listStockSummaries,
+  restrictToOutlet,
+  summarizeStock,
+} from './summaries';
 import type { Item } from './tables';
 
 const bakery = new DoughBakery();
@@ -57,4 +62,18 @@ test('an outlet has its own quantity and value', () => {
     value: fromNaira(300_000),
     isNegative: false,
   });
+});
+
+test('an outlet that never held the item has none of it', () => {
+  expect(restrictToOutlet(summarizeStock(bakery.books, flour), 'other')).toMatchObject({
+    qty: 0,
+    value: 0,
+  });
+});
+
+test('the archive lists an item that has no stock', () => {
+  const books = new MemoryBooks();
+  books.putRow('item', flour);
+  books.putRow('item', { ...flour, id: 'archived', archived: true });
+  expect(listArchivedSummaries(books)).toMatchObject([{ itemId: 'archived', qty: 0 }]);
 });

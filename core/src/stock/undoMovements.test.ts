@@ -1,5 +1,10 @@
 import { DoughBakery } from '@loafbook/test/support/doughBakery';
-import { fromBags, fromNaira, type RecordOptions } from '@loafbook/test/support/testBakery';
+import {
+  fromBags,
+  fromNaira,
+  fromUnits,
+  type RecordOptions,
+} from '@loafbook/test/support/testBakery';
 
 let bakery: DoughBakery;
 beforeEach(() => {
@@ -60,4 +65,31 @@ test("a storekeeper cannot undo another person's movement", () => {
 test("a storekeeper's undo is listed in Review", () => {
   undoRecord(withdrawBag('stock.issue', { role: 'storekeeper' }), { role: 'storekeeper' });
   expect(bakery.listFlagReasons()).toMatchObject([{ code: 'reversal', movementType: 'issue' }]);
+});
+
+test('opening stock can be undone', () => {
+  const lines = [
+    { itemId: bakery.loafId, qty: fromUnits(40), costPerPurchaseUnit: fromNaira(600) },
+  ];
+  undoRecord(
+    bakery.submitRecord('stock.receive', { outletId: bakery.outletId, opening: true, lines })
+  );
+  expect(bakery.getStock(bakery.loafId)).toBe(0);
+});
+
+test('undoing waste of an unknown cost recovers no loss, although the cost is known by then', () => {
+  const itemId = bakery.addMaterial({ name: 'Sugar', costPerPurchaseUnit: null });
+  const line = { outletId: bakery.outletId, itemId, qty: fromBags(1) };
+  bakery.submitRecord('stock.adjust', { ...line, reason: 'Found' });
+  const wasteId = bakery.submitRecord('stock.waste', { ...line, reason: 'Wet' });
+  bakery.receiveStock(itemId, fromBags(1), fromNaira(80_000));
+  undoRecord(wasteId);
+  expect(bakery.getProfit().losses.waste).toBe(0);
+});
+
+test('a device that has pruned its cost history can still undo a receipt', () => {
+  const receiptId = bakery.receiveStock(bakery.flourId, fromBags(1), fromNaira(70_000));
+  for (const { id } of bakery.listRows('costVersion')) bakery.books.removeRow('costVersion', id);
+  undoRecord(receiptId);
+  expect(bakery.getStock(bakery.flourId)).toBe(fromBags(2));
 });

@@ -1,9 +1,12 @@
 import { DoughBakery } from '@loafbook/test/support/doughBakery';
 import { fromBags, fromNaira, fromUnits, TestBakery } from '@loafbook/test/support/testBakery';
 
+import { MemoryBooks } from '../books/memoryBooks';
 import type { Role } from '../permissions';
+import { buildStockReport } from './valuation';
 import {
   countUnpricedItems,
+  groupLinesByOutlet,
   listValuationLines,
   listValuedItems,
   sumLines,
@@ -62,4 +65,46 @@ test('only items with stock count as having no price', () => {
   bakery.addProduct({ name: 'Bun' });
   bakery.submitRecord('sale.make', bakery.buildSale(itemId, 1), { isLate: true });
   expect(countUnpricedItems(listValuedItems(bakery.books, listLines(bakery)))).toBe(1);
+});
+
+test("a category's sum leaves out the other categories", () => {
+  const bakery = new DoughBakery();
+  bakery.startRun(0.5);
+  expect(sumLines(listLines(bakery), 'raw')).toBe(fromNaira(90_000));
+});
+
+test('the outlet that holds the most value is listed first', () => {
+  const bakery = new DoughBakery();
+  const shopId = bakery.addOutlet('shop');
+  const lines = [
+    { itemId: bakery.flourId, qty: fromBags(3), costPerPurchaseUnit: fromNaira(60_000) },
+  ];
+  bakery.submitRecord('stock.receive', { outletId: shopId, lines });
+  expect(groupLinesByOutlet(listLines(bakery)).map(([outletId]) => outletId)).toEqual([
+    shopId,
+    bakery.outletId,
+  ]);
+});
+
+describe("production staff's books", () => {
+  const bakery = new DoughBakery();
+  bakery.startRun();
+  const books = bakery.buildVisibleBooks('production');
+
+  test('give lines without value', () => {
+    expect(sumLines(listValuationLines(books, bakery.getMember('production')))).toBe(0);
+  });
+
+  test('give totals without value', () => {
+    expect(buildStockReport(books).totals).toEqual({
+      raw: 0,
+      packaging: 0,
+      finished: 0,
+      inProduction: 0,
+    });
+  });
+});
+
+test("the server's line for an item that has not reached the device is not listed", () => {
+  expect(listValuedItems(new MemoryBooks(), listLines(new DoughBakery()))).toEqual([]);
 });

@@ -1,5 +1,6 @@
-import { DoughBakery } from '../../../test/support/doughBakery';
-import { TestBakery } from '../../../test/support/testBakery';
+import { DoughBakery } from '@loafbook/test/support/doughBakery';
+import { TestBakery } from '@loafbook/test/support/testBakery';
+
 import { getSetupProgress, SETUP_STEPS } from './setupProgress';
 
 const FIRST_DAY = '2026-03-02';
