@@ -31,6 +31,7 @@ export interface ServerOptions extends Services {
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_UPLOAD_TIMEOUT_MS = 120_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
 const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
 
 async function registerPlugins(app: FastifyInstance): Promise<void> {
@@ -46,11 +47,12 @@ async function registerPlugins(app: FastifyInstance): Promise<void> {
   await app.register(fastifyRateLimit, { global: false });
 }
 
-/** Without this, a keep-alive connection that was busy at shutdown delays it until its timeout. */
+/** Without this, a keep-alive connection that was busy, or a stalled upload, delays the shutdown. */
 function closeConnectionsOnShutdown(app: FastifyInstance): void {
   let isClosing = false;
   app.addHook('preClose', async () => {
     isClosing = true;
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
   });
   app.addHook('onSend', async (_request, reply) => {
     if (isClosing) reply.header('Connection', 'close');

@@ -2,9 +2,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { pino } from 'pino';
-
 import { buildServer } from './buildServer';
+import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { openPostgresStore } from './postgres/postgresStore';
 import { runCommand, waitForShutdownSignal } from './runCommand';
@@ -14,16 +13,24 @@ const WEB_DIRECTORY = path.resolve(__dirname, '../../mobile/dist');
 
 runCommand(async () => {
   const settings = readSettings(settingsSchema);
-  const logger = pino({ level: settings.LOG_LEVEL });
+  const logger = createLogger(settings.LOG_LEVEL);
+  const hasWebBuild = existsSync(path.join(WEB_DIRECTORY, 'index.html'));
+  if (!hasWebBuild) logger.warn(`${WEB_DIRECTORY} has no web build, so only the API is served`);
+
   const store = await openPostgresStore(settings.DATABASE_URL, (error, message) =>
     logger.error({ err: error }, message)
   );
+  const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
+  // Not fatal, because signed-in devices need no mail.
+  mailer.verifyConnection().catch((error: unknown) => {
+    logger.warn({ err: error }, 'Connecting to SMTP_URL failed, so sign-in codes cannot be sent');
+  });
   const app = await buildServer({
     store,
-    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer,
     clock: Date,
     logger,
-    webDirectory: existsSync(path.join(WEB_DIRECTORY, 'index.html')) ? WEB_DIRECTORY : undefined,
+    webDirectory: hasWebBuild ? WEB_DIRECTORY : undefined,
     trustedProxies: settings.TRUSTED_PROXIES,
   });
   const shutdownSignal = waitForShutdownSignal();

@@ -4,13 +4,14 @@ import { once } from 'node:events';
 import { createBakery, generateEmail, requestSignInCode } from '../../dev/api/accounts';
 import { replaceDatabaseName } from '../../dev/database';
 import { startMailCatcher, type MailCatcher } from '../../dev/mailCatcher';
+import { downloadArchive } from '../support/downloadArchive';
 import { createSpawnOptions, SERVER_DIRECTORY, startServerProcess } from '../support/serverProcess';
 import { createStockedBakery } from '../support/stockedBakery';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 
 let database: TestDatabase;
 let mailCatcher: MailCatcher;
-let serverProcess: ChildProcess | undefined;
+const serverProcesses: ChildProcess[] = [];
 
 function runScript(script: string, overrides?: object) {
   return spawnSync(process.execPath, [script], {
@@ -21,16 +22,22 @@ function runScript(script: string, overrides?: object) {
 
 async function startServer() {
   const server = await startServerProcess(database.url, mailCatcher);
-  serverProcess = server.child;
+  serverProcesses.push(server.child);
   return server;
 }
 
 beforeAll(async () => {
   execFileSync('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY });
-  [database, mailCatcher] = await Promise.all([createTestDatabase(), startMailCatcher()]);
+  mailCatcher = await startMailCatcher();
 });
-afterEach(() => void serverProcess?.kill('SIGKILL'));
-afterAll(() => Promise.all([database.drop(), mailCatcher.close()]));
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+afterEach(async () => {
+  for (const child of serverProcesses.splice(0)) child.kill('SIGKILL');
+  await database.drop();
+});
+afterAll(() => mailCatcher.close());
 
 it('answers a long poll and exits with status 0 on SIGTERM', async () => {
   const server = await startServer();
@@ -58,6 +65,32 @@ it('writes no token or code to the log or the database', async () => {
   expect(JSON.stringify([storedRows, server.logLines])).not.toMatch(
     new RegExp(`${owner.identity.token}|${invite.code}|\\b${signInCode}\\b`)
   );
+});
+
+it('writes no export ticket to the log', async () => {
+  const server = await startServer();
+  const { owner } = await createBakery(server);
+  const loggedPath = server.waitForLog(/\/exports\/[^"]+/);
+  await downloadArchive(owner);
+
+  expect(await loggedPath).toBe('/exports/REDACTED/bakery.zip');
+});
+
+it('starts two servers at once on an empty database', async () => {
+  const servers = await Promise.all([startServer(), startServer()]);
+  const responses = await Promise.all(servers.map(({ url }) => fetch(`${url}/health`)));
+
+  expect(responses.map(({ status }) => status)).toEqual([200, 200]);
+});
+
+it('refuses a database that a newer version has migrated', async () => {
+  await startServer();
+  await database.query("INSERT INTO kysely_migration VALUES ('9999-future', '2999-01-01')");
+
+  expect(runScript('dist/main.js')).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^The database is newer than this server.*9999-future/),
+  });
 });
 
 it('names an invalid setting and exits with status 1', () => {

@@ -5,7 +5,12 @@ import type { Mailer } from './mailer';
 /** A user waits on the sign-in screen, and Nodemailer's default timeouts last minutes. */
 const SMTP_TIMEOUT_MS = 10_000;
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+interface SmtpMailer extends Mailer {
+  /** Connects and authenticates, without sending a message. */
+  verifyConnection(): Promise<unknown>;
+}
+
+export function createSmtpMailer(smtpUrl: string, from: string): SmtpMailer {
   const transport = createTransport({
     url: smtpUrl,
     dnsTimeout: SMTP_TIMEOUT_MS,
@@ -14,6 +19,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
+    verifyConnection: () => transport.verify(),
     async sendMail(mail) {
       await transport.sendMail({ from, ...mail });
     },

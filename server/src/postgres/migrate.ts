@@ -1,4 +1,4 @@
-import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
 import type { Pool } from 'pg';
 
 import { MIGRATIONS } from './migrations';
@@ -11,11 +11,23 @@ function toMigration(script: string): Migration {
   };
 }
 
-/**
- * The migrator holds a lock, so several servers can start at once. It fails if the database has
- * run a migration that this build lacks.
- */
+/** The migrator checks this too, but reports the database as corrupted. */
+async function requireKnownMigrations(pool: Pool): Promise<void> {
+  const table = await pool.query('SELECT to_regclass($1) AS id', [DEFAULT_MIGRATION_TABLE]);
+  if (!table.rows[0].id) return;
+  const { rows } = await pool.query<{ name: string }>(`SELECT name FROM ${DEFAULT_MIGRATION_TABLE}`);
+  const unknownMigration = rows.find(({ name }) => !(name in MIGRATIONS));
+  if (unknownMigration) {
+    throw new Error(
+      `The database is newer than this server, which lacks migration ${unknownMigration.name}. ` +
+        'Run the newer version, or restore a backup from before the upgrade.'
+    );
+  }
+}
+
+/** The migrator holds a lock, so several servers can start at once. */
 export async function migrateToLatest(pool: Pool): Promise<void> {
+  await requireKnownMigrations(pool);
   const entries = Object.entries(MIGRATIONS).map(([name, script]) => [name, toMigration(script)]);
   const migrator = new Migrator({
     db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
