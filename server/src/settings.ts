@@ -28,7 +28,12 @@ export const settingsSchema = z.object({
     .string('Required, as in Loafbook <no-reply@example.com>')
     .includes('@', 'Must contain an email address'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('Must be an integer from 0 to 65535').int().min(0).max(65_535).default(3000),
+  PORT: z.coerce
+    .number('Must be an integer from 0 to 65535')
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000),
   TRUSTED_PROXIES: z
     .string()
     .refine(isProxyList, 'Must list IP addresses or CIDR ranges, separated by commas')

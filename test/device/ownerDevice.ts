@@ -23,8 +23,12 @@ export class OwnerDevice extends TestEnvironment {
   async restartEngine() {
     await this.engine?.stop();
     this.storage.allowWrites();
-    const identity = { ...this.bakery.owner.identity, deviceId: this.deviceId };
+    const identity = this.getIdentity();
     this.engine = await startSyncEngine(this, identity, this.network.createApi(identity));
+  }
+
+  getIdentity() {
+    return { ...this.bakery.owner.identity, deviceId: this.deviceId };
   }
 
   setConnected(isConnected: boolean) {

@@ -25,6 +25,8 @@ export interface SyncStatus {
   isStorageFailing: boolean;
   /** Positive when the device's clock is behind the server's, and 0 while it is right. */
   clockOffsetMs: number;
+  /** Null unless the server was restored from a backup and still lacks records of this device. */
+  recoveryStatus: Exclude<SyncState['recoveryStatus'], 'checking'>;
 }
 
 function selectOwnRejections(books: Books): Rejection[] {
@@ -70,5 +72,8 @@ export function useSyncStatus(): SyncStatus {
     quarantinedCount,
     isStorageFailing: useSyncState((state) => state.failure === 'storage_failed'),
     clockOffsetMs: useSyncState((state) => state.clockOffsetMs),
+    recoveryStatus: useSyncState(({ recoveryStatus }) =>
+      recoveryStatus === 'checking' ? null : recoveryStatus
+    ),
   };
 }

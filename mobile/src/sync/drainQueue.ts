@@ -1,7 +1,7 @@
-import type { SyncTransport } from './api';
+import { ApiError, type SyncTransport } from './api';
 import type { SyncEnvironment, SyncIdentity } from './environment';
 import { clearCache, loadQueue } from './memberStorage';
-import { selectBatch, Sender } from './sender';
+import { Sender } from './sender';
 
 /**
  * Sends the queue of a member who can no longer pull. The push response dequeues each record, which
@@ -20,19 +20,25 @@ export async function drainQueue(
     listPendingRecords: () => queue.listRecords(),
     quarantineRecord: (recordId: string) => queue.quarantineRecord(recordId),
   };
+  const answeredIds = new Set<string>();
   const rejectedIds = new Set<string>();
   const pushRecords: SyncTransport['pushRecords'] = async (...request) => {
     const response = await transport.pushRecords(...request);
     for (const { id, status } of response.results) {
+      if (id) answeredIds.add(id);
       if (id && status === 'rejected') rejectedIds.add(id);
     }
     return response;
   };
   const sender = new Sender(source, { pushRecords }, environment.getTime);
-  while (queue.listRecords().length > 0 && !signal.aborted) {
-    const records = selectBatch(queue.listRecords());
-    await sender.runAttempt(signal);
-    queue.acknowledgeRecords(new Set(records.map(({ id }) => id)), rejectedIds);
-    await queue.flushRemovals();
+  try {
+    while (!signal.aborted && (await sender.runAttempt(signal))) {
+      queue.acknowledgeRecords(answeredIds, rejectedIds);
+      await queue.flushRemovals();
+    }
+  } catch (error) {
+    // A restore can remove a membership. Its sent log alone must not block a sign-out.
+    const isMemberMissing = error instanceof ApiError && error.code === 'not_a_member';
+    if (!isMemberMissing || queue.listRecords().length > 0) throw error;
   }
 }

@@ -2,7 +2,8 @@
 import { MINUTE_MS, toInstant } from '@loafbook/core/calendar';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 
-import { ApiError, type ApiFailureCode, type SyncTransport } from './api';
+import { ApiError, type ApiFailureCode, type PushRequest, type SyncTransport } from './api';
+import { findLostRecords } from './findLostRecords';
 import type { RetryTask } from './retryLoop';
 import type { SentLog } from './sentLog';
 
@@ -40,24 +41,25 @@ function isBatchRefused(error: unknown): boolean {
 }
 
 export interface RecordSource {
-  readonly sentLog: Pick<SentLog, 'getLastRecordId' | 'readRecords'>;
+  readonly sentLog: SentLog;
   listPendingRecords(): readonly RecordEnvelope[];
   quarantineRecord(recordId: string): Promise<void>;
 }
 
-/** Follows the discovery that the server lacks a record that it had accepted. */
-interface Recovery {
-  /** The sent log. The server answers those that it still has as duplicates. */
-  records: RecordEnvelope[];
-  /** Until this time, a refused record is retried instead of rejected. */
-  deadline: number;
-}
+/**
+ * `checking`: the server has yet to confirm that it holds the sent log. `resending`: it was restored
+ * from a backup. `waiting`: it refuses the next record until another device has sent its own.
+ */
+export type RecoveryStatus = 'checking' | 'resending' | 'waiting' | null;
 
 export class Sender implements RetryTask {
   /** In memory only: after a restart the records are sent again and the server deduplicates. */
   private sentRecords = new WeakSet<RecordEnvelope>();
-  private recovery: Recovery | undefined;
-  private isCheckDue = false;
+  /** During a recovery, the part of the sent log that the server lacks. */
+  private lostRecords: RecordEnvelope[] | undefined;
+  /** True at first, because the app may have closed between a snapshot and its check. */
+  private isCheckDue = true;
+  private isWaiting = false;
 
   constructor(
     private readonly source: RecordSource,
@@ -66,23 +68,14 @@ export class Sender implements RetryTask {
   ) {}
 
   async runAttempt(signal: AbortSignal): Promise<boolean> {
-    const records = selectBatch(
-      this.listRecords().filter((record) => !this.sentRecords.has(record))
-    );
-    if (records.length === 0) {
-      this.recovery = undefined;
-      if (!this.isCheckDue || !this.getPreviousRecordId()) return false;
-    }
-
     try {
-      await this.pushRecords(records, signal);
+      return await this.sendNextBatch(signal);
     } catch (error) {
-      if (hasErrorCode(error, 'previous_record_missing')) await this.startRecovery();
-      else if (records.length > 0 && isBatchRefused(error))
-        await this.pushIndividually(records, signal);
-      else throw error;
+      this.isWaiting = hasErrorCode(error, 'atomic_push_refused');
+      if (!hasErrorCode(error, 'previous_record_missing')) throw error;
+      await this.startRecovery();
+      return true;
     }
-    return true;
   }
 
   /** Makes the next attempt check that the server has the sent records, even with none to send. */
@@ -90,38 +83,95 @@ export class Sender implements RetryTask {
     this.isCheckDue = true;
   }
 
+  getRecoveryStatus(): RecoveryStatus {
+    if (this.isRecovering()) return this.isWaiting ? 'waiting' : 'resending';
+    return this.isCheckDue && this.getPreviousRecordId() ? 'checking' : null;
+  }
+
+  private async sendNextBatch(signal: AbortSignal): Promise<boolean> {
+    if (this.isRecovering()) {
+      this.lostRecords ??= await findLostRecords(await this.source.sentLog.readRecords(), (id) =>
+        this.isOnServer(id, signal)
+      );
+    }
+    const unsentRecords = this.listRecords().filter((record) => !this.sentRecords.has(record));
+    // A full batch behind a refused record would be uploaded again with every retry.
+    const records = this.isWaiting ? unsentRecords.slice(0, 1) : selectBatch(unsentRecords);
+    if (records.length === 0 && this.getRecoveryStatus() !== 'checking') {
+      if (this.isRecovering()) await this.finishRecovery();
+      return false;
+    }
+
+    try {
+      await this.pushRecords(records, signal);
+    } catch (error) {
+      if (records.length === 0 || !isBatchRefused(error)) throw error;
+      await this.pushIndividually(records, signal);
+    }
+    return true;
+  }
+
   private listRecords(): RecordEnvelope[] {
-    return [...(this.recovery?.records ?? []), ...this.source.listPendingRecords()];
+    return [...(this.lostRecords ?? []), ...this.source.listPendingRecords()];
   }
 
   private getPreviousRecordId(): string | undefined {
     const lastSentId = this.listRecords().findLast((record) => this.sentRecords.has(record))?.id;
-    return this.recovery ? lastSentId : (lastSentId ?? this.source.sentLog.getLastRecordId());
+    return this.isRecovering() ? lastSentId : (lastSentId ?? this.source.sentLog.getLastRecordId());
+  }
+
+  private isRecovering(): boolean {
+    return this.source.sentLog.getRecoveryStartTime() !== undefined;
   }
 
   private async startRecovery(): Promise<void> {
-    const loggedRecords = await this.source.sentLog.readRecords();
-    // They have happened, so they count as late whatever the restored stock and prices are.
-    const records = loggedRecords.map((record) => ({ ...record, offline: true }));
-    this.recovery = { records, deadline: this.getTime() + RECOVERY_RETRY_PERIOD_MS };
+    await this.source.sentLog.saveRecoveryStartTime(this.getTime());
+    this.lostRecords = undefined;
     this.sentRecords = new WeakSet();
+    this.isCheckDue = false;
   }
 
-  private async pushRecords(records: RecordEnvelope[], signal: AbortSignal): Promise<void> {
+  private async finishRecovery(): Promise<void> {
+    await this.source.sentLog.saveRecoveryStartTime(undefined);
+    this.lostRecords = undefined;
+  }
+
+  private async isOnServer(previousRecordId: string, signal: AbortSignal): Promise<boolean> {
+    const request = { sentAt: toInstant(this.getTime()), records: [], previousRecordId };
+    try {
+      await this.transport.pushRecords(request, signal);
+      return true;
+    } catch (error) {
+      if (hasErrorCode(error, 'previous_record_missing')) return false;
+      throw error;
+    }
+  }
+
+  private buildRequest(records: RecordEnvelope[]): PushRequest {
     const time = this.getTime();
     const request = {
       sentAt: toInstant(time),
       records,
       previousRecordId: this.getPreviousRecordId(),
-      atomic: this.recovery && time < this.recovery.deadline,
     };
-    const { results } = await this.transport.pushRecords(request, signal);
+    const startTime = this.source.sentLog.getRecoveryStartTime();
+    if (startTime === undefined) return request;
+    // The absolute value ends the period if the device's clock is set back.
+    if (Math.abs(time - startTime) < RECOVERY_RETRY_PERIOD_MS) return { ...request, atomic: true };
+    // The records have happened, so they now count as late whatever the restored balances are.
+    const lateRecords = records.map((record) => ({ ...record, offline: true }));
+    return { ...request, records: lateRecords, atomic: false };
+  }
+
+  private async pushRecords(records: RecordEnvelope[], signal: AbortSignal): Promise<void> {
+    const { results } = await this.transport.pushRecords(this.buildRequest(records), signal);
     for (const { id, code } of results) {
       // The id belongs to another record, so no acknowledgement will come for this one.
       if (id && code === 'id_conflict') await this.source.quarantineRecord(id);
     }
     for (const record of records) this.sentRecords.add(record);
     this.isCheckDue = false;
+    this.isWaiting = false;
   }
 
   /** Quarantines each record whose body is refused even alone, so that it cannot block the queue. */
@@ -139,8 +189,7 @@ export class Sender implements RetryTask {
   }
 
   private async quarantineRecord(record: RecordEnvelope): Promise<void> {
-    const { recovery } = this;
-    if (recovery) recovery.records = recovery.records.filter((other) => other !== record);
+    this.lostRecords = this.lostRecords?.filter((other) => other !== record);
     await this.source.quarantineRecord(record.id);
   }
 }

@@ -1,14 +1,23 @@
 // A member's latest accepted records, kept for a server that is restored from an older backup.
 import { sumBy } from '@loafbook/core/arithmetic';
 import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/records/envelope';
+import type { RecordType } from '@loafbook/core/records/registry';
 import { z } from 'zod';
 
 import type { StoredValues } from './storedValues';
 
 const KEY_PREFIX = 'sent/';
+const RECOVERY_KEY = 'recoveryStartTime';
 const INDEX_DIGITS = 12;
 /** In characters of JSON: about 3,000 sales. */
 export const MAX_LOG_LENGTH = 2_000_000;
+
+/** These change no figure, and name rows that may never return, so they would only block recovery. */
+const UNLOGGED_TYPES: readonly string[] = [
+  'alert.read',
+  'review.settle',
+  'review.dismiss',
+] satisfies RecordType[];
 
 const recordsSchema = z.array(recordEnvelopeSchema);
 
@@ -31,26 +40,41 @@ function parseChunkKey(key: string): Chunk {
 export class SentLog {
   private constructor(
     private readonly values: StoredValues,
-    private readonly chunks: Chunk[]
+    private readonly chunks: Chunk[],
+    private recoveryStartTime: number | undefined
   ) {}
 
   static async load(values: StoredValues): Promise<SentLog> {
-    return new SentLog(values, (await values.listKeys(KEY_PREFIX)).map(parseChunkKey));
+    const chunks = (await values.listKeys(KEY_PREFIX)).map(parseChunkKey);
+    return new SentLog(values, chunks, await values.readValue(RECOVERY_KEY, z.number()));
+  }
+
+  /** Returns when the device learned of a restore, or undefined if it has since sent everything. */
+  getRecoveryStartTime(): number | undefined {
+    return this.recoveryStartTime;
+  }
+
+  async saveRecoveryStartTime(time: number | undefined): Promise<void> {
+    if (time === undefined) await this.values.removeValues([RECOVERY_KEY]);
+    else await this.values.writeValue(RECOVERY_KEY, time);
+    this.recoveryStartTime = time;
   }
 
   getLastRecordId(): string | undefined {
     return this.chunks.at(-1)?.lastRecordId;
   }
 
-  /** Oldest first. After a crash, a record may be listed twice. */
+  /** Oldest first. A record that was stored twice after a crash is listed once. */
   async readRecords(): Promise<RecordEnvelope[]> {
     const recordLists = await Promise.all(
       this.chunks.map((chunk) => this.values.readValue(getChunkKey(chunk), recordsSchema))
     );
-    return recordLists.flatMap((records) => records ?? []);
+    const records = recordLists.flatMap((recordList) => recordList ?? []);
+    return [...new Map(records.map((record) => [record.id, record])).values()];
   }
 
-  async appendRecords(records: readonly RecordEnvelope[]): Promise<void> {
+  async appendRecords(acceptedRecords: readonly RecordEnvelope[]): Promise<void> {
+    const records = acceptedRecords.filter(({ type }) => !UNLOGGED_TYPES.includes(type));
     const lastRecordId = records.at(-1)?.id;
     if (!lastRecordId) return;
     const index = (this.chunks.at(-1)?.index ?? 0) + 1;

@@ -9,7 +9,7 @@ import type { SyncEnvironment, SyncIdentity } from './environment';
 import { Puller } from './puller';
 import { Replica, type ReplicaState, type SubmitOutcome } from './replica';
 import { RetryLoop } from './retryLoop';
-import { Sender } from './sender';
+import { Sender, type RecoveryStatus } from './sender';
 import type { ServerClock } from './serverClock';
 
 export type FailureCode = ApiFailureCode | 'storage_failed';
@@ -23,6 +23,7 @@ export interface SyncState extends ReplicaState {
   failure: FailureCode | null;
   /** How many rows of the latest snapshot have arrived. */
   snapshotRowCount: number;
+  recoveryStatus: RecoveryStatus;
 }
 
 export const INITIAL_SYNC_STATE: SyncState = {
@@ -34,6 +35,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   isCaughtUp: false,
   failure: null,
   snapshotRowCount: 0,
+  recoveryStatus: null,
 };
 
 export interface SubmitOptions extends Pick<RecordEnvelope, 'override' | 'approval'> {
@@ -94,6 +96,11 @@ export async function startSyncEngine<Transport extends SyncTransport>(
     void replica.updateClock();
   }
 
+  function publishRecoveryStatus(): void {
+    const recoveryStatus = sender.getRecoveryStatus();
+    if (recoveryStatus !== getState().recoveryStatus) setState({ recoveryStatus });
+  }
+
   function retryNow(): void {
     for (const loop of loops) loop.restartTask();
   }
@@ -111,14 +118,18 @@ export async function startSyncEngine<Transport extends SyncTransport>(
     },
   };
   const sender = new Sender(replica, observedTransport, environment.getTime);
-  const sendLoop = new RetryLoop(environment, sender, handleError);
+  const sendLoop = new RetryLoop(
+    environment,
+    { runAttempt: (signal) => sender.runAttempt(signal).finally(publishRecoveryStatus) },
+    handleError
+  );
   const puller = new Puller(replica, observedTransport, {
     onPageSaved: (isCaughtUp) => setState({ isCaughtUp, failure: null }),
     onSnapshotProgress: (snapshotRowCount) => setState({ snapshotRowCount, failure: null }),
     onSnapshotSaved() {
-      setState({ isCaughtUp: true });
       // A server restored from a backup may have lost records that it had accepted.
       sender.requestCheck();
+      setState({ isCaughtUp: true, recoveryStatus: sender.getRecoveryStatus() });
       sendLoop.requestRun();
     },
   });
@@ -129,6 +140,7 @@ export async function startSyncEngine<Transport extends SyncTransport>(
     // A request also follows a lost network, because the hint may be wrong.
     retryNow();
   });
+  publishRecoveryStatus();
   for (const loop of loops) loop.requestRun();
 
   return {

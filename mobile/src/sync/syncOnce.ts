@@ -6,8 +6,8 @@ import { startSyncEngine, type FailureCode, type SyncEngine } from './syncEngine
 function waitForOutcome(engine: SyncEngine, signal: AbortSignal): Promise<FailureCode | null> {
   return new Promise((resolve) => {
     function checkState(): void {
-      const { failure, isCaughtUp, pendingRecords } = engine.getState();
-      const isComplete = isCaughtUp && pendingRecords.length === 0;
+      const { failure, isCaughtUp, pendingRecords, recoveryStatus } = engine.getState();
+      const isComplete = isCaughtUp && pendingRecords.length === 0 && !recoveryStatus;
       if (failure || isComplete || signal.aborted) resolve(failure);
     }
     engine.subscribe(checkState);

@@ -1,4 +1,11 @@
-import { DEFAULT_MIGRATION_TABLE, Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
+import {
+  DEFAULT_MIGRATION_TABLE,
+  Kysely,
+  Migrator,
+  PostgresDialect,
+  sql,
+  type Migration,
+} from 'kysely';
 import type { Pool } from 'pg';
 
 import { MIGRATIONS } from './migrations';
@@ -15,7 +22,9 @@ function toMigration(script: string): Migration {
 async function requireKnownMigrations(pool: Pool): Promise<void> {
   const table = await pool.query('SELECT to_regclass($1) AS id', [DEFAULT_MIGRATION_TABLE]);
   if (!table.rows[0].id) return;
-  const { rows } = await pool.query<{ name: string }>(`SELECT name FROM ${DEFAULT_MIGRATION_TABLE}`);
+  const { rows } = await pool.query<{ name: string }>(
+    `SELECT name FROM ${DEFAULT_MIGRATION_TABLE}`
+  );
   const unknownMigration = rows.find(({ name }) => !(name in MIGRATIONS));
   if (unknownMigration) {
     throw new Error(

@@ -5,7 +5,11 @@ import { applyChanges } from '@loafbook/core/books/memoryBooks';
 import type { RowChange, RowKind } from '@loafbook/core/books/tables';
 import { toInstant, type Instant } from '@loafbook/core/calendar';
 import { LIMITS } from '@loafbook/core/limits';
-import { applyRecord, type ApplyResult } from '@loafbook/core/records/applyRecord';
+import {
+  applyRecord,
+  type ApplyOptions,
+  type ApplyResult,
+} from '@loafbook/core/records/applyRecord';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import { describeRefusal, type RefusalReason } from '@loafbook/core/records/refusal';
 import { isOverHeldLimit } from '@loafbook/core/review/heldRecords';
@@ -27,6 +31,7 @@ import {
 } from '../store/changeLog';
 import { decodeCursor } from './cursor';
 import type { IncomingRecord } from './incomingRecord';
+import { isLateInAtomicPush } from './recovery';
 
 /** One request. Times are epoch milliseconds; `sentAt` is by the device's clock. */
 export interface Push {
@@ -35,6 +40,7 @@ export interface Push {
   receivedAt: number;
   records: IncomingRecord[];
   previousRecordId?: string;
+  /** Set, to either value, only by a device that already knows of a restore. */
   atomic?: boolean;
 }
 
@@ -55,6 +61,8 @@ interface Decision {
   /** Unexpected exceptions from rules, by record id. */
   ruleErrors: Map<string, unknown>;
   hasTimeZoneChange: boolean;
+  /** What the devices had seen when they made the records that were rejected or flagged. */
+  conflictPositions: LogPosition[];
 }
 
 /** A fault that recurs on every retry would block the device's queue, so it rejects the record. */
@@ -85,8 +93,7 @@ function createRejection(record: StoredRecord, author: Member, reason: RefusalRe
 /** An invalid cursor proves nothing about what the device knew, so it counts as the start. */
 function getSeenPosition(envelope: RecordEnvelope, head: BakeryHead): LogPosition | undefined {
   if (!envelope.seen) return undefined;
-  const position = decodeCursor(envelope.seen, head.epoch)?.position;
-  return position && position.sequence <= head.position.sequence ? position : INITIAL_POSITION;
+  return decodeCursor(envelope.seen, head.epoch)?.position ?? INITIAL_POSITION;
 }
 
 function getRecordTime(push: Push, envelope?: RecordEnvelope, seen?: LogPosition): Instant {
@@ -98,6 +105,7 @@ function getRecordTime(push: Push, envelope?: RecordEnvelope, seen?: LogPosition
 
 class PushBatch {
   readonly ruleErrors = new Map<string, unknown>();
+  readonly conflictPositions: LogPosition[] = [];
   hasTimeZoneChange = false;
   private readonly books: DraftBooks;
   private readonly builder: CommitBuilder;
@@ -145,7 +153,14 @@ class PushBatch {
     const madeAt = getRecordTime(push, envelope, seen);
     const result: ApplyResult = incoming.refusal
       ? { ok: false, reason: incoming.refusal }
-      : this.runRule(incoming.envelope, author, madeAt, seen);
+      : this.runRule(incoming.envelope, {
+          author,
+          at: madeAt,
+          isLate: (kind, rowId) =>
+            push.atomic
+              ? isLateInAtomicPush(incoming.envelope, kind)
+              : this.isLate(incoming.envelope, seen, kind, rowId),
+        });
 
     const record: StoredRecord = {
       id,
@@ -167,31 +182,35 @@ class PushBatch {
       ({ kind, id, row }) =>
         kind === 'bakery' && row?.timeZone !== this.books.getRow(kind, id)?.timeZone
     );
+    const hasConflict = !result.ok || changes.some(({ kind }) => kind === 'reviewFlag');
+    if (seen && hasConflict && push.atomic === undefined) this.conflictPositions.push(seen);
     applyChanges(this.books, changes);
     this.builder.addChanges(changes, record);
     this.newOutcomes.set(id, record);
     return record;
   }
 
+  private isLate(
+    envelope: RecordEnvelope,
+    seen: LogPosition | undefined,
+    kind: RowKind,
+    id: string
+  ): boolean {
+    if (envelope.offline) return true;
+    if (!seen || !this.books.getRow(kind, id)) return false;
+    const revision = this.builder.getRevision(kind, id);
+    return getOtherDeviceSequence(revision, envelope.deviceId) > seen.sequence;
+  }
+
   private runRule(
     envelope: RecordEnvelope,
-    author: Member,
-    at: Instant,
-    seen: LogPosition | undefined
+    options: Pick<ApplyOptions, 'author' | 'at' | 'isLate'>
   ): ApplyResult {
-    const isLate = (kind: RowKind, id: string): boolean => {
-      if (envelope.offline) return true;
-      if (!seen || !this.books.getRow(kind, id)) return false;
-      const revision = this.builder.getRevision(kind, id);
-      return getOtherDeviceSequence(revision, envelope.deviceId) > seen.sequence;
-    };
     try {
       return applyRecord(this.books, envelope, {
+        ...options,
         bakeryId: this.input.bakeryId,
-        author,
-        at,
         sequence: this.builder.nextSequence,
-        isLate,
         lastStep: 'costs',
       });
     } catch (error) {
@@ -204,6 +223,6 @@ class PushBatch {
 export function decidePushes(input: BatchInput, pushes: readonly Push[]): Decision {
   const batch = new PushBatch(input);
   const results = pushes.flatMap((push) => batch.addPush(push));
-  const { ruleErrors, hasTimeZoneChange } = batch;
-  return { results, commit: batch.buildCommit(), ruleErrors, hasTimeZoneChange };
+  const { ruleErrors, hasTimeZoneChange, conflictPositions } = batch;
+  return { results, commit: batch.buildCommit(), ruleErrors, hasTimeZoneChange, conflictPositions };
 }

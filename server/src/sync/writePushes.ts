@@ -15,6 +15,7 @@ import type { Clock, ErrorLogger } from '../services';
 import type { BakeryTransaction } from '../store/bakeryStore';
 import type { LogPosition, RecordOutcome, StoredChange } from '../store/changeLog';
 import { decidePushes, type Push } from './pushBatch';
+import { isPositionLost } from './recovery';
 
 export const RECORDS_PER_SLICE = 40;
 
@@ -71,6 +72,20 @@ async function loadOutcomes(
   return outcomes;
 }
 
+/** A record may conflict only because a restore removed rows that its device had pulled. */
+async function requireKnownPositions(
+  transaction: BakeryTransaction,
+  positions: readonly LogPosition[]
+): Promise<void> {
+  const positionsByKey = new Map(positions.map((position) => [JSON.stringify(position), position]));
+  for (const position of positionsByKey.values()) {
+    if (await isPositionLost(transaction, position)) {
+      const message = `A record's "seen" is sequence ${position.sequence}, which a restore removed`;
+      throw new ApiError('previous_record_missing', message);
+    }
+  }
+}
+
 export async function writePushes(
   { bakeryId, transaction, books, clock, logError }: WriteContext,
   pushes: readonly Push[]
@@ -86,6 +101,7 @@ export async function writePushes(
   for (const slice of slices) {
     const input = { bakeryId, head, books, outcomes, committedAt };
     const decision = await books.evaluate(transaction, () => decidePushes(input, slice));
+    await requireKnownPositions(transaction, decision.conflictPositions);
     decision.ruleErrors.forEach((error, id) => logError(error, `The rule of record ${id} threw`));
     const commit = await addCommitTotals(decision.commit, bakeryId, books, transaction);
     const changes = cacheChanges.filterChanges(commit.changes, slice === slices.at(-1));

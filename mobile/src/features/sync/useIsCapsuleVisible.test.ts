@@ -9,6 +9,7 @@ const IDLE = {
   quarantinedCount: 0,
   isStorageFailing: false,
   clockOffsetMs: 0,
+  recoveryStatus: null,
 };
 const SENDING = { ...IDLE, pendingCount: 1 };
 const OFFLINE = { ...IDLE, isOnline: false };

@@ -13,6 +13,7 @@ export function useIsCapsuleVisible(status: SyncStatus): boolean {
     !status.isOnline ||
     status.failedCount > 0 ||
     status.isStorageFailing ||
+    status.recoveryStatus !== null ||
     status.clockOffsetMs !== 0;
   const isActive = hasProblem || status.pendingCount > 0;
   const [isVisible, setIsVisible] = useState(hasProblem);

@@ -16,29 +16,36 @@ export interface SyncSummary {
 
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation();
-  const { isOnline, pendingCount, failedCount, isStorageFailing, clockOffsetMs } = useSyncStatus();
+  const { isOnline, pendingCount, failedCount, isStorageFailing, clockOffsetMs, recoveryStatus } =
+    useSyncStatus();
   const isOnlySales = usePendingRecords().every((record) => record.type === 'sale.make');
   const records = t(isOnlySales ? 'sync.saleCount' : 'sync.recordCount', { count: pendingCount });
   const hasPending = pendingCount > 0;
   const isClockWrong = clockOffsetMs !== 0;
+  const isRecovering = isOnline && recoveryStatus !== null;
 
   function listParts(length: 'long' | 'short'): string[] {
     return [
       isStorageFailing && t(`sync.${length}.storageFailing`),
       failedCount > 0 && t(`sync.${length}.failed`, { count: failedCount }),
+      isRecovering && t(`sync.${length}.recovery.${recoveryStatus}`),
       !isOnline && !hasPending && t(`sync.${length}.offline`),
-      hasPending && t(`sync.${length}.${isOnline ? 'sending' : 'sendsLater'}`, { records }),
+      hasPending &&
+        !isRecovering &&
+        t(`sync.${length}.${isOnline ? 'sending' : 'sendsLater'}`, { records }),
       isClockWrong && t(`sync.${length}.wrongClock`),
     ].filter((part) => part !== false);
   }
 
   const sentences = listParts('long');
   const message = sentences.join(' ') || t('sync.allSent');
-  const shortMessage = sentences.length > 1 ? joinDetails(...listParts('short')) : message;
+  const isMessageLong = sentences.length > 1 || isRecovering;
+  const shortMessage = isMessageLong ? joinDetails(...listParts('short')) : message;
   const messages = { message, shortMessage };
 
   if (sentences.length === 0) return { ...messages, status: 'success' };
   if (failedCount > 0 || isStorageFailing) return { ...messages, status: 'error' };
+  if (isRecovering) return { ...messages, status: 'info', icon: 'upload-cloud' };
   if (isClockWrong) return { ...messages, status: 'warning', icon: 'clock' };
   return { ...messages, status: 'info', icon: isOnline ? 'upload-cloud' : 'cloud-off' };
 }
