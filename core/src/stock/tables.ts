@@ -64,7 +64,7 @@ interface LastCount {
 }
 
 /** Its `id` derives from the normalised name. */
-export interface Supplier {
+interface Supplier {
   id: string;
   name: string;
 }
