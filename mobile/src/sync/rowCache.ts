@@ -15,6 +15,8 @@ const ROWS_PER_CHUNK = 500;
 // These bound the work of reading the journal at start-up.
 export const MAX_JOURNAL_PAGES = 100;
 const MAX_JOURNAL_CHANGES = 5000;
+/** A larger checkpoint gets a longer journal, so that the cost of rewriting it per sale is constant. */
+const CHUNKS_PER_JOURNAL_LIMIT = 40;
 
 const positionShape = { cursor: z.string(), acknowledgedIds: z.array(z.string()) };
 const journalPageSchema = z.object({
@@ -34,6 +36,7 @@ type Manifest = z.output<typeof manifestSchema>;
 interface Generation {
   id: string;
   cursor: string;
+  chunkCount: number;
   journalPageCount: number;
   journalChangeCount: number;
 }
@@ -80,7 +83,13 @@ export class RowCache {
     const journalChanges = journal.flatMap((page) => page.changes);
     const changes = await this.secureRecipes.restoreRecipes([...chunks.flat(), ...journalChanges]);
     if (!changes) return null;
-    this.generation = { id, cursor, journalPageCount, journalChangeCount: journalChanges.length };
+    this.generation = {
+      id,
+      cursor,
+      chunkCount,
+      journalPageCount,
+      journalChangeCount: journalChanges.length,
+    };
     return {
       changes,
       acknowledgedIds: [manifest, ...journal].flatMap((page) => page.acknowledgedIds),
@@ -102,8 +111,12 @@ export class RowCache {
   }
 
   isJournalFull(): boolean {
-    const { journalPageCount = 0, journalChangeCount = 0 } = this.generation ?? {};
-    return journalPageCount >= MAX_JOURNAL_PAGES || journalChangeCount >= MAX_JOURNAL_CHANGES;
+    const { chunkCount = 0, journalPageCount = 0, journalChangeCount = 0 } = this.generation ?? {};
+    const scale = Math.max(chunkCount / CHUNKS_PER_JOURNAL_LIMIT, 1);
+    return (
+      journalPageCount >= MAX_JOURNAL_PAGES * scale ||
+      journalChangeCount >= MAX_JOURNAL_CHANGES * scale
+    );
   }
 
   /** Replaces the whole cache. The old generation stays valid until the manifest is written. */
@@ -132,7 +145,7 @@ export class RowCache {
       cursor,
     };
     await this.values.writeValue(MANIFEST_KEY, manifest);
-    this.generation = { id, cursor, journalPageCount: 0, journalChangeCount: 0 };
+    this.generation = { id, cursor, chunkCount, journalPageCount: 0, journalChangeCount: 0 };
   }
 
   async removeUnusedGenerations(): Promise<void> {
