@@ -9,8 +9,8 @@ const HAPTICS = {
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
-export type HapticName = keyof typeof HAPTICS;
+export type HapticEffect = keyof typeof HAPTICS;
 
-export function playHaptic(name: HapticName): void {
+export function playHaptic(name: HapticEffect): void {
   void HAPTICS[name]();
 }

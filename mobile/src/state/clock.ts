@@ -29,7 +29,7 @@ export function subscribeToTime(listener: () => void): () => void {
 }
 
 /** Returns the current time, refreshed often enough for figures in whole minutes. */
-export function useNow(): Instant {
+export function useCurrentTime(): Instant {
   const [now, setNow] = useState(getCurrentTime);
   const gate = use(UpdateGateContext);
   useEffect(() => gate.subscribeToStore(subscribeToTime, () => setNow(getCurrentTime())), [gate]);

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { refreshMemberships } from '@/state/session';
-import { SectionLabel, Segments } from '@/ui';
+import { SectionHeading, Segments } from '@/ui';
 
 import { CreateBakeryForm } from './CreateBakeryForm';
 import { JoinBakeryForm } from './JoinBakeryForm';
@@ -31,7 +31,7 @@ export function BakeryChoice({ memberships, onDirtyChange }: BakeryChoiceProps):
       {hasMemberships && (
         <>
           <MembershipList memberships={memberships} />
-          <SectionLabel>{t('account.setup.add')}</SectionLabel>
+          <SectionHeading>{t('account.setup.add')}</SectionHeading>
         </>
       )}
       <Segments

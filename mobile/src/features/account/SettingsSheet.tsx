@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBakery, useMember, usePermission } from '@/state/books';
 import { setPreferences, usePreferences } from '@/state/preferences';
-import { ListCard, ListRow, SectionLabel, Segments, Sheet, Toggle } from '@/ui';
+import { ListCard, ListRow, SectionHeading, Segments, Sheet, Toggle } from '@/ui';
 
 import { DownloadDataRow } from '../settings/DownloadDataRow';
 import { UpdateNotice } from '../settings/UpdateNotice';
@@ -48,7 +48,7 @@ export function SettingsSheet(): ReactElement {
         )}
         {canManageBakery && <DownloadDataRow />}
       </ListCard>
-      <SectionLabel>{t('account.settings.appearance')}</SectionLabel>
+      <SectionHeading>{t('account.settings.appearance')}</SectionHeading>
       <Segments
         label={t('account.settings.appearance')}
         options={APPEARANCES.map((option) => ({
@@ -69,7 +69,7 @@ export function SettingsSheet(): ReactElement {
           />
         ))}
       </ListCard>
-      <SectionLabel>{t('account.settings.account')}</SectionLabel>
+      <SectionHeading>{t('account.settings.account')}</SectionHeading>
       <AccountSettings />
     </Sheet>
   );

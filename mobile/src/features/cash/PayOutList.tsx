@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks, useFormatMoney } from '@/state/books';
-import { ListCard, ListRow, SectionLabel } from '@/ui';
+import { ListCard, ListRow, SectionHeading } from '@/ui';
 
 import { joinDetails } from '../shared/names';
 import { useDateFormat } from '../shared/useDateFormat';
@@ -27,7 +27,7 @@ export function PayOutList({ shiftId }: { shiftId: string }): ReactElement | nul
   if (payOuts.length === 0) return null;
   return (
     <>
-      <SectionLabel>{t('cash.result.payOuts')}</SectionLabel>
+      <SectionHeading>{t('cash.result.payOuts')}</SectionHeading>
       <ListCard>
         {payOuts.map(({ id, category, note, amount, createdAt }) => (
           <ListRow

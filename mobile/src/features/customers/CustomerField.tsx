@@ -2,7 +2,7 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field, IconButton, PickerField, Row } from '@/ui';
+import { Field, IconButton, SelectField, Row } from '@/ui';
 
 import { joinDetails } from '../shared/names';
 import { useCustomer } from './useCustomer';
@@ -10,7 +10,7 @@ import { useCustomerSelection } from './useCustomerSelection';
 import { useCustomerText } from './useCustomerText';
 
 interface CustomerFieldProps extends Pick<
-  ComponentProps<typeof PickerField>,
+  ComponentProps<typeof SelectField>,
   'error' | 'isLabelHidden' | 'ref'
 > {
   customerId: string | null;
@@ -37,7 +37,7 @@ export function CustomerField({
       hint={customer && joinDetails(describeBalance(customer), describeCredit(customer))}
     >
       <Row gap="xs">
-        <PickerField
+        <SelectField
           ref={ref}
           flex={1}
           icon="user"

@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHistory } from '@/state/history';
-import { Button, IconButton, Notice, SectionLabel, Sheet, VirtualList } from '@/ui';
+import { Button, IconButton, Notice, SectionHeading, Sheet, VirtualList } from '@/ui';
 
 import { HistoryFooter } from '../shared/history/HistoryFooter';
 import { HistoryOfflineNotice } from '../shared/history/HistoryOfflineNotice';
@@ -54,7 +54,7 @@ export function CustomerSheet({ customer }: CustomerProps): ReactElement {
         header={
           <>
             <CustomerSummary customer={customer} />
-            <SectionLabel>{t('customers.ledger.title')}</SectionLabel>
+            <SectionHeading>{t('customers.ledger.title')}</SectionHeading>
           </>
         }
         empty={progress.status === 'complete' && <Notice message={t('customers.ledger.empty')} />}

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks, useFormatMoney } from '@/state/books';
-import { ListCard, ListRow, SectionLabel } from '@/ui';
+import { ListCard, ListRow, SectionHeading } from '@/ui';
 
 import { ItemPicture } from '../shared/ItemPicture';
 
@@ -31,7 +31,7 @@ export function BestSellerList({ products }: { products: ProductSales[] }): Reac
   const bestSellers = useBooks(selectBestSellers, products);
   return (
     <>
-      <SectionLabel>{t('dashboard.bestSellers')}</SectionLabel>
+      <SectionHeading>{t('dashboard.bestSellers')}</SectionHeading>
       <ListCard>
         {bestSellers.map(({ item, units, revenue }) => (
           <ListRow

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBakery, useBooks, useFormatMoney, useToday } from '@/state/books';
-import { useNow } from '@/state/clock';
+import { useCurrentTime } from '@/state/clock';
 import { useOutlets } from '@/state/outlets';
 import { FactTile, Row, Screen } from '@/ui';
 
@@ -29,7 +29,7 @@ export function DashboardScreen(): ReactElement {
   const bakery = useBakery();
   const today = useToday();
   const [outletId, setOutletId] = useState<string>();
-  const hour = getLocalHour(useNow(), bakery.timeZone);
+  const hour = getLocalHour(useCurrentTime(), bakery.timeZone);
   const summary = useBooks(buildDaySummary, today, hour, outletId);
   const setupProgress = useBooks(getSetupProgress, today);
   const outlets = useOutlets();

@@ -3,7 +3,7 @@ import { SETUP_STEPS, type SetupProgress } from '@loafbook/core/team/setupProgre
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Figure, ListCard, ListRow, SectionLabel, StatusBadge } from '@/ui';
+import { Figure, ListCard, ListRow, SectionHeading, StatusBadge } from '@/ui';
 
 import { openSetupStep } from './openSetupStep';
 
@@ -11,7 +11,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
   const { t } = useTranslation();
   return (
     <>
-      <SectionLabel>{t('dashboard.setup.heading')}</SectionLabel>
+      <SectionHeading>{t('dashboard.setup.heading')}</SectionHeading>
       <ListCard aria-label={t('dashboard.setup.heading')}>
         {SETUP_STEPS.map((step, index) => (
           <ListRow

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatMoney } from '@/state/books';
 import { useTotals } from '@/state/totals';
-import { FigureRow, LeadCard, ListCard, ProgressBar, SectionLabel, Spinner } from '@/ui';
+import { FigureRow, LeadCard, ListCard, ProgressBar, SectionHeading, Spinner } from '@/ui';
 
 import { useDateFormat } from '../shared/useDateFormat';
 import { updateExpenseFilter, type ExpenseFilter } from './useExpenseFilter';
@@ -43,7 +43,7 @@ export function ExpenseSummary({ filter, allExpenses }: ExpenseSummaryProps): Re
       />
       {categorySums.length > 1 && (
         <>
-          <SectionLabel>{t('finance.expenses.byCategory')}</SectionLabel>
+          <SectionHeading>{t('finance.expenses.byCategory')}</SectionHeading>
           <ListCard aria-label={t('finance.expenses.byCategory')}>
             {categorySums.map(({ category, amount }) => (
               <FigureRow

@@ -3,7 +3,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, SectionLabel, Sheet, Text } from '@/ui';
+import { Card, SectionHeading, Sheet, Text } from '@/ui';
 
 import { HelpPageList } from './HelpPageList';
 import { useHelpPages } from './helpPages';
@@ -29,7 +29,7 @@ export function HelpPageSheet(): ReactElement {
       ))}
       {relatedPages.length > 0 && (
         <>
-          <SectionLabel>{t('help.related')}</SectionLabel>
+          <SectionHeading>{t('help.related')}</SectionHeading>
           <HelpPageList pages={relatedPages} onSelect={(name) => router.replace(`/help/${name}`)} />
         </>
       )}

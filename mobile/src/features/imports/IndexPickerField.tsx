@@ -1,7 +1,7 @@
 // A picker whose value is the index of a worksheet, row or column.
 import type { ReactElement } from 'react';
 
-import { PickerField } from '@/ui';
+import { SelectField } from '@/ui';
 
 interface IndexPickerFieldProps {
   label: string;
@@ -19,7 +19,7 @@ export function IndexPickerField({
   ...fieldProps
 }: IndexPickerFieldProps): ReactElement {
   return (
-    <PickerField
+    <SelectField
       {...fieldProps}
       options={options.map((option) => ({ ...option, value: String(option.value) }))}
       value={value?.toString()}

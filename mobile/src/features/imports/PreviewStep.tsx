@@ -46,7 +46,7 @@ export function PreviewStep({ kind, fileName, controls, onBack }: PreviewStepPro
   const hasStarted = isSaving || savedCount > 0;
   const rowCount = { count: edits.length, total: formatDecimal(edits.length) };
 
-  async function savePlan(): Promise<void> {
+  async function saveImport(): Promise<void> {
     if (!(await saveEdits(edits))) return;
     showToast(t(`imports.${kind}.saved`, rowCount));
     closeSheet();
@@ -82,7 +82,7 @@ export function PreviewStep({ kind, fileName, controls, onBack }: PreviewStepPro
                 label={t('imports.preview.save')}
                 isDisabled={!isReady}
                 isLoading={isSaving}
-                onPress={savePlan}
+                onPress={saveImport}
               />
             )}
           </Row>

@@ -11,7 +11,7 @@ import { ITEM_CATEGORIES, type ItemCategory } from '@loafbook/core/stock/tables'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PickerField } from '@/ui';
+import { SelectField } from '@/ui';
 
 /** Further labels take the general answer. */
 const MAX_LABEL_FIELD_COUNT = 30;
@@ -42,7 +42,7 @@ export function QuestionFields({ plan, answers, onChange }: QuestionFieldsProps)
   return (
     <>
       {numberQuestion && (
-        <PickerField
+        <SelectField
           label={t('imports.questions.decimalMark', { example: numberQuestion.example })}
           options={DECIMAL_MARKS.map((value) => ({
             value,
@@ -54,7 +54,7 @@ export function QuestionFields({ plan, answers, onChange }: QuestionFieldsProps)
         />
       )}
       {findQuestion('category') && (
-        <PickerField
+        <SelectField
           label={t('imports.questions.category')}
           options={categoryOptions}
           value={answers.category}
@@ -62,7 +62,7 @@ export function QuestionFields({ plan, answers, onChange }: QuestionFieldsProps)
         />
       )}
       {labels.map((label) => (
-        <PickerField
+        <SelectField
           key={label}
           label={t('imports.questions.label', { label })}
           options={categoryOptions}
@@ -71,7 +71,7 @@ export function QuestionFields({ plan, answers, onChange }: QuestionFieldsProps)
         />
       ))}
       {unitQuestion && (
-        <PickerField
+        <SelectField
           label={t('imports.questions.unit')}
           hint={t('imports.questions.unitHint', { example: unitQuestion.example })}
           options={DEFAULT_UNITS.map((value) => ({

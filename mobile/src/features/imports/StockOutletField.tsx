@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOutlets } from '@/state/outlets';
-import { PickerField } from '@/ui';
+import { SelectField } from '@/ui';
 
 interface StockOutletFieldProps {
   value: string;
@@ -14,5 +14,5 @@ export function StockOutletField(props: StockOutletFieldProps): ReactElement | n
   const { t } = useTranslation();
   const options = useOutlets('counter').map(({ id, name }) => ({ value: id, label: name }));
   if (options.length < 2) return null;
-  return <PickerField label={t('imports.preview.outlet')} options={options} {...props} />;
+  return <SelectField label={t('imports.preview.outlet')} options={options} {...props} />;
 }

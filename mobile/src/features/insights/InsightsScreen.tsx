@@ -4,7 +4,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/state/books';
-import { EmptyState, Screen, SectionLabel } from '@/ui';
+import { EmptyState, Screen, SectionHeading } from '@/ui';
 
 import { describeEmptyReport } from './describeInsight';
 import { InsightCard } from './InsightCard';
@@ -23,7 +23,7 @@ export function InsightsScreen(): ReactElement {
     >
       {insights.map((insight, index) => (
         <Fragment key={getInsightKey(insight, today)}>
-          {index === problems.length && <SectionLabel>{t('insights.patterns')}</SectionLabel>}
+          {index === problems.length && <SectionHeading>{t('insights.patterns')}</SectionHeading>}
           <InsightCard insight={insight} isLead={index === 0} />
         </Fragment>
       ))}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/state/books';
-import { Button, ListCard, ListRow, SectionLabel } from '@/ui';
+import { Button, ListCard, ListRow, SectionHeading } from '@/ui';
 
 import { describeEmptyReport } from './describeInsight';
 import { getInsightKey } from './insightLinks';
@@ -25,7 +25,7 @@ export function TopInsights(): ReactElement {
   const { title, message } = describeEmptyReport(salesDayCount);
   return (
     <>
-      <SectionLabel>{t('insights.top')}</SectionLabel>
+      <SectionHeading>{t('insights.top')}</SectionHeading>
       <ListCard aria-label={t('insights.top')}>
         {insights.map((insight) => (
           <InsightRow key={getInsightKey(insight, today)} insight={insight} />

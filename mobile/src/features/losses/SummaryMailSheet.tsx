@@ -7,7 +7,7 @@ import { HomeRedirect } from '@/features/navigation/HomeRedirect';
 import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { useBakery, usePermission } from '@/state/books';
-import { closeSheet, PickerField, Sheet, showToast, Toggle } from '@/ui';
+import { closeSheet, SelectField, Sheet, showToast, Toggle } from '@/ui';
 
 const DEFAULT_HOUR = 21;
 const PM_HOURS = Array.from({ length: 12 }, (_, index) => 12 + index);
@@ -48,7 +48,7 @@ export function SummaryMailSheet(): ReactElement {
         onChange={(isEnabled) => setSummaryHour(isEnabled ? (savedHour ?? DEFAULT_HOUR) : null)}
       />
       {summaryHour !== null && (
-        <PickerField
+        <SelectField
           label={t('losses.summaryMail.hour')}
           hint={t('losses.summaryMail.hourHint')}
           options={PM_HOURS.map((hour) => ({ value: String(hour), label: formatHour(hour) }))}

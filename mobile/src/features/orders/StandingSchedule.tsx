@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/state/books';
 import { submitRecord } from '@/state/records';
-import { Button, ListCard, ListRow, SectionLabel, showToast, Toggle } from '@/ui';
+import { Button, ListCard, ListRow, SectionHeading, showToast, Toggle } from '@/ui';
 
 import { useDateFormat } from '../shared/useDateFormat';
 
@@ -26,7 +26,7 @@ export function StandingSchedule({ order }: { order: CustomerOrder }): ReactElem
   const orderId = order.id;
   return (
     <>
-      <SectionLabel>{t('orders.schedule.title')}</SectionLabel>
+      <SectionHeading>{t('orders.schedule.title')}</SectionHeading>
       <ListCard>
         {days.map((day) => {
           const status = getDayStatus(order, day);

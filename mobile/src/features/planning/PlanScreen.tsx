@@ -17,13 +17,13 @@ import { HistoryNotice } from './HistoryNotice';
 import { buildPlanLinesCsv, buildPlannedRunsCsv } from './planCsv';
 import { PlanLineRow } from './PlanLineRow';
 import { PlannedRunRow } from './PlannedRunRow';
-import { useBakePlan } from './useBakePlan';
+import { useWeekPlan } from './useWeekPlan';
 
 export function PlanScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const params = useLocalSearchParams<{ day?: string }>();
-  const { dayPlans, historyStatus, setAdjustment } = useBakePlan();
+  const { dayPlans, historyStatus, setAdjustment } = useWeekPlan();
   // In a shared list, a new run would move its Start button under the stepper being tapped.
   const [view, setView] = useState<'products' | 'runs'>('products');
   const days = dayPlans.map((dayPlan) => dayPlan.day);

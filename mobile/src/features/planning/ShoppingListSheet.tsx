@@ -16,7 +16,7 @@ import { describeSupplierGroup } from './describeShoppingList';
 import { HistoryNotice } from './HistoryNotice';
 import { buildShoppingCsv } from './planCsv';
 import { ShoppingRow } from './ShoppingRow';
-import { useBakePlan } from './useBakePlan';
+import { useWeekPlan } from './useWeekPlan';
 
 const DEFAULT_DAY_COUNT = 3;
 const DAY_COUNTS = [2, DEFAULT_DAY_COUNT, 5, PLAN_DAY_COUNT];
@@ -31,7 +31,7 @@ export function ShoppingListSheet(): ReactElement {
   const formatMoney = useFormatMoney();
   const { formatDayRange } = useDateFormat();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
-  const { dayPlans, historyStatus } = useBakePlan();
+  const { dayPlans, historyStatus } = useWeekPlan();
   const { groups, totalCost, unpricedCount } = useBooks(selectShoppingList, dayPlans, dayCount);
   const period = formatDayRange({ from: today, to: addDays(today, dayCount - 1) });
   const hasLines = groups.length > 0;

@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { IncomingDeliveryNotice } from '@/features/distribution/deliveries/IncomingDeliveryNotice';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useBooks, usePermission } from '@/state/books';
-import { useNow } from '@/state/clock';
+import { useCurrentTime } from '@/state/clock';
 import { layout, spacing } from '@/theme';
 import { Button, Column, IconButton, Screen, Text } from '@/ui';
 
@@ -28,7 +28,7 @@ export function BakeScreen(): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const canPlan = usePermission('readFinance');
-  const now = useNow();
+  const now = useCurrentTime();
   const columns = useBooks(selectColumns, now);
   const runCount = useBooks(listRunsInProgress).length;
   const isEmpty = columns.every(({ runs }) => runs.length === 0);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { UnavailableSheet } from '@/features/shared/UnavailableSheet';
 import { useDateFormat } from '@/features/shared/useDateFormat';
-import { useNow } from '@/state/clock';
+import { useCurrentTime } from '@/state/clock';
 import { Sheet } from '@/ui';
 
 import { RunCard } from './board/RunCard';
@@ -13,7 +13,7 @@ import type { RunSheetProps } from './RunRoute';
 export function RunSheet({ run, entry }: RunSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useDateFormat();
-  const now = useNow();
+  const now = useCurrentTime();
   const title = t('production.runTitle');
   if (run.stage === 'cancelled') {
     return <UnavailableSheet title={title} message={t('refusals.wrong_stage.cancelled')} />;

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { SaleRow } from '@/features/salesHistory/SaleRow';
 import { RECEIPT_WIDTHS_MM, setPreferences, usePreferences } from '@/state/preferences';
 import { layout, spacing } from '@/theme';
-import { Button, ListCard, SectionLabel, Segments, Sheet, Surface } from '@/ui';
+import { Button, ListCard, SectionHeading, Segments, Sheet, Surface } from '@/ui';
 
 import { MissingSaleSheet } from './MissingSaleSheet';
 import { ReceiptActions } from './ReceiptActions';
@@ -48,7 +48,7 @@ export function ReceiptSheet(): ReactElement {
       )}
       {returns.length > 0 && (
         <>
-          <SectionLabel>{t('receipts.returns')}</SectionLabel>
+          <SectionHeading>{t('receipts.returns')}</SectionHeading>
           <ListCard>
             {returns.map((entry) => (
               <SaleRow
@@ -60,7 +60,7 @@ export function ReceiptSheet(): ReactElement {
           </ListCard>
         </>
       )}
-      <SectionLabel>{t('receipts.paper')}</SectionLabel>
+      <SectionHeading>{t('receipts.paper')}</SectionHeading>
       <Segments
         label={t('receipts.paper')}
         options={RECEIPT_WIDTHS_MM.map((value) => ({

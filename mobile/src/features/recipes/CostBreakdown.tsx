@@ -6,7 +6,7 @@ import type { Money } from '@loafbook/core/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, ProgressBar, Row, SectionLabel, Text } from '@/ui';
+import { Card, Column, ProgressBar, Row, SectionHeading, Text } from '@/ui';
 
 import type { LineView } from './recipeView';
 
@@ -23,7 +23,7 @@ export function CostBreakdown({ lines, batchCost }: CostBreakdownProps): ReactEl
   }));
   return (
     <>
-      <SectionLabel>{t('recipes.cost.breakdown')}</SectionLabel>
+      <SectionHeading>{t('recipes.cost.breakdown')}</SectionHeading>
       <Card groupLabel={t('recipes.cost.breakdown')}>
         {sortBy(parts, (part) => -part.thousandths).map(({ item, thousandths }) => (
           <Column key={item.id} gap="xxs">

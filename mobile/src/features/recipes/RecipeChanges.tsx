@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks } from '@/state/books';
-import { ListCard, ListRow, SectionLabel } from '@/ui';
+import { ListCard, ListRow, SectionHeading } from '@/ui';
 
 import { getUserName } from '@/features/shared/names';
 import { useDateFormat } from '@/features/shared/useDateFormat';
@@ -27,7 +27,7 @@ export function RecipeChanges({ recipeId }: { recipeId: string }): ReactElement 
   if (changes.length === 0) return null;
   return (
     <>
-      <SectionLabel>{t('recipes.changes')}</SectionLabel>
+      <SectionHeading>{t('recipes.changes')}</SectionHeading>
       <ListCard aria-label={t('recipes.changes')}>
         {changes.map(({ id, userName, effectiveAt }) => (
           <ListRow key={id} title={userName} subtitle={formatInstant(effectiveAt)} />

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks, usePermission } from '@/state/books';
-import { Button, IconButton, LeadCard, ListCard, Notice, SectionLabel, Sheet } from '@/ui';
+import { Button, IconButton, LeadCard, ListCard, Notice, SectionHeading, Sheet } from '@/ui';
 
 import { MarginAlertNotice } from '@/features/prices/MarginAlertNotice';
 import { joinDetails } from '@/features/shared/names';
@@ -76,7 +76,7 @@ export function RecipeSheet(): ReactElement {
         ))}
       </ListCard>
       {cost && <AverageUnitCost cost={cost} />}
-      <SectionLabel>{t('recipes.ingredients')}</SectionLabel>
+      <SectionHeading>{t('recipes.ingredients')}</SectionHeading>
       <ListCard aria-label={t('recipes.ingredients')}>
         {lines.map((line) => (
           <IngredientRow

@@ -11,7 +11,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBakery, useBooks, useFormatMoney } from '@/state/books';
-import { Card, LineChart, SectionLabel } from '@/ui';
+import { Card, LineChart, SectionHeading } from '@/ui';
 
 import { ItemChips } from './ItemChips';
 
@@ -41,7 +41,7 @@ export function UnitCostChart({ recipe, products }: UnitCostChartProps): ReactEl
   const title = t('recipes.cost.overTime');
   return (
     <>
-      <SectionLabel>{title}</SectionLabel>
+      <SectionHeading>{title}</SectionHeading>
       {products.length > 1 && (
         <ItemChips
           label={title}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '@/features/shared/names';
 import { useBakery } from '@/state/books';
-import { Button, FigureRow, HorizontalBar, ListCard, SectionLabel } from '@/ui';
+import { Button, FigureRow, HorizontalBar, ListCard, SectionHeading } from '@/ui';
 
 import { formatReportValue, type ReportRow, type ReportTable } from './report';
 import { openReportLink } from './reportLinks';
@@ -59,7 +59,7 @@ export function ReportTableCard({ table }: { table: ReportTable }): ReactElement
 
   return (
     <>
-      {!table.viewLabel && <SectionLabel>{labelHeader}</SectionLabel>}
+      {!table.viewLabel && <SectionHeading>{labelHeader}</SectionHeading>}
       <ListCard aria-label={labelHeader}>{visibleRows.map(renderRow)}</ListCard>
       {rows.length > rowLimit && (
         <Button

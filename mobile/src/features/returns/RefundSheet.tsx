@@ -15,7 +15,7 @@ import { useTill } from '@/features/sales/useTill';
 import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { useFormatMoney } from '@/state/books';
-import { SectionLabel, Segments, Sheet, Toggle } from '@/ui';
+import { SectionHeading, Segments, Sheet, Toggle } from '@/ui';
 
 interface RefundSheetProps {
   title: string;
@@ -77,7 +77,7 @@ export function RefundSheet({
       }
     >
       {children}
-      <SectionLabel>{t('returns.refundBy')}</SectionLabel>
+      <SectionHeading>{t('returns.refundBy')}</SectionHeading>
       {customer && balance > 0 && (
         <Toggle
           label={t('returns.reduceDebt')}

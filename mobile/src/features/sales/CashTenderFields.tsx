@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { FormMoneyField } from '@/features/shared/FormMoneyField';
 import { useBakery, useFormatMoney } from '@/state/books';
 import { opacities } from '@/theme';
-import { Column, SectionLabel, Segments } from '@/ui';
+import { Column, SectionHeading, Segments } from '@/ui';
 
 import type { PayForm } from './payForm';
 
@@ -52,7 +52,7 @@ export function CashTenderFields({ form, cashDue }: CashTenderFieldsProps): Reac
 
   return (
     <Column aria-hidden={isDisabled} style={isDisabled && styles.disabled}>
-      <SectionLabel>{t('sales.cashTendered')}</SectionLabel>
+      <SectionHeading>{t('sales.cashTendered')}</SectionHeading>
       <Segments
         label={t('sales.cashTendered')}
         options={[...presetOptions, { value: OTHER_OPTION, label: t('sales.pay.other') }]}

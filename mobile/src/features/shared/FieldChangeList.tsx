@@ -5,7 +5,7 @@ import type { FieldVersion } from '@loafbook/core/review/tables';
 import type { ReactElement } from 'react';
 
 import { useBooks } from '@/state/books';
-import { ListCard, ListRow, SectionLabel } from '@/ui';
+import { ListCard, ListRow, SectionHeading } from '@/ui';
 
 import { getUserName, joinDetails } from './names';
 import { useDateFormat } from './useDateFormat';
@@ -43,7 +43,7 @@ export function FieldChangeList({
 
   return (
     <>
-      <SectionLabel>{title}</SectionLabel>
+      <SectionHeading>{title}</SectionHeading>
       <ListCard aria-label={title}>
         {changes.map(({ id, description, effectiveAt, userName }) => (
           <ListRow

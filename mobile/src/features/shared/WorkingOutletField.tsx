@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type OutletScope, setWorkingOutlet, useOutlets, useWorkingOutlet } from '@/state/outlets';
-import { PickerField } from '@/ui';
+import { SelectField } from '@/ui';
 
 export function WorkingOutletField({ scope }: { scope?: OutletScope }): ReactElement | null {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export function WorkingOutletField({ scope }: { scope?: OutletScope }): ReactEle
   const workingOutlet = useWorkingOutlet(scope);
   if (outlets.length < 2) return null;
   return (
-    <PickerField
+    <SelectField
       label={t('forms.outlet')}
       options={outlets.map((outlet) => ({ value: outlet.id, label: outlet.name }))}
       value={workingOutlet?.id ?? null}

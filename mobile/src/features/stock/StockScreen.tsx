@@ -22,7 +22,7 @@ import {
   SearchField,
   Segments,
   VirtualList,
-  type SegmentOption,
+  type SegmentChoice,
 } from '@/ui';
 
 import { ApprovalsLink } from './approvals/ApprovalsLink';
@@ -58,7 +58,7 @@ export function StockScreen(): ReactElement {
   const hasLowStock = lowSummaries.length > 0;
   const viewSummaries =
     view === 'low' ? lowSummaries : summaries.filter(({ item }) => item.category === view);
-  const viewOptions: SegmentOption<StockView>[] = ITEM_CATEGORIES.map((value) => ({
+  const viewOptions: SegmentChoice<StockView>[] = ITEM_CATEGORIES.map((value) => ({
     value,
     label: t(`stock.categories.${value}`),
   }));

@@ -2,14 +2,14 @@
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
 
-import type { HapticName } from '@/device/haptics';
+import type { HapticEffect } from '@/device/haptics';
 
 import { useHaptics } from '../theme/themeContext';
 import { blockDoubleTap } from './DoubleTapGuard';
 import { useSpaceKey } from './useSpaceKey';
 
 export interface BasePressableProps extends Omit<PressableProps, 'onPress' | 'disabled'> {
-  haptic: HapticName;
+  haptic: HapticEffect;
   onPress: () => void;
   isDisabled?: boolean;
   /** The second tap of a double tap reaches neither this control nor whatever replaces it. */

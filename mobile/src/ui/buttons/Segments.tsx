@@ -7,7 +7,7 @@ import { type AccentColor, layout, spacing } from '@/theme';
 import type { IconName } from '../text/Icon';
 import { Chip } from './Chip';
 
-export interface SegmentOption<Value> {
+export interface SegmentChoice<Value> {
   value: Value;
   label: string;
   icon?: IconName;
@@ -17,7 +17,7 @@ export interface SegmentOption<Value> {
 interface SegmentsProps<Value> {
   /** The accessible name of the group. */
   label: string;
-  options: readonly SegmentOption<Value>[];
+  options: readonly SegmentChoice<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
   color?: AccentColor;

@@ -1,9 +1,9 @@
-// A PickerField bound to a string value of a react-hook-form form.
+// A SelectField bound to a string value of a react-hook-form form.
 import type { ReactElement } from 'react';
 import { Controller, type FieldValues } from 'react-hook-form';
 
 import type { FormBinding } from './FormTextField';
-import { PickerField, type PickerFieldProps } from './PickerField';
+import { SelectField, type PickerFieldProps } from './SelectField';
 
 type FormPickerFieldProps<Values extends FieldValues, Output> = FormBinding<Values, Output> &
   Omit<PickerFieldProps<string>, 'value' | 'onChange' | 'ref'>;
@@ -19,7 +19,7 @@ export function FormPickerField<Values extends FieldValues, Output>({
       control={form.control}
       name={name}
       render={({ field, fieldState }) => (
-        <PickerField
+        <SelectField
           {...fieldProps}
           ref={field.ref}
           value={field.value}

@@ -1,7 +1,7 @@
 // The contexts that ThemeProvider and Surface fill, and the hooks that read them.
 import { createContext, use } from 'react';
 
-import { type HapticName, playHaptic } from '@/device/haptics';
+import { type HapticEffect, playHaptic } from '@/device/haptics';
 import { createTheme, type SurfaceName, type TextColors, type Theme } from '@/theme';
 
 // The defaults serve the crash screen, which renders outside ThemeProvider.
@@ -23,7 +23,7 @@ export function useIsMotionReduced(): boolean {
 }
 
 /** Returns a function that plays a haptic unless the user turned haptics off. */
-export function useHaptics(): (name: HapticName) => void {
+export function useHaptics(): (name: HapticEffect) => void {
   const { haptics } = use(FeedbackContext);
   return (name) => {
     if (haptics) playHaptic(name);

@@ -18,7 +18,7 @@ import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { getBooks, useBooks, useMember } from '@/state/books';
 import { spacing } from '@/theme';
-import { Button, Column, Notice, Picker, PickerField, Sheet, VirtualList } from '@/ui';
+import { Button, Column, Notice, Picker, SelectField, Sheet, VirtualList } from '@/ui';
 
 import { LineQuantityField } from './LineQuantityField';
 import {
@@ -156,14 +156,14 @@ export function SendFormSheet({
         header={
           <>
             {sources.length > 1 && (
-              <PickerField
+              <SelectField
                 label={t('deliveries.send.from')}
                 options={sources.map(createOption)}
                 value={fromOutletId}
                 onChange={changeSource}
               />
             )}
-            <PickerField
+            <SelectField
               label={t('deliveries.send.to')}
               placeholder={t('deliveries.send.chooseOutlet')}
               options={destinations.map(createOption)}

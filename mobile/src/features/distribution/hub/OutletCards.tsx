@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBakery, useBooks, useToday } from '@/state/books';
 import { useOutlets } from '@/state/outlets';
-import { SectionLabel } from '@/ui';
+import { SectionHeading } from '@/ui';
 
 import { IdleVanCard } from './IdleVanCard';
 import { NoDriversNotice } from './NoDriversNotice';
@@ -41,7 +41,7 @@ export function OutletCards(): ReactElement {
         );
       })}
       {vans.length === 0 ? <NoVans /> : <NoDriversNotice />}
-      {shops.length > 0 && <SectionLabel>{t('vans.shops')}</SectionLabel>}
+      {shops.length > 0 && <SectionHeading>{t('vans.shops')}</SectionHeading>}
       {shops.map((shop) => (
         <ShopCard key={shop.id} shop={shop} canSendStock={hasOtherSource} />
       ))}

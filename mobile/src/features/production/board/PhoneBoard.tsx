@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { layout, spacing } from '@/theme';
-import { Column, Notice, SectionLabel, Segments, useBodyPadding } from '@/ui';
+import { Column, Notice, SectionHeading, Segments, useBodyPadding } from '@/ui';
 
 import type { BoardProps } from './boardProps';
 import { RunCard } from './RunCard';
@@ -58,7 +58,7 @@ export function PhoneBoard({ columns, now }: BoardProps): ReactElement {
         ListFooterComponent={
           latestFinishedRun && (
             <Column>
-              <SectionLabel>{t('production.justFinished')}</SectionLabel>
+              <SectionHeading>{t('production.justFinished')}</SectionHeading>
               <RunCard run={latestFinishedRun} stage="ready" now={now} />
             </Column>
           )

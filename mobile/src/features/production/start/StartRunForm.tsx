@@ -13,7 +13,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getBooks, useBooks } from '@/state/books';
-import { closeSheet, showToast, ListCard, Notice, SectionLabel, Sheet, Text } from '@/ui';
+import { closeSheet, showToast, ListCard, Notice, SectionHeading, Sheet, Text } from '@/ui';
 
 import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
@@ -115,7 +115,7 @@ export function StartRunForm({
       {isTooSmall && <Notice status="warning" message={t('production.start.tooSmall')} />}
       {isShort && <ShortageNotice shortages={shortages} />}
       <WorkingOutletField />
-      <SectionLabel>{t('production.start.requirements')}</SectionLabel>
+      <SectionHeading>{t('production.start.requirements')}</SectionHeading>
       <ListCard aria-label={t('production.start.requirements')}>
         {requirements.map((requirement) => (
           <RequirementRow key={requirement.item.id} {...requirement} />

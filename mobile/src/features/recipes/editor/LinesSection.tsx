@@ -4,7 +4,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getBooks } from '@/state/books';
-import { ListCard, SectionLabel } from '@/ui';
+import { ListCard, SectionHeading } from '@/ui';
 
 import { selectItem } from '../recipeView';
 import { AddItemButton } from './AddItemButton';
@@ -24,7 +24,7 @@ export function LinesSection({ form }: { form: RecipeForm }): ReactElement {
 
   return (
     <>
-      <SectionLabel>{t('recipes.editor.lines')}</SectionLabel>
+      <SectionHeading>{t('recipes.editor.lines')}</SectionHeading>
       {fields.length > 0 && (
         <ListCard aria-label={t('recipes.ingredients')}>
           {fields.map(({ id, item }, index) => (

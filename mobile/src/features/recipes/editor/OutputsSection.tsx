@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, SectionLabel } from '@/ui';
+import { ListCard, SectionHeading } from '@/ui';
 
 import { AddItemButton } from './AddItemButton';
 import { OutputFields } from './OutputFields';
@@ -25,7 +25,7 @@ export function OutputsSection({ form, cost }: OutputsSectionProps): ReactElemen
 
   return (
     <>
-      <SectionLabel>{t('recipes.editor.outputs')}</SectionLabel>
+      <SectionHeading>{t('recipes.editor.outputs')}</SectionHeading>
       {fields.length > 0 && (
         <ListCard aria-label={t('recipes.products')}>
           {fields.map(({ id, itemId }, index) => (

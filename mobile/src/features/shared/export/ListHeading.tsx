@@ -1,7 +1,7 @@
 // The line above a list's rows: its label, and the button that exports it as CSV.
 import type { ReactElement } from 'react';
 
-import { Column, Row, SectionLabel } from '@/ui';
+import { Column, Row, SectionHeading } from '@/ui';
 
 import { ExportButton } from './ExportButton';
 import type { BuildCsvContent } from './exportFiles';
@@ -15,7 +15,7 @@ export function ListHeading({ label, buildCsv }: ListHeadingProps): ReactElement
   return (
     <Row>
       <Column flex={1}>
-        <SectionLabel>{label}</SectionLabel>
+        <SectionHeading>{label}</SectionHeading>
       </Column>
       <ExportButton variant="secondary" size="small" buildCsv={buildCsv} />
     </Row>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks } from '@/state/books';
-import { EmptyState, ListCard, SectionLabel, Sheet, VirtualList } from '@/ui';
+import { EmptyState, ListCard, SectionHeading, Sheet, VirtualList } from '@/ui';
 
 import { DifferenceRow } from './DifferenceRow';
 import { RequestGroupRow } from './RequestGroupRow';
@@ -30,7 +30,7 @@ export function ApprovalsSheet(): ReactElement {
         footer={
           declinedDifferences.length > 0 && (
             <>
-              <SectionLabel>{t('movements.approvals.declinedLately')}</SectionLabel>
+              <SectionHeading>{t('movements.approvals.declinedLately')}</SectionHeading>
               <ListCard aria-label={t('movements.approvals.declinedLately')}>
                 {declinedDifferences.map((difference) => (
                   <DifferenceRow key={difference.id} difference={difference} />

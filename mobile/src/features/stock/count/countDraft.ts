@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import type { MixedQuantityValues } from '@/features/shared/mixedQuantity';
-import { getCurrentTime, useNow } from '@/state/clock';
+import { getCurrentTime, useCurrentTime } from '@/state/clock';
 import { defineMemberValue, updateMemberValue, useMemberValue } from '@/state/memberValues';
 import { isRecordSaved } from '@/state/records';
 
@@ -22,7 +22,7 @@ interface CountDraft {
 }
 
 export function useCountDraft(outletId: string): CountDraft {
-  const now = useNow();
+  const now = useCurrentTime();
   const storedEntries = useMemberValue(draftsValue)[outletId] ?? {};
   // The app may have stopped between saving a record and removing its entries.
   const unsaved = Object.entries(storedEntries).filter(

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { getUserName, joinDetails } from '@/features/shared/names';
 import { useDateFormat } from '@/features/shared/useDateFormat';
 import { useBooks, useFormatMoney } from '@/state/books';
-import { Button, ListCard, ListRow, SectionLabel } from '@/ui';
+import { Button, ListCard, ListRow, SectionHeading } from '@/ui';
 
 import { describeItemChange } from './describeItemChange';
 
@@ -52,7 +52,7 @@ export function ItemChanges({ item, costs, onLoadMore }: ItemChangesProps): Reac
 
   return (
     <>
-      <SectionLabel>{t('stock.changes.title')}</SectionLabel>
+      <SectionHeading>{t('stock.changes.title')}</SectionHeading>
       <ListCard aria-label={t('stock.changes.title')}>
         {changes.slice(0, visibleCount).map((change) => (
           <ListRow

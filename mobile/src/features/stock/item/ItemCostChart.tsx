@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@/features/shared/names';
 import { useDateFormat } from '@/features/shared/useDateFormat';
 import { useBakery, useFormatMoney } from '@/state/books';
-import { Card, LineChart, SectionLabel, Text } from '@/ui';
+import { Card, LineChart, SectionHeading, Text } from '@/ui';
 
 import { describeConversion } from '../describeConversion';
 
@@ -42,7 +42,7 @@ export function ItemCostChart({
   const label = t('stock.fields.cost', { unit: item.purchaseUnit });
   return (
     <>
-      <SectionLabel>{title}</SectionLabel>
+      <SectionHeading>{title}</SectionHeading>
       <Card groupLabel={title}>
         <LineChart
           isStepped

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks } from '@/state/books';
-import { Button, ListCard, SectionLabel, Text } from '@/ui';
+import { Button, ListCard, SectionHeading, Text } from '@/ui';
 
 import { MovementRow } from '../MovementRow';
 
@@ -16,7 +16,7 @@ export function ItemMovements({ itemId }: { itemId: string }): ReactElement {
   const movements = useBooks(listMovements, itemId).slice(0, RECENT_MOVEMENT_COUNT);
   return (
     <>
-      <SectionLabel>{t('stock.item.movements')}</SectionLabel>
+      <SectionHeading>{t('stock.item.movements')}</SectionHeading>
       {movements.length === 0 ? (
         <Text color="secondary">{t('stock.item.noMovements')}</Text>
       ) : (

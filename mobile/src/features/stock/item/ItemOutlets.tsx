@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOutlets } from '@/state/outlets';
-import { ListCard, ListRow, SectionLabel } from '@/ui';
+import { ListCard, ListRow, SectionHeading } from '@/ui';
 
 import { listStockLocations } from '../stockLocations';
 
@@ -17,7 +17,7 @@ export function ItemOutlets({ summary }: { summary: StockSummary }): ReactElemen
 
   return (
     <>
-      <SectionLabel>{t('stock.item.outlets')}</SectionLabel>
+      <SectionHeading>{t('stock.item.outlets')}</SectionHeading>
       <ListCard aria-label={t('stock.item.outlets')}>
         {levels.map(({ id, name, qty }) => (
           <ListRow

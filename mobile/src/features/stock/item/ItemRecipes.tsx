@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks } from '@/state/books';
-import { ListCard, ListRow, SectionLabel } from '@/ui';
+import { ListCard, ListRow, SectionHeading } from '@/ui';
 
 function selectUsages(books: Books, itemId: string): { recipe: Recipe; qty: Quantity }[] {
   const recipes = listRecipesWithItem(books, itemId).filter((recipe) => recipe.active);
@@ -31,7 +31,7 @@ export function ItemRecipes({ item }: { item: Item }): ReactElement | null {
   const title = t(isProduct(item) ? 'stock.item.madeBy' : 'stock.item.usedIn');
   return (
     <>
-      <SectionLabel>{title}</SectionLabel>
+      <SectionHeading>{title}</SectionHeading>
       <ListCard aria-label={title}>
         {usages.map(({ recipe, qty }) => (
           <ListRow

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { UnavailableSheet } from '@/features/shared/UnavailableSheet';
 import { useMember, usePermission } from '@/state/books';
-import { Button, IconButton, Notice, SectionLabel, Sheet } from '@/ui';
+import { Button, IconButton, Notice, SectionHeading, Sheet } from '@/ui';
 
 import { useStockSummary } from '../useStockSummary';
 import { ItemDetails } from './ItemDetails';
@@ -73,7 +73,7 @@ export function ItemSheet(): ReactElement {
       )}
       {(!item.archived || summary.qty !== 0) && <ItemMovementButtons itemId={itemId} />}
       <ItemOutlets summary={summary} />
-      <SectionLabel>{t('stock.item.details')}</SectionLabel>
+      <SectionHeading>{t('stock.item.details')}</SectionHeading>
       <ItemDetails item={item} />
       {canSeeCost(member, isProduct(item)) && <ItemHistory item={item} />}
       <ItemMovements itemId={itemId} />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBooks, useMember } from '@/state/books';
 import { usePendingRecords } from '@/state/syncStatus';
-import { Notice, Row, SectionLabel, Segments, Sheet, VirtualList } from '@/ui';
+import { Notice, Row, SectionHeading, Segments, Sheet, VirtualList } from '@/ui';
 
 import { ExportButton } from '../../shared/export/ExportButton';
 import { buildItemsCsv } from '../buildItemsCsv';
@@ -81,7 +81,7 @@ export function ValuationSheet(): ReactElement {
                   day={day}
                   unpricedCount={countUnpricedItems(valuedItems)}
                 />
-                <SectionLabel>{t('valuation.byItem')}</SectionLabel>
+                <SectionHeading>{t('valuation.byItem')}</SectionHeading>
                 <Segments
                   label={t('stock.fields.category')}
                   options={categoryOptions}

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getBooks, useFormatMoney, useMember } from '@/state/books';
 import { useOutlets } from '@/state/outlets';
-import { LeadCard, ListCard, ListRow, SectionLabel } from '@/ui';
+import { LeadCard, ListCard, ListRow, SectionHeading } from '@/ui';
 
 import { joinDetails } from '../../shared/names';
 import { getCategoryLabel, getLocationLabel, getScope } from './valuationLabels';
@@ -39,7 +39,7 @@ export function ValuationTotals({ lines, day, unpricedCount }: ValuationTotalsPr
           unpricedCount > 0 && t('stock.list.unpriced', { count: unpricedCount })
         )}
       />
-      <SectionLabel>{t('valuation.byCategory')}</SectionLabel>
+      <SectionHeading>{t('valuation.byCategory')}</SectionHeading>
       <ListCard aria-label={t('valuation.byCategory')}>
         {categories.map((category) => (
           <ListRow
@@ -51,7 +51,7 @@ export function ValuationTotals({ lines, day, unpricedCount }: ValuationTotalsPr
       </ListCard>
       {outlets.length > 1 && outletGroups.length > 0 && (
         <>
-          <SectionLabel>{t('valuation.byOutlet')}</SectionLabel>
+          <SectionHeading>{t('valuation.byOutlet')}</SectionHeading>
           <ListCard aria-label={t('valuation.byOutlet')}>
             {outletGroups.map(([outletId, group]) => (
               <ListRow

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getBooks, useBooks } from '@/state/books';
 import { useOutlets } from '@/state/outlets';
-import { FormPickerField, Notice, PickerField, Row, type PickerOption } from '@/ui';
+import { FormPickerField, Notice, SelectField, Row, type PickerOption } from '@/ui';
 
 import { getDefaultDriverId, listDrivers, type LoadForm } from './loadForm';
 
@@ -34,7 +34,7 @@ export function LoadRouteFields({ form, isReload }: LoadRouteFieldsProps): React
   return (
     <>
       <Row align="flex-start">
-        <PickerField
+        <SelectField
           label={t('vans.load.van')}
           flex={1}
           options={vans.map(toOption)}

@@ -25,7 +25,7 @@ export interface PickerFieldProps<Value> extends FieldProps, PickerSelection<Val
   ref?: Ref<View>;
 }
 
-export function PickerField<Value extends string>({
+export function SelectField<Value extends string>({
   options,
   value,
   onChange,

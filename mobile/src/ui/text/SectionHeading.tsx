@@ -6,7 +6,7 @@ import { spacing } from '@/theme';
 
 import { Text } from './Text';
 
-export function SectionLabel({ children }: { children: string }): ReactElement {
+export function SectionHeading({ children }: { children: string }): ReactElement {
   return (
     <Text role="heading" aria-level={2} variant="overline" color="tertiary" style={styles.label}>
       {children}

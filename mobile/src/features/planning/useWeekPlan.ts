@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { z } from 'zod';
 
 import { useBakery, useBooks, useToday } from '@/state/books';
-import { useNow } from '@/state/clock';
+import { useCurrentTime } from '@/state/clock';
 import { defineMemberValue, updateMemberValue, useMemberValue } from '@/state/memberValues';
 
 import { useSalesHistory, type SalesHistory } from './useSalesHistory';
@@ -16,15 +16,15 @@ const adjustmentsValue = defineMemberValue(
   {}
 );
 
-interface BakePlan {
+interface WeekPlan {
   dayPlans: DayPlan[];
   historyStatus: SalesHistory['status'];
   setAdjustment: (day: Day, itemId: string, units: number) => void;
 }
 
-export function useBakePlan(): BakePlan {
+export function useWeekPlan(): WeekPlan {
   const today = useToday();
-  const hour = getLocalHour(useNow(), useBakery().timeZone);
+  const hour = getLocalHour(useCurrentTime(), useBakery().timeZone);
   const { history, status } = useSalesHistory();
   const adjustments = useMemberValue(adjustmentsValue);
   const input = useMemo(
