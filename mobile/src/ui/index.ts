@@ -31,7 +31,7 @@ export { ToastHost } from './feedback/ToastHost';
 export { hideToast, queueToast, showToast } from './feedback/toastStore';
 export { Checkbox } from './fields/Checkbox';
 export { Field } from './fields/Field';
-export { FormPickerField } from './fields/FormPickerField';
+export { FormSelectField } from './fields/FormSelectField';
 export { FormTextField } from './fields/FormTextField';
 export { SelectField } from './fields/SelectField';
 export { PinPad } from './fields/PinPad';

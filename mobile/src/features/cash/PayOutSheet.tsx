@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks, useFormatMoney, useToday } from '@/state/books';
-import { closeSheet, FormPickerField, FormTextField, Sheet, showToast } from '@/ui';
+import { closeSheet, FormSelectField, FormTextField, Sheet, showToast } from '@/ui';
 
 import { expenseFieldsSchema, listCategoryOptions } from '../finance/expenseFields';
 import { FormMoneyField } from '../shared/FormMoneyField';
@@ -51,7 +51,7 @@ export function PayOutSheet(): ReactElement {
         label={t('cash.amount')}
         hint={t('cash.payOut.hint')}
       />
-      <FormPickerField
+      <FormSelectField
         form={form}
         name="category"
         label={t('finance.form.category')}

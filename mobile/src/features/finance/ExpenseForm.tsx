@@ -14,7 +14,7 @@ import { useOutlets } from '@/state/outlets';
 import type { SubmitResult } from '@/state/records';
 import {
   closeSheet,
-  FormPickerField,
+  FormSelectField,
   FormTextField,
   Notice,
   requestConfirmation,
@@ -120,7 +120,7 @@ export function ExpenseForm({
       {isCustomCategory ? (
         <FormTextField form={form} name="category" label={t('finance.form.category')} />
       ) : (
-        <FormPickerField
+        <FormSelectField
           form={form}
           name="category"
           label={t('finance.form.category')}
@@ -133,7 +133,7 @@ export function ExpenseForm({
         onChange={(day) => form.setValue('date', day, { shouldDirty: true })}
       />
       {outletOptions.length > 1 && (
-        <FormPickerField
+        <FormSelectField
           form={form}
           name="outletId"
           label={t('finance.form.outlet')}

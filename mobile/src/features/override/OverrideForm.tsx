@@ -12,7 +12,7 @@ import { createTextField } from '@/features/shared/fieldSchemas';
 import { i18next } from '@/i18n';
 import { useBooks, useMember } from '@/state/books';
 import { useIsOnline } from '@/state/syncStatus';
-import { Button, FormPickerField, FormTextField, Notice, Sheet } from '@/ui';
+import { Button, FormSelectField, FormTextField, Notice, Sheet } from '@/ui';
 
 import { ApproverPinPad } from './ApproverPinPad';
 import { getDefaultReason } from './defaultReason';
@@ -102,7 +102,7 @@ export function OverrideForm({ request }: { request: OverrideRequest }): ReactEl
             onSubmitEditing={submitForm}
           />
           {needsApproval && (
-            <FormPickerField
+            <FormSelectField
               form={form}
               name="approverId"
               icon="user"

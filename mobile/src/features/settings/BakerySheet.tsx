@@ -10,7 +10,7 @@ import { z } from 'zod';
 
 import { i18next } from '@/i18n';
 import { useBakery, usePermission } from '@/state/books';
-import { closeSheet, FormPickerField, FormTextField, Sheet, showToast } from '@/ui';
+import { closeSheet, FormSelectField, FormTextField, Sheet, showToast } from '@/ui';
 
 import { HomeRedirect } from '../navigation/HomeRedirect';
 import {
@@ -96,7 +96,7 @@ export function BakerySheet(): ReactElement {
         autoComplete="street-address"
       />
       <FormTextField form={form} name="phone" label={t('settings.bakery.phone')} keypad="phone" />
-      <FormPickerField
+      <FormSelectField
         form={form}
         name="currency"
         label={t('settings.bakery.currency')}
@@ -107,7 +107,7 @@ export function BakerySheet(): ReactElement {
           description: value,
         }))}
       />
-      <FormPickerField
+      <FormSelectField
         form={form}
         name="timeZone"
         label={t('settings.bakery.timeZone')}

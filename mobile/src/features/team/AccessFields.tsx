@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useOutlets } from '@/state/outlets';
-import { FormPickerField } from '@/ui';
+import { FormSelectField } from '@/ui';
 
 import { NO_OUTLET, type AccessForm } from './useAccessForm';
 
@@ -32,7 +32,7 @@ export function AccessFields({ form, isOwnAccess }: AccessFieldsProps): ReactEle
 
   return (
     <>
-      <FormPickerField
+      <FormSelectField
         form={form}
         name="role"
         label={t('team.access.role')}
@@ -44,7 +44,7 @@ export function AccessFields({ form, isOwnAccess }: AccessFieldsProps): ReactEle
           description: t(`team.access.roleHints.${role}`),
         }))}
       />
-      <FormPickerField
+      <FormSelectField
         form={form}
         name="outletId"
         label={t('forms.outlet')}

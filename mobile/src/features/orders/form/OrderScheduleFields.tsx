@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { DayPicker } from '@/features/shared/dates/DayPicker';
 import { useDateFormat } from '@/features/shared/useDateFormat';
 import { useToday } from '@/state/books';
-import { Chip, Field, FormPickerField, Row, Segments } from '@/ui';
+import { Chip, Field, FormSelectField, Row, Segments } from '@/ui';
 
 import { formatDueTime, formatWeekday } from '../describeOrder';
 import { ORDER_KINDS, type OrderForm } from './orderForm';
@@ -76,7 +76,7 @@ export function OrderScheduleFields({ form }: { form: OrderForm }): ReactElement
           />
         </Row>
       </Field>
-      <FormPickerField
+      <FormSelectField
         form={form}
         name="dueTime"
         icon="clock"

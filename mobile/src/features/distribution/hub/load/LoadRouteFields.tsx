@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getBooks, useBooks } from '@/state/books';
 import { useOutlets } from '@/state/outlets';
-import { FormPickerField, Notice, SelectField, Row, type PickerOption } from '@/ui';
+import { FormSelectField, Notice, SelectField, Row, type PickerOption } from '@/ui';
 
 import { getDefaultDriverId, listDrivers, type LoadForm } from './loadForm';
 
@@ -41,7 +41,7 @@ export function LoadRouteFields({ form, isReload }: LoadRouteFieldsProps): React
           value={vanField.value}
           onChange={selectVan}
         />
-        <FormPickerField
+        <FormSelectField
           form={form}
           name="driverId"
           label={t('vans.load.driver')}
@@ -51,7 +51,7 @@ export function LoadRouteFields({ form, isReload }: LoadRouteFieldsProps): React
         />
       </Row>
       {sources.length > 1 && (
-        <FormPickerField
+        <FormSelectField
           form={form}
           name="fromOutletId"
           label={t('vans.load.source')}

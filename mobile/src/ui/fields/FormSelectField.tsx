@@ -5,15 +5,15 @@ import { Controller, type FieldValues } from 'react-hook-form';
 import type { FormBinding } from './FormTextField';
 import { SelectField, type PickerFieldProps } from './SelectField';
 
-type FormPickerFieldProps<Values extends FieldValues, Output> = FormBinding<Values, Output> &
+type FormSelectFieldProps<Values extends FieldValues, Output> = FormBinding<Values, Output> &
   Omit<PickerFieldProps<string>, 'value' | 'onChange' | 'ref'>;
 
-export function FormPickerField<Values extends FieldValues, Output>({
+export function FormSelectField<Values extends FieldValues, Output>({
   form,
   name,
   error,
   ...fieldProps
-}: FormPickerFieldProps<Values, Output>): ReactElement {
+}: FormSelectFieldProps<Values, Output>): ReactElement {
   return (
     <Controller
       control={form.control}
