@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { layout } from '@/theme';
-import { Column, Surface, useTheme } from '@/ui';
+import { Column, KEYBOARD_SCROLL_PROPS, Surface, useTheme } from '@/ui';
 
 export function AccountPage({ children }: PropsWithChildren): ReactElement {
   const { isDark } = useTheme();
@@ -14,7 +14,7 @@ export function AccountPage({ children }: PropsWithChildren): ReactElement {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SafeAreaView style={styles.fill}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView {...KEYBOARD_SCROLL_PROPS} contentContainerStyle={styles.content}>
             <Column style={styles.column}>{children}</Column>
           </ScrollView>
         </SafeAreaView>

@@ -6,7 +6,7 @@ import { ScrollView } from 'react-native';
 import { useBooks, useFormatMoney } from '@/state/books';
 import { useCart, usePricedCart } from '@/state/cart';
 import { spacing } from '@/theme';
-import { Column, LeadCard, Row, Text, useTheme } from '@/ui';
+import { Column, KEYBOARD_SCROLL_PROPS, LeadCard, Row, Text, useTheme } from '@/ui';
 
 import { CartLines } from './CartLines';
 import { CheckoutButtons } from './CheckoutButtons';
@@ -38,10 +38,7 @@ export function CartPanel(): ReactElement {
           </Row>
         )}
       </Row>
-      <ScrollView
-        contentContainerStyle={{ paddingRight: spacing.xxs }}
-        keyboardShouldPersistTaps="handled"
-      >
+      <ScrollView contentContainerStyle={{ paddingRight: spacing.xxs }} {...KEYBOARD_SCROLL_PROPS}>
         {hasLines ? (
           <CartLines />
         ) : (

@@ -1,7 +1,7 @@
 // A brief message at the top of the window. Touches pass through everything but its undo button.
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,7 @@ import { Surface } from '../layout/Surface';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { createThemedStyles } from '../theme/styles';
-import { useHaptics, useIsMotionReduced } from '../theme/themeContext';
+import { useIsMotionReduced } from '../theme/themeContext';
 import { STATUS_STYLES } from './statusStyles';
 import { hideToast, type ToastContent } from './toastStore';
 
@@ -21,15 +21,10 @@ export function Toast({ message, status, onUndo }: ToastContent): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const playHaptic = useEffectEvent(useHaptics());
   const offset = useSharedValue(useIsMotionReduced() ? 0 : -spacing.xxxl);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => offset.set(withSpring(0, springs.toast)), [offset]);
-  useEffect(() => {
-    playHaptic(status);
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message, status]);
 
   function handleUndo(): void {
     hideToast();

@@ -1,20 +1,27 @@
 // The unframed text input inside every field.
 import { type ReactElement, type Ref, use } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { TextInput, TextInputChangeEvent, TextInputProps } from 'react-native';
 
 import type { TextVariant } from '@/theme';
 
 import { useTextColors, useTheme } from '../theme/themeContext';
 import { useFieldStyles } from './fieldStyles';
 import { InputComponentContext } from './InputComponentContext';
+import { TypingListenerContext } from './TypingListenerContext';
 
 export interface BaseInputProps extends TextInputProps {
   variant: TextVariant;
   ref?: Ref<TextInput>;
 }
 
-export function BaseInput({ variant, style, ...inputProps }: BaseInputProps): ReactElement {
+export function BaseInput({
+  variant,
+  style,
+  onChange,
+  ...inputProps
+}: BaseInputProps): ReactElement {
   const { Input } = use(InputComponentContext);
+  const typingListener = use(TypingListenerContext);
   const styles = useFieldStyles();
   const textColors = useTextColors();
   const { typography, isDark } = useTheme();
@@ -26,6 +33,10 @@ export function BaseInput({ variant, style, ...inputProps }: BaseInputProps): Re
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       {...inputProps}
+      onChange={(event: TextInputChangeEvent) => {
+        typingListener?.();
+        onChange?.(event);
+      }}
       style={[styles.input, { fontFamily, fontSize, color: textColors.primary }, style]}
     />
   );

@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { layout, spacing } from '@/theme';
 
+import { KEYBOARD_SCROLL_PROPS } from './keyboardScrollProps';
+
 /** The height of whatever floats over the bottom of the body. */
 export const BodyBottomInsetContext = createContext(0);
 
@@ -26,10 +28,7 @@ export function Body({ isScrollable = true, children }: BodyProps): ReactElement
   const padding = useBodyPadding();
   if (!isScrollable) return <View style={styles.fill}>{children}</View>;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, padding]}
-    >
+    <ScrollView {...KEYBOARD_SCROLL_PROPS} contentContainerStyle={[styles.content, padding]}>
       {children}
     </ScrollView>
   );

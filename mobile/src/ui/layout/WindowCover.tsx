@@ -1,6 +1,6 @@
 // A full-window layer that cannot be dismissed. What it covers stays mounted.
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { BackHandler } from 'react-native';
 
 import { ModalLayer } from '../sheets/ModalLayer';
 import { useWindowCoverStore } from './windowCoverStore';
@@ -14,13 +14,12 @@ export interface WindowCoverProps {
 
 export function WindowCover({ label, children }: WindowCoverProps): ReactElement {
   useEffect(() => {
-    Keyboard.dismiss();
     useWindowCoverStore.setState({ isCovered: true });
     return () => useWindowCoverStore.setState({ isCovered: false });
   }, []);
   return (
     <WindowOverlay isModal>
-      <ModalLayer label={label} onRequestClose={Keyboard.dismiss}>
+      <ModalLayer label={label} onRequestClose={BackHandler.exitApp}>
         {children}
       </ModalLayer>
     </WindowOverlay>

@@ -8,6 +8,7 @@ import { spacing } from '@/theme';
 
 import { useBodyPadding } from '../layout/Body';
 import { Column } from '../layout/Column';
+import { KEYBOARD_SCROLL_PROPS } from '../layout/keyboardScrollProps';
 import { ListCell } from './ListCell';
 import { useDrawDistance } from './useDrawDistance';
 import { VirtualRow } from './VirtualRow';
@@ -59,7 +60,7 @@ export function VirtualList<Item>({
       ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
       onEndReached={onEndReached}
       contentContainerStyle={padding}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
       // Anchoring would scroll the header away whenever a filter change inserts rows at the top.
       maintainVisibleContentPosition={{ disabled: true }}
     />

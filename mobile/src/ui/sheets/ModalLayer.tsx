@@ -1,6 +1,6 @@
 // A full-window dialog layer that handles Android's back button.
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 export interface ModalLayerProps {
   label: string;
@@ -18,6 +18,8 @@ export function ModalLayer({
   onRequestClose,
   children,
 }: ModalLayerProps): ReactElement {
+  // A covered input would keep the focus, and its keyboard would hide the layer's buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     onShow?.();
   }, [onShow]);

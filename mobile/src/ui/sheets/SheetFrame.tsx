@@ -3,6 +3,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useIsWide } from '@/hooks/useIsWide';
 import { borderWidths, layout, spacing } from '@/theme';
 
@@ -34,7 +35,8 @@ export const SheetFrame = memo(function SheetFrame({
   const styles = useStyles();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  const bottomInset = isWide ? 0 : insets.bottom;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomInset = isWide || isKeyboardVisible ? 0 : insets.bottom;
 
   const content = (
     <>

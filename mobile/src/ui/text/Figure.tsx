@@ -18,12 +18,19 @@ interface FigureProps extends Pick<TextProps, 'color' | 'align' | 'style' | 'tes
 
 export const Figure = memo(function Figure({
   size = 'small',
+  style,
   children,
   ...textProps
 }: FigureProps): ReactElement {
   const fitProps = useFitText(String(children));
   return (
-    <Text {...textProps} {...fitProps} variant={VARIANTS[size]} numberOfLines={1}>
+    <Text
+      {...textProps}
+      {...fitProps}
+      variant={VARIANTS[size]}
+      numberOfLines={1}
+      style={[style, fitProps.style]}
+    >
       {children}
     </Text>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '@/state/session';
-import { ConfirmHost, selectStyles, ToastHost, WindowCover } from '@/ui';
+import { ConfirmHost, selectStyles, ToastHost, TypingListenerContext, WindowCover } from '@/ui';
 
 import { LockScreen } from './LockScreen';
 import { useAutoLock } from './useAutoLock';
@@ -22,7 +22,7 @@ export function DeviceLock({ children }: PropsWithChildren): ReactElement {
         collapsable={false}
         style={selectStyles(styles, 'fill', { hidden: isLocked })}
       >
-        {children}
+        <TypingListenerContext value={recordActivity}>{children}</TypingListenerContext>
       </View>
       {isLocked ? (
         <WindowCover label={t('lock.locked')}>

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { lockDevice } from '@/state/session';
@@ -7,7 +7,7 @@ import { type IdleTimer, startIdleTimer } from './idleTimer';
 
 const BROWSER_INPUT_EVENTS = ['pointerdown', 'keydown', 'input', 'wheel'];
 
-/** Locks the device when it is idle. Returns a function to call at each touch. */
+/** Locks the device when it is idle. Returns a function to call at each touch or typed character. */
 export function useAutoLock(isEnabled: boolean): () => void {
   const timerRef = useRef<IdleTimer>(null);
 
@@ -29,5 +29,5 @@ export function useAutoLock(isEnabled: boolean): () => void {
     };
   }, [isEnabled]);
 
-  return () => timerRef.current?.recordActivity();
+  return useCallback(() => timerRef.current?.recordActivity(), []);
 }
