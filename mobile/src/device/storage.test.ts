@@ -75,3 +75,12 @@ test('removeValues removes only the given keys', async () => {
 
   expect(await storage.listKeys()).toEqual(['second']);
 });
+
+test('removing the last value truncates the file', async () => {
+  const storage = await openStorage('cache');
+  const clearAll = jest.spyOn(jest.mocked(createMMKV).mock.results.at(-1)!.value, 'clearAll');
+  await storage.setValue('manifest', 'value');
+  await storage.removeValues(['manifest']);
+
+  expect(clearAll).toHaveBeenCalledTimes(1);
+});

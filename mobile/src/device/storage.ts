@@ -49,6 +49,8 @@ export const openStorage: OpenStorage = async (namespace) => {
     },
     async removeValues(keys) {
       for (const key of keys) file.remove(key);
+      // MMKV appends removals to its log. This truncates the file, as after sign-out.
+      if (keys.length > 0 && file.length === 0) file.clearAll();
     },
   };
 };
