@@ -3,5 +3,12 @@ const { expo } = require('@loafbook/mobile/app.json');
 
 const config = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../mobile/assets/'));
 
-// The routes are in mobile/, which generates their types.
-module.exports = { ...config, experiments: { ...config.experiments, typedRoutes: false } };
+module.exports = {
+  ...config,
+  // It installs beside a release build, because replacing one would delete its unsent records.
+  name: `${config.name} Dev`,
+  ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
+  android: { ...config.android, package: `${config.android.package}.dev` },
+  // The routes are in mobile/, which generates their types.
+  experiments: { ...config.experiments, typedRoutes: false },
+};
