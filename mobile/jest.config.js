@@ -1,7 +1,7 @@
 module.exports = {
   displayName: 'mobile',
   preset: 'jest-expo',
-  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  testMatch: ['<rootDir>/{src,scripts}/**/*.test.{ts,tsx}'],
   // uuid's default export condition is an ES module, which Jest does not transform.
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^uuid$': require.resolve('uuid') },
   resolver: 'react-native-worklets/jest/resolver',
