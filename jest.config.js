@@ -32,6 +32,7 @@ module.exports = {
       testMatch: ['<rootDir>/{server,dev,test}/**/*.test.ts'],
     },
     '<rootDir>/mobile',
+    '<rootDir>/mobile/jest.android.config.js',
   ],
   // The default leaves one core idle. The limit keeps within PostgreSQL's default max_connections.
   maxWorkers: Math.min(availableParallelism(), 4),
