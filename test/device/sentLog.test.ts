@@ -34,6 +34,10 @@ test('omits a rejected record', async () => {
   expect(await logRecords([rejected, accepted], [rejected.id])).toEqual([accepted]);
 });
 
+test('omits a record that only marks an alert as read', async () => {
+  expect(await logRecords([{ ...createRecord(), type: 'alert.read' }])).toEqual([]);
+});
+
 test('drops the oldest records past its length limit', async () => {
   const records = Array.from({ length: 4 }, () => createRecord('a'.repeat(MAX_LOG_LENGTH * 0.4)));
   const loggedIds = (await logRecords(records)).map(({ id }) => id);
