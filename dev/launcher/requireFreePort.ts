@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-import { LOOPBACK_HOST } from './settings';
-
-export async function requireFreePort(settingName: string, port: number): Promise<void> {
-  const listener = createServer().listen(port, LOOPBACK_HOST);
+export async function requireFreePort(
+  settingName: string,
+  port: number,
+  host: string
+): Promise<void> {
+  const listener = createServer().listen(port, host);
   await once(listener, 'listening').catch(({ code }: NodeJS.ErrnoException) => {
     const problem = code === 'EADDRINUSE' ? 'is already in use' : `cannot be opened (${code})`;
     throw new Error(

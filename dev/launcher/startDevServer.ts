@@ -34,11 +34,12 @@ function exemptSampleStaffFromRateLimits(store: Store): Store {
   };
 }
 
-/** Migrates the database and listens on loopback. */
+/** Migrates the database and listens on `host`. The mail catcher stays on loopback. */
 export async function startDevServer(
   databaseUrl: string,
   port: number,
-  clock: Clock = Date
+  clock: Clock = Date,
+  host = LOOPBACK_HOST
 ): Promise<DevServer> {
   const logger = pino({ level: 'warn' });
   const store = await openPostgresStore(databaseUrl, (error, message) =>
@@ -58,7 +59,7 @@ export async function startDevServer(
   });
 
   return {
-    url: await app.listen({ host: LOOPBACK_HOST, port }),
+    url: await app.listen({ host, port }),
     mailCatcher,
     clock,
     async close() {

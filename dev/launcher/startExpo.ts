@@ -30,20 +30,26 @@ function isResponding(port: number): Promise<boolean> {
   );
 }
 
-export function startExpo(port: number, serverUrl: string): ExpoProcess {
+/** Unless `host` is loopback, Expo listens on every interface and advertises `host`. */
+export function startExpo(host: string, port: number, serverUrl: string): ExpoProcess {
   const child = spawn(
     process.execPath,
     [
       require.resolve('expo/bin/cli'),
       'start',
-      '--localhost',
+      host === LOOPBACK_HOST ? '--localhost' : '--lan',
       '--dev-client',
       '--port',
       String(port),
     ],
     {
       cwd: EXPO_ROOT,
-      env: { ...process.env, ...OFFLINE_ENVIRONMENT, EXPO_PUBLIC_SERVER_URL: serverUrl },
+      env: {
+        ...process.env,
+        ...OFFLINE_ENVIRONMENT,
+        EXPO_PUBLIC_SERVER_URL: serverUrl,
+        REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      },
       // Expo takes over a terminal that it inherits: it clears the screen and captures Ctrl-C.
       stdio: ['ignore', 'pipe', 'inherit'],
     }
