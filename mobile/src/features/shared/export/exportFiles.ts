@@ -12,7 +12,8 @@ import { showToast } from '@/ui';
 
 const { t } = i18next;
 
-const UNSAFE_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%]/g;
+// Android parses the path as a URI, which also refuses square brackets and carets.
+const UNSAFE_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%[\]^]/g;
 
 interface FileTitle {
   title: string;
