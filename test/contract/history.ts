@@ -50,6 +50,16 @@ export function describeHistory(getServer: GetServer) {
     expect(movements.map(({ qty }) => qty)).toEqual([-3, -2].map(fromUnits));
   });
 
+  it("filters by one hour of each of the bakery's days", async () => {
+    const { owner, createSale } = await createStockedBakery(getServer());
+    const times = ['01T06:59:59.999', '01T07:00:00', '02T07:59:59.999', '02T08:00:00'];
+    await owner.saveRecords(
+      times.map((time, index) => createSale(index + 1, { at: `2024-03-${time}+01:00` }))
+    );
+    const movements = await fetchMovements(owner, { type: 'sale', hour: 7, limit: 1 });
+    expect(movements.map(({ qty }) => qty)).toEqual([-3, -2].map(fromUnits));
+  });
+
   it.each([
     [{ receiptNumber: 'AAAAAA-0042' }, ['AAAAAA-0042']],
     [{ receiptCounter: '0042' }, ['AAAAAA-0042', 'BBBBBB-0042']],

@@ -22,6 +22,20 @@ test.each([
   expect(matchesConditions({ createdAt }, conditions)).toBe(expected);
 });
 
+test.each([
+  ['2026-03-01T22:59:59.999Z', false],
+  ['2026-03-01T23:00:00.000Z', true],
+  ['2026-03-05T23:59:59.999Z', true],
+  ['2026-03-06T00:00:00.000Z', false],
+])('whether a sale at %s is in hour 0 in Lagos is %s', (createdAt, expected) => {
+  const conditions = toConditions('sale', { hour: 0 }, DEFAULT_TIME_ZONE);
+  expect(matchesConditions({ createdAt }, conditions)).toBe(expected);
+});
+
+test('an expense has no hour to filter by', () => {
+  expect(createFilterSchema('expense').parse({ hour: '7' })).toEqual({});
+});
+
 test("an expense's date is compared without a time zone", () => {
   expect(
     toConditions('expense', { from: '2026-03-02', to: '2026-03-02' }, DEFAULT_TIME_ZONE)

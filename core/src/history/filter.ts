@@ -1,7 +1,7 @@
 // The one filter that the server applies to stored rows and a device to its own.
 import { z } from 'zod';
 
-import { addDays, getDayStart, type Day } from '../calendar';
+import { addDays, getDayStart, getLocalHour, type Day } from '../calendar';
 import { daySchema, idSchema } from '../schemas';
 import { HISTORIES, type HistoryFilter, type HistoryKind } from './kinds';
 
@@ -12,14 +12,20 @@ export interface HistoryConditions<Kind extends HistoryKind = HistoryKind> {
   start?: string;
   /** Exclusive. */
   end?: string;
+  /** Matches one hour of every day. No index serves it. */
+  localHour?: { hour: number; timeZone: string };
   equalities: { field: string; value: string }[];
 }
+
+const hourSchema = z.coerce.number().int().min(0).max(23);
 
 export function createFilterSchema<Kind extends HistoryKind>(
   kind: Kind
 ): z.ZodType<HistoryFilter<Kind>> {
+  const { filters, timeType } = HISTORIES[kind];
+  const hourFilter = timeType === 'instant' ? { hour: hourSchema } : {};
   return z
-    .object({ ...HISTORIES[kind].filters, id: idSchema, from: daySchema, to: daySchema })
+    .object({ ...filters, ...hourFilter, id: idSchema, from: daySchema, to: daySchema })
     .partial()
     .refine(({ from, to }) => !from || !to || from <= to, '"from" must not be after "to"')
     .transform((filter) => filter as HistoryFilter<Kind>);
@@ -27,7 +33,7 @@ export function createFilterSchema<Kind extends HistoryKind>(
 
 export function toConditions<Kind extends HistoryKind>(
   kind: Kind,
-  { from, to, ...fields }: HistoryFilter<Kind>,
+  { from, to, hour, ...fields }: HistoryFilter<Kind>,
   timeZone: string
 ): HistoryConditions<Kind> {
   const getStart = (day: Day): string =>
@@ -36,6 +42,7 @@ export function toConditions<Kind extends HistoryKind>(
     kind,
     start: from && getStart(from),
     end: to && getStart(addDays(to, 1)),
+    localHour: hour === undefined ? undefined : { hour, timeZone },
     equalities: Object.entries(fields).flatMap(([field, value]) =>
       typeof value === 'string' ? [{ field, value }] : []
     ),
@@ -44,12 +51,13 @@ export function toConditions<Kind extends HistoryKind>(
 
 export function matchesConditions(
   row: object,
-  { kind, start, end, equalities }: HistoryConditions
+  { kind, start, end, localHour, equalities }: HistoryConditions
 ): boolean {
   const time: string = Reflect.get(row, HISTORIES[kind].timeField);
   return (
     (!start || time >= start) &&
     (!end || time < end) &&
+    (!localHour || getLocalHour(time, localHour.timeZone) === localHour.hour) &&
     equalities.every(({ field, value }) => Reflect.get(row, field) === value)
   );
 }
@@ -60,5 +68,5 @@ export function getIndexedConditions(conditions: HistoryConditions): HistoryCond
   const equalities = indexedFields.flatMap((indexedField) =>
     conditions.equalities.filter(({ field }) => field === indexedField)
   );
-  return { ...conditions, equalities: equalities.slice(0, 1) };
+  return { ...conditions, localHour: undefined, equalities: equalities.slice(0, 1) };
 }

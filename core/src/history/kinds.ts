@@ -128,7 +128,12 @@ export const HISTORIES: Record<HistoryKind, HistoryDefinition> = definitions;
 
 export const HISTORY_KINDS = Object.keys(HISTORIES) as HistoryKind[];
 
-/** `from` and `to` are inclusive days in the bakery's time zone. */
-export type HistoryFilter<Kind extends HistoryKind> = { from?: Day; to?: Day; id?: string } & {
+/** `from` and `to` are inclusive days, and `hour` an hour of each, in the bakery's time zone. */
+export type HistoryFilter<Kind extends HistoryKind> = {
+  from?: Day;
+  to?: Day;
+  hour?: number;
+  id?: string;
+} & {
   [Field in keyof (typeof definitions)[Kind]['filters']]?: string;
 };

@@ -11,7 +11,7 @@ export interface ReportLink {
     | '/bake/history'
     | '/reports/trips'
     | `/reports/${'losses' | 'payment-list' | 'profit' | 'suppliers'}`;
-  params?: Record<string, string | undefined>;
+  params?: Record<string, string | number | undefined>;
 }
 
 const TAB_PATHNAMES: ReportLink['pathname'][] = ['/sales', '/expenses', '/customers'];

@@ -1,4 +1,4 @@
-// The sale list's filter chips. A seller or mode comes from a report's link and can only be cleared.
+// The sale list's filter chips. A seller, mode or hour comes from a report and can only be cleared.
 import type { HistoryFilter } from '@loafbook/core/history/kinds';
 import { SALE_MODES } from '@loafbook/core/sales/tables';
 import { router } from 'expo-router';
@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectCustomerOptions } from '@/features/customers/selectCustomerOptions';
+import { formatHour } from '@/features/dashboard/formatHour';
 import { DayRangeChip } from '@/features/shared/dates/DayRangeChip';
 import { FilterChip } from '@/features/shared/FilterChip';
 import { getUserName, joinDetails } from '@/features/shared/names';
@@ -15,12 +16,14 @@ import { Chip, Row } from '@/ui';
 
 export function SaleFilters({ filter }: { filter: HistoryFilter<'sale'> }): ReactElement {
   const { t } = useTranslation();
-  const { from, to, userId = '' } = filter;
+  const { from, to, hour, userId = '' } = filter;
   const customerOptions = useBooks(selectCustomerOptions);
   const mode = SALE_MODES.find((candidate) => candidate === filter.mode);
   const linkLabel = joinDetails(
     useBooks(getUserName, userId),
-    mode && t(`reports.revenue.modes.${mode}`)
+    mode && t(`reports.revenue.modes.${mode}`),
+    hour !== undefined &&
+      t('salesHistory.hour', { from: formatHour(hour), to: formatHour((hour + 1) % 24) })
   );
   return (
     <Row wrap gap="xs">
@@ -46,7 +49,7 @@ export function SaleFilters({ filter }: { filter: HistoryFilter<'sale'> }): Reac
           icon="x"
           isSelected
           label={linkLabel}
-          onPress={() => router.setParams({ userId: undefined, mode: undefined })}
+          onPress={() => router.setParams({ userId: undefined, mode: undefined, hour: undefined })}
         />
       )}
     </Row>

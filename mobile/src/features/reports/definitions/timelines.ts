@@ -21,6 +21,7 @@ export const hourlyReport: TotalsReport<'hourlyTotal', 'hour'> = {
       label: formatHour(hour),
       value: count,
       details: [revenue],
+      link: { pathname: '/sales', params: { ...scope, hour } } as const,
     }));
     return {
       lead: {

@@ -19,6 +19,7 @@ const EMPTY_FILTER: Record<keyof MovementFilter, undefined> = {
   outletId: undefined,
   from: undefined,
   to: undefined,
+  hour: undefined,
 };
 
 export interface AuditLogFilter {
