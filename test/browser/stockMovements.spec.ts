@@ -108,27 +108,28 @@ test("a Manager undoes someone else's waste from its sheet", async ({ bakery, op
   await expect.poll(() => getServerStock(owner)).toMatchObject([{ qty: fromBags(4) }]);
 });
 
-test("a receipt's price is corrected offline after its item was counted", async ({
+test('a receipt is corrected offline after its item was counted', async ({
   bakery,
   openAsRole,
 }) => {
   const { owner, outletId } = bakery;
   const itemId = await addMaterial(owner, 'Flour');
-  const lines = [{ itemId, qty: fromBags(2), costPerPurchaseUnit: fromNaira(66_000) }];
+  const lines = [{ itemId, qty: fromBags(20), costPerPurchaseUnit: fromNaira(66_000) }];
   const recordId = await owner.saveRecord('stock.receive', { outletId, lines });
   await owner.saveRecord('stock.count', { outletId, lines: [{ itemId, countedQty: fromBags(2) }] });
   const page = await openAsRole('owner', {
     path: `/stock/movement/${getMovementId(recordId, '0')}`,
   });
 
-  await pressButton(page, 'Correct price');
+  await pressButton(page, 'Correct delivery');
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('2');
   await page.getByLabel('Cost per bag').fill('60,000');
   await goOffline(page);
-  await pressButton(page, 'Save price');
+  await pressButton(page, 'Save correction');
   await expect(page.getByText('The delivery now counts as ₦120,000.')).toBeVisible();
 
   await goOnline(page);
   await expect
     .poll(() => owner.get('/reports/profit', ALL_DAYS))
-    .toMatchObject({ purchases: fromNaira(120_000) });
+    .toMatchObject({ purchases: fromNaira(120_000), netProfit: 0 });
 });

@@ -45,12 +45,12 @@ import { settleFlags } from '../review/settleFlags';
 import { makeSale } from '../sales/makeSale';
 import { returnSale } from '../sales/returnSale';
 import { adjustStock } from '../stock/adjustStock';
+import { correctReceipt } from '../stock/correctReceipt';
 import { countStock } from '../stock/countStock';
 import { decideAdjustments } from '../stock/decideAdjustments';
 import { issueStock } from '../stock/issueStock';
 import { receiveStock } from '../stock/receiveStock';
 import { removeItem } from '../stock/removeItem';
-import { repriceReceipt } from '../stock/repriceReceipt';
 import { restoreItem } from '../stock/restoreItem';
 import { saveItem } from '../stock/saveItem';
 import { undoMovements } from '../stock/undoMovements';
@@ -81,7 +81,7 @@ export const RECORD_DEFINITIONS = {
   'stock.count': countStock,
   'stock.decide': decideAdjustments,
   'stock.undo': undoMovements,
-  'stock.reprice': repriceReceipt,
+  'stock.correct': correctReceipt,
   'recipe.save': saveRecipe,
   'recipe.setActive': setRecipeActive,
   'run.start': startRun,

@@ -14,7 +14,14 @@ export type FlagReason =
   | { code: 'former_access'; role: Role; outletId: string | null }
   | { code: 'shortfall'; itemId: string; outletId: string; qty: Quantity }
   | { code: 'reversal'; movementType: MovementType; itemId: string; qty: Quantity }
-  | { code: 'receipt_repriced'; itemId: string; qty: Quantity; previousValue: Money; value: Money }
+  | {
+      code: 'receipt_corrected';
+      itemId: string;
+      previousQty: Quantity;
+      qty: Quantity;
+      previousValue: Money;
+      value: Money;
+    }
   | { code: 'run_cancelled'; runId: string; stage: RunStage; reason: string }
   | { code: 'conflicting_cancel'; runId: string; reason: string }
   | { code: 'over_credit_limit'; customerId: string; excess: Money }

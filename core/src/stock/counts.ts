@@ -7,7 +7,7 @@ import type { RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { getStockLevelId } from './levels';
 import { postMovement, type NewMovement } from './movements';
-import type { AdjustmentRequest } from './tables';
+import type { AdjustmentRequest, Movement } from './tables';
 
 /** Bounds the movements that one late count loads. */
 const MAX_COUNT_AGE_DAYS = 31;
@@ -50,21 +50,24 @@ export function findNextCount(
  * Call before posting the signed `movement`. A count made after it has already seen its effect, so
  * that count's difference changes by the opposite quantity. An approved count also moves the stock,
  * which absorbs the movement; a pending one leaves it for the next count to see too.
+ * Returns the absorbing movement, if there is one.
  */
-export function correctLaterCount(context: RuleContext, movement: NewMovement): void {
+export function correctLaterCount(
+  context: RuleContext,
+  movement: NewMovement
+): Movement | undefined {
   const { item, outletId, createdAt: at = context.at } = movement;
   const count = findNextCount(context.books, { itemId: item.id, outletId, at });
-  if (!count) return;
+  if (!count) return undefined;
 
   context.books.putRow('adjustmentRequest', {
     ...count,
     qty: toQuantity(count.qty - movement.qty),
   });
   if (count.status === 'pending') {
-    correctLaterCount(context, { ...movement, createdAt: count.createdAt });
-    return;
+    return correctLaterCount(context, { ...movement, createdAt: count.createdAt });
   }
-  postMovement(context, {
+  return postMovement(context, {
     key: `correction:${movement.key}`,
     item,
     outletId,
@@ -75,4 +78,12 @@ export function correctLaterCount(context: RuleContext, movement: NewMovement): 
     userId: count.userId,
     createdAt: count.createdAt,
   });
+}
+
+/** Returns the difference that the count of `correction` first posted, unless it found none. */
+export function findCountMovement(books: Books, correction: Movement): Movement | undefined {
+  const { utcDate, refId, itemId } = correction;
+  return books
+    .findRows('movement', 'utcDate', utcDate)
+    .find((row) => row.cause === 'count' && row.refId === refId && row.itemId === itemId);
 }

@@ -27,6 +27,11 @@ function findSettlement(books: Books, receipt: Movement): Movement | undefined {
   return books.getRow('movement', getMovementId(receipt.refId, getSettlementKey(receipt)));
 }
 
+export function getSettledQuantity(books: Books, receipt: Movement): Quantity {
+  const settlement = findSettlement(books, receipt);
+  return settlement ? toQuantity(-settlement.qty) : ZERO_QUANTITY;
+}
+
 /** Takes back as much of the item's shortfall adjustments as `deposit` covers. */
 export function settleShortfall(context: RuleContext, deposit: Movement): void {
   const { itemId, outletId, refId } = deposit;
@@ -61,7 +66,10 @@ export function reverseSettlement(context: RuleContext, receipt: Movement): void
   });
 }
 
-/** Moves any settlement of `receipt` to `replacement`, so that undoing the latter reverses it. */
+/**
+ * Moves as much of any settlement of `receipt` to `replacement` as that covers, so that undoing
+ * `replacement` reverses it.
+ */
 export function transferSettlement(
   context: RuleContext,
   receipt: Movement,
@@ -78,5 +86,10 @@ export function transferSettlement(
     createdAt,
   };
   postMovement(context, { ...fields, key: id, qty: toQuantity(-qty), refId, reversesId: id });
-  postMovement(context, { ...fields, key: getSettlementKey(replacement), qty });
+  const settledQty = Math.min(-qty, replacement.qty);
+  postMovement(context, {
+    ...fields,
+    key: getSettlementKey(replacement),
+    qty: toQuantity(-settledQty),
+  });
 }

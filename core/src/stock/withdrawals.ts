@@ -24,29 +24,34 @@ function postShortfall(context: RuleContext, line: StockLine, qty: Quantity): vo
 }
 
 /**
- * Takes the positive `withdrawal.qty` out of stock. Short stock refuses the record unless it is
- * late or overridden. A shortfall adjustment then makes the stock stop at zero, except that a
+ * Checks that the outlet holds the positive `withdrawal.qty`. Short stock refuses the record unless
+ * it is late or overridden. A shortfall adjustment then makes the stock stop at zero, except that a
  * late sale takes it negative.
  */
-export function withdrawStock(context: RuleContext, withdrawal: NewMovement): Movement {
+export function coverWithdrawal(context: RuleContext, withdrawal: NewMovement): void {
   const { key, item, outletId, qty: required } = withdrawal;
   const itemId = item.id;
-  correctLaterCount(context, { ...withdrawal, qty: toQuantity(-required) });
   const available = getOutletStock(context.books, itemId, outletId);
+  if (available >= required) return;
 
-  if (available < required) {
-    if (!context.isLate('stockLevel', getStockLevelId(itemId, outletId))) {
-      const details = { itemId, outletId, available, required };
-      refuseUnlessOverridden(context.override, { code: 'insufficient_stock', ...details });
-    }
-    if (withdrawal.type === 'sale' && !context.override) {
-      const qty = toQuantity(required - Math.max(available, 0));
-      flagRecord(context, { code: 'oversold', itemId, outletId, qty }, key);
-    } else {
-      postShortfall(context, withdrawal, toQuantity(required - available));
-    }
+  if (!context.isLate('stockLevel', getStockLevelId(itemId, outletId))) {
+    const details = { itemId, outletId, available, required };
+    refuseUnlessOverridden(context.override, { code: 'insufficient_stock', ...details });
   }
-  return postMovement(context, { ...withdrawal, qty: toQuantity(-required) });
+  if (withdrawal.type === 'sale' && !context.override) {
+    const qty = toQuantity(required - Math.max(available, 0));
+    flagRecord(context, { code: 'oversold', itemId, outletId, qty }, key);
+  } else {
+    postShortfall(context, withdrawal, toQuantity(required - available));
+  }
+}
+
+/** Takes the positive `withdrawal.qty` out of stock. */
+export function withdrawStock(context: RuleContext, withdrawal: NewMovement): Movement {
+  const movement = { ...withdrawal, qty: toQuantity(-withdrawal.qty) };
+  correctLaterCount(context, movement);
+  coverWithdrawal(context, withdrawal);
+  return postMovement(context, movement);
 }
 
 /** Deposits a positive `change.qty` and withdraws a negative one. */

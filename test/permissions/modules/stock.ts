@@ -23,7 +23,7 @@ async function buildUndo(bakery: BaseBakery, author: Actor) {
   return { movementIds: books.findRows('movement', 'refId', recordId).map(({ id }) => id) };
 }
 
-async function buildReprice({ actors, outletId, flourId }: BaseBakery, author: Actor) {
+async function buildCorrection({ actors, outletId, flourId }: BaseBakery, author: Actor) {
   const { client } = STORE_STAFF.includes(author.role) ? author : actors.owner;
   const lines = [{ itemId: flourId, qty: fromBags(1), costPerPurchaseUnit: FLOUR_COST + 1 }];
   const recordId = await client.saveRecord('stock.receive', { outletId, lines });
@@ -102,10 +102,10 @@ export const stockPolicy: ModulePolicy = {
       roles: MANAGERS,
       buildData: (bakery) => buildUndo(bakery, bakery.actors.owner),
     },
-    'stock.reprice': { roles: STORE_STAFF, buildData: buildReprice },
-    "stock.reprice (the Owner's receipt)": {
+    'stock.correct': { roles: STORE_STAFF, buildData: buildCorrection },
+    "stock.correct (the Owner's receipt)": {
       roles: MANAGERS,
-      buildData: (bakery) => buildReprice(bakery, bakery.actors.owner),
+      buildData: (bakery) => buildCorrection(bakery, bakery.actors.owner),
     },
     'stock.count': {
       roles: STORE_STAFF,

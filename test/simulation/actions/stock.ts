@@ -110,12 +110,14 @@ export const stockActions = {
     },
   },
 
-  'stock.reprice': {
+  'stock.correct': {
     weight: 2,
     buildData({ runtime, books }) {
       const receipts = books.findRows('movement', 'type', 'receive').filter(isReversible);
       const receipt = runtime.pickElement(receipts);
-      return receipt && { movementId: receipt.id, costPerPurchaseUnit: pickPrice(runtime) };
+      if (!receipt) return undefined;
+      const qty = Math.ceil((receipt.qty * runtime.pickInteger(1, 3)) / 2);
+      return { movementId: receipt.id, qty, costPerPurchaseUnit: pickPrice(runtime) };
     },
   },
 } satisfies Partial<Actions>;

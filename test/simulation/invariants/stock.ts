@@ -31,10 +31,10 @@ export function checkDeviceStock({ devices }: SimulatedBakery) {
 }
 
 export function checkReceiptsMatchRecords(bakery: SimulatedBakery) {
-  const repriceIds = new Set(listAppliedRecords(bakery, 'stock.reprice').map(({ id }) => id));
+  const correctionIds = new Set(listAppliedRecords(bakery, 'stock.correct').map(({ id }) => id));
   const movements = bakery.stored.books
     .findRows('movement', 'type', 'receive')
-    .filter(({ reversesId, refId }) => !reversesId && !repriceIds.has(refId));
+    .filter(({ reversesId, refId }) => !reversesId && !correctionIds.has(refId));
   const lines = [
     ...listAppliedRecords(bakery, 'stock.receive').flatMap(({ data }) => data.lines),
     ...listPostedImportLines(bakery),

@@ -59,10 +59,11 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
       item: getRowName(books, 'item', itemId),
       quantity: formatItemQuantity(books, itemId, toQuantity(Math.abs(qty))),
     }),
-  receipt_repriced: ({ itemId, qty, previousValue, value }, books) =>
-    t('review.flags.receipt_repriced', {
+  receipt_corrected: ({ itemId, previousQty, qty, previousValue, value }, books) =>
+    t('review.flags.receipt_corrected', {
       item: getRowName(books, 'item', itemId),
       quantity: formatItemQuantity(books, itemId, qty),
+      previousQuantity: formatItemQuantity(books, itemId, previousQty),
       previousValue: formatAmount(books, previousValue),
       value: formatAmount(books, value),
     }),

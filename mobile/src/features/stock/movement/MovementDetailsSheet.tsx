@@ -97,8 +97,8 @@ export function MovementDetailsSheet({ entry, item }: MovementProps): ReactEleme
         <Button
           variant="secondary"
           icon="edit-2"
-          label={t('movements.reprice.title')}
-          onPress={() => router.push(`/stock/reprice/${movement.id}`)}
+          label={t('movements.correct.title')}
+          onPress={() => router.push(`/stock/correct/${movement.id}`)}
         />
       )}
       {isUndoable && (

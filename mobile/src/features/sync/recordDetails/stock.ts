@@ -141,8 +141,11 @@ export const stockDetails = {
     const lines = listQuantityLines(books, 'movement', movementIds);
     return { subtitle: joinDetails(joinLabels(lines), reason), lines };
   },
-  'stock.reprice': ({ movementId, costPerPurchaseUnit, reason }, books) => {
-    const lines = listQuantityLines(books, 'movement', [movementId]);
+  'stock.correct': ({ movementId, qty, costPerPurchaseUnit, reason }, books) => {
+    const receipt = books.getRow('movement', movementId);
+    const lines = receipt
+      ? [createQuantityLine(books, { ...receipt, qty: qty ?? receipt.qty })]
+      : [];
     return {
       subtitle: joinDetails(joinLabels(lines), reason),
       lines: [...lines, { label: t('sync.fields.cost'), amount: costPerPurchaseUnit }],
