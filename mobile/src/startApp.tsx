@@ -6,6 +6,8 @@ import './i18n';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { z } from 'zod';
 
 import { type Services, ServicesContext } from './hooks/useServices';
 import { createDeviceServices } from './state/deviceServices';
@@ -24,6 +26,8 @@ export function startApp(services: Services): void {
       </ServicesContext>
     );
   }
+  // zod compiles schemas with `new Function`, which the content security policy forbids.
+  if (Platform.OS === 'web') z.config({ jitless: true });
   startSession(createDeviceServices(services.serverUrl));
   registerRootComponent(App);
 }
