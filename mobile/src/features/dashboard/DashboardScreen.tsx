@@ -8,13 +8,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useBakery, useBooks, useFormatMoney, useToday } from '@/state/books';
 import { useCurrentTime } from '@/state/clock';
-import { useOutlets } from '@/state/outlets';
 import { FactTile, Row, Screen } from '@/ui';
 
 import { TopInsights } from '../insights/TopInsights';
 import { ReviewLink } from '../review/ReviewLink';
 import { joinDetails } from '../shared/names';
-import { OutletChip } from '../shared/OutletChip';
+import { useOutletHeader } from '../shared/useOutletHeader';
 import { BestSellerList } from './BestSellerList';
 import { NextStepCard } from './NextStepCard';
 import { OperationTiles } from './OperationTiles';
@@ -32,10 +31,10 @@ export function DashboardScreen(): ReactElement {
   const hour = getLocalHour(useCurrentTime(), bakery.timeZone);
   const summary = useBooks(buildDaySummary, today, hour, outletId);
   const setupProgress = useBooks(getSetupProgress, today);
-  const outlets = useOutlets();
-  const hasSeveralOutlets = outlets.length > 1;
-  const outletName = outlets.find(({ id }) => id === outletId)?.name ?? t('dashboard.allOutlets');
-  const scopeName = hasSeveralOutlets ? outletName : bakery.name;
+  const { outletLabel, titleAction, outletPicker } = useOutletHeader({
+    outletId,
+    onChange: setOutletId,
+  });
 
   function openProfit(): void {
     router.navigate({
@@ -49,12 +48,12 @@ export function DashboardScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('dates.today')} overline={joinDetails(formatDay(today, 'weekday'), scopeName)}>
-      {hasSeveralOutlets && (
-        <Row>
-          <OutletChip outletId={outletId} onChange={setOutletId} />
-        </Row>
-      )}
+    <Screen
+      title={t('dates.today')}
+      overline={joinDetails(formatDay(today, 'weekday'), outletLabel ?? bakery.name)}
+      titleAction={titleAction}
+    >
+      {outletPicker}
       {setupProgress ? (
         <>
           <NextStepCard progress={setupProgress} />

@@ -17,6 +17,7 @@ import { ScopeBar } from '@/features/reports/ScopeBar';
 import { useReportScope } from '@/features/reports/useReportScope';
 import { ExportButton } from '@/features/shared/export/ExportButton';
 import type { PdfContent } from '@/features/shared/export/exportFiles';
+import { useOutletHeader } from '@/features/shared/useOutletHeader';
 import { useBooks, useFormatMoney, usePermission, useToday } from '@/state/books';
 import { useTotals } from '@/state/totals';
 import { EmptyState, IconButton, LeadCard, Segments, Sheet, Text } from '@/ui';
@@ -35,6 +36,10 @@ export function LossesSheet(): ReactElement {
   const offlineMessage = useOfflineMessage();
   const [groupField, setGroupField] = useState<LossGroupField>('cause');
   const { scope, setScope, scopeLabel } = useReportScope();
+  const { outletLabel, titleAction, outletPicker } = useOutletHeader({
+    outletId: scope.outletId,
+    onChange: (outletId) => setScope({ ...scope, outletId }),
+  });
 
   const lossTotals = useTotals('lossTotal', scope, LOSS_GROUP_FIELDS);
   const dailyTotals = useTotals('dailyTotal', scope);
@@ -57,7 +62,8 @@ export function LossesSheet(): ReactElement {
   return (
     <Sheet
       title={t('losses.title')}
-      overline={t('navigation.modules.reports')}
+      overline={outletLabel ?? t('navigation.modules.reports')}
+      titleAction={titleAction}
       actions={
         <IconButton
           icon="help-circle"
@@ -67,6 +73,7 @@ export function LossesSheet(): ReactElement {
         />
       }
     >
+      {outletPicker}
       <ScopeBar scope={scope} onChange={setScope} />
       <FreshnessNotice
         scope={scope}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@/features/shared/names';
 import { ExportButton } from '@/features/shared/export/ExportButton';
 import { useDateFormat } from '@/features/shared/useDateFormat';
+import { useOutletHeader } from '@/features/shared/useOutletHeader';
 import { useBakery, useToday } from '@/state/books';
 import { EmptyState, Sheet } from '@/ui';
 
@@ -49,6 +50,10 @@ export function ReportSheet({ name, current, previous }: ReportSheetProps): Reac
   const { currency } = useBakery();
   const { formatDayRange } = useDateFormat();
   const { scope, previousScope, setScope, scopeLabel } = useReportScope();
+  const { outletLabel, titleAction, outletPicker } = useOutletHeader({
+    outletId: scope.outletId,
+    onChange: (outletId) => setScope({ ...scope, outletId }),
+  });
   const offlineMessage = useOfflineMessage();
   const title = t(`reports.list.${name}.title`);
   const report = getCompleteReport(current, previous);
@@ -82,7 +87,8 @@ export function ReportSheet({ name, current, previous }: ReportSheetProps): Reac
   return (
     <Sheet
       title={title}
-      overline={t('navigation.modules.reports')}
+      overline={outletLabel ?? t('navigation.modules.reports')}
+      titleAction={titleAction}
       footer={
         report && (
           <ExportButton
@@ -104,6 +110,7 @@ export function ReportSheet({ name, current, previous }: ReportSheetProps): Reac
         )
       }
     >
+      {outletPicker}
       <ScopeBar scope={scope} onChange={setScope} />
       <FreshnessNotice
         scope={scope}

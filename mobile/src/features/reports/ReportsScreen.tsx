@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOutletHeader } from '@/features/shared/useOutletHeader';
 import { useFormatMoney } from '@/state/books';
 import { useTotals } from '@/state/totals';
 import { Icon, type IconName, LeadCard, ListCard, ListRow, Screen } from '@/ui';
@@ -31,6 +32,10 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { scope, setScope } = useReportScope();
+  const { outletLabel, titleAction, outletPicker } = useOutletHeader({
+    outletId: scope.outletId,
+    onChange: (outletId) => setScope({ ...scope, outletId }),
+  });
   const totals = useTotals('dailyTotal', scope);
   const { netProfit, revenue } = buildProfitReport(totals.sums);
 
@@ -39,7 +44,12 @@ export function ReportsScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('navigation.modules.reports')} overline={t('reports.overline')}>
+    <Screen
+      title={t('navigation.modules.reports')}
+      overline={outletLabel ?? t('reports.overline')}
+      titleAction={titleAction}
+    >
+      {outletPicker}
       <ScopeBar scope={scope} onChange={setScope} />
       <FreshnessNotice
         scope={scope}

@@ -1,11 +1,11 @@
-// Chooses a report's days, by preset or calendar, and its outlet.
+// Chooses a report's days, by preset or calendar.
 import { findPreset, getPresetRange } from '@loafbook/core/dayRanges';
 import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DayRangePicker } from '@/features/shared/dates/DayRangePicker';
-import { OutletChip } from '@/features/shared/OutletChip';
 import { useDateFormat } from '@/features/shared/useDateFormat';
 import { useToday } from '@/state/books';
 import { Chip, loadCalendar, Row } from '@/ui';
@@ -26,7 +26,13 @@ export function ScopeBar({ scope, onChange }: ScopeBarProps): ReactElement {
   const selectedPreset = PRESETS.find((preset) => preset === findPreset(scope, today));
   return (
     <Row wrap gap="xs">
-      <Row wrap gap="xs" role="radiogroup" aria-label={t('dates.range.presets')}>
+      <Row
+        wrap
+        gap="xs"
+        role="radiogroup"
+        aria-label={t('dates.range.presets')}
+        style={styles.presets}
+      >
         {PRESETS.map((preset) => (
           <Chip
             key={preset}
@@ -44,10 +50,6 @@ export function ScopeBar({ scope, onChange }: ScopeBarProps): ReactElement {
         isSelected={!selectedPreset}
         onPress={() => setIsPickerOpen(true)}
       />
-      <OutletChip
-        outletId={scope.outletId}
-        onChange={(outletId) => onChange({ ...scope, outletId })}
-      />
       {isPickerOpen && (
         <DayRangePicker
           value={scope}
@@ -58,3 +60,5 @@ export function ScopeBar({ scope, onChange }: ScopeBarProps): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ presets: { flexGrow: 1, flexShrink: 1 } });

@@ -1,28 +1,15 @@
-// A filter chip that shows its value and opens a picker, whose first option clears the filter.
+// A filter chip that shows its value and opens a FilterPicker.
 import { type ReactElement, useState } from 'react';
 
-import { Chip, type IconName, Picker, type PickerOption } from '@/ui';
+import { Chip, type IconName } from '@/ui';
 
-const NO_FILTER = 'all';
-
-interface FilterChipProps {
-  label: string;
-  /** Names the option that clears the filter. */
-  allLabel: string;
-  icon: IconName;
-  options: readonly PickerOption[];
-  value: string | undefined;
-  onChange: (value: string | undefined) => void;
-}
+import { FilterPicker, type FilterSelection } from './FilterPicker';
 
 export function FilterChip({
-  label,
-  allLabel,
   icon,
-  options,
-  value,
-  onChange,
-}: FilterChipProps): ReactElement {
+  ...selection
+}: FilterSelection & { icon: IconName }): ReactElement {
+  const { label, options, value } = selection;
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -33,15 +20,7 @@ export function FilterChip({
         isSelected={value !== undefined}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <Picker
-          title={label}
-          options={[{ value: NO_FILTER, label: allLabel }, ...options]}
-          value={value ?? NO_FILTER}
-          onChange={(selected) => onChange(selected === NO_FILTER ? undefined : selected)}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <FilterPicker {...selection} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -18,6 +18,8 @@ interface ChipProps extends Action {
   /** The fill while selected. */
   color?: AccentColor;
   role?: 'button' | 'checkbox' | 'radio';
+  /** Smaller type and padding, for a crowded row. */
+  isDense?: boolean;
 }
 
 export const Chip = memoizeControl(function Chip({
@@ -25,6 +27,7 @@ export const Chip = memoizeControl(function Chip({
   onPress,
   icon,
   isSelected,
+  isDense,
   color = 'yellow',
   role = isSelected === undefined ? 'button' : 'checkbox',
 }: ChipProps): ReactElement {
@@ -40,10 +43,10 @@ export const Chip = memoizeControl(function Chip({
     >
       <Surface
         name={isSelected ? color : parentSurface}
-        style={selectStyles(styles, 'content', { selected: isSelected })}
+        style={selectStyles(styles, 'content', { selected: isSelected, dense: isDense })}
       >
         {icon && <Icon name={icon} size="small" color={textColor} />}
-        <Text variant="chip" color={textColor} numberOfLines={1}>
+        <Text variant={isDense ? 'captionBold' : 'chip'} color={textColor} numberOfLines={1}>
           {label}
         </Text>
       </Surface>
@@ -66,5 +69,6 @@ const useStyles = createThemedStyles(({ colors, sizes }) => ({
     borderWidth: borderWidths.thin,
     borderColor: colors.fieldEdge,
   },
+  dense: { paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.outline },
 }));

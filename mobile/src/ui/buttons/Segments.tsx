@@ -1,11 +1,17 @@
 // A single choice among chips that fill the row and scroll when they overflow it.
+import { sumBy } from '@loafbook/core/arithmetic';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useIsWide } from '@/hooks/useIsWide';
 import { type AccentColor, layout, spacing } from '@/theme';
 
 import type { IconName } from '../text/Icon';
 import { Chip } from './Chip';
+
+/** The characters that fit across a 360 px phone, where each chip's padding takes about four. */
+const ROW_CHARACTER_COUNT = 44;
+const PADDING_CHARACTER_COUNT = 4;
 
 export interface SegmentChoice<Value> {
   value: Value;
@@ -36,6 +42,8 @@ export function Segments<Value extends string | number>({
   const overflow = isEdgeToEdge ? layout.gutter : spacing.xxs;
   const scrollViewRef = useRef<ScrollView>(null);
   const isMountedRef = useRef(false);
+  const characterCount = sumBy(options, (option) => option.label.length + PADDING_CHARACTER_COUNT);
+  const isDense = !useIsWide() && characterCount > ROW_CHARACTER_COUNT;
   const isFirstSelected = options[0]?.value === value;
   const isLastSelected = options.at(-1)?.value === value;
 
@@ -66,6 +74,7 @@ export function Segments<Value extends string | number>({
           label={option.label}
           icon={option.icon}
           color={option.color ?? color}
+          isDense={isDense}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -18,6 +18,8 @@ import { DialogPanel } from './DialogPanel';
 export interface SheetContent extends HeaderContent, BodyProps {
   /** Fixed beneath the body and above the keyboard. */
   footer?: ReactNode;
+  /** For a few short choices: a dialog as tall as its content, on phones too. */
+  isCompact?: boolean;
 }
 
 interface SheetFrameProps extends SheetContent {
@@ -27,16 +29,17 @@ interface SheetFrameProps extends SheetContent {
 export const SheetFrame = memo(function SheetFrame({
   onRequestClose,
   footer,
+  isCompact = false,
   isScrollable = true,
   children,
   ...headerContent
 }: SheetFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isWide = useIsWide();
+  const isDialog = useIsWide() || isCompact;
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const bottomInset = isWide || isKeyboardVisible ? 0 : insets.bottom;
+  const bottomInset = isDialog || isKeyboardVisible ? 0 : insets.bottom;
 
   const content = (
     <>
@@ -54,7 +57,7 @@ export const SheetFrame = memo(function SheetFrame({
     </>
   );
 
-  if (!isWide) return <BottomPanel onRequestClose={onRequestClose}>{content}</BottomPanel>;
+  if (!isDialog) return <BottomPanel onRequestClose={onRequestClose}>{content}</BottomPanel>;
   return (
     <DialogPanel
       onBackdropPress={onRequestClose}

@@ -53,7 +53,11 @@ export function ExportButton({
         onPress={() => (onlyFormat ? selectFormat(onlyFormat) : setIsChoosing(true))}
       />
       {isChoosing && (
-        <PickerModal title={t('exports.chooseFormat')} onClose={() => setIsChoosing(false)}>
+        <PickerModal
+          isCompact
+          title={t('exports.chooseFormat')}
+          onClose={() => setIsChoosing(false)}
+        >
           <ListCard>
             {formats.map((format) => (
               <ListRow
