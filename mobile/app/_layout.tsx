@@ -8,7 +8,7 @@ import { SessionGate } from '@/features/account/SessionGate';
 import { RootStack } from '@/features/navigation/RootStack';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { usePreferences } from '@/state/preferences';
-import { ThemeProvider } from '@/ui';
+import { ThemeProvider, useKeyboardNavigation } from '@/ui';
 
 export { CrashScreen as ErrorBoundary } from '@/ui';
 
@@ -20,6 +20,7 @@ void SplashScreen.preventAutoHideAsync();
 export default function RootLayout(): ReactElement | null {
   const areFontsReady = useAppFonts();
   const preferences = usePreferences();
+  useKeyboardNavigation();
 
   useEffect(() => {
     if (areFontsReady) SplashScreen.hide();

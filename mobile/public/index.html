@@ -22,6 +22,14 @@
         flex: 1;
       }
     </style>
+    <!-- A dark ring inside a yellow one, so that the keyboard focus shows on every surface. -->
+    <style>
+      [tabindex]:focus-visible {
+        outline: 2px solid #241611;
+        box-shadow: 0 0 0 4px #ffc24b;
+        z-index: 1;
+      }
+    </style>
   </head>
   <body>
     <noscript>Turn on JavaScript to use Loafbook.</noscript>

@@ -40,6 +40,8 @@ export { Stepper } from './fields/Stepper';
 export { TextField, type TextFieldProps } from './fields/TextField';
 export { Toggle } from './fields/Toggle';
 export { TypingListenerContext } from './fields/TypingListenerContext';
+export { useKeyboardNavigation } from './keyboard/useKeyboardNavigation';
+export { VIRTUAL_ITEM_PROPS } from './keyboard/virtualCells';
 export { useBodyPadding } from './layout/Body';
 export { Column } from './layout/Column';
 export { Divider } from './layout/Divider';

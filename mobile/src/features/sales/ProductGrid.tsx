@@ -8,7 +8,7 @@ import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'r
 
 import { useIsWide } from '@/hooks/useIsWide';
 import { layout, spacing } from '@/theme';
-import { Notice, useDrawDistance, useTheme } from '@/ui';
+import { Notice, useDrawDistance, useTheme, VIRTUAL_ITEM_PROPS } from '@/ui';
 
 import { ProductTile } from './ProductTile';
 
@@ -54,7 +54,7 @@ export const ProductGrid = memo(function ProductGrid({
           numColumns={Math.max(MIN_COLUMN_COUNT, fittingColumnCount)}
           keyExtractor={(product) => product.id}
           renderItem={({ item }) => (
-            <View style={styles.cell}>
+            <View {...VIRTUAL_ITEM_PROPS} style={styles.cell}>
               <ProductTile product={item} till={till} drawingSize={drawingSize} />
             </View>
           )}

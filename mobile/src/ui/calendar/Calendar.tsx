@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../buttons/IconButton';
 import { Notice } from '../feedback/Notice';
 import { Spinner } from '../feedback/Spinner';
+import { CALENDAR_PROPS } from '../keyboard/findArrowTarget';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { Text } from '../text/Text';
@@ -68,7 +69,7 @@ export function Calendar(calendarProps: CalendarProps): ReactElement {
         {renderStepButton('nextMonth')}
         {renderStepButton('nextYear')}
       </Row>
-      <Column style={styles.grid}>
+      <Column {...CALENDAR_PROPS} style={styles.grid}>
         {gridModule ? <gridModule.MonthGrid {...calendarProps} month={month} /> : <Spinner />}
       </Column>
     </Column>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { getArrowKeyProps } from '../keyboard/getArrowKeyProps';
 import { Column } from '../layout/Column';
 import { Figure } from '../text/Figure';
 import { Text } from '../text/Text';
@@ -58,10 +59,12 @@ export function ChartFrame({
   const layout = calculateChartLayout({ kind, points, width, height, fontSize, formatValue });
   const selectedIndex = pointerX === null ? defaultIndex : findNearestIndex(layout.marks, pointerX);
   const selectedPoint = points[selectedIndex];
+  const selectNeighbour = (step: number): void =>
+    setPointerX(layout.marks[selectedIndex + step]?.x ?? pointerX);
   return (
     <Column gap="xxs">
       {selectedPoint && (
-        <Column gap="none">
+        <Column gap="none" aria-live={pointerX === null ? 'off' : 'polite'}>
           <Figure size="medium">{formatValue(selectedPoint.value)}</Figure>
           <Text variant="caption" color="secondary">
             {selectedPoint.description ?? selectedPoint.label}
@@ -69,6 +72,7 @@ export function ChartFrame({
         </Column>
       )}
       <View
+        {...getArrowKeyProps(selectNeighbour)}
         accessible
         role="img"
         aria-label={describeChart(label, { points, formatValue })}

@@ -1,7 +1,7 @@
 // A field that shows the selected option and opens a Picker.
 import { type ReactElement, type Ref, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type View } from 'react-native';
+import { Keyboard, Platform, type View } from 'react-native';
 
 import { radii } from '@/theme';
 
@@ -57,7 +57,8 @@ export function SelectField<Value extends string>({
         isSingleTap
         aria-label={fieldProps.label}
         aria-expanded={isOpen}
-        aria-valuetext={selectedOption?.label}
+        // ARIA forbids this attribute on a combobox, whose value a browser reads from its text.
+        aria-valuetext={Platform.OS === 'web' ? undefined : selectedOption?.label}
         isDisabled={isDisabled}
         onPress={openPicker}
         style={{ borderRadius: radii.field }}

@@ -1,7 +1,7 @@
 // Minus and plus buttons around a figure that can also be typed. Only valid values reach onChange.
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio } from 'react-native';
+import { PixelRatio, type TextInputKeyPressEvent } from 'react-native';
 
 import { radii, spacing } from '@/theme';
 
@@ -59,9 +59,18 @@ export function Stepper({
     onChange(typeof parsed === 'number' ? parsed : initialValue);
   }
 
+  function calculateSum(delta: number): number {
+    return Math.min(max, Math.max(min, Number((value + delta).toFixed(decimalPlaces))));
+  }
+
   function addDelta(delta: number): void {
     setDraft(null);
-    onChange(Math.min(max, Math.max(min, Number((value + delta).toFixed(decimalPlaces)))));
+    onChange(calculateSum(delta));
+  }
+
+  function handleKeyPress({ nativeEvent: { key } }: TextInputKeyPressEvent): void {
+    if (key === 'ArrowUp') handleChangeText(String(calculateSum(step)));
+    if (key === 'ArrowDown') handleChangeText(String(calculateSum(-step)));
   }
 
   return (
@@ -85,6 +94,7 @@ export function Stepper({
             selectTextOnFocus
             value={text}
             onChangeText={handleChangeText}
+            onKeyPress={handleKeyPress}
             onFocus={() => setDraft({ text, initialValue })}
             onBlur={() => setDraft(null)}
             style={{ textAlign: 'center' }}

@@ -1,5 +1,5 @@
 // A filled view that supplies its text colours to its descendants.
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import type { SurfaceName } from '@/theme';
@@ -9,6 +9,7 @@ import { SurfaceContext } from '../theme/themeContext';
 
 interface SurfaceProps extends ViewProps {
   name: SurfaceName;
+  ref?: Ref<View>;
 }
 
 export function Surface({ name, style, ...viewProps }: SurfaceProps): ReactElement {

@@ -11,6 +11,7 @@ import { Column } from '../layout/Column';
 import { KEYBOARD_SCROLL_PROPS } from '../layout/keyboardScrollProps';
 import { ListCell } from './ListCell';
 import { useDrawDistance } from './useDrawDistance';
+import { useListRole } from './useListRole';
 import { VirtualRow } from './VirtualRow';
 
 const INITIAL_BATCH_SIZE = 12;
@@ -26,6 +27,8 @@ interface VirtualListProps<Item> {
   empty?: ReactNode;
   footer?: ReactNode;
   onEndReached?: () => void;
+  /** Makes the list a listbox with this name. `renderRow` must then return an option. */
+  listboxLabel?: string;
 }
 
 export function VirtualList<Item>({
@@ -36,9 +39,11 @@ export function VirtualList<Item>({
   empty,
   footer,
   onEndReached,
+  listboxLabel,
 }: VirtualListProps<Item>): ReactElement {
   const drawDistanceProps = useDrawDistance();
   const padding = useBodyPadding();
+  const firstRowRef = useListRole(listboxLabel);
   return (
     <FlashList
       {...drawDistanceProps}
@@ -49,6 +54,8 @@ export function VirtualList<Item>({
       CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <VirtualRow
+          ref={index === 0 ? firstRowRef : undefined}
+          role={listboxLabel ? undefined : 'listitem'}
           item={item}
           renderRow={renderRow}
           isFirst={index === 0}

@@ -1,8 +1,10 @@
 // One row of a VirtualList, with its part of the card's outline.
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { View } from 'react-native';
 
 import { borderWidths, radii, spacing } from '@/theme';
 
+import { VIRTUAL_ITEM_PROPS } from '../keyboard/virtualCells';
 import { Divider } from '../layout/Divider';
 import { Surface } from '../layout/Surface';
 import { createThemedStyles, selectStyles } from '../theme/styles';
@@ -12,6 +14,8 @@ interface VirtualRowProps<Item> {
   renderRow: (item: Item) => ReactNode;
   isFirst: boolean;
   isLast: boolean;
+  role?: 'listitem';
+  ref?: Ref<View>;
 }
 
 // The cast restores the type parameter, which memo drops.
@@ -20,12 +24,16 @@ export const VirtualRow = memo(function VirtualRow<Item>({
   renderRow,
   isFirst,
   isLast,
+  role,
+  ref,
 }: VirtualRowProps<Item>): ReactElement {
   const styles = useStyles();
   return (
     <Surface
+      {...VIRTUAL_ITEM_PROPS}
+      ref={ref}
       name="card"
-      role="listitem"
+      role={role}
       style={selectStyles(styles, 'row', { first: isFirst, last: isLast })}
     >
       {renderRow(item)}

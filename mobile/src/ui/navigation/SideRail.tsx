@@ -20,6 +20,8 @@ export function SideRail({
 }: NavigationProps & { title: string }): ReactElement {
   const styles = useStyles();
   const { top, bottom, left } = useSafeAreaInsets();
+  // The rail is a single Tab stop, and the arrow keys reach its other tabs.
+  const tabStop = items.find(({ key }) => key === selectedKey) ?? items[0];
   return (
     <Surface name="bar" style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left }}>
       <Text variant="sheetTitle" style={styles.title}>
@@ -31,6 +33,7 @@ export function SideRail({
             key={key}
             role="tab"
             aria-selected={key === selectedKey}
+            tabIndex={key === tabStop?.key ? 0 : -1}
             onPress={() => onSelect(key)}
             style={styles.tab}
           >

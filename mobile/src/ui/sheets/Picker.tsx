@@ -65,6 +65,11 @@ export function Picker<Value extends string>({
     onChange(option.value);
   }
 
+  function selectOnlyMatch(): void {
+    const [match] = matches;
+    if (match && matches.length === 1) selectOption(match);
+  }
+
   function handleAdd(): void {
     onClose();
     addAction?.onPress(query.trim());
@@ -84,12 +89,15 @@ export function Picker<Value extends string>({
     >
       <VirtualList
         items={matches}
+        listboxLabel={title}
         getKey={(option) => option.value}
         header={
           <SearchField
             label={t('common.search.label')}
             value={query}
             onChangeText={setQuery}
+            blurOnSubmit={!isWide}
+            onSubmitEditing={selectOnlyMatch}
             ref={searchRef}
           />
         }
