@@ -102,3 +102,28 @@ test('a duplicate phone number is queried, and leads to the existing customer', 
   await getButton(page, 'Use that customer').click();
   await expect(page.getByRole('dialog', { name: 'Nkechi Stores' })).toContainText('₦4,000');
 });
+
+test('a mistyped repayment that is corrected offline reaches the server and Review', async ({
+  openAsMember,
+}) => {
+  const customerId = await addDebtor();
+  const { owner, outletId } = shop;
+  const amount = fromNaira(3000);
+  await owner.saveRecord('customer.pay', { customerId, outletId, method: 'cash', amount });
+  const page = await openAsMember(owner, { path: `/customers/${customerId}` });
+  await expect(getBalanceCard(page)).toContainText('₦1,000');
+  await goOffline(page);
+
+  await page.getByRole('button', { name: /Tap to correct/ }).click();
+  await getTextbox(page, 'Amount').fill('300');
+  await getTextbox(page, 'What went wrong?').fill('Extra zero');
+  await getButton(page, 'Save correction').click();
+  await expect(getBalanceCard(page)).toContainText('₦3,700');
+
+  await goOnline(page);
+  await expect
+    .poll(async () => (await owner.pullAll()).books.getRow('customer', customerId)?.balance)
+    .toBe(fromNaira(3700));
+  await page.goto('/review');
+  await expect(page.getByText('A payment of ₦3,000 from Nkechi Stores was undone')).toBeVisible();
+});

@@ -16,6 +16,7 @@ export const confirmPayments = defineRecord({
         books.putRow('paymentCheck', {
           id,
           hasArrived: true,
+          isVoided: false,
           checkedBy: author.userId,
           checkedAt: at,
         });

@@ -29,6 +29,7 @@ export const reverseUnreceivedPayment = defineRecord({
     books.putRow('paymentCheck', {
       id: paymentId,
       hasArrived: false,
+      isVoided: false,
       checkedBy: author.userId,
       checkedAt: at,
     });

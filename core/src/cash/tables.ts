@@ -58,6 +58,8 @@ export interface StaffEntry {
 export interface PaymentCheck {
   id: string;
   hasArrived: boolean;
+  /** The payment was entered by mistake, so the bank check omits it. */
+  isVoided: boolean;
   checkedBy: string;
   checkedAt: Instant;
 }

@@ -1,46 +1,49 @@
 // Posting an entry is the only way that a customer's balance changes.
 import { requireRow } from '../books/books';
 import { getLocalDay, type Day, type Instant } from '../calendar';
-import { sortBy } from '../collections';
+import { groupBy, sortBy } from '../collections';
 import { deriveRowId } from '../ids';
-import { toMoney, type Money } from '../money';
+import { sumMoney, toMoney } from '../money';
 import type { RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { flagRecord } from '../review/flagRecord';
 import type { CustomerEntry, Debt } from './tables';
 
 type NewEntry = Pick<CustomerEntry, 'customerId' | 'kind' | 'amount'> &
-  Partial<Pick<CustomerEntry, 'total' | 'method' | 'note' | 'outletId'>> & {
+  Partial<
+    Pick<CustomerEntry, 'id' | 'total' | 'method' | 'note' | 'outletId' | 'shiftId' | 'userId'>
+  > & {
     /** For a return, the time of its sale. That day's debt is cleared before any other. */
     soldAt?: Instant;
+    /** The parts of a positive `amount` that date from earlier days. */
+    restoredDebts?: Debt[];
   };
 
-function addDebt(debts: readonly Debt[], day: Day, amount: Money): Debt[] {
-  const sameDayAmount = debts.find((debt) => debt.day === day)?.amount ?? 0;
-  const otherDays = debts.filter((debt) => debt.day !== day);
-  return sortBy(
-    [...otherDays, { day, amount: toMoney(sameDayAmount + amount) }],
-    (debt) => debt.day
-  );
+/** Sums `debts` by day, oldest first, and drops the days that sum to zero. */
+function mergeDebts(debts: readonly Debt[]): Debt[] {
+  const totals = [...groupBy(debts, ({ day }) => day)].map(([day, group]) => ({
+    day,
+    amount: sumMoney(group, ({ amount }) => amount),
+  }));
+  return sortBy(totals, ({ day }) => day).filter(({ amount }) => amount !== 0);
 }
 
-/** Clears the debt of `priorityDay`, then the oldest. */
-function clearDebts(debts: readonly Debt[], paidAmount: number, priorityDay?: Day): Debt[] {
+/** Allocates `paidAmount` to the debt of `priorityDay`, then to the oldest. */
+function listClearedDebts(debts: readonly Debt[], paidAmount: number, priorityDay?: Day): Debt[] {
   let unallocated = paidAmount;
   const clearingOrder = sortBy(debts, ({ day }) => Number(day !== priorityDay));
-  const remainingDebts = clearingOrder.flatMap(({ day, amount }) => {
-    const cleared = Math.min(unallocated, amount);
+  return clearingOrder.flatMap(({ day, amount }) => {
+    const cleared = toMoney(Math.min(unallocated, amount));
     unallocated -= cleared;
-    return cleared < amount ? [{ day, amount: toMoney(amount - cleared) }] : [];
+    return cleared > 0 ? [{ day, amount: cleared }] : [];
   });
-  return sortBy(remainingDebts, (debt) => debt.day);
 }
 
 /** A reduction beyond the balance is refused. If it is late, the excess becomes a refund due. */
 export function postCustomerEntry(context: RuleContext, entry: NewEntry): void {
   const { books, recordId, at } = context;
   const { timeZone } = context.bakery;
-  const { customerId, soldAt } = entry;
+  const { customerId, soldAt, restoredDebts = [] } = entry;
   const customer = requireRow(books, 'customer', customerId);
   const excess = toMoney(Math.max(0, -entry.amount - customer.balance));
   if (excess > 0) {
@@ -52,10 +55,15 @@ export function postCustomerEntry(context: RuleContext, entry: NewEntry): void {
 
   const amount = toMoney(entry.amount + excess);
   const balance = toMoney(customer.balance + amount);
-  const debts =
-    amount > 0
-      ? addDebt(customer.debts, getLocalDay(at, timeZone), amount)
-      : clearDebts(customer.debts, -amount, soldAt && getLocalDay(soldAt, timeZone));
+  const saleDay = soldAt && getLocalDay(soldAt, timeZone);
+  const clearedDebts = listClearedDebts(customer.debts, Math.max(0, -amount), saleDay);
+  const newDebt = toMoney(Math.max(0, amount) - sumMoney(restoredDebts, (debt) => debt.amount));
+  const debts = mergeDebts([
+    ...customer.debts,
+    ...restoredDebts,
+    { day: getLocalDay(at, timeZone), amount: newDebt },
+    ...clearedDebts.map((debt) => ({ ...debt, amount: toMoney(-debt.amount) })),
+  ]);
   books.putRow('customer', {
     ...customer,
     balance,
@@ -63,7 +71,7 @@ export function postCustomerEntry(context: RuleContext, entry: NewEntry): void {
     refundDue: toMoney(customer.refundDue + excess),
   });
   books.putRow('customerEntry', {
-    id: deriveRowId(recordId, `customer:${customerId}:${entry.kind}`),
+    id: entry.id ?? deriveRowId(recordId, `customer:${customerId}:${entry.kind}`),
     customerId,
     kind: entry.kind,
     total: entry.total ?? toMoney(Math.abs(entry.amount)),
@@ -73,7 +81,9 @@ export function postCustomerEntry(context: RuleContext, entry: NewEntry): void {
     note: entry.note ?? null,
     refId: recordId,
     outletId: entry.outletId ?? null,
-    userId: context.author.userId,
+    shiftId: entry.shiftId ?? null,
+    clearedDebts,
+    userId: entry.userId ?? context.author.userId,
     createdAt: at,
     sequence: context.sequence,
   });

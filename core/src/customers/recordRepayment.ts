@@ -20,6 +20,7 @@ export const recordRepayment = defineRecord({
       amount: toMoney(-amount),
       method,
       outletId,
+      shiftId: till.shiftId,
     });
     postPayments(context, [repayment], { ...till, purpose: 'repayment', customerId });
     // A driver has no drawer, so no count would ever cover this cash.

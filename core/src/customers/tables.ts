@@ -1,4 +1,4 @@
-import { allowPermission, type TableDefinition } from '../books/tableDefinition';
+import { allowPermission, restrictFields, type TableDefinition } from '../books/tableDefinition';
 import type { Day, Instant } from '../calendar';
 import type { Money } from '../money';
 import type { PaymentMethod } from '../sales/tables';
@@ -33,6 +33,7 @@ export const CUSTOMER_ENTRY_KINDS = [
   'sale',
   'return',
   'payment',
+  'payment_void',
   'refund',
   'write_off',
   'unreceived',
@@ -53,6 +54,10 @@ export interface CustomerEntry {
   /** The record that made the entry, which for a sale or return is the sale. */
   refId: string;
   outletId: string | null;
+  /** The shift or trip whose tally holds a repayment. */
+  shiftId?: string | null;
+  /** The debts that a negative `amount` cleared. Voiding a repayment restores them. */
+  clearedDebts?: Debt[];
   userId: string;
   createdAt: Instant;
   /** Posting order. */
@@ -69,6 +74,7 @@ const customerEntry: TableDefinition<CustomerEntry> = {
   isAppendOnly: true,
   retention: { type: 'recent', field: 'createdAt', days: 62, maxRows: 250 },
   isVisible: allowPermission('sell'),
+  getHiddenFields: restrictFields('supervise', ['shiftId', 'clearedDebts']),
 };
 
 export const customerTables = { customer, customerEntry };

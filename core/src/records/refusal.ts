@@ -61,6 +61,7 @@ export interface RefusalDetails {
   already_closed: { id: string };
   not_closed: { id: string };
   payment_not_reversible: { paymentId: string };
+  repayment_voided: { entryId: string };
   invalid_destination: { outletId: string };
   dispatch_decided: { id: string };
   not_a_driver: { memberId: string };
@@ -127,6 +128,7 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   already_closed: 'The shift or trip is already closed',
   not_closed: 'The shift or trip is still open',
   payment_not_reversible: 'Only a transfer or card payment can be reversed, and only once',
+  repayment_voided: 'Only a repayment can be voided, and only once',
   invalid_destination: 'A trip needs a van, and other dispatches a different store or shop',
   dispatch_decided: 'The dispatch is already accepted or cancelled',
   not_a_driver: 'The driver must be an active driver, Manager or Owner',

@@ -12,6 +12,7 @@ import { settleStaffDebt } from '../cash/settleStaffDebt';
 import { payRefundDue } from '../customers/payRefundDue';
 import { recordRepayment } from '../customers/recordRepayment';
 import { saveCustomer } from '../customers/saveCustomer';
+import { voidRepayment } from '../customers/voidRepayment';
 import { writeOffDebt } from '../customers/writeOffDebt';
 import { acceptDispatch } from '../distribution/acceptDispatch';
 import { acceptTrip } from '../distribution/acceptTrip';
@@ -95,6 +96,7 @@ export const RECORD_DEFINITIONS = {
   'customer.save': saveCustomer,
   'customer.import': importCustomers,
   'customer.pay': recordRepayment,
+  'customer.voidPayment': voidRepayment,
   'customer.refund': payRefundDue,
   'customer.writeOff': writeOffDebt,
   'order.place': placeOrder,

@@ -27,6 +27,7 @@ export type FlagReason =
   | { code: 'over_credit_limit'; customerId: string; excess: Money }
   | { code: 'refund_due'; customerId: string; amount: Money }
   | { code: 'over_refund'; customerId: string; excess: Money }
+  | { code: 'repayment_voided'; customerId: string; amount: Money; reason: string }
   | { code: 'cash_count_corrected'; shiftId: string; previousCash: Money }
   | { code: 'discount_over_limit'; discount: Money; maxPercent: number }
   | { code: 'over_return'; itemId: string; excessUnits: number }

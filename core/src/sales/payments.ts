@@ -27,7 +27,11 @@ export const paymentPartsSchema = createListSchema(
 );
 
 type PaymentOrigin = Pick<Payment, 'outletId' | 'purpose'> &
-  Partial<Pick<Payment, 'saleId' | 'customerId'> & { shiftId: string | null }>;
+  Partial<Pick<Payment, 'saleId' | 'customerId' | 'userId'> & { shiftId: string | null }>;
+
+export function getPaymentId(recordId: string, purpose: Payment['purpose'], index: number): string {
+  return deriveRowId(recordId, `payment:${purpose}:${index}`);
+}
 
 export function checkPaymentsTotal(parts: readonly PaymentPart[], total: Money): void {
   const paid = sumPayments(parts);
@@ -58,7 +62,7 @@ export function postPayments(
   parts.forEach(({ method, amount, reference = null }, index) => {
     if (amount === 0) return;
     const payment: Payment = {
-      id: deriveRowId(context.recordId, `payment:${purpose}:${index}`),
+      id: getPaymentId(context.recordId, purpose, index),
       saleId,
       outletId,
       customerId,
@@ -66,7 +70,7 @@ export function postPayments(
       method,
       amount,
       reference,
-      userId: context.author.userId,
+      userId: origin.userId ?? context.author.userId,
       createdAt: context.at,
     };
     context.books.putRow('payment', payment);

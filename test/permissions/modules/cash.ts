@@ -43,7 +43,7 @@ export const cashPolicy: ModulePolicy = {
       roles: getOwnRowReaders,
       fields: 'id userId debtKind action amount note refId enteredBy createdAt',
     },
-    paymentCheck: { roles: MANAGERS, fields: 'id hasArrived checkedBy checkedAt' },
+    paymentCheck: { roles: MANAGERS, fields: 'id hasArrived isVoided checkedBy checkedAt' },
   },
   records: {
     'shift.open': {

@@ -37,6 +37,7 @@ export const customersPolicy: ModulePolicy = {
       roles: SELLERS,
       fields: `id customerId kind total amount balanceAfter method note refId outletId userId
         createdAt sequence`,
+      restrictedFields: { 'shiftId clearedDebts': MANAGERS },
     },
   },
   records: {
@@ -50,6 +51,16 @@ export const customersPolicy: ModulePolicy = {
       buildData: () => ({ ...buildCustomer(), openingBalance: DEBT }),
     },
     'customer.pay': { roles: SELLERS, buildData: buildRepayment },
+    'customer.voidPayment': {
+      roles: MANAGERS,
+      async buildData(bakery) {
+        const repayment = await buildRepayment(bakery);
+        await bakery.owner.saveRecord('customer.pay', repayment);
+        const { books } = await bakery.owner.pullAll();
+        const entries = books.findRows('customerEntry', 'customerId', repayment.customerId);
+        return { entryId: entries.find(({ kind }) => kind === 'payment')!.id, reason: 'Mistyped' };
+      },
+    },
     'customer.refund': {
       roles: SELLERS,
       async buildData(bakery) {

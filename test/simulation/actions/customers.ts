@@ -43,6 +43,24 @@ export const customerActions = {
 
   'customer.pay': { weight: 4, buildData: (context) => buildPayment(context, 'balance') },
 
+  'customer.voidPayment': {
+    weight: 2,
+    buildData({ runtime, books }) {
+      const entry = runtime.pickElement(books.findRows('customerEntry', 'kind', 'payment'));
+      if (!entry) return undefined;
+      const replacement = {
+        customerId: entry.customerId,
+        method: runtime.random.pickone([...MONEY_METHODS]),
+        amount: runtime.pickInteger(1, 2 * entry.total),
+      };
+      return {
+        entryId: entry.id,
+        reason: 'Mistyped',
+        ...(runtime.pickBoolean(60) && { replacement }),
+      };
+    },
+  },
+
   'customer.refund': { weight: 6, buildData: (context) => buildPayment(context, 'refundDue') },
 
   'customer.writeOff': {

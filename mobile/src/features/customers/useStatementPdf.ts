@@ -31,10 +31,11 @@ export function useStatementPdf(customer: Customer, range: DayRange): BuildPdfCo
 
   function buildCells({ entry, runningBalance }: LedgerLine): string[] {
     const { title, details } = describeEntry(entry, formatMoney);
+    // The customer reads this, and a Manager's reason may name another customer.
+    const hasInternalNote = entry.kind === 'write_off' || entry.kind === 'payment_void';
     return [
       formatFullInstant(entry.createdAt),
-      // A write-off's reason is internal, and the customer reads this.
-      joinDetails(title, entry.kind !== 'write_off' && details),
+      joinDetails(title, !hasInternalNote && details),
       entry.amount > 0 ? formatMoney(entry.amount) : '',
       entry.amount < 0 ? formatMoney(toMoney(-entry.amount)) : '',
       formatMoney(runningBalance),

@@ -125,6 +125,12 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
       addedDebt: formatAmount(books, addedDebt),
     }),
   deposit_refunded: describeRefund,
+  repayment_voided: ({ customerId, amount, reason }, books) =>
+    t('review.flags.repayment_voided', {
+      name: getRowName(books, 'customer', customerId),
+      amount: formatAmount(books, amount),
+      reason,
+    }),
   after_close: () => t('review.flags.after_close'),
   cash_handed_over: ({ amount, takenBy }, books) =>
     t('review.flags.cash_handed_over', { amount: formatAmount(books, amount), takenBy }),

@@ -11,6 +11,7 @@ import { distribution } from './0009-distribution';
 import { summaries } from './0010-summaries';
 import { orders } from './0011-orders';
 import { rollups } from './0012-rollups';
+import { repaymentVoids } from './0013-repaymentVoids';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accountsAndSync': accountsAndSync,
@@ -25,4 +26,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0010-summaries': summaries,
   '0011-orders': orders,
   '0012-rollups': rollups,
+  '0013-repaymentVoids': repaymentVoids,
 };

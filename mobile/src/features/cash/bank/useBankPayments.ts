@@ -29,13 +29,11 @@ function selectPayments(
 ): BankPayment[] {
   return entries
     .filter(({ row }) => isBankPayment(row))
-    .map(({ row, children }) => {
+    .flatMap(({ row, children }) => {
       // A fetched page still holds a check that was removed after it loaded.
       const fetchedCheck = changedIds.has(row.id) ? undefined : children.paymentCheck?.[0];
-      return {
-        ...row,
-        status: getBankStatus(books.getRow('paymentCheck', row.id) ?? fetchedCheck),
-      };
+      const check = books.getRow('paymentCheck', row.id) ?? fetchedCheck;
+      return check?.isVoided ? [] : [{ ...row, status: getBankStatus(check) }];
     });
 }
 

@@ -31,6 +31,7 @@ const PAYMENT_FILTERS: Partial<Record<CustomerEntryKind, HistoryFilter<'payment'
   sale: { method: 'credit' },
   return: { method: 'credit' },
   payment: { purpose: 'repayment' },
+  payment_void: { purpose: 'repayment' },
 };
 
 function buildChangeRow(kind: CustomerEntryKind, value: number, scope: TotalsScope): ReportRow {

@@ -33,6 +33,28 @@ export const customerDetails = {
     ]),
   }),
   'customer.pay': createPaymentBuilder('payment'),
+  'customer.voidPayment': ({ entryId, reason, replacement }, books) => {
+    const original = books.getRow('customerEntry', entryId);
+    const customerName = original && getRowName(books, 'customer', original.customerId);
+    return {
+      subtitle: customerName,
+      amount: replacement?.amount,
+      lines: omitEmptyLines([
+        {
+          label: t('customers.ledger.kinds.payment_void'),
+          detail: customerName,
+          amount: original?.total,
+        },
+        ...(replacement
+          ? [
+              createPaymentLine('payment', replacement),
+              createCustomerLine(books, replacement.customerId),
+            ]
+          : []),
+        { label: t('sync.fields.reason'), detail: reason },
+      ]),
+    };
+  },
   'customer.refund': createPaymentBuilder('refund'),
   'customer.writeOff': ({ customerId, amount, reason }, books) => ({
     subtitle: getRowName(books, 'customer', customerId),

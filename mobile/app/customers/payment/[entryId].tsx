@@ -1,0 +1,1 @@
+export { RepaymentCorrectionSheet as default } from '@/features/customers/RepaymentCorrectionSheet';
