@@ -18,21 +18,30 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-// An offset lookup goes through Intl and costs more than the rest of a sale. Zones change offset
-// only on quarter hours, so one lookup serves a whole interval.
-const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
 const OFFSET_CACHE_CAPACITY = 10_000;
-const offsetCache = new Map<string, number>();
+/** By time zone, then by days since 1970. A lookup in Intl costs more than the rest of a sale. */
+const midnightOffsets = new Map<string, Map<number, number>>();
 
-function getOffsetMs(epochMs: number, timeZone: string): number {
-  const key = `${timeZone}:${Math.floor(epochMs / OFFSET_INTERVAL_MS)}`;
-  let offsetMs = offsetCache.get(key);
+function lookUpOffsetMs(epochMs: number, timeZone: string): number {
+  return IANAZone.create(timeZone).offset(epochMs) * MINUTE_MS;
+}
+
+function getMidnightOffsetMs(epochDay: number, timeZone: string): number {
+  const offsets = midnightOffsets.get(timeZone) ?? new Map<number, number>();
+  let offsetMs = offsets.get(epochDay);
   if (offsetMs === undefined) {
-    if (offsetCache.size >= OFFSET_CACHE_CAPACITY) offsetCache.clear();
-    offsetMs = IANAZone.create(timeZone).offset(epochMs) * MINUTE_MS;
-    offsetCache.set(key, offsetMs);
+    if (offsets.size >= OFFSET_CACHE_CAPACITY) offsets.clear();
+    offsetMs = lookUpOffsetMs(epochDay * DAY_MS, timeZone);
+    midnightOffsets.set(timeZone, offsets.set(epochDay, offsetMs));
   }
   return offsetMs;
+}
+
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  const epochDay = Math.floor(epochMs / DAY_MS);
+  const offsetMs = getMidnightOffsetMs(epochDay, timeZone);
+  const isConstantAllDay = offsetMs === getMidnightOffsetMs(epochDay + 1, timeZone);
+  return isConstantAllDay ? offsetMs : lookUpOffsetMs(epochMs, timeZone);
 }
 
 export function isValidTimeZone(timeZone: string): boolean {
