@@ -14,6 +14,16 @@ export function groupBy<Element, Key>(
   return groups;
 }
 
+/** Groups the elements that agree on every one of `fields`. */
+export function groupByFields<Element>(
+  elements: readonly Element[],
+  [field, ...otherFields]: readonly (keyof Element)[]
+): [Element, ...Element[]][] {
+  const groups = [...groupBy(elements, (element) => field && element[field]).values()];
+  if (otherFields.length === 0) return groups;
+  return groups.flatMap((group) => groupByFields(group, otherFields));
+}
+
 type SortKey = string | number | bigint;
 
 function compareKeys(left: readonly SortKey[], right: readonly SortKey[]): number {

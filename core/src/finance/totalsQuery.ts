@@ -3,7 +3,7 @@ import { sumBy } from '../arithmetic';
 import type { Books } from '../books/books';
 import type { Row } from '../books/tables';
 import { addDays, isDayInRange, type Day, type DayRange } from '../calendar';
-import { groupBy } from '../collections';
+import { groupByFields } from '../collections';
 import { splitDayRange, type SplitDayRange } from '../dayRanges';
 import { financeTables, TOTAL_MEASURES, type Measures, type TotalKind } from './tables';
 
@@ -46,8 +46,7 @@ export function mergeTotalSums<Kind extends TotalKind, Field extends Dimension<K
   sums: readonly TotalSum<Kind, Field>[]
 ): TotalSum<Kind, Field>[] {
   const measures: readonly (keyof Measures<Kind>)[] = TOTAL_MEASURES[kind];
-  const groups = groupBy(sums, (sum) => JSON.stringify(groupFields.map((field) => sum[field])));
-  return [...groups.values()].map((group) =>
+  return groupByFields(sums, groupFields).map((group) =>
     Object.fromEntries([
       ...groupFields.map((field) => [field, group[0][field]]),
       ...measures.map((measure) => [measure, sumBy(group, (sum) => sum[measure])]),

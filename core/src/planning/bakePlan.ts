@@ -6,7 +6,13 @@ import { listOrderedUnits } from '../orders/demand';
 import { normalizeName } from '../search';
 import { isProduct, type Item } from '../stock/tables';
 import { assignRecipes, planBatches, type PlannedRun } from './batches';
-import { forecastSales, type DailySales, type DayForecast } from './forecast';
+import {
+  buildSalesPattern,
+  forecastSales,
+  type DailySales,
+  type DayForecast,
+  type SalesPattern,
+} from './forecast';
 import { listSupplies, sumReservedUnits } from './supply';
 
 export const PLAN_DAY_COUNT = 7;
@@ -49,9 +55,14 @@ function isAfterClosing(books: Books, { today, hour }: PlanInput): boolean {
   return totals.some(({ day }) => day < today) && totals.every((total) => total.hour < hour);
 }
 
-function forecastRemainingSales(books: Books, input: PlanInput, day: Day): DayForecast {
+function forecastRemainingSales(
+  books: Books,
+  input: PlanInput,
+  pattern: SalesPattern,
+  day: Day
+): DayForecast {
   const { history, today } = input;
-  const forecast = forecastSales(history, day, today);
+  const forecast = forecastSales(pattern, day);
   if (day !== today) return forecast;
   const isClosed = isAfterClosing(books, input);
   const soldUnits = new Map(
@@ -73,6 +84,7 @@ export function buildBakePlan(books: Books, input: PlanInput): DayPlan[] {
     books.listRows('item').filter((item) => isProduct(item) && !item.archived),
     (item) => normalizeName(item.name)
   );
+  const pattern = buildSalesPattern(input.history, today);
   const supplies = listSupplies(books, products);
   const assignments = assignRecipes(books);
   const assignedIds = new Set(assignments.flatMap(({ productIds }) => [...productIds]));
@@ -84,7 +96,7 @@ export function buildBakePlan(books: Books, input: PlanInput): DayPlan[] {
   }
 
   return listDays({ from: today, to: addDays(today, PLAN_DAY_COUNT - 1) }).map((day) => {
-    const { unitsByItemId, ...forecast } = forecastRemainingSales(books, input, day);
+    const { unitsByItemId, ...forecast } = forecastRemainingSales(books, input, pattern, day);
     const orders = new Map(
       listOrderedUnits(books, day, today).map(({ itemId, units }) => [itemId, units])
     );

@@ -1,5 +1,11 @@
 import { addDays, listDays } from '../calendar';
-import { excludeOrderedUnits, forecastSales, getHistoryRange, type DailySales } from './forecast';
+import {
+  buildSalesPattern,
+  excludeOrderedUnits,
+  forecastSales,
+  getHistoryRange,
+  type DailySales,
+} from './forecast';
 
 const TODAY = '2026-03-02';
 
@@ -10,7 +16,8 @@ function buildHistory(itemId: string, weeklyUnits: (number | null)[]) {
   );
 }
 
-const forecastToday = (history: DailySales[]) => forecastSales(history, TODAY, TODAY);
+const forecastToday = (history: DailySales[]) =>
+  forecastSales(buildSalesPattern(history, TODAY), TODAY);
 const forecastLoaves = (history: DailySales[]) => forecastToday(history).unitsByItemId.get('loaf');
 
 test.each([
@@ -36,7 +43,9 @@ test('a product that sells on one weekday is expected on that weekday only', () 
   const buns = listDays(getHistoryRange(TODAY)).map((day) => ({ day, itemId: 'bun', units: 50 }));
   const history = [...buns, ...buildHistory('loaf', Array<number>(8).fill(10))];
   expect(forecastLoaves(history)).toBe(10);
-  expect(forecastSales(history, addDays(TODAY, 1), TODAY).unitsByItemId.get('loaf')).toBe(0);
+  expect(
+    forecastSales(buildSalesPattern(history, TODAY), addDays(TODAY, 1)).unitsByItemId.get('loaf')
+  ).toBe(0);
 });
 
 test("days before a product's first sale do not lower its share", () => {

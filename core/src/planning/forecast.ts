@@ -29,6 +29,23 @@ interface OpenDay {
   units: number;
 }
 
+interface ProductPattern {
+  itemId: string;
+  firstSaleDay: Day;
+  /** The ISO weekdays on which it has sold. */
+  weekdays: Set<number>;
+  /** Its fraction of the bakery's recent units on those weekdays. */
+  share: number;
+}
+
+/** What the forecasts of all days share. */
+export interface SalesPattern {
+  /** From the first sale to yesterday. */
+  days: Day[];
+  openDays: OpenDay[];
+  products: ProductPattern[];
+}
+
 export interface DayForecast {
   basis: 'history' | 'closed' | 'insufficientHistory';
   /** The number of past days of this weekday on which the bakery was open. */
@@ -58,7 +75,7 @@ function calculateMedian(values: readonly number[]): number {
   return sumBy(middle, Number) / middle.length;
 }
 
-function findFirstDay(sales: readonly DailySales[], fallback: Day): Day {
+function findFirstDay(sales: readonly { day: Day }[], fallback: Day): Day {
   return sales.reduce((firstDay, { day }) => (day < firstDay ? day : firstDay), fallback);
 }
 
@@ -67,43 +84,52 @@ export function sumUnits(sales: readonly { units: number }[]): number {
 }
 
 /** Measures the share only on the weekdays on which the product sells, so a special keeps its day. */
-function calculateShare(
-  itemSales: readonly DailySales[],
-  historyDays: readonly OpenDay[],
-  shareDays: readonly OpenDay[],
-  weekday: number
-): number {
+function summarizeProduct(
+  itemSales: readonly [DailySales, ...DailySales[]],
+  openDays: readonly OpenDay[],
+  firstShareDay: Day
+): ProductPattern {
+  const { itemId } = itemSales[0];
+  const firstSaleDay = findFirstDay(itemSales, itemSales[0].day);
   const unitsByDay = new Map(itemSales.map(({ day, units }) => [day, units]));
-  const sellingWeekdays = new Set(
-    historyDays
-      .filter(({ day }) => (unitsByDay.get(day) ?? 0) > 0)
-      .map((openDay) => openDay.weekday)
+  const getUnits = ({ day }: OpenDay): number => unitsByDay.get(day) ?? 0;
+  const weekdays = new Set(
+    openDays.filter((openDay) => getUnits(openDay) > 0).map(({ weekday }) => weekday)
   );
-  if (!sellingWeekdays.has(weekday)) return 0;
-  const sellingDays = shareDays.filter((openDay) => sellingWeekdays.has(openDay.weekday));
-  const itemUnits = sumBy(sellingDays, ({ day }) => unitsByDay.get(day) ?? 0);
-  return itemUnits === 0 ? 0 : itemUnits / sumUnits(sellingDays);
+  const sellingDays = openDays.filter(
+    ({ day, weekday }) => day >= firstShareDay && day >= firstSaleDay && weekdays.has(weekday)
+  );
+  const itemUnits = sumBy(sellingDays, getUnits);
+  const share = itemUnits === 0 ? 0 : itemUnits / sumUnits(sellingDays);
+  return { itemId, firstSaleDay, weekdays, share };
 }
 
 /** Uses only the days before `today`. A day on which no product sold counts as closed. */
-export function forecastSales(history: readonly DailySales[], day: Day, today: Day): DayForecast {
+export function buildSalesPattern(history: readonly DailySales[], today: Day): SalesPattern {
   const range = getHistoryRange(today);
   const pastSales = history.filter((sales) => isDayInRange(sales.day, range));
-  const openDays = [...groupBy(pastSales, (sales) => sales.day)].map(
-    ([openDay, sales]): OpenDay => ({
-      day: openDay,
-      weekday: getIsoWeekday(openDay),
-      units: sumUnits(sales),
-    })
-  );
+  const openDays = [...groupBy(pastSales, (sales) => sales.day)].map(([day, sales]): OpenDay => ({
+    day,
+    weekday: getIsoWeekday(day),
+    units: sumUnits(sales),
+  }));
+  const firstShareDay = addDays(today, -SHARE_DAY_COUNT);
+  return {
+    days: listDays({ ...range, from: findFirstDay(openDays, today) }),
+    openDays,
+    products: [...groupBy(pastSales, (sales) => sales.itemId).values()].map((itemSales) =>
+      summarizeProduct(itemSales, openDays, firstShareDay)
+    ),
+  };
+}
+
+export function forecastSales({ days, openDays, products }: SalesPattern, day: Day): DayForecast {
   const weekday = getIsoWeekday(day);
   const samples = openDays.filter((openDay) => openDay.weekday === weekday);
   const sampleCount = samples.length;
   const unitsByItemId = new Map<string, number>();
 
-  const pastDays = listDays({ ...range, from: findFirstDay(pastSales, today) }).filter(
-    (pastDay) => getIsoWeekday(pastDay) === weekday
-  );
+  const pastDays = days.filter((pastDay) => getIsoWeekday(pastDay) === weekday);
   const isMostlyClosed = pastDays.length >= MIN_SAMPLE_COUNT && sampleCount < pastDays.length / 2;
   if (isMostlyClosed && !samples.some((sample) => sample.day === pastDays.at(-1))) {
     return { basis: 'closed', sampleCount, unitsByItemId };
@@ -113,14 +139,9 @@ export function forecastSales(history: readonly DailySales[], day: Day, today: D
   }
 
   const totalUnits = calculateMedian(samples.map(({ units }) => units));
-  const firstShareDay = addDays(today, -SHARE_DAY_COUNT);
-  const recentDays = openDays.filter((openDay) => openDay.day >= firstShareDay);
-  for (const [itemId, itemSales] of groupBy(pastSales, (sales) => sales.itemId)) {
-    const firstSaleDay = findFirstDay(itemSales, today);
-    const isOnSale = (openDay: OpenDay): boolean => openDay.day >= firstSaleDay;
-    if (samples.filter(isOnSale).length < MIN_SAMPLE_COUNT) continue;
-    const share = calculateShare(itemSales, openDays, recentDays.filter(isOnSale), weekday);
-    unitsByItemId.set(itemId, Math.round(totalUnits * share));
+  for (const { itemId, firstSaleDay, weekdays, share } of products) {
+    if (samples.filter((sample) => sample.day >= firstSaleDay).length < MIN_SAMPLE_COUNT) continue;
+    unitsByItemId.set(itemId, weekdays.has(weekday) ? Math.round(totalUnits * share) : 0);
   }
   return { basis: 'history', sampleCount, unitsByItemId };
 }

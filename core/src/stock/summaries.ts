@@ -38,15 +38,11 @@ export function restrictToOutlet(summary: StockSummary, outletId: string): Stock
 }
 
 function summarizeItems(books: Books, items: Item[]): StockSummary[] {
-  const entries = items.map((item) => ({
-    summary: summarizeStock(books, item),
-    sortName: normalizeName(item.name),
-  }));
   return sortBy(
-    entries,
-    ({ summary }) => (summary.isLow || summary.isNegative ? 0 : 1),
-    ({ sortName }) => sortName
-  ).map(({ summary }) => summary);
+    items.map((item) => summarizeStock(books, item)),
+    ({ isLow, isNegative }) => (isLow || isNegative ? 0 : 1),
+    ({ item }) => normalizeName(item.name)
+  );
 }
 
 /** Lists low and negative stock first, then by name. An archived item stays while it has stock. */
