@@ -6,6 +6,8 @@ import { createTrackedSelector } from '@/state/trackedSelector';
 import { type UpdateGate, UpdateGateContext } from '@/state/updateGate';
 
 const POLL_INTERVAL_MS = 5000;
+/** Lets a tab that has just been selected paint first. */
+const REFRESH_DELAY_MS = 250;
 
 interface ReportStore {
   subscribe: (listener: () => void) => () => void;
@@ -22,13 +24,18 @@ function createPolledStore(gate: UpdateGate, getReport: () => InsightReport): Re
   return {
     getSnapshot: () => report,
     subscribe(listener) {
-      function refreshReport(): void {
-        report = getReport();
-        listener();
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      function scheduleRefresh(): void {
+        clearTimeout(timer);
+        timer = setTimeout(() => {
+          report = getReport();
+          listener();
+        }, REFRESH_DELAY_MS);
       }
-      const unsubscribeFromPolls = gate.subscribeToStore(subscribeToPolls, refreshReport);
-      const unsubscribeFromResume = gate.subscribeToResume(refreshReport);
+      const unsubscribeFromPolls = gate.subscribeToStore(subscribeToPolls, scheduleRefresh);
+      const unsubscribeFromResume = gate.subscribeToResume(scheduleRefresh);
       return () => {
+        clearTimeout(timer);
         unsubscribeFromPolls();
         unsubscribeFromResume();
       };

@@ -1,4 +1,4 @@
-// What a till has to sell. A driver's device holds the trip's counts, but no stock levels.
+// What a till has to sell. On a trip, that is what the trip's counts leave on board.
 import type { Books } from '@loafbook/core/books/books';
 import { calculateUnitsOnBoard } from '@loafbook/core/distribution/trips';
 import { convertUnitsToQuantity, type Quantity } from '@loafbook/core/quantity';
