@@ -1,5 +1,5 @@
 import { DoughBakery } from '@loafbook/test/support/doughBakery';
-import { TestBakery } from '@loafbook/test/support/testBakery';
+import { fromUnits, TestBakery } from '@loafbook/test/support/testBakery';
 
 import { getSetupProgress, SETUP_STEPS } from './setupProgress';
 
@@ -48,4 +48,22 @@ test('an old bakery that never stocked a product is still in setup', () => {
   const bakery = new TestBakery();
   bakery.addMaterial();
   expect(getSetupProgress(bakery.books, DAY_AFTER_RETENTION)).toMatchObject({ ingredient: true });
+});
+
+describe('after a sale without a recipe', () => {
+  let bakery: TestBakery;
+  beforeEach(() => {
+    bakery = new TestBakery();
+    const loafId = bakery.addProduct();
+    bakery.receiveStock(loafId, fromUnits(1), 0);
+    bakery.submitRecord('sale.make', bakery.buildSale(loafId, 1));
+  });
+
+  test('the other steps remain', () => {
+    expect(listCompletedSteps(bakery)).toEqual(['product', 'sale']);
+  });
+
+  test('setup ends when the bakery is 14 days old', () => {
+    expect(getSetupProgress(bakery.books, '2026-03-16')).toBeNull();
+  });
 });

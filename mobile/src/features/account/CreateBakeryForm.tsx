@@ -18,7 +18,7 @@ export function CreateBakeryForm({
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(createBakeryRequestSchema, { error: getNameError }),
-    defaultValues: { name: '', outletName: '', memberName: '' },
+    defaultValues: { name: '', outletName: t('account.create.defaultOutletName'), memberName: '' },
   });
   const { errors, isDirty, isSubmitting } = form.formState;
   useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
@@ -43,6 +43,7 @@ export function CreateBakeryForm({
         label={t('account.create.outletName')}
         hint={t('account.create.outletHint')}
         keypad="name"
+        selectTextOnFocus
       />
       <FormTextField
         form={form}

@@ -15,8 +15,10 @@ import { ReviewLink } from '../review/ReviewLink';
 import { joinDetails } from '../shared/names';
 import { useOutletHeader } from '../shared/useOutletHeader';
 import { BestSellerList } from './BestSellerList';
+import { CustomerLinks } from './CustomerLinks';
 import { NextStepCard } from './NextStepCard';
 import { OperationTiles } from './OperationTiles';
+import { ReadyProductLink } from './ReadyProductLink';
 import { RevenueCard } from './RevenueCard';
 import { SetupChecklist } from './SetupChecklist';
 
@@ -54,9 +56,10 @@ export function DashboardScreen(): ReactElement {
       titleAction={titleAction}
     >
       {outletPicker}
-      {setupProgress ? (
+      {setupProgress && !setupProgress.sale ? (
         <>
           <NextStepCard progress={setupProgress} />
+          <ReadyProductLink />
           <Row>
             <FactTile
               label={t('dashboard.revenue')}
@@ -87,8 +90,11 @@ export function DashboardScreen(): ReactElement {
         ))}
       </Row>
       <OperationTiles outletId={outletId} />
+      <CustomerLinks />
       <ReviewLink />
-      {setupProgress ? <SetupChecklist progress={setupProgress} /> : <TopInsights />}
+      {setupProgress?.sale && <ReadyProductLink />}
+      {setupProgress && <SetupChecklist progress={setupProgress} />}
+      {(!setupProgress || setupProgress.sale) && <TopInsights />}
       {summary.sales.products.length > 0 && <BestSellerList products={summary.sales.products} />}
     </Screen>
   );

@@ -1,4 +1,4 @@
-// Every step to a first sale, marked as it is done.
+// Every setup step, marked as it is done.
 import { SETUP_STEPS, type SetupProgress } from '@loafbook/core/team/setupProgress';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +9,11 @@ import { openSetupStep } from './openSetupStep';
 
 export function SetupChecklist({ progress }: { progress: SetupProgress }): ReactElement {
   const { t } = useTranslation();
+  const heading = t(progress.sale ? 'dashboard.setup.headingAfterSale' : 'dashboard.setup.heading');
   return (
     <>
-      <SectionHeading>{t('dashboard.setup.heading')}</SectionHeading>
-      <ListCard aria-label={t('dashboard.setup.heading')}>
+      <SectionHeading>{heading}</SectionHeading>
+      <ListCard aria-label={heading}>
         {SETUP_STEPS.map((step, index) => (
           <ListRow
             key={step}

@@ -11,7 +11,7 @@ export function NoProducts(): ReactElement {
   const canSetPrices = usePermission('setPrices');
   const addAction = {
     label: t('sales.noProducts.add'),
-    onPress: () => router.navigate('/stock/item/new?category=finished'),
+    onPress: () => router.navigate('/stock/ready'),
   };
   return (
     <EmptyState

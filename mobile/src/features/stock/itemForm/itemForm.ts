@@ -54,7 +54,7 @@ export type ItemFields = ItemUnits &
   >;
 export type ItemForm = UseFormReturn<ItemValues, unknown, ItemFields>;
 
-const SINGLE_PIECE_UNITS: ItemUnits = {
+export const SINGLE_PIECE_UNITS: ItemUnits = {
   recipeUnit: 'piece',
   purchaseUnit: 'piece',
   factor: ONE_RECIPE_UNIT,

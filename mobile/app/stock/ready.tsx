@@ -1,0 +1,1 @@
+export { ReadyProductSheet as default } from '@/features/dashboard/ReadyProductSheet';
