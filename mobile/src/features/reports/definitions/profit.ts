@@ -1,7 +1,11 @@
 // Profit and loss, with cash flow.
+import type { Books } from '@loafbook/core/books/books';
 import { buildStatementLines, type StatementLine } from '@loafbook/core/finance/breakdowns';
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
+import type { TotalsScope } from '@loafbook/core/finance/totalsQuery';
+import { listUncostedProductIds } from '@loafbook/core/finance/uncostedSales';
 
+import { getRowName } from '@/features/shared/names';
 import { i18next } from '@/i18n';
 
 import type { ReportTable, TotalsReport } from '../report';
@@ -40,10 +44,16 @@ const LINKS: Partial<Record<StatementLine, ReportLink>> = {
   cashShort: { pathname: '/reports/losses' },
 };
 
+function describeMissingCosts(books: Books, scope: TotalsScope): string | undefined {
+  const names = listUncostedProductIds(books, scope).map((id) => getRowName(books, 'item', id));
+  if (names.length === 0) return undefined;
+  return i18next.t('reports.profit.missingCosts', { count: names.length, name: names[0] });
+}
+
 export const profitReport: TotalsReport<'dailyTotal'> = {
   kind: 'dailyTotal',
   groupFields: [],
-  buildReport(_books, sums, scope) {
+  buildReport(books, sums, scope) {
     const amounts = buildStatementLines(buildProfitReport(sums));
     const getLabel = (line: StatementLine): string => i18next.t(`reports.profit.${line}`);
     const buildTable = (labelHeader: string, lines: StatementLine[]): ReportTable => ({
@@ -59,7 +69,12 @@ export const profitReport: TotalsReport<'dailyTotal'> = {
       })),
     });
     return {
-      lead: { label: getLabel('netProfit'), value: amounts.netProfit, format: 'money' },
+      lead: {
+        label: getLabel('netProfit'),
+        value: amounts.netProfit,
+        format: 'money',
+        caption: describeMissingCosts(books, scope),
+      },
       chart: {
         kind: 'bar',
         label: i18next.t('reports.profit.chart'),
