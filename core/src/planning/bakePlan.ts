@@ -124,6 +124,15 @@ export function buildBakePlan(books: Books, input: PlanInput): DayPlan[] {
   });
 }
 
+/** Returns tomorrow, unless today's orders exceed the stock and runs in progress. */
+export function getDefaultPlanDay(dayPlans: readonly DayPlan[], today: Day): Day {
+  const hasUnbakedOrder = dayPlans.some(
+    ({ day, lines }) =>
+      day === today && lines.some((line) => line.orderedUnits > line.availableUnits)
+  );
+  return hasUnbakedOrder ? today : addDays(today, 1);
+}
+
 /** The adjustment that gives `neededUnits`. Unlike a fixed figure, it lets a run lower the line. */
 export function calculateAdjustment(line: PlanLine, neededUnits: number): number {
   const deficit = line.orderedUnits + (line.expectedUnits ?? 0) - line.availableUnits;

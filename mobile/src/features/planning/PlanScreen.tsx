@@ -1,6 +1,6 @@
-// The bake plan for the day in the URL, or else for tomorrow.
-import { addDays, formatDay } from '@loafbook/core/calendar';
-import type { PlanLine } from '@loafbook/core/planning/bakePlan';
+// The bake plan for the day in the URL, or else for the default day.
+import { formatDay } from '@loafbook/core/calendar';
+import { getDefaultPlanDay, type PlanLine } from '@loafbook/core/planning/bakePlan';
 import type { PlannedRun } from '@loafbook/core/planning/batches';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -27,8 +27,15 @@ export function PlanScreen(): ReactElement {
   // In a shared list, a new run would move its Start button under the stepper being tapped.
   const [view, setView] = useState<'products' | 'runs'>('products');
   const days = dayPlans.map((dayPlan) => dayPlan.day);
-  const day = params.day && days.includes(params.day) ? params.day : addDays(today, 1);
+  const day =
+    params.day && days.includes(params.day) ? params.day : getDefaultPlanDay(dayPlans, today);
   const plan = dayPlans[days.indexOf(day)];
+
+  function changeView(nextView: typeof view): void {
+    // Starting a run can change the default day, so the visible day is stored in the URL first.
+    router.setParams({ day });
+    setView(nextView);
+  }
 
   if (!plan?.lines.length) {
     return (
@@ -69,7 +76,7 @@ export function PlanScreen(): ReactElement {
                 { value: 'runs', label: t('planning.runs.title', { runCount: plan.runs.length }) },
               ]}
               value={view}
-              onChange={setView}
+              onChange={changeView}
             />
             {view === 'runs' && <WorkingOutletField />}
           </>
