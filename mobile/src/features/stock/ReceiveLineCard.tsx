@@ -2,12 +2,14 @@
 import { formatExactQuantity } from '@loafbook/core/stock/entryUnits';
 import type { Item } from '@loafbook/core/stock/tables';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { formatMoneyField } from '@/features/shared/fieldSchemas';
 import { FormMoneyField } from '@/features/shared/FormMoneyField';
 import { FormQuantityField } from '@/features/shared/FormQuantityField';
 import { useFormatMoney } from '@/state/books';
-import { Card, Column, IconButton, Row, Text } from '@/ui';
+import { Card, Column, IconButton, Row, Text, Toggle } from '@/ui';
 
 import { describeConversion } from './describeConversion';
 import { formatInlineName } from './formatInlineName';
@@ -38,6 +40,17 @@ export function ReceiveLineCard({
       quantity: formatExactQuantity(parsedLine.qty, item),
       value: formatMoney(calculateTotal([parsedLine])),
     });
+  const [unit, isLineTotal] = useWatch({
+    control: form.control,
+    name: [`lines.${index}.unit`, `lines.${index}.isLineTotal`],
+  });
+
+  function setIsLineTotal(value: boolean): void {
+    form.setValue(`lines.${index}.isLineTotal`, value);
+    // The typed amount would change its meaning, so it is reset.
+    form.setValue(`lines.${index}.cost`, value ? '' : formatMoneyField(item.costPerPurchaseUnit));
+  }
+
   return (
     <Card gap="sm" groupLabel={item.name}>
       <Row>
@@ -66,10 +79,21 @@ export function ReceiveLineCard({
         label={t('forms.quantityLabel')}
         aria-label={t('stock.fields.quantity', { name: formatInlineName(item.name) })}
       />
+      {(unit !== 'purchase' || isLineTotal) && (
+        <Toggle
+          label={t('stock.receive.enterLineTotal')}
+          value={isLineTotal}
+          onChange={setIsLineTotal}
+        />
+      )}
       <FormMoneyField
         form={form}
         name={`lines.${index}.cost`}
-        label={t('stock.fields.cost', { unit: item.purchaseUnit })}
+        label={
+          isLineTotal
+            ? t('stock.receive.amountPaid')
+            : t('stock.fields.cost', { unit: item.purchaseUnit })
+        }
         hint={lineTotal}
         selectTextOnFocus
       />

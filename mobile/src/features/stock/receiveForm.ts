@@ -35,23 +35,29 @@ const lineSchema = mixedQuantitySchema
     /** The item as it was when the line was added, so that the factor shown is the factor sent. */
     item: z.custom<Item>(),
     cost: z.string(),
+    /** `cost` is the price of the whole line, not of one purchase unit. */
+    isLineTotal: z.boolean(),
     settlesShortfall: z.boolean(),
   })
-  .transform(({ item, cost, settlesShortfall, ...quantityValues }, context): ReceiptLine => {
-    const qty = parseMixedQuantity(item, quantityValues, context);
-    const amount = parseDependentField(createMoneyField({ allowZero: true }), cost, context, [
-      'cost',
-    ]);
-    const typedCost = { amount, qty: item.factor };
-    if (exceedsMoneyLimit(qty, typedCost)) {
-      context.addIssue({
-        code: 'custom',
-        message: i18next.t('forms.quantity.tooLarge'),
-        path: ['quantity'],
-      });
+  .transform(
+    ({ item, cost, isLineTotal, settlesShortfall, ...quantityValues }, context): ReceiptLine => {
+      const qty = parseMixedQuantity(item, quantityValues, context);
+      const amount = parseDependentField(createMoneyField({ allowZero: true }), cost, context, [
+        'cost',
+      ]);
+      const enteredCost = { amount, qty: isLineTotal ? qty : item.factor };
+      if (exceedsMoneyLimit(isLineTotal ? item.factor : qty, enteredCost)) {
+        context.addIssue({
+          code: 'custom',
+          message: i18next.t('forms.quantity.tooLarge'),
+          path: ['quantity'],
+        });
+      }
+      if (context.issues.length > 0) return z.NEVER;
+      const typedCost = { amount: calculateValue(item.factor, enteredCost), qty: item.factor };
+      return { item, qty, typedCost, settlesShortfall };
     }
-    return { item, qty, typedCost, settlesShortfall };
-  });
+  );
 
 export const receiveSchema = z
   .object({
@@ -71,6 +77,7 @@ export function createLineValues(item: Item): LineValues {
     ...BLANK_QUANTITY,
     item,
     cost: formatMoneyField(item.costPerPurchaseUnit),
+    isLineTotal: false,
     settlesShortfall: true,
   };
 }
