@@ -8,7 +8,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useBooks, useFormatMoney } from '@/state/books';
-import { Button, Column, FormTextField, Picker, Row, SectionHeading } from '@/ui';
+import { Button, Column, FormTextField, Picker, Row, SectionHeading, Text } from '@/ui';
 
 import { FormMoneyField } from '../shared/FormMoneyField';
 import type { ScenarioForm } from './scenarioForm';
@@ -72,6 +72,9 @@ export function ScenarioFields({ form }: { form: ScenarioForm }): ReactElement {
           <FormMoneyField form={form} name="step" label={t('prices.step')} />
         </Column>
       </Row>
+      <Text variant="caption" color="secondary">
+        {t('prices.targetHint')}
+      </Text>
       <SectionHeading>{t('prices.products')}</SectionHeading>
       {isPickerOpen && (
         <Picker
