@@ -2,7 +2,7 @@
 import { requireRow } from '@loafbook/core/books/books';
 import { DraftBooks } from '@loafbook/core/books/draftBooks';
 import { applyChanges } from '@loafbook/core/books/memoryBooks';
-import type { RowChange, RowKind } from '@loafbook/core/books/tables';
+import type { RowKind } from '@loafbook/core/books/tables';
 import { toInstant, type Instant } from '@loafbook/core/calendar';
 import { LIMITS } from '@loafbook/core/limits';
 import {
@@ -11,38 +11,30 @@ import {
   type ApplyResult,
 } from '@loafbook/core/records/applyRecord';
 import type { RecordEnvelope } from '@loafbook/core/records/envelope';
-import { describeRefusal, type RefusalReason } from '@loafbook/core/records/refusal';
+import { describeRefusal } from '@loafbook/core/records/refusal';
 import { isOverHeldLimit } from '@loafbook/core/review/heldRecords';
-import { correctRecordTime } from '@loafbook/core/sync/clock';
 import type { PushResult } from '@loafbook/core/sync/protocol';
-import type { Member } from '@loafbook/core/team/tables';
 
 import { CommitBuilder } from '../books/commitBuilder';
 import type { LazyBooks } from '../books/lazyBooks';
 import { getOtherDeviceSequence } from '../books/revisions';
 import { ApiError } from '../http/apiError';
-import {
-  INITIAL_POSITION,
-  type BakeryHead,
-  type Commit,
-  type LogPosition,
-  type RecordOutcome,
-  type StoredRecord,
+import type {
+  BakeryHead,
+  Commit,
+  LogPosition,
+  RecordOutcome,
+  StoredRecord,
 } from '../store/changeLog';
-import { decodeCursor } from './cursor';
+import { getRecordTime, getSeenPosition, type Push } from './incomingPush';
 import type { IncomingRecord } from './incomingRecord';
 import { isLateInAtomicPush } from './recovery';
-
-/** One request. Times are epoch milliseconds; `sentAt` is by the device's clock. */
-export interface Push {
-  memberId: string;
-  sentAt: number;
-  receivedAt: number;
-  records: IncomingRecord[];
-  previousRecordId?: string;
-  /** Set, to either value, only by a device that already knows of a restore. */
-  atomic?: boolean;
-}
+import {
+  createRejectedResult,
+  createRejection,
+  createRepeatResult,
+  SERVER_FAULT_REFUSAL,
+} from './rejections';
 
 interface BatchInput {
   bakeryId: string;
@@ -63,44 +55,6 @@ interface Decision {
   hasTimeZoneChange: boolean;
   /** What the devices had seen when they made the records that were rejected or flagged. */
   conflictPositions: LogPosition[];
-}
-
-/** A fault that recurs on every retry would block the device's queue, so it rejects the record. */
-export const SERVER_FAULT_REFUSAL: RefusalReason = {
-  code: 'invalid_record',
-  problem: 'The server could not apply the record; its log has the cause',
-};
-
-function createRejectedResult(id: string | null, refusal: RefusalReason): PushResult {
-  return { id, status: 'rejected', code: refusal.code, message: describeRefusal(refusal) };
-}
-
-function createRepeatResult(incoming: IncomingRecord, outcome: RecordOutcome): PushResult {
-  if (outcome.contentHash !== incoming.contentHash) {
-    return createRejectedResult(incoming.sentId, { code: 'id_conflict', id: outcome.id });
-  }
-  if (outcome.refusal) return createRejectedResult(incoming.sentId, outcome.refusal);
-  return { id: incoming.sentId, status: 'duplicate' };
-}
-
-function createRejection(record: StoredRecord, author: Member, reason: RefusalReason): RowChange {
-  const { id, type: recordType, dataJson, deviceId, sequence, madeAt: createdAt } = record;
-  const content = { id, recordType, dataJson, deviceId, sequence, reason, createdAt };
-  const unsettled = { dismissedByAuthor: false, outcome: null, settledAt: null, settledBy: null };
-  return { kind: 'rejection', id, row: { ...content, ...unsettled, userId: author.userId } };
-}
-
-/** An invalid cursor proves nothing about what the device knew, so it counts as the start. */
-function getSeenPosition(envelope: RecordEnvelope, head: BakeryHead): LogPosition | undefined {
-  if (!envelope.seen) return undefined;
-  return decodeCursor(envelope.seen, head.epoch)?.position ?? INITIAL_POSITION;
-}
-
-function getRecordTime(push: Push, envelope?: RecordEnvelope, seen?: LogPosition): Instant {
-  const { sentAt, receivedAt } = push;
-  if (!envelope) return toInstant(receivedAt);
-  const seenAt = seen ? Date.parse(seen.committedAt) : 0;
-  return correctRecordTime({ madeAt: Date.parse(envelope.at), sentAt, receivedAt, seenAt });
 }
 
 class PushBatch {

@@ -1,6 +1,6 @@
 import { StoreUnavailableError } from '../store/store';
 import { parseIncomingRecord } from './incomingRecord';
-import type { Push } from './pushBatch';
+import type { Push } from './incomingPush';
 import { PushQueue } from './pushQueue';
 
 function createPush(memberId: string, recordCount = 1): Push {

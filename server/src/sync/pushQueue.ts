@@ -4,7 +4,7 @@ import { LIMITS } from '@loafbook/core/limits';
 import type { PushResult } from '@loafbook/core/sync/protocol';
 
 import { StoreUnavailableError } from '../store/store';
-import type { Push } from './pushBatch';
+import type { Push } from './incomingPush';
 import type { PushWriter } from './pushWriter';
 
 interface QueuedPush {

@@ -4,8 +4,9 @@ import type { PushResult } from '@loafbook/core/sync/protocol';
 import { BooksCache } from '../books/booksCache';
 import type { ErrorLogger, Services } from '../services';
 import { ConstraintViolationError } from '../store/store';
+import type { Push } from './incomingPush';
 import type { IncomingRecord } from './incomingRecord';
-import { SERVER_FAULT_REFUSAL, type Push } from './pushBatch';
+import { SERVER_FAULT_REFUSAL } from './rejections';
 import { writePushes } from './writePushes';
 
 /** Commits pushes under their bakery's lock. */

@@ -14,7 +14,8 @@ import { correctCaches } from '../reports/rebuildCaches';
 import type { Clock, ErrorLogger } from '../services';
 import type { BakeryTransaction } from '../store/bakeryStore';
 import type { LogPosition, RecordOutcome, StoredChange } from '../store/changeLog';
-import { decidePushes, type Push } from './pushBatch';
+import type { Push } from './incomingPush';
+import { decidePushes } from './pushBatch';
 import { isPositionLost } from './recovery';
 
 export const RECORDS_PER_SLICE = 40;
