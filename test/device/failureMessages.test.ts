@@ -1,7 +1,7 @@
 import { API_ERROR_STATUSES, type ApiErrorCode } from '@loafbook/core/sync/apiErrors';
 
 import { getFailureMessage, getRefusalMessage } from '@/state/failureMessages';
-import type { SubmitFailure } from '@/sync/replica';
+import type { SubmitFailure } from '@/sync/submission';
 
 import { DoughBakery } from '../support/doughBakery';
 import { fromNaira } from '../support/testBakery';

@@ -10,7 +10,8 @@ import { applyRecord } from '@loafbook/core/records/applyRecord';
 import { getTotalStock } from '@loafbook/core/stock/levels';
 
 import type { Page } from '@/sync/page';
-import { Replica, type ReplicaState, type Submission } from '@/sync/replica';
+import { Replica, type ReplicaState } from '@/sync/replica';
+import type { Submission } from '@/sync/submission';
 
 import { fromNaira, fromUnits, TestBakery } from '../support/testBakery';
 import { TestEnvironment } from './testEnvironment';

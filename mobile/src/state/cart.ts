@@ -17,7 +17,7 @@ import { z } from 'zod';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { createId } from '@/device/ids';
-import type { SubmitFailure } from '@/sync/replica';
+import type { SubmitFailure } from '@/sync/submission';
 
 import { useBooks } from './books';
 import { getCurrentTime } from './clock';

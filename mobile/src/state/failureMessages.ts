@@ -5,7 +5,7 @@ import { formatQuantity } from '@loafbook/core/quantity';
 import type { RefusalDetails } from '@loafbook/core/records/refusal';
 
 import { i18next } from '@/i18n';
-import type { SubmitFailure } from '@/sync/replica';
+import type { SubmitFailure } from '@/sync/submission';
 import type { FailureCode } from '@/sync/syncEngine';
 
 const { t } = i18next;

@@ -1,7 +1,7 @@
 // How screens write to the books.
 import type { RecordData, RecordType } from '@loafbook/core/records/registry';
 
-import type { SubmitFailure } from '@/sync/replica';
+import type { SubmitFailure } from '@/sync/submission';
 import type { SubmitOptions } from '@/sync/syncEngine';
 
 import { getBooks, selectBakery } from './books';

@@ -1,14 +1,10 @@
 // One member's data on this device. Orders the writes to the queue and the cache so that a crash
 // between any two of them neither loses nor doubles a record.
-import type { RowChange, RowKind } from '@loafbook/core/books/tables';
+import type { RowChange } from '@loafbook/core/books/tables';
 import { toInstant } from '@loafbook/core/calendar';
 import type { ReferencedEntries } from '@loafbook/core/history/referencedEntries';
 import { checkDataLength } from '@loafbook/core/records/dataLength';
-import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/records/envelope';
-import type { RefusalReason } from '@loafbook/core/records/refusal';
-import type { RecordType } from '@loafbook/core/records/registry';
-import { formatReceiptNumber } from '@loafbook/core/sales/receiptNumber';
-import { describeSchemaError } from '@loafbook/core/schemas';
+import type { RecordEnvelope } from '@loafbook/core/records/envelope';
 import type { RequestTimes } from '@loafbook/core/sync/clock';
 import { Mutex } from 'async-mutex';
 
@@ -21,20 +17,10 @@ import { calculateFingerprint, type RecordQueue } from './recordQueue';
 import type { RowCache } from './rowCache';
 import type { SentLog } from './sentLog';
 import { ServerClock } from './serverClock';
+import { buildRecord, mayExceedLimit, type Submission, type SubmitOutcome } from './submission';
 
 /** A queue up to this length is replayed after every page. */
 const SHORT_QUEUE_LENGTH = 50;
-
-export interface Submission extends Pick<RecordEnvelope, 'override' | 'approval'> {
-  id: string;
-  type: RecordType;
-  data: object;
-  offline: boolean;
-  history?: ReferencedEntries;
-}
-
-export type SubmitFailure = RefusalReason | { code: 'storage_failed' } | { code: 'signed_out' };
-export type SubmitOutcome = { ok: true; id: string } | { ok: false; reason: SubmitFailure };
 
 export interface ReplicaState {
   /** Null until the first snapshot is complete. */
@@ -106,23 +92,12 @@ export class Replica {
   submitRecord({ history, ...submission }: Submission): Promise<SubmitOutcome> {
     return this.booksMutex.runExclusive(async (): Promise<SubmitOutcome> => {
       if (this.isClosed) return { ok: false, reason: { code: 'signed_out' } };
-      let { data } = submission;
-      let receiptSeries = this.queue.getReceiptSeries();
-      if (submission.type === 'sale.make' || submission.type === 'sale.return') {
-        receiptSeries = advanceReceiptSeries(receiptSeries);
-        const { prefix, lastNumber } = receiptSeries;
-        data = { ...data, receiptNumber: formatReceiptNumber(prefix, lastNumber) };
-      }
-      const envelope = recordEnvelopeSchema.safeParse({
-        ...submission,
-        data,
+      const result = buildRecord(submission, this.queue.getReceiptSeries(), {
         deviceId: this.identity.deviceId,
         at: toInstant(this.environment.getTime()),
         seen: this.seenCursor,
       });
-      if (envelope.success) return this.saveRecord(envelope.data, receiptSeries, history);
-      const problem = describeSchemaError(envelope.error);
-      return { ok: false, reason: { code: 'invalid_record', problem } };
+      return result.ok ? this.saveRecord(result.record, result.receiptSeries, history) : result;
     });
   }
 
@@ -184,10 +159,7 @@ export class Replica {
     }
     const lengthRefusal = checkDataLength(JSON.stringify(record.data));
     if (lengthRefusal) return { ok: false, reason: lengthRefusal };
-    // An offline sale may exceed the stock in the device's own books. Every other limit applies.
-    const isOfflineSale = record.offline === true && record.type === 'sale.make';
-    const isLate = (kind: RowKind): boolean => isOfflineSale && kind === 'stockLevel';
-    const result = this.books.checkRecord(record, isLate, history);
+    const result = this.books.checkRecord(record, (kind) => mayExceedLimit(record, kind), history);
     if (!result.ok) return result;
     try {
       await this.queue.appendRecord(record, series);

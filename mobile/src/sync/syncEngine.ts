@@ -7,10 +7,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, type ApiFailureCode, type SyncTransport } from './api';
 import type { SyncEnvironment, SyncIdentity } from './environment';
 import { Puller } from './puller';
-import { Replica, type ReplicaState, type SubmitOutcome } from './replica';
+import { Replica, type ReplicaState } from './replica';
 import { RetryLoop } from './retryLoop';
 import { Sender, type RecoveryStatus } from './sender';
 import type { ServerClock } from './serverClock';
+import type { SubmitOutcome } from './submission';
 
 export type FailureCode = ApiFailureCode | 'storage_failed';
 

@@ -4,7 +4,7 @@ import type { Till } from '@loafbook/core/sales/till';
 import { submitWithOverride } from '@/features/override/submitWithOverride';
 import { getBooks } from '@/state/books';
 import { type Cart, getCart, priceDraft, setCartFailure, startNextCart } from '@/state/cart';
-import type { SubmitOutcome } from '@/sync/replica';
+import type { SubmitOutcome } from '@/sync/submission';
 import { useHaptics } from '@/ui';
 
 import { useTill } from './useTill';
