@@ -57,6 +57,8 @@ export class Sender implements RetryTask {
   private sentRecords = new WeakSet<RecordEnvelope>();
   /** During a recovery, the part of the sent log that the server lacks. */
   private lostRecords: RecordEnvelope[] | undefined;
+  /** The record before `lostRecords`. A push names it, so that a second restore is noticed. */
+  private lastRestoredRecordId: string | undefined;
   /** True at first, because the app may have closed between a snapshot and its check. */
   private isCheckDue = true;
   private isWaiting = false;
@@ -89,11 +91,7 @@ export class Sender implements RetryTask {
   }
 
   private async sendNextBatch(signal: AbortSignal): Promise<boolean> {
-    if (this.isRecovering()) {
-      this.lostRecords ??= await findLostRecords(await this.source.sentLog.readRecords(), (id) =>
-        this.isOnServer(id, signal)
-      );
-    }
+    if (this.isRecovering() && !this.lostRecords) await this.loadLostRecords(signal);
     const unsentRecords = this.listRecords().filter((record) => !this.sentRecords.has(record));
     // A full batch behind a refused record would be uploaded again with every retry.
     const records = this.isWaiting ? unsentRecords.slice(0, 1) : selectBatch(unsentRecords);
@@ -111,13 +109,21 @@ export class Sender implements RetryTask {
     return true;
   }
 
+  private async loadLostRecords(signal: AbortSignal): Promise<void> {
+    const loggedRecords = await this.source.sentLog.readRecords();
+    this.lostRecords = await findLostRecords(loggedRecords, (id) => this.isOnServer(id, signal));
+    const restoredCount = loggedRecords.length - this.lostRecords.length;
+    this.lastRestoredRecordId = loggedRecords[restoredCount - 1]?.id;
+  }
+
   private listRecords(): RecordEnvelope[] {
     return [...(this.lostRecords ?? []), ...this.source.listPendingRecords()];
   }
 
   private getPreviousRecordId(): string | undefined {
     const lastSentId = this.listRecords().findLast((record) => this.sentRecords.has(record))?.id;
-    return this.isRecovering() ? lastSentId : (lastSentId ?? this.source.sentLog.getLastRecordId());
+    if (lastSentId) return lastSentId;
+    return this.isRecovering() ? this.lastRestoredRecordId : this.source.sentLog.getLastRecordId();
   }
 
   private isRecovering(): boolean {
