@@ -3,6 +3,7 @@ import { ROLES } from '@loafbook/core/permissions';
 import { signInRequestSchema } from '@loafbook/core/team/accounts';
 import { buildServer } from '@loafbook/server/buildServer';
 import { parseRequest } from '@loafbook/server/http/apiError';
+import { createErrorLogger } from '@loafbook/server/logger';
 import { createSmtpMailer } from '@loafbook/server/mail/smtpMailer';
 import { openPostgresStore } from '@loafbook/server/postgres/postgresStore';
 import type { Clock } from '@loafbook/server/services';
@@ -42,9 +43,7 @@ export async function startDevServer(
   host = LOOPBACK_HOST
 ): Promise<DevServer> {
   const logger = pino({ level: 'warn' });
-  const store = await openPostgresStore(databaseUrl, (error, message) =>
-    logger.error({ err: error }, message)
-  );
+  const store = await openPostgresStore(databaseUrl, createErrorLogger(logger));
   const mailCatcher = await startMailCatcher();
   const app = await buildServer({
     store: exemptSampleStaffFromRateLimits(store),

@@ -2,6 +2,8 @@
 import type { FastifyRequest } from 'fastify';
 import { pino, stdSerializers, type DestinationStream, type Logger } from 'pino';
 
+import type { ErrorLogger } from './services';
+
 const EXPORT_TICKET = /(?<=\/exports\/)[^/?]+/;
 
 function serializeRequest({ method, url, ip }: FastifyRequest): object {
@@ -17,4 +19,8 @@ function serializeError(error: Error): object {
 /** `destination` defaults to stdout. */
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { req: serializeRequest, err: serializeError } }, destination);
+}
+
+export function createErrorLogger(logger: Pick<Logger, 'error'>): ErrorLogger {
+  return (error, message) => logger.error({ err: error }, message);
 }

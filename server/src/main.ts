@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildServer } from './buildServer';
-import { createLogger } from './logger';
+import { createErrorLogger, createLogger } from './logger';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { openPostgresStore } from './postgres/postgresStore';
 import { runCommand, waitForShutdownSignal } from './runCommand';
@@ -17,9 +17,7 @@ runCommand(async () => {
   const hasWebBuild = existsSync(path.join(WEB_DIRECTORY, 'index.html'));
   if (!hasWebBuild) logger.warn(`${WEB_DIRECTORY} has no web build, so only the API is served`);
 
-  const store = await openPostgresStore(settings.DATABASE_URL, (error, message) =>
-    logger.error({ err: error }, message)
-  );
+  const store = await openPostgresStore(settings.DATABASE_URL, createErrorLogger(logger));
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
   // Not fatal, because signed-in devices need no mail.
   mailer.verifyConnection().catch((error: unknown) => {

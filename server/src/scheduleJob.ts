@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
+import { createErrorLogger } from './logger';
 import type { ErrorLogger } from './services';
 
 export interface JobContext {
@@ -17,7 +18,7 @@ interface Job {
 /** Runs `job` at start and then at its interval, until the server closes. Runs never overlap. */
 export function scheduleJob(app: FastifyInstance, job: Job): void {
   const shutdown = new AbortController();
-  const logError: ErrorLogger = (error, message) => app.log.error({ err: error }, message);
+  const logError = createErrorLogger(app.log);
   let timer: NodeJS.Timeout | undefined;
   let currentRun: Promise<void> | undefined;
 

@@ -5,11 +5,10 @@ import { z } from 'zod';
 
 import { createReceiptSeries, receiptSeriesSchema, type ReceiptSeries } from './receiptSeries';
 import { SentLog } from './sentLog';
-import type { StoredValues } from './storedValues';
+import { formatKeyIndex, type StoredValues } from './storedValues';
 
 const ENTRY_PREFIX = 'record/';
 const SUMMARY_KEY = 'summary';
-const INDEX_DIGITS = 12;
 const MAX_ACKNOWLEDGED_FINGERPRINTS = 100;
 
 /** Stored inside each entry, so one atomic write saves a record and uses up its receipt number. */
@@ -31,7 +30,7 @@ const summarySchema = z.object({
 type Summary = z.output<typeof summarySchema>;
 
 function getEntryKey({ record, counters }: Entry): string {
-  return `${ENTRY_PREFIX}${String(counters.lastIndex).padStart(INDEX_DIGITS, '0')}/${record.id}`;
+  return `${ENTRY_PREFIX}${formatKeyIndex(counters.lastIndex)}/${record.id}`;
 }
 
 /** Hashes what the user entered. The time and receipt number differ between two taps. */

@@ -4,11 +4,10 @@ import { recordEnvelopeSchema, type RecordEnvelope } from '@loafbook/core/record
 import type { RecordType } from '@loafbook/core/records/registry';
 import { z } from 'zod';
 
-import type { StoredValues } from './storedValues';
+import { formatKeyIndex, type StoredValues } from './storedValues';
 
 const KEY_PREFIX = 'sent/';
 const RECOVERY_KEY = 'recoveryStartTime';
-const INDEX_DIGITS = 12;
 /** In characters of JSON: about 3,000 sales. */
 export const MAX_LOG_LENGTH = 2_000_000;
 
@@ -29,7 +28,7 @@ interface Chunk {
 }
 
 function getChunkKey({ index, length, lastRecordId }: Chunk): string {
-  return `${KEY_PREFIX}${String(index).padStart(INDEX_DIGITS, '0')}/${length}/${lastRecordId}`;
+  return `${KEY_PREFIX}${formatKeyIndex(index)}/${length}/${lastRecordId}`;
 }
 
 function parseChunkKey(key: string): Chunk {

@@ -7,8 +7,14 @@ import type { SyncEnvironment } from './environment';
 /** Raising this quarantines every older value, so the same change must migrate the queue. */
 const FORMAT_VERSION = 1;
 const QUARANTINE_PREFIX = 'quarantine/';
+const INDEX_DIGITS = 12;
 
 const wrapperSchema = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
+
+/** Pads `index`, so that `listKeys` returns keys that contain it in numeric order. */
+export function formatKeyIndex(index: number): string {
+  return String(index).padStart(INDEX_DIGITS, '0');
+}
 
 export class StoredValues {
   constructor(

@@ -1,14 +1,12 @@
-import { randomBytes } from 'node:crypto';
-
 import { DAY_MS, toInstant } from '@loafbook/core/calendar';
 
 import { registerApprovalKey } from '../approvals/keys';
+import { generateToken } from '../generateToken';
 import { hashText } from '../hashText';
 import { ApiError } from '../http/apiError';
 import type { Services } from '../services';
 import type { Session } from '../store/accountStore';
 
-const TOKEN_BYTES = 32;
 const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 /** Extending a session on every request would add a write to every read. */
 const MIN_EXTENSION_MS = DAY_MS;
@@ -16,7 +14,7 @@ const MIN_EXTENSION_MS = DAY_MS;
 /** Returns the new session's token. Only its hash is stored. */
 export async function createSession(services: Services, userId: string): Promise<string> {
   const { store, clock } = services;
-  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  const token = generateToken();
   const expiresAt = toInstant(clock.now() + SESSION_IDLE_TIMEOUT_MS);
   await store.accounts.insertSession(hashText(token), userId, expiresAt);
   await registerApprovalKey(services, userId, token);

@@ -16,7 +16,7 @@ import { getOtherDeviceSequence, getRowKey, type RevisionSource } from './revisi
 /** A pull page holds whole entries, so a large commit is logged as several. */
 const TARGET_CHANGES_PER_ENTRY = 500;
 
-/** Collects the writes of one transaction and assigns their sequences and revisions. */
+/** Collects the writes of one commit and assigns their sequences and revisions. */
 export class CommitBuilder implements RevisionSource {
   private readonly changes = new Map<string, StoredChange>();
   private readonly records: StoredRecord[] = [];

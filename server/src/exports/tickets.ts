@@ -1,25 +1,23 @@
 // A browser's download cannot send a bearer token, so its URL carries a single-use ticket.
-import { randomBytes } from 'node:crypto';
-
 import { getLocalDay, MINUTE_MS, toInstant } from '@loafbook/core/calendar';
 import type { ExportLink } from '@loafbook/core/exports/protocol';
 import { hasPermission } from '@loafbook/core/permissions';
 
 import { queryBooks } from '../books/lazyBooks';
+import { generateToken } from '../generateToken';
 import { hashText } from '../hashText';
 import { ApiError } from '../http/apiError';
 import type { Services } from '../services';
 import type { MemberContext } from '../store/accountStore';
 import type { ExportTicket } from '../store/exportStore';
 
-const TOKEN_BYTES = 32;
 const TICKET_LIFETIME_MS = MINUTE_MS;
 
 export async function issueTicket(
   { store, clock }: Services,
   { bakery, member }: MemberContext
 ): Promise<ExportLink> {
-  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  const token = generateToken();
   const fileName = `Loafbook ${getLocalDay(toInstant(clock.now()), bakery.timeZone)}.zip`;
   await store.exports.saveTicket({
     tokenHash: hashText(token),

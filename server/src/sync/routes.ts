@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { authenticateMember, authenticateSender } from '../accounts/authentication';
 import { parseRequest } from '../http/apiError';
+import { createErrorLogger } from '../logger';
 import type { Services } from '../services';
 import type { MemberContext } from '../store/accountStore';
 import { pullChanges } from './pull';
@@ -27,10 +28,7 @@ function registerPushRoute(
   services: Services,
   syncTimes: SyncTimeRecorder
 ): void {
-  const writer = new PushWriter(services, (error, message) =>
-    app.log.error({ err: error }, message)
-  );
-  const queue = new PushQueue(writer);
+  const queue = new PushQueue(new PushWriter(services, createErrorLogger(app.log)));
 
   app.post('/sync/push', { bodyLimit: PUSH_BODY_LIMIT_BYTES }, async (request) => {
     const authenticateRequest = async (): Promise<MemberContext> => {
