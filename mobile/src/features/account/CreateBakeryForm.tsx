@@ -1,14 +1,15 @@
 // Creates a bakery and its first outlet, with the signed-in account as Owner.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createBakeryRequestSchema } from '@loafbook/core/team/accounts';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createBakery } from '@/state/session';
-import { Button, FormTextField, Notice } from '@/ui';
+import { FormTextField } from '@/ui';
 
 import { getNameError } from './getNameError';
+import { MembershipForm } from './MembershipForm';
 
 export function CreateBakeryForm({
   onDirtyChange,
@@ -20,15 +21,17 @@ export function CreateBakeryForm({
     resolver: zodResolver(createBakeryRequestSchema, { error: getNameError }),
     defaultValues: { name: '', outletName: t('account.create.defaultOutletName'), memberName: '' },
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
-  const submitForm = form.handleSubmit(async (request) => {
-    const result = await createBakery(request);
-    if (!result.ok) form.setError('root', { message: result.message });
-  });
 
   return (
-    <>
+    <MembershipForm
+      form={form}
+      submitLabel={t('account.create.submit')}
+      onDirtyChange={onDirtyChange}
+      onSubmit={async (request) => {
+        const result = await createBakery(request);
+        if (!result.ok) form.setError('root', { message: result.message });
+      }}
+    >
       <FormTextField
         form={form}
         name="name"
@@ -45,16 +48,6 @@ export function CreateBakeryForm({
         keypad="name"
         selectTextOnFocus
       />
-      <FormTextField
-        form={form}
-        name="memberName"
-        label={t('account.setup.memberName')}
-        keypad="name"
-        autoComplete="name"
-        onSubmitEditing={isSubmitting ? undefined : submitForm}
-      />
-      {errors.root?.message ? <Notice status="error" message={errors.root.message} /> : null}
-      <Button label={t('account.create.submit')} isLoading={isSubmitting} onPress={submitForm} />
-    </>
+    </MembershipForm>
   );
 }

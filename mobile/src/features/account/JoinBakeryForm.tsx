@@ -1,14 +1,15 @@
 // Joins a bakery with an invite code.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { redeemInviteRequestSchema } from '@loafbook/core/team/accounts';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { redeemInvite } from '@/state/session';
-import { Button, FormTextField } from '@/ui';
+import { FormTextField } from '@/ui';
 
 import { getNameError } from './getNameError';
+import { MembershipForm } from './MembershipForm';
 
 export function JoinBakeryForm({
   onDirtyChange,
@@ -20,15 +21,17 @@ export function JoinBakeryForm({
     resolver: zodResolver(redeemInviteRequestSchema, { error: getNameError }),
     defaultValues: { code: '', memberName: '' },
   });
-  const { isDirty, isSubmitting } = form.formState;
-  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
-  const submitForm = form.handleSubmit(async (request) => {
-    const result = await redeemInvite(request);
-    if (!result.ok) form.setError('code', { message: result.message });
-  });
 
   return (
-    <>
+    <MembershipForm
+      form={form}
+      submitLabel={t('account.join.submit')}
+      onDirtyChange={onDirtyChange}
+      onSubmit={async (request) => {
+        const result = await redeemInvite(request);
+        if (!result.ok) form.setError('code', { message: result.message });
+      }}
+    >
       <FormTextField
         form={form}
         name="code"
@@ -38,15 +41,6 @@ export function JoinBakeryForm({
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FormTextField
-        form={form}
-        name="memberName"
-        label={t('account.setup.memberName')}
-        keypad="name"
-        autoComplete="name"
-        onSubmitEditing={isSubmitting ? undefined : submitForm}
-      />
-      <Button label={t('account.join.submit')} isLoading={isSubmitting} onPress={submitForm} />
-    </>
+    </MembershipForm>
   );
 }
