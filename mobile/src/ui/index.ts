@@ -16,7 +16,7 @@ export type { ChartPoint } from './charts/chartGeometry';
 export { buildChartSvg, buildRankingSvg } from './charts/chartSvg';
 export { HorizontalBar } from './charts/HorizontalBar';
 export { LineChart } from './charts/LineChart';
-export { Drawing, DRAWING_NAMES, type DrawingName } from './drawings/Drawing';
+export { Drawing, type DrawingName } from './drawings/Drawing';
 export { ConfirmHost } from './feedback/ConfirmHost';
 export { requestConfirmation, resolveConfirmation } from './feedback/confirmStore';
 export { CountBadge } from './feedback/CountBadge';
@@ -37,7 +37,7 @@ export { SelectField } from './fields/SelectField';
 export { PinPad } from './fields/PinPad';
 export { SearchField } from './fields/SearchField';
 export { Stepper } from './fields/Stepper';
-export { TextField, type TextFieldProps } from './fields/TextField';
+export { TextField } from './fields/TextField';
 export { Toggle } from './fields/Toggle';
 export { TypingListenerContext } from './fields/TypingListenerContext';
 export { useKeyboardNavigation } from './keyboard/useKeyboardNavigation';
@@ -52,13 +52,12 @@ export { Surface } from './layout/Surface';
 export { WindowCover } from './layout/WindowCover';
 export { FigureRow } from './lists/FigureRow';
 export { ListCard } from './lists/ListCard';
-export { ListCell } from './lists/ListCell';
 export { ListRow } from './lists/ListRow';
 export { useDrawDistance } from './lists/useDrawDistance';
 export { VirtualList } from './lists/VirtualList';
 export { PAGE_OPTIONS, SheetStack } from './navigation/SheetStack';
 export { SideRail } from './navigation/SideRail';
-export { type NavigationItem, TabBar } from './navigation/TabBar';
+export { TabBar } from './navigation/TabBar';
 export { closeSheet } from './sheets/closeSheet';
 export { Picker, type PickerOption } from './sheets/Picker';
 export { PickerModal } from './sheets/PickerModal';
@@ -68,9 +67,5 @@ export { Icon, type IconName } from './text/Icon';
 export { SectionHeading } from './text/SectionHeading';
 export { Text } from './text/Text';
 export { createThemedStyles, selectStyles } from './theme/styles';
-export { useHaptics, useIsMotionReduced, useTextColors, useTheme } from './theme/themeContext';
-export {
-  DEFAULT_THEME_PREFERENCES,
-  type ThemePreferences,
-  ThemeProvider,
-} from './theme/ThemeProvider';
+export { useHaptics, useIsMotionReduced, useTheme } from './theme/themeContext';
+export { ThemeProvider } from './theme/ThemeProvider';

@@ -8,8 +8,6 @@ import { DRAWING_PATHS, type DrawingPath, VIEW_BOX } from './drawingPaths';
 
 export type DrawingName = keyof typeof DRAWING_PATHS;
 
-export const DRAWING_NAMES = Object.keys(DRAWING_PATHS) as DrawingName[];
-
 interface DrawingProps {
   name: DrawingName;
   /** The width. The height is four fifths of it. */

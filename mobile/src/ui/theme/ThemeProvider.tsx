@@ -7,19 +7,12 @@ import { createTheme } from '@/theme';
 
 import { FeedbackContext, ThemeContext } from './themeContext';
 
-export interface ThemePreferences {
+interface ThemePreferences {
   appearance: 'system' | 'light' | 'dark';
   largeTouch: boolean;
   reducedMotion: boolean;
   haptics: boolean;
 }
-
-export const DEFAULT_THEME_PREFERENCES: ThemePreferences = {
-  appearance: 'system',
-  largeTouch: false,
-  reducedMotion: false,
-  haptics: true,
-};
 
 interface ThemeProviderProps {
   preferences: ThemePreferences;
