@@ -27,6 +27,10 @@
       [tabindex]:focus-visible {
         outline: 2px solid #241611;
         box-shadow: 0 0 0 4px #ffc24b;
+      }
+      [tabindex]:focus-visible,
+      [role='list'] > :focus-within,
+      [role='listbox'] > :focus-within {
         z-index: 1;
       }
     </style>

@@ -15,7 +15,7 @@ import { Text } from '../text/Text';
 import { createThemedStyles } from '../theme/styles';
 import { useIsMotionReduced } from '../theme/themeContext';
 import { STATUS_STYLES } from './statusStyles';
-import { hideToast, type ToastContent } from './toastStore';
+import { type ToastContent, undoToast } from './toastStore';
 
 export function Toast({ message, status, onUndo }: ToastContent): ReactElement {
   const { t } = useTranslation();
@@ -26,11 +26,6 @@ export function Toast({ message, status, onUndo }: ToastContent): ReactElement {
 
   useEffect(() => offset.set(withSpring(0, springs.toast)), [offset]);
 
-  function handleUndo(): void {
-    hideToast();
-    onUndo?.();
-  }
-
   return (
     <View style={[styles.container, { top: insets.top }]}>
       <Animated.View pointerEvents="box-none" style={[styles.bounds, position]}>
@@ -39,7 +34,7 @@ export function Toast({ message, status, onUndo }: ToastContent): ReactElement {
             <Icon name={STATUS_STYLES[status].icon} size="small" color="yellow" />
             <Text variant="captionBold">{message}</Text>
           </Row>
-          {onUndo && <Chip label={t('common.undo')} onPress={handleUndo} />}
+          {onUndo && <Chip label={t('common.undo')} onPress={undoToast} />}
         </Surface>
       </Animated.View>
     </View>

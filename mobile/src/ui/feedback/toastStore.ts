@@ -24,6 +24,14 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+/** Does nothing unless the current toast has an undo button. */
+export function undoToast(): void {
+  const onUndo = useToastStore.getState().toast?.onUndo;
+  if (!onUndo) return;
+  hideToast();
+  onUndo();
+}
+
 export function showToast(
   message: string,
   { status = 'success', onUndo }: Partial<Omit<ToastContent, 'message'>> = {}

@@ -30,5 +30,6 @@ export function findArrowTarget(focusedElement: HTMLElement, key: string): HTMLE
   const step = getStep(key, group.verticalStep, focusedElement instanceof HTMLInputElement);
   if (step === undefined) return undefined;
   const members = Array.from(container.querySelectorAll<HTMLElement>(group.members));
-  return members[members.indexOf(focusedElement) + step];
+  const target = members[members.indexOf(focusedElement) + step];
+  return target?.ariaDisabled === 'true' ? undefined : target;
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { layout, spacing } from '@/theme';
 
+import { useScrollTabStop } from '../keyboard/useScrollTabStop';
 import { KEYBOARD_SCROLL_PROPS } from './keyboardScrollProps';
 
 /** The height of whatever floats over the bottom of the body. */
@@ -26,9 +27,14 @@ export interface BodyProps {
 
 export function Body({ isScrollable = true, children }: BodyProps): ReactElement {
   const padding = useBodyPadding();
+  const scrollViewRef = useScrollTabStop();
   if (!isScrollable) return <View style={styles.fill}>{children}</View>;
   return (
-    <ScrollView {...KEYBOARD_SCROLL_PROPS} contentContainerStyle={[styles.content, padding]}>
+    <ScrollView
+      {...KEYBOARD_SCROLL_PROPS}
+      ref={scrollViewRef}
+      contentContainerStyle={[styles.content, padding]}
+    >
       {children}
     </ScrollView>
   );
