@@ -24,6 +24,7 @@ export function CashLinks(): ReactElement {
     <ListCard>
       {canSupervise && (
         <ListRow
+          icon="credit-card"
           title={t('cash.bank.title')}
           subtitle={t('cash.bank.subtitle')}
           hasChevron
@@ -31,6 +32,7 @@ export function CashLinks(): ReactElement {
         />
       )}
       <ListRow
+        icon="book"
         title={t(canSupervise ? 'cash.accounts.title' : 'cash.accounts.own')}
         subtitle={t(canSupervise ? 'cash.accounts.subtitle' : 'cash.accounts.ownSubtitle')}
         value={formatMoney(outstanding)}

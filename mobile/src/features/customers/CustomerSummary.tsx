@@ -27,6 +27,7 @@ export function CustomerSummary({ customer }: CustomerProps): ReactElement {
         <Row gap="xs" wrap>
           {balance > 0 && <ReminderButton customer={customer} />}
           <Button
+            canGrow
             variant="secondary"
             size="small"
             label={t('customers.statement.action')}
@@ -34,6 +35,7 @@ export function CustomerSummary({ customer }: CustomerProps): ReactElement {
           />
           {balance > 0 && canSupervise && (
             <Button
+              canGrow
               variant="secondary"
               size="small"
               label={t('customers.writeOff.action')}

@@ -30,6 +30,7 @@ export function ReminderButton({ customer }: CustomerProps): ReactElement {
 
   return (
     <Button
+      canGrow
       variant="dark"
       size="small"
       label={t('customers.reminder.action')}

@@ -9,7 +9,7 @@ import { createThemedStyles, Figure, ListRow } from '@/ui';
 import type { LineView } from './recipeView';
 import { useCostFormat } from './useCostFormat';
 
-const QUANTITY_COLUMN_WIDTH = 84;
+const QUANTITY_COLUMN_WIDTH = 68;
 
 interface IngredientRowProps extends LineView {
   percentTenths?: number;

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { DayRangePicker } from '@/features/shared/dates/DayRangePicker';
 import { useDateFormat } from '@/features/shared/useDateFormat';
 import { useToday } from '@/state/books';
-import { Chip, loadCalendar, Row } from '@/ui';
+import { Chip, loadCalendar, Row, useTheme } from '@/ui';
 
 const PRESETS = ['today', 'last7Days', 'thisMonth'] as const;
 
@@ -19,6 +19,7 @@ interface ScopeBarProps {
 
 export function ScopeBar({ scope, onChange }: ScopeBarProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeTouch = useTheme().scale > 1;
   const today = useToday();
   const { formatDayRange } = useDateFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -37,6 +38,7 @@ export function ScopeBar({ scope, onChange }: ScopeBarProps): ReactElement {
           <Chip
             key={preset}
             role="radio"
+            isDense={isLargeTouch}
             label={t(`reports.scope.${preset}`)}
             isSelected={preset === selectedPreset}
             onPress={() => onChange({ ...scope, ...getPresetRange(preset, today) })}
@@ -46,6 +48,7 @@ export function ScopeBar({ scope, onChange }: ScopeBarProps): ReactElement {
       <Chip
         role="button"
         icon="calendar"
+        isDense={isLargeTouch}
         label={selectedPreset ? t('reports.scope.pickDates') : formatDayRange(scope)}
         isSelected={!selectedPreset}
         onPress={() => setIsPickerOpen(true)}

@@ -37,7 +37,7 @@ export function CartSheet(): ReactElement {
             amount={amountDue}
             size="large"
           />
-          <CheckoutButtons onSold={returnToTill} />
+          <CheckoutButtons payVariant="primary" onSold={returnToTill} />
         </>
       }
     >

@@ -9,7 +9,16 @@ import { Button, Row } from '@/ui';
 
 import { useFinishSale } from './useFinishSale';
 
-export function CheckoutButtons({ onSold }: { onSold?: () => void }): ReactElement {
+interface CheckoutButtonsProps {
+  /** Dark on a lead card, and primary elsewhere. */
+  payVariant?: 'dark' | 'primary';
+  onSold?: () => void;
+}
+
+export function CheckoutButtons({
+  payVariant = 'dark',
+  onSold,
+}: CheckoutButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { unitCount, amountDue } = usePricedCart();
   const finishSale = useFinishSale(onSold);
@@ -31,7 +40,7 @@ export function CheckoutButtons({ onSold }: { onSold?: () => void }): ReactEleme
       />
       <Button
         label={t('sales.pay.title')}
-        variant="dark"
+        variant={payVariant}
         flex={1}
         isDisabled={unitCount === 0}
         onPress={() => router.navigate('/till/pay')}

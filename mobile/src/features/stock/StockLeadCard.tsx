@@ -46,12 +46,14 @@ export function StockLeadCard({ view, summaries }: StockLeadCardProps): ReactEle
     <LeadCard color="teal" {...getCardProps()}>
       <Row gap="xs" wrap>
         <Button
+          canGrow
           variant="dark"
           size="small"
           label={t('stock.list.receive')}
           onPress={() => router.push('/stock/receive')}
         />
         <Button
+          canGrow
           variant="secondary"
           size="small"
           label={t('stock.menu.title')}

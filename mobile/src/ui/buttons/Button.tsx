@@ -1,12 +1,13 @@
 // A labelled button in one of five variants.
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 
-import { borderWidths, spacing } from '@/theme';
+import { borderWidths, spacing, type SurfaceName } from '@/theme';
 
 import { Spinner } from '../feedback/Spinner';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
 import { createThemedStyles, selectStyles } from '../theme/styles';
+import { SurfaceContext, useTheme } from '../theme/themeContext';
 import { memoizeControl } from './memoizeControl';
 import { RaisedPressable } from './RaisedPressable';
 
@@ -23,6 +24,8 @@ const VARIANTS = {
   danger: { surface: 'redTint', shadow: 'none', color: 'red' },
 } as const;
 
+const LEAD_SURFACES: readonly SurfaceName[] = ['orange', 'yellow', 'teal', 'plum'];
+
 interface ButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'small';
@@ -31,6 +34,8 @@ interface ButtonProps extends Action {
   isLoading?: boolean;
   isDisabled?: boolean;
   flex?: number;
+  /** Takes a share of its row's free width. Unlike `flex`, it lets the row wrap. */
+  canGrow?: boolean;
   'aria-label'?: string;
 }
 
@@ -43,10 +48,15 @@ export const Button = memoizeControl(function Button({
   isLoading,
   isDisabled,
   flex,
+  canGrow,
   ...pressableProps
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { surface, shadow, color } = VARIANTS[variant];
+  const parentSurface = use(SurfaceContext);
+  // In dark mode, a filled secondary button would look the same as the dark one beside it.
+  const isOutlined =
+    useTheme().isDark && variant === 'secondary' && LEAD_SURFACES.includes(parentSurface);
   return (
     <RaisedPressable
       aria-label={label}
@@ -54,13 +64,14 @@ export const Button = memoizeControl(function Button({
       isSingleTap
       {...pressableProps}
       isDisabled={isDisabled || isLoading}
-      surface={surface}
+      surface={isOutlined ? parentSurface : surface}
       shadow={shadow}
       radius="button"
-      style={{ flex }}
+      style={canGrow ? styles.growing : { flex }}
       contentStyle={selectStyles(styles, 'content', {
         small: size === 'small',
         neutral: variant === 'secondary' || variant === 'dark',
+        outlined: isOutlined,
         dashed: variant === 'dashed',
         danger: variant === 'danger',
       })}
@@ -86,6 +97,8 @@ const useStyles = createThemedStyles(({ colors, sizes }) => ({
   },
   small: { minHeight: sizes.target },
   neutral: { borderColor: colors.controlEdge },
+  growing: { flexGrow: 1 },
+  outlined: { borderColor: colors.textOnBright },
   dashed: { borderStyle: 'dashed', borderWidth: borderWidths.thin, borderColor: colors.fieldEdge },
   danger: { borderColor: colors.red },
 }));

@@ -7,6 +7,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { type AccentColor, layout, spacing } from '@/theme';
 
 import type { IconName } from '../text/Icon';
+import { useTheme } from '../theme/themeContext';
 import { Chip } from './Chip';
 
 /** The characters that fit across a 360 px phone, where each chip's padding takes about four. */
@@ -43,7 +44,8 @@ export function Segments<Value extends string | number>({
   const scrollViewRef = useRef<ScrollView>(null);
   const isMountedRef = useRef(false);
   const characterCount = sumBy(options, (option) => option.label.length + PADDING_CHARACTER_COUNT);
-  const isDense = !useIsWide() && characterCount > ROW_CHARACTER_COUNT;
+  const { scale } = useTheme();
+  const isDense = !useIsWide() && characterCount * scale > ROW_CHARACTER_COUNT;
   const isFirstSelected = options[0]?.value === value;
   const isLastSelected = options.at(-1)?.value === value;
 

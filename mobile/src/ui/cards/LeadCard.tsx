@@ -7,7 +7,11 @@ import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { Figure } from '../text/Figure';
 import { Text } from '../text/Text';
+import { createThemedStyles } from '../theme/styles';
 import { Card } from './Card';
+
+/** With less room, `trailing` moves beneath the figure. */
+const MIN_SUMMARY_WIDTH = 100;
 
 interface LeadCardProps {
   color?: Exclude<AccentColor, 'red'>;
@@ -31,6 +35,9 @@ export function LeadCard({
   onPress,
   children,
 }: LeadCardProps): ReactElement {
+  const styles = useStyles();
+  // A pressable card's trailing element is only a chevron.
+  const figureSize = trailing && !onPress ? 'large' : 'lead';
   const hasSummary = Boolean(overline || title || figure || caption);
   return (
     <Card
@@ -43,11 +50,11 @@ export function LeadCard({
       onPress={onPress}
     >
       {hasSummary && (
-        <Row>
-          <Column flex={1} gap="none">
+        <Row wrap>
+          <Column flex={1} gap="none" style={styles.summary}>
             {overline ? <Text variant="overline">{overline}</Text> : null}
             {title ? <Text variant="sheetTitle">{title}</Text> : null}
-            {figure ? <Figure size={trailing ? 'large' : 'lead'}>{figure}</Figure> : null}
+            {figure ? <Figure size={figureSize}>{figure}</Figure> : null}
             {caption ? <Text variant="captionBold">{caption}</Text> : null}
           </Column>
           {trailing}
@@ -57,3 +64,7 @@ export function LeadCard({
     </Card>
   );
 }
+
+const useStyles = createThemedStyles(({ scale }) => ({
+  summary: { minWidth: MIN_SUMMARY_WIDTH * scale },
+}));

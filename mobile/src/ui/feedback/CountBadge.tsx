@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { radii, spacing } from '@/theme';
+import { borderWidths, radii, spacing } from '@/theme';
 
 import { Surface } from '../layout/Surface';
 import { Text } from '../text/Text';
@@ -33,7 +33,7 @@ export function CountBadge({ count, variant = 'alert', style }: CountBadgeProps)
   );
 }
 
-const useStyles = createThemedStyles(({ scale }) => ({
+const useStyles = createThemedStyles(({ colors, isDark, scale }) => ({
   badge: {
     minWidth: 20 * scale,
     minHeight: 20 * scale,
@@ -42,5 +42,10 @@ const useStyles = createThemedStyles(({ scale }) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  large: { minWidth: 26 * scale, minHeight: 26 * scale },
+  large: {
+    minWidth: 26 * scale,
+    minHeight: 26 * scale,
+    borderWidth: isDark ? borderWidths.thin : 0,
+    borderColor: colors.yellow,
+  },
 }));

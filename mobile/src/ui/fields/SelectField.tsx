@@ -72,7 +72,7 @@ export function SelectField<Value extends string>({
             <Text
               variant={selectedOption ? 'rowTitle' : 'bodyLarge'}
               color={selectedOption ? 'primary' : 'tertiary'}
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {selectedOption?.label ?? placeholder ?? t('common.picker.placeholder')}
             </Text>

@@ -6,10 +6,13 @@ import { layout, spacing, type TextColor } from '@/theme';
 
 import type { Action } from '../buttons/Button';
 import { FlatPressable } from '../buttons/FlatPressable';
+import { FittedTitle } from '../text/FittedTitle';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { Row } from './Row';
 
+/** Up to this length, a title shrinks to fit instead of wrapping or breaking within a word. */
+const MAX_SINGLE_LINE_TITLE_LENGTH = 16;
 /** A longer title, such as an item's name, is set smaller so that it is not truncated. */
 const MAX_LARGE_TITLE_LENGTH = 24;
 
@@ -46,13 +49,17 @@ export function Header({
         </Text>
       ) : null}
       <Row gap="xxs">
-        <Text
-          role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : titleVariant}
-          numberOfLines={4}
-        >
-          {title}
-        </Text>
+        {title.length <= MAX_SINGLE_LINE_TITLE_LENGTH ? (
+          <FittedTitle variant={titleVariant}>{title}</FittedTitle>
+        ) : (
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : titleVariant}
+            numberOfLines={4}
+          >
+            {title}
+          </Text>
+        )}
         {titleAction && <Icon name="chevron-down" />}
       </Row>
     </>

@@ -77,6 +77,6 @@ export function FigureRow({
 
 const useStyles = createThemedStyles(({ sizes }) => ({
   content: { minHeight: sizes.row, paddingVertical: spacing.xs },
-  figures: { maxWidth: '55%' },
+  figures: { maxWidth: '62%' },
   invisible: { opacity: 0 },
 }));

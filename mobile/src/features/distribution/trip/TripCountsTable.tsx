@@ -11,7 +11,7 @@ import type { NamedTripLine } from './tripDetails';
 
 const OPEN_COLUMNS = ['accepted', 'sold'] as const;
 const CLOSED_COLUMNS = [...OPEN_COLUMNS, 'broughtBack', 'shortage'] as const;
-const COLUMN_FLEX = { name: 1.8, accepted: 1, sold: 1, broughtBack: 1, shortage: 1.3 };
+const COLUMN_FLEX = { name: 2.2, accepted: 1, sold: 1, broughtBack: 1, shortage: 1.3 };
 
 interface TripCountsTableProps {
   lines: readonly NamedTripLine[];
@@ -54,7 +54,7 @@ export function TripCountsTable({ lines, isClosed }: TripCountsTableProps): Reac
         >
           <Row style={styles.cells}>
             <Column flex={COLUMN_FLEX.name}>
-              <Text variant="rowTitle">{line.name}</Text>
+              <Text variant="bodyBold">{line.name}</Text>
             </Column>
             {columns.map((column) => (
               <Row key={column} flex={COLUMN_FLEX[column]} justify="flex-end">

@@ -4,12 +4,14 @@ import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsWide } from '@/hooks/useIsWide';
 import { usePermission } from '@/state/books';
 import { useOutlets } from '@/state/outlets';
 import { Button, Row } from '@/ui';
 
 export function RunLinks({ run }: { run: ProductionRun }): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const canSupervise = usePermission('supervise');
   const hasVan = useOutlets().some(({ kind }) => kind === 'van');
   const canLoadVan = canSupervise && hasVan && run.stage === 'ready';
@@ -18,6 +20,7 @@ export function RunLinks({ run }: { run: ProductionRun }): ReactElement {
     <Row gap="xs" wrap>
       {run.stage === 'mixing' && (
         <Button
+          canGrow={!isWide}
           variant="secondary"
           size="small"
           label={t('production.weigh.title')}
@@ -26,6 +29,7 @@ export function RunLinks({ run }: { run: ProductionRun }): ReactElement {
       )}
       {canLoadVan && (
         <Button
+          canGrow={!isWide}
           variant="secondary"
           size="small"
           icon="truck"
@@ -35,6 +39,7 @@ export function RunLinks({ run }: { run: ProductionRun }): ReactElement {
       )}
       {canCorrect && (
         <Button
+          canGrow={!isWide}
           variant="secondary"
           size="small"
           label={t('production.correct.title')}
@@ -42,6 +47,7 @@ export function RunLinks({ run }: { run: ProductionRun }): ReactElement {
         />
       )}
       <Button
+        canGrow={!isWide}
         variant="secondary"
         size="small"
         label={t('production.cancel.title')}

@@ -78,7 +78,6 @@ export function RunHistorySheet(): ReactElement {
         entries.length > 0 && (
           <ExportButton
             variant="secondary"
-            size="small"
             buildCsv={() => buildRunsCsv({ ...filter, ...range })}
           />
         )

@@ -15,7 +15,10 @@ interface ExportFormat {
 }
 
 interface ExportButtonProps extends Partial<
-  Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'size' | 'flex' | 'isDisabled'>
+  Pick<
+    ComponentProps<typeof Button>,
+    'label' | 'variant' | 'size' | 'flex' | 'canGrow' | 'isDisabled'
+  >
 > {
   buildPdf?: BuildPdfContent;
   buildCsv?: BuildCsvContent;

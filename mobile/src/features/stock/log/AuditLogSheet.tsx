@@ -43,7 +43,6 @@ export function AuditLogSheet(): ReactElement {
         entries.length > 0 && (
           <ExportButton
             variant="secondary"
-            size="small"
             buildPdf={buildPdfContent}
             buildCsv={() => buildAuditLogCsv(logFilter.filter)}
           />

@@ -4,13 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/state/books';
-import { useOutlets } from '@/state/outlets';
-import { Chip, Row, Segments } from '@/ui';
+import { Chip, Row } from '@/ui';
 
 import { DayPicker } from '../../shared/dates/DayPicker';
+import { OutletChip } from '../../shared/OutletChip';
 import { useDateFormat } from '../../shared/useDateFormat';
-
-const ALL_OUTLETS = 'all';
 
 /** An empty filter means now, at every outlet. */
 export interface ValuationFilter {
@@ -27,7 +25,6 @@ export function ValuationFilters({ filter, onChange }: ValuationFiltersProps): R
   const { t } = useTranslation();
   const { formatRelativeDay } = useDateFormat();
   const yesterday = addDays(useToday(), -1);
-  const outlets = useOutlets();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -45,20 +42,11 @@ export function ValuationFilters({ filter, onChange }: ValuationFiltersProps): R
           isSelected={filter.day !== undefined}
           onPress={() => setIsPickerOpen(true)}
         />
-      </Row>
-      {outlets.length > 1 && (
-        <Segments
-          label={t('valuation.columns.outlet')}
-          options={[
-            { value: ALL_OUTLETS, label: t('valuation.allOutlets') },
-            ...outlets.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={filter.outletId ?? ALL_OUTLETS}
-          onChange={(value) =>
-            onChange({ ...filter, outletId: value === ALL_OUTLETS ? undefined : value })
-          }
+        <OutletChip
+          outletId={filter.outletId}
+          onChange={(outletId) => onChange({ ...filter, outletId })}
         />
-      )}
+      </Row>
       {isPickerOpen && (
         <DayPicker
           title={t('valuation.chooseDay')}

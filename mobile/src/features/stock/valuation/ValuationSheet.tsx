@@ -44,16 +44,16 @@ export function ValuationSheet(): ReactElement {
       overline={t('stock.title')}
       isScrollable={false}
       footer={
-        <Row>
+        <Row wrap>
           <ExportButton
-            flex={1}
+            canGrow
             variant="secondary"
             label={t('valuation.stockList.title')}
             buildPdf={buildStockListPdf}
             buildCsv={buildItemsCsv}
           />
           <ExportButton
-            flex={1}
+            canGrow
             isDisabled={!valuation.isLoaded}
             buildPdf={buildValuationPdf}
             buildCsv={() => buildValuationCsv(lines, day)}
