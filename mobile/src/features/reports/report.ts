@@ -89,13 +89,16 @@ export function rankRows(rows: ReportRow[]): ReportRow[] {
   );
 }
 
-/** `previous` is null if that period has no records. A missing sum is zero, but a rate is unknown. */
+/**
+ * `previous` is null if that period has no records, and then only the lead is compared. A missing
+ * sum is zero, but a missing rate is unknown.
+ */
 export function addComparison(report: Report, previous: Report | null): Report {
   const getDefault = (format: ValueFormat): number | undefined =>
     format === 'permille' ? undefined : 0;
   const tables = report.tables.map((table, index) => {
-    if (table.kind === 'timeline' || table.isUnscoped) return table;
-    const values = new Map(previous?.tables[index]?.rows.map(({ key, value }) => [key, value]));
+    if (!previous || table.kind === 'timeline' || table.isUnscoped) return table;
+    const values = new Map(previous.tables[index]?.rows.map(({ key, value }) => [key, value]));
     const rows = table.rows.map((row) => ({
       ...row,
       previous: values.get(row.key) ?? getDefault(table.valueColumn.format),
