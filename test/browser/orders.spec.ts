@@ -134,3 +134,14 @@ test("a standing order's skipped day can be restored and collected", async ({ op
     collectedDays: [shop.getToday()],
   });
 });
+
+test('part of a deposit is given back without cancelling the order', async ({ openAsMember }) => {
+  const orderId = await orderLoaves({ deposit: { method: 'cash', amount: fromNaira(4000) } });
+  const page = await openAsMember(shop.owner, { path: `/orders/${orderId}` });
+  await getButton(page, 'Give back deposit').click();
+  await page.getByRole('textbox', { name: 'Amount to give back' }).fill('3000');
+  await getButton(page, 'Save refund').click();
+
+  await expect(page.getByRole('group', { name: 'Left to pay' })).toContainText('₦9,000');
+  await expect.poll(() => getNairaTotals(shop.getToday())).toEqual({ revenue: 0, cashIn: 1000 });
+});

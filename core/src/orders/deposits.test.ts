@@ -122,3 +122,33 @@ describe('after a collection', () => {
     });
   });
 });
+
+describe('a refund without a cancellation', () => {
+  const buildRefund = (naira: number) => ({
+    outletId: bakery.outletId,
+    orderId,
+    deposit: buildCashPayment(naira),
+  });
+
+  test('leaves the order open with the rest of its deposit', () => {
+    bakery.submitRecord('order.refund', buildRefund(3000));
+    expect(bakery.getRow('customerOrder', orderId)).toMatchObject({
+      status: 'open',
+      depositHeld: fromNaira(1000),
+    });
+  });
+
+  test("lowers the shift's expected cash", () => {
+    bakery.submitRecord('order.refund', buildRefund(3000));
+    expect(calculateExpectedCash(bakery.getRow('shift', shiftId))).toBe(fromNaira(1000));
+  });
+
+  test('is refused above the deposit held', () => {
+    expect(bakery.getRefusal('order.refund', buildRefund(4001))?.code).toBe('deposit_mismatch');
+  });
+
+  test('turns a late excess into debt', () => {
+    bakery.submitRecord('order.refund', buildRefund(5000), LATE);
+    expect(bakery.getFigures()).toEqual({ revenue: 0, cashIn: -1000, debt: 1000 });
+  });
+});

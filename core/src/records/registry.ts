@@ -25,6 +25,7 @@ import { addExpense } from '../finance/addExpense';
 import { voidExpense } from '../finance/voidExpense';
 import { cancelOrder } from '../orders/cancelOrder';
 import { placeOrder } from '../orders/placeOrder';
+import { refundDeposit } from '../orders/refundDeposit';
 import { pauseOrder, skipOrderDay } from '../orders/standingOrders';
 import { takeDeposit } from '../orders/takeDeposit';
 import { updateOrder } from '../orders/updateOrder';
@@ -102,6 +103,7 @@ export const RECORD_DEFINITIONS = {
   'order.place': placeOrder,
   'order.update': updateOrder,
   'order.deposit': takeDeposit,
+  'order.refund': refundDeposit,
   'order.cancel': cancelOrder,
   'order.pause': pauseOrder,
   'order.skip': skipOrderDay,

@@ -41,6 +41,7 @@ export const ordersPolicy: ModulePolicy = {
       buildData: (bakery) => saveOrder(bakery, bakery.otherOutletId),
     },
     'order.deposit': { roles, buildData: (bakery) => saveOrder(bakery) },
+    'order.refund': { roles, buildData: (bakery) => saveOrder(bakery) },
     'order.cancel': {
       roles,
       buildData: async (bakery) => ({ ...(await saveOrder(bakery)), keptAmount: deposit.amount }),

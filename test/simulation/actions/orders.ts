@@ -23,6 +23,13 @@ function buildPayment(runtime: Runtime, amount = runtime.pickInteger(1, fromNair
   return { method: runtime.random.pickone([...MONEY_METHODS]), amount };
 }
 
+function buildDeposit(context: ActionContext) {
+  const order = pickOrder(context);
+  return (
+    order && { ...pickTill(context), orderId: order.id, deposit: buildPayment(context.runtime) }
+  );
+}
+
 function buildTerms({ runtime, books }: ActionContext) {
   const products = runtime.pickSubset(books.findRows('item', 'category', 'finished'));
   return {
@@ -78,15 +85,9 @@ export const orderActions = {
     },
   },
 
-  'order.deposit': {
-    weight: 1,
-    buildData(context) {
-      const order = pickOrder(context);
-      return (
-        order && { ...pickTill(context), orderId: order.id, deposit: buildPayment(context.runtime) }
-      );
-    },
-  },
+  'order.deposit': { weight: 1, buildData: buildDeposit },
+
+  'order.refund': { weight: 1, buildData: buildDeposit },
 
   'order.cancel': {
     weight: 2,

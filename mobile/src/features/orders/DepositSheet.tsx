@@ -1,4 +1,4 @@
-// Takes a further deposit for an open order.
+// Takes a further deposit for an open order, or refunds part of the deposit held.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { calculateAmountDue } from '@loafbook/core/orders/takeDeposit';
 import { MONEY_METHODS } from '@loafbook/core/sales/tables';
@@ -22,24 +22,36 @@ import type { OrderProps } from './createOrderRoute';
 
 const depositFormSchema = z.object({ amount: createMoneyField(), method: z.enum(MONEY_METHODS) });
 
-export function DepositSheet({ order, customerName }: OrderProps): ReactElement {
+const TEXT_KEYS = { deposit: 'orders.deposit', refund: 'orders.depositRefund' } as const;
+
+interface DepositSheetProps extends OrderProps {
+  direction?: keyof typeof TEXT_KEYS;
+}
+
+export function DepositSheet({
+  order,
+  customerName,
+  direction = 'deposit',
+}: DepositSheetProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const till = useCounterTill();
-  const { submitFormRecord, errorMessage } = useRecordSubmission('order.deposit');
+  const { submitFormRecord, errorMessage } = useRecordSubmission(`order.${direction}`);
   const form = useForm({
     resolver: zodResolver(depositFormSchema),
     defaultValues: { amount: '', method: 'cash' as const },
   });
   const { field: method } = useController({ control: form.control, name: 'method' });
   const focusAmount = useCallback(() => form.setFocus('amount'), [form]);
-  const title = t('orders.deposit.title');
+  const textKey = TEXT_KEYS[direction];
+  const hintAmount = direction === 'refund' ? order.depositHeld : calculateAmountDue(order);
+  const title = t(`${textKey}.title`);
   if (!till) return <UnavailableSheet title={title} message={t('orders.noOutlet')} />;
 
   const saveDeposit = form.handleSubmit(async (deposit) => {
     const result = await submitFormRecord({ ...till, orderId: order.id, deposit });
     if (!result.ok) return;
-    showToast(t('orders.deposit.saved', { amount: formatMoney(deposit.amount) }));
+    showToast(t(`${textKey}.saved`, { amount: formatMoney(deposit.amount) }));
     closeSheet();
   });
 
@@ -52,7 +64,7 @@ export function DepositSheet({ order, customerName }: OrderProps): ReactElement 
       footer={
         <SubmitFooter
           errorMessage={errorMessage}
-          label={t('orders.deposit.save')}
+          label={t(`${textKey}.save`)}
           isLoading={form.formState.isSubmitting}
           onPress={saveDeposit}
         />
@@ -61,8 +73,8 @@ export function DepositSheet({ order, customerName }: OrderProps): ReactElement 
       <FormMoneyField
         form={form}
         name="amount"
-        label={t('orders.deposit.amount')}
-        hint={t('orders.deposit.hint', { amount: formatMoney(calculateAmountDue(order)) })}
+        label={t(`${textKey}.amount`)}
+        hint={t(`${textKey}.hint`, { amount: formatMoney(hintAmount) })}
       />
       <PaymentMethodField value={method.value} onChange={method.onChange} />
       <WorkingOutletField scope="counter" />

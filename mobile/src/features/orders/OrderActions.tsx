@@ -16,6 +16,7 @@ import { describeSchedule } from './describeOrder';
 
 const FORM_LINKS = [
   { route: 'deposit', icon: 'plus-circle', titleKey: 'orders.deposit.title' },
+  { route: 'refund', icon: 'minus-circle', titleKey: 'orders.depositRefund.title' },
   { route: 'edit', icon: 'edit-2', titleKey: 'orders.form.editTitle' },
   { route: 'cancel', icon: 'x-circle', titleKey: 'orders.cancel.title' },
 ] as const;
@@ -26,6 +27,7 @@ export function OrderActions({ order, customerName }: OrderProps): ReactElement 
   const bakery = useBakery();
   const { id, saleId, lines } = order;
   const isOpen = order.status === 'open';
+  const formLinks = FORM_LINKS.filter(({ route }) => route !== 'refund' || order.depositHeld > 0);
 
   function shareConfirmation(): void {
     void shareMessage(
@@ -55,7 +57,7 @@ export function OrderActions({ order, customerName }: OrderProps): ReactElement 
       )}
       {isOpen && <ListRow icon="share-2" title={t('orders.share')} onPress={shareConfirmation} />}
       {isOpen &&
-        FORM_LINKS.map(({ route, icon, titleKey }) => (
+        formLinks.map(({ route, icon, titleKey }) => (
           <ListRow
             key={route}
             icon={icon}

@@ -31,6 +31,14 @@ function createTermsLines(books: Books, { lines, dueDay, note }: OrderTerms): Re
   ]);
 }
 
+function createDepositBuilder(field: 'deposit' | 'refund'): DetailBuilders['order.deposit'] {
+  return ({ orderId, deposit, outletId }, books) => ({
+    subtitle: getCustomerName(books, orderId),
+    amount: deposit.amount,
+    lines: [createPaymentLine(field, deposit), createOutletLine(books, outletId)],
+  });
+}
+
 export const orderDetails = {
   'order.place': (order, books) => ({
     subtitle: describeUnits(books, order.lines),
@@ -47,11 +55,8 @@ export const orderDetails = {
     amount: calculateSaleTotal(terms.lines),
     lines: createTermsLines(books, terms),
   }),
-  'order.deposit': ({ orderId, deposit, outletId }, books) => ({
-    subtitle: getCustomerName(books, orderId),
-    amount: deposit.amount,
-    lines: [createPaymentLine('deposit', deposit), createOutletLine(books, outletId)],
-  }),
+  'order.deposit': createDepositBuilder('deposit'),
+  'order.refund': createDepositBuilder('refund'),
   'order.cancel': ({ orderId, refund, keptAmount, outletId }, books) => ({
     subtitle: getCustomerName(books, orderId),
     lines: omitEmptyLines([
