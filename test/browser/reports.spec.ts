@@ -57,5 +57,5 @@ test("a report's PDF has its chart and its table", async ({ server, openAsMember
 
   const { text } = await downloadPdf(page);
   expect(text).toContain('From revenue to profit ₦0 ₦1,000 ₦2,000 ₦3,000 Revenue Gross Net');
-  expect(text).toContain('Gross profit ₦1,200 ₦0');
+  expect(text).toContain('Gross profit ₦1,200 Losses ₦0');
 });

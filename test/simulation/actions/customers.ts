@@ -44,7 +44,7 @@ export const customerActions = {
   'customer.pay': { weight: 4, buildData: (context) => buildPayment(context, 'balance') },
 
   'customer.voidPayment': {
-    weight: 2,
+    weight: 4,
     buildData({ runtime, books }) {
       const entry = runtime.pickElement(books.findRows('customerEntry', 'kind', 'payment'));
       if (!entry) return undefined;

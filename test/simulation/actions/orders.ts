@@ -87,7 +87,7 @@ export const orderActions = {
 
   'order.deposit': { weight: 1, buildData: buildDeposit },
 
-  'order.refund': { weight: 1, buildData: buildDeposit },
+  'order.refund': { weight: 3, buildData: buildDeposit },
 
   'order.cancel': {
     weight: 2,
