@@ -2,34 +2,16 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
-import { ROW_KINDS, type Row, type RowKind } from '@loafbook/core/books/tables';
+import { ROW_KINDS, type RowKind } from '@loafbook/core/books/tables';
 import { BYTE_ORDER_MARK, formatCsvLines } from '@loafbook/core/exports/csv';
 import { toTableCells } from '@loafbook/core/exports/tableRows';
 import type { ZipFile } from 'yazl';
 
-import type { BakeryReader, ScanKey } from '../store/bakeryStore';
+import { scanPages } from '../books/scanPages';
+import type { BakeryReader } from '../store/bakeryStore';
 
 const ROWS_PER_PAGE = 200;
 const PHOTOS_PER_PAGE = 10;
-
-async function* scanPages<Kind extends RowKind>(
-  reader: BakeryReader,
-  kind: Kind,
-  limit: number
-): AsyncGenerator<Row<Kind>[]> {
-  let before: ScanKey | undefined;
-  do {
-    const rows: Row<Kind>[] = await reader.scanRows({
-      kind,
-      range: { type: 'all' },
-      before,
-      limit,
-    });
-    if (rows.length > 0) yield rows;
-    const lastRow = rows[limit - 1];
-    before = lastRow && { id: lastRow.id };
-  } while (before);
-}
 
 async function* generateCsv(reader: BakeryReader, kind: RowKind): AsyncGenerator<string> {
   yield BYTE_ORDER_MARK;

@@ -11,8 +11,9 @@ import { addToStockLevel } from '@loafbook/core/stock/movements';
 import { CACHE_KINDS } from '../books/cacheKinds';
 import { CommitBuilder } from '../books/commitBuilder';
 import { queryBooks } from '../books/lazyBooks';
+import { scanPages } from '../books/scanPages';
 import type { Services } from '../services';
-import type { BakeryReader, BakeryTransaction, ScanKey } from '../store/bakeryStore';
+import type { BakeryReader, BakeryTransaction } from '../store/bakeryStore';
 
 const ROWS_PER_READ = 1000;
 
@@ -28,18 +29,7 @@ async function* streamRows<Kind extends RowKind>(
   reader: BakeryReader,
   kind: Kind
 ): AsyncGenerator<Row<Kind>> {
-  let before: ScanKey | undefined;
-  do {
-    const rows = await reader.scanRows({
-      kind,
-      range: { type: 'all' },
-      before,
-      limit: ROWS_PER_READ,
-    });
-    yield* rows;
-    const lastRowOfFullRead = rows[ROWS_PER_READ - 1];
-    before = lastRowOfFullRead && { id: lastRowOfFullRead.id };
-  } while (before);
+  for await (const rows of scanPages(reader, kind, ROWS_PER_READ)) yield* rows;
 }
 
 /** Memory grows with the number of totals, not with the number of ledger rows. */
