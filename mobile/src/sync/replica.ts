@@ -12,7 +12,7 @@ import type { SyncEnvironment, SyncIdentity } from './environment';
 import { LocalBooks, type BooksView } from './localBooks';
 import { loadQueue, openCache } from './memberStorage';
 import type { Page } from './page';
-import { advanceReceiptSeries, type ReceiptSeries } from './receiptSeries';
+import type { ReceiptSeries } from './receiptSeries';
 import { calculateFingerprint, type RecordQueue } from './recordQueue';
 import type { RowCache } from './rowCache';
 import type { SentLog } from './sentLog';
