@@ -50,6 +50,17 @@ test('starting a run deducts a bag of flour and logs who used it', async ({
   await expect(logRow).toHaveText(/Flour.*Ada.*−1 bag/);
 });
 
+test('a count with an extra digit is queried before it is saved', async ({ bakery, openAsRole }) => {
+  await saveDoughRecipe(bakery);
+  const page = await openAsRole('production');
+  await getButton(page, 'Baked it').click();
+  await saveUnits(page, '450', '20');
+  await expect(page.getByText('450 × Loaf is far from what this run should make.')).toBeVisible();
+
+  await getButton(page, 'Check again').click();
+  await expect(page.getByRole('textbox', { name: 'Loaf' })).toHaveValue('450');
+});
+
 test('45 of 50 loaves and 20 of 20 buns is an amber yield of 92.9%', async ({
   bakery,
   openAsRole,

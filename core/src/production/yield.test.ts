@@ -1,4 +1,4 @@
-import { calculateYield, formatYield, getOutputDeviation } from './yield';
+import { calculateYield, formatYield, getOutputDeviation, isImplausibleCount } from './yield';
 
 test.each([
   [9500, 'good'],
@@ -35,4 +35,13 @@ test('an output that is not packed adds no actual units', () => {
     expected: 50,
     actual: 0,
   });
+});
+
+test.each([
+  [39, true],
+  [40, false],
+  [160, false],
+  [161, true],
+])('whether a count of %d for 80 expected units is implausible is %s', (actual, expected) => {
+  expect(isImplausibleCount(actual, 80)).toBe(expected);
 });

@@ -17,6 +17,7 @@ export interface Yield {
 const AMBER_BELOW_PERCENT = 95;
 const RED_BELOW_PERCENT = 85;
 const HIGH_ABOVE_PERCENT = 105;
+const IMPLAUSIBLE_FACTOR = 2;
 
 /** Compares in integers, so that 94.96% is amber although it displays as 95%. */
 function getYieldStatus(actual: number, expected: number): YieldStatus {
@@ -50,4 +51,9 @@ export function getOutputDeviation({
   if (actual === null) return null;
   if (actual * 100 > expected * HIGH_ABOVE_PERCENT) return 'over';
   return getYieldStatus(actual, expected) === 'good' ? null : 'under';
+}
+
+/** Over double or under half of `expected`, as an extra or a missing digit makes a count. */
+export function isImplausibleCount(actual: number, expected: number): boolean {
+  return actual > expected * IMPLAUSIBLE_FACTOR || actual * IMPLAUSIBLE_FACTOR < expected;
 }

@@ -53,6 +53,7 @@ export function CancelRunSheet({ run, entry }: RunSheetProps): ReactElement {
         status="warning"
         message={t(`production.cancel.effects.${seenPacked ? 'ready' : run.stage}`)}
       />
+      {seenPacked && <Notice message={t('production.cancel.wrongCount')} />}
       {needsApproval && <Text color="secondary">{t('production.cancel.needsApproval')}</Text>}
       <FormTextField form={form} name="reason" label={t('production.reason')} autoFocus />
     </Sheet>

@@ -10,6 +10,7 @@ import { useBooks } from '@/state/books';
 import { closeSheet, Sheet, Text } from '@/ui';
 
 import { selectRunView } from '../runView';
+import { confirmCounts } from './confirmCounts';
 import { toPackData, useCountsForm, type Counts } from './countsForm';
 import { CountFields } from './CountFields';
 
@@ -21,6 +22,8 @@ export function PackRunSheet({ run }: { run: ProductionRun }): ReactElement {
   const form = useCountsForm(itemIds);
 
   async function saveCounts(counts: Counts): Promise<void> {
+    const expectedUnits = outputs.map(({ expected }) => expected);
+    if (!(await confirmCounts(counts, expectedUnits))) return;
     const result = await submitFormRecord({ runId: run.id, ...toPackData(counts, run.outletId) });
     if (result.ok) closeSheet();
   }

@@ -18,6 +18,7 @@ import { closeSheet, showToast, ListCard, Notice, SectionHeading, Sheet, Text } 
 import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { WorkingOutletField } from '@/features/shared/WorkingOutletField';
+import { confirmCounts } from '../pack/confirmCounts';
 import { CountFields } from '../pack/CountFields';
 import { type Counts, toPackData, useCountsForm } from '../pack/countsForm';
 import { BatchCard } from './BatchCard';
@@ -75,6 +76,8 @@ export function StartRunForm({
   }
 
   async function saveBake(counts: Counts): Promise<void> {
+    const expectedUnits = outputs.map((output) => output.expectedUnits);
+    if (!(await confirmCounts(counts, expectedUnits))) return;
     const result = await bake.submitFormRecord({ ...run, ...toPackData(counts, outletId) });
     if (!result.ok) return;
     showToast(t('production.baked.saved'));
