@@ -47,6 +47,8 @@ test.each([
 test.each([
   [45_000, '1.5 crates'],
   [-10_000, '−10 pieces'],
+  [3000, '3 pieces'],
+  [0, '0 crates'],
 ])('a movement of %d thousandths of an egg reads as %p', (thousandths, expected) => {
   expect(formatExactQuantity(toQuantity(thousandths), eggs)).toBe(expected);
 });

@@ -60,10 +60,16 @@ export function formatUnitCount(qty: Quantity, unit: EntryUnit): string {
   return formatDecimal(scaleInteger(qty, 1000, unit.size), 3);
 }
 
-/** Formats in purchase units unless that would round, so that 10 eggs never read as 0.33 crates. */
+/**
+ * Formats in purchase units unless that would round or be under half of one, so that 10 eggs never
+ * read as 0.33 crates, nor 2 kg as 0.04 bags.
+ */
 export function formatExactQuantity(qty: Quantity, units: ItemUnits): string {
   const isExact = (BigInt(qty) * 100n) % BigInt(units.factor) === 0n;
-  return isExact ? formatPurchaseQuantity(qty, units) : formatQuantity(qty, units.recipeUnit);
+  const isSmall = qty !== 0 && Math.abs(qty) * 2 < units.factor;
+  return isExact && !isSmall
+    ? formatPurchaseQuantity(qty, units)
+    : formatQuantity(qty, units.recipeUnit);
 }
 
 /** Like `formatExactQuantity`, with a plus sign on an increase. */
