@@ -57,3 +57,26 @@ test('a delivery that a cashier counts short offline reaches Review', async ({
   const ownerPage = await openAsMember(owner, { path: '/review' });
   await expect(ownerPage.getByText(/30 pieces sent, but 28 pieces counted/)).toBeVisible();
 });
+
+test('a mistyped count is corrected from its entry in Review', async ({ openAsMember }) => {
+  const { owner, outletId, loafId, getLoafCount } = bakery;
+  const dispatchId = await owner.saveRecord('dispatch.send', {
+    fromOutletId: outletId,
+    toOutletId: shopId,
+    lines: [{ itemId: loafId, qty: fromUnits(30) }],
+  });
+  const counts = [{ itemId: loafId, qty: fromUnits(3) }];
+  await owner.saveRecord('dispatch.accept', { dispatchId, counts });
+  const page = await openAsMember(owner, { path: '/review' });
+
+  await page.getByRole('button', { name: /^Delivery accepted/ }).click();
+  await getButton(page, 'See the delivery').click();
+  await getButton(page, 'Correct the count').click();
+  await page.getByRole('textbox', { name: 'Loaf' }).fill('30');
+  await getButton(page, 'Save count').click();
+
+  await expect(page.getByRole('dialog', { name: 'Delivery', exact: true })).toContainText(
+    'Matches'
+  );
+  await expect.poll(getLoafCount).toBe(50);
+});

@@ -59,3 +59,16 @@ test("a report's PDF has its chart and its table", async ({ server, openAsMember
   expect(text).toContain('From revenue to profit ₦0 ₦1,000 ₦2,000 ₦3,000 Revenue Gross Net');
   expect(text).toContain('Gross profit ₦1,200 Losses ₦0');
 });
+
+test('an hour of the hourly report opens only its own sales', async ({ server, openAsMember }) => {
+  const { owner, createSale, getToday } = await createStockedBakery(server);
+  await owner.saveRecords([
+    createSale(3, { at: `${getToday()}T07:30:00+01:00` }),
+    createSale(4, { at: `${getToday()}T08:30:00+01:00` }),
+  ]);
+  const page = await openAsMember(owner, { path: '/reports/hourly' });
+  await page.getByRole('listitem').getByRole('button', { name: /^7 am/ }).click();
+
+  await expect(page.getByText('7 am to 8 am')).toBeVisible();
+  await expect(page.getByRole('listitem')).toHaveText([/₦3,000/]);
+});

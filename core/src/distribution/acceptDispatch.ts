@@ -8,27 +8,33 @@ import { flagRecord } from '../review/flagRecord';
 import { createUniqueItemLinesSchema, idSchema, quantitySchema } from '../schemas';
 import { applyAcceptedCounts, receiveDispatch } from './dispatches';
 import { restoreLoad } from './restoreLoad';
-import { canAcceptDispatch } from './tables';
+import { canAcceptDispatch, type Dispatch } from './tables';
+
+export const countsSchema = createUniqueItemLinesSchema(
+  z.object({ itemId: idSchema, qty: quantitySchema })
+);
+
+export function validateCounts(dispatch: Dispatch, counts: z.output<typeof countsSchema>): void {
+  for (const { itemId, qty } of counts) {
+    if (!dispatch.lines.some((line) => line.itemId === itemId))
+      throw new Refusal('not_found', { kind: 'item', id: itemId });
+    if (dispatch.tripId && qty % ONE_RECIPE_UNIT !== 0)
+      throw new Refusal('not_whole_units', { itemId });
+  }
+}
 
 export const acceptDispatch = defineRecord({
   permission: 'acceptStock',
   schema: z.object({
     dispatchId: idSchema,
-    counts: createUniqueItemLinesSchema(
-      z.object({ itemId: idSchema, qty: quantitySchema })
-    ).optional(),
+    counts: countsSchema.optional(),
   }),
 
   checkAndMove(context, { dispatchId, counts = [] }) {
     const dispatch = requireRow(context.books, 'dispatch', dispatchId);
     if (!canAcceptDispatch(context.author, dispatch))
       throw new Refusal('wrong_outlet', { outletId: dispatch.toOutletId });
-    for (const { itemId, qty } of counts) {
-      if (!dispatch.lines.some((line) => line.itemId === itemId))
-        throw new Refusal('not_found', { kind: 'item', id: itemId });
-      if (dispatch.tripId && qty % ONE_RECIPE_UNIT !== 0)
-        throw new Refusal('not_whole_units', { itemId });
-    }
+    validateCounts(dispatch, counts);
     if (dispatch.status === 'sent') {
       receiveDispatch(context, dispatch, counts);
       return;

@@ -6,6 +6,8 @@ import { requireOutlet, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { flagRecord } from '../review/flagRecord';
 import { depositStock } from '../stock/deposits';
+import type { NewMovement } from '../stock/movements';
+import type { Item } from '../stock/tables';
 import { withdrawStock } from '../stock/withdrawals';
 import type { Dispatch, DispatchLine } from './tables';
 import { addTripCounts } from './tripCounts';
@@ -54,6 +56,23 @@ export function sendDispatch(
 }
 
 /** A difference from what was sent is a count difference under the sender's name. */
+export function createTransitDifference(
+  dispatch: Dispatch,
+  item: Item,
+  qty: Quantity
+): NewMovement {
+  return {
+    key: `difference:${dispatch.id}:${item.id}`,
+    item,
+    outletId: dispatch.toOutletId,
+    qty,
+    type: 'adjust',
+    cause: 'transit',
+    refId: dispatch.tripId ?? dispatch.id,
+    userId: dispatch.sentBy,
+  };
+}
+
 function receiveLine(
   context: RuleContext,
   dispatch: Dispatch,
@@ -68,17 +87,9 @@ function receiveLine(
   const item = context.books.getRow('item', itemId);
   if (!item) return;
 
-  const movement = { item, outletId, refId: tripId ?? id };
-  depositStock(context, { ...movement, key, qty, type: 'dispatch_in' });
+  depositStock(context, { key, item, outletId, qty, type: 'dispatch_in', refId: tripId ?? id });
   if (acceptedQty === qty) return;
-  depositStock(context, {
-    ...movement,
-    key: `difference:${key}`,
-    qty: toQuantity(acceptedQty - qty),
-    type: 'adjust',
-    cause: 'transit',
-    userId: dispatch.sentBy,
-  });
+  depositStock(context, createTransitDifference(dispatch, item, toQuantity(acceptedQty - qty)));
   flagRecord(context, { code: 'dispatch_difference', itemId, sentQty: qty, acceptedQty }, key);
 }
 

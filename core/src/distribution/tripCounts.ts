@@ -8,7 +8,7 @@ import type { RuleContext } from '../records/recordDefinition';
 import { getFieldValueAt } from '../review/fieldVersions';
 import { flagRecord } from '../review/flagRecord';
 import { depositStock } from '../stock/deposits';
-import type { NewMovement } from '../stock/movements';
+import type { NewMovement, StockLine } from '../stock/movements';
 import type { Trip, TripCounts, TripLine } from './tables';
 import { calculateUnitsOnBoard, getTripLine } from './trips';
 
@@ -60,11 +60,11 @@ export function addTripCounts(
   else context.books.putRow('tripLine', line);
 }
 
-/** Takes whole units out of a van. The trip's counts, which its driver can see, set the limit. */
-export function withdrawFromTrip(
+/** The trip's counts, which its driver can see, limit the positive `withdrawal.qty`. */
+export function checkUnitsOnBoard(
   context: RuleContext,
   tripId: string,
-  withdrawal: NewMovement & { type: 'sale' | 'waste' }
+  withdrawal: StockLine
 ): void {
   const { key, item, outletId, qty: required } = withdrawal;
   const itemId = item.id;
@@ -86,7 +86,17 @@ export function withdrawFromTrip(
       key
     );
   }
+}
+
+/** Takes whole units out of a van. */
+export function withdrawFromTrip(
+  context: RuleContext,
+  tripId: string,
+  withdrawal: NewMovement & { type: 'sale' | 'waste' }
+): void {
+  const { item, qty } = withdrawal;
+  checkUnitsOnBoard(context, tripId, withdrawal);
   const field = withdrawal.type === 'sale' ? 'sold' : 'wasted';
-  addTripCounts(context, tripId, itemId, { [field]: convertQuantityToUnits(required) });
-  depositStock(context, { ...withdrawal, qty: toQuantity(-required) });
+  addTripCounts(context, tripId, item.id, { [field]: convertQuantityToUnits(qty) });
+  depositStock(context, { ...withdrawal, qty: toQuantity(-qty) });
 }

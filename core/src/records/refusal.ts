@@ -64,6 +64,7 @@ export interface RefusalDetails {
   repayment_voided: { entryId: string };
   invalid_destination: { outletId: string };
   dispatch_decided: { id: string };
+  not_accepted: { id: string };
   not_a_driver: { memberId: string };
   van_on_trip: { outletId: string };
   van_count_outdated: { outletId: string };
@@ -131,6 +132,7 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   repayment_voided: 'Only a repayment can be voided, and only once',
   invalid_destination: 'A trip needs a van, and other dispatches a different store or shop',
   dispatch_decided: 'The dispatch is already accepted or cancelled',
+  not_accepted: 'The dispatch must have status "accepted"',
   not_a_driver: 'The driver must be an active driver, Manager or Owner',
   van_on_trip: 'The van has an open trip',
   van_count_outdated: "The van's stock has changed since the count",

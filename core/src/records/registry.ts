@@ -19,6 +19,7 @@ import { acceptTrip } from '../distribution/acceptTrip';
 import { cancelDispatch } from '../distribution/cancelDispatch';
 import { closeTrip } from '../distribution/closeTrip';
 import { confirmTrip } from '../distribution/confirmTrip';
+import { correctDispatch } from '../distribution/correctDispatch';
 import { dispatchTrip } from '../distribution/dispatchTrip';
 import { sendStock } from '../distribution/sendStock';
 import { addExpense } from '../finance/addExpense';
@@ -116,6 +117,7 @@ export const RECORD_DEFINITIONS = {
   'staff.settle': settleStaffDebt,
   'dispatch.send': sendStock,
   'dispatch.accept': acceptDispatch,
+  'dispatch.correct': correctDispatch,
   'dispatch.cancel': cancelDispatch,
   'trip.dispatch': dispatchTrip,
   'trip.accept': acceptTrip,

@@ -38,6 +38,7 @@ export type FlagReason =
   | { code: 'cash_handed_over'; amount: Money; takenBy: string }
   | { code: 'cash_outside_trip'; amount: Money }
   | { code: 'conflicting_cash_count'; shiftId: string; countedCash: Money }
+  | { code: 'dispatch_corrected'; itemId: string; previousQty: Quantity; qty: Quantity }
   | { code: 'dispatch_difference'; itemId: string; sentQty: Quantity; acceptedQty: Quantity }
   | { code: 'conflicting_count'; itemId: string; qty: Quantity }
   | { code: 'load_not_counted'; dispatchId: string }

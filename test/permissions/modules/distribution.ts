@@ -100,6 +100,14 @@ export const distributionPolicy: ModulePolicy = {
         dispatchId: await bakery.owner.saveRecord('dispatch.send', buildDispatch(bakery)),
       }),
     },
+    'dispatch.correct': {
+      roles: MANAGERS,
+      async buildData(bakery) {
+        const dispatchId = await bakery.owner.saveRecord('dispatch.send', buildDispatch(bakery));
+        await bakery.owner.saveRecord('dispatch.accept', { dispatchId });
+        return { dispatchId, counts: [{ itemId: bakery.loafId, qty: fromUnits(1) }] };
+      },
+    },
     "dispatch.cancel (the cashier's dispatch)": {
       roles: [...MANAGERS, 'cashier'],
       buildData: async (bakery) => ({

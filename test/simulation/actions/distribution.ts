@@ -1,4 +1,4 @@
-import type { Trip } from '@loafbook/core/distribution/tables';
+import type { Dispatch, Trip } from '@loafbook/core/distribution/tables';
 import { findOpenTrip, listOpenTrips } from '@loafbook/core/distribution/trips';
 import { hasPermission } from '@loafbook/core/permissions';
 
@@ -22,6 +22,14 @@ function buildDeclaration({ runtime, books }: ActionContext, trips: Trip[]) {
   return { tripId: trip.id, returned, cashHandedIn: pickCountedCash(runtime, shift) };
 }
 
+function buildCounts({ runtime }: ActionContext, dispatch: Dispatch) {
+  const counts = dispatch.lines.map(({ itemId, qty }) => ({
+    itemId,
+    qty: qty + fromUnits(runtime.pickInteger(-1, 1)),
+  }));
+  return { dispatchId: dispatch.id, counts };
+}
+
 export const distributionActions = {
   'dispatch.send': {
     weight: 3,
@@ -40,12 +48,16 @@ export const distributionActions = {
     weight: 8,
     buildData(context) {
       const dispatch = pickSentDispatch(context);
-      if (!dispatch) return undefined;
-      const counts = dispatch.lines.map(({ itemId, qty }) => ({
-        itemId,
-        qty: qty + fromUnits(context.runtime.pickInteger(-1, 1)),
-      }));
-      return { dispatchId: dispatch.id, counts };
+      return dispatch && buildCounts(context, dispatch);
+    },
+  },
+
+  'dispatch.correct': {
+    weight: 3,
+    buildData(context) {
+      const { runtime, books } = context;
+      const dispatch = runtime.pickElement(books.findRows('dispatch', 'status', 'accepted'));
+      return dispatch && buildCounts(context, dispatch);
     },
   },
 

@@ -11,6 +11,7 @@ import { UnavailableSheet } from '../shared/UnavailableSheet';
 import { getRecordTitle } from '../sync/describeRecord';
 import { EntryActions } from './EntryActions';
 import { EntryDetails } from './EntryDetails';
+import { SubjectLinks } from './SubjectLinks';
 
 export function ReviewEntrySheet(): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function ReviewEntrySheet(): ReactElement {
       footer={isOpen(entry) && <EntryActions entry={entry} />}
     >
       <EntryDetails entry={entry} />
+      <SubjectLinks entry={entry} />
     </Sheet>
   );
 }

@@ -94,6 +94,12 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
     }),
   cash_count_corrected: ({ previousCash }, books) =>
     t('review.flags.cash_count_corrected', { amount: formatAmount(books, previousCash) }),
+  dispatch_corrected: ({ itemId, previousQty, qty }, books) =>
+    t('review.flags.dispatch_corrected', {
+      item: getRowName(books, 'item', itemId),
+      previousQuantity: formatItemQuantity(books, itemId, previousQty),
+      quantity: formatItemQuantity(books, itemId, qty),
+    }),
   dispatch_difference: ({ itemId, sentQty, acceptedQty }, books) =>
     t('review.flags.dispatch_difference', {
       item: getRowName(books, 'item', itemId),

@@ -1,7 +1,13 @@
 // A quantity typed in two units, such as 3 bags and 12 kg.
 import { LIMITS } from '@loafbook/core/limits';
 import { toQuantity, type ItemUnits, type Quantity } from '@loafbook/core/quantity';
-import { ENTRY_UNIT_KINDS, findRemainderUnit, getEntryUnit } from '@loafbook/core/stock/entryUnits';
+import {
+  ENTRY_UNIT_KINDS,
+  findExactUnit,
+  findRemainderUnit,
+  formatUnitCount,
+  getEntryUnit,
+} from '@loafbook/core/stock/entryUnits';
 import { z } from 'zod';
 
 import { i18next } from '@/i18n';
@@ -22,6 +28,11 @@ export const BLANK_QUANTITY: MixedQuantityValues = {
   unit: 'purchase',
   remainder: '',
 };
+
+export function createQuantityValues(units: ItemUnits, qty: Quantity): MixedQuantityValues {
+  const unit = findExactUnit(units, qty);
+  return { quantity: formatUnitCount(qty, unit), unit: unit.kind, remainder: '' };
+}
 
 /** Adds up both parts inside a form-level transform. One of them may be blank. */
 export function parseMixedQuantity(

@@ -19,12 +19,14 @@ import { FloatNotice } from './FloatNotice';
 interface DeliveryDetailsSheetProps {
   dispatch: Dispatch;
   canCount: boolean;
+  canCorrect: boolean;
   canCancel: boolean;
 }
 
 export function DeliveryDetailsSheet({
   dispatch,
   canCount,
+  canCorrect,
   canCancel,
 }: DeliveryDetailsSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -70,6 +72,14 @@ export function DeliveryDetailsSheet({
           icon="clipboard"
           label={t('deliveries.count.open')}
           onPress={() => router.setParams({ mode: 'count' })}
+        />
+      )}
+      {canCorrect && (
+        <Button
+          variant="secondary"
+          icon="edit-2"
+          label={t('deliveries.correct.title')}
+          onPress={() => router.push(`/deliveries/${dispatch.id}?mode=correct`)}
         />
       )}
       <DispatchNoteButton dispatch={dispatch} variant="secondary" />

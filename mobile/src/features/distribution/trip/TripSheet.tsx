@@ -11,6 +11,7 @@ import { PayOutList } from '../../cash/PayOutList';
 import { ShiftTimes } from '../../cash/ShiftTimes';
 import { joinDetails } from '../../shared/names';
 import { UnavailableSheet } from '../../shared/UnavailableSheet';
+import { AcceptedLoads } from './AcceptedLoads';
 import { AccountLink } from './AccountLink';
 import { ConfirmationNotice } from './ConfirmationNotice';
 import { SettlementActions } from './SettlementActions';
@@ -62,6 +63,7 @@ export function TripSheet(): ReactElement {
       <CashSummary shift={shift} isTrip />
       {isClosed && <ConfirmationNotice details={details} />}
       <ShiftTimes shift={shift} />
+      <AcceptedLoads tripId={tripId} />
       <PayOutList shiftId={tripId} />
       <AccountLink userId={shift.userId} />
     </Sheet>

@@ -1,6 +1,5 @@
 // The values of the form that corrects a receipt.
 import { LIMITS } from '@loafbook/core/limits';
-import { findExactUnit, formatUnitCount } from '@loafbook/core/stock/entryUnits';
 import type { Item, Movement } from '@loafbook/core/stock/tables';
 import { calculateValue } from '@loafbook/core/unitCost';
 import { z } from 'zod';
@@ -11,7 +10,11 @@ import {
   createTextField,
   formatMoneyField,
 } from '@/features/shared/fieldSchemas';
-import { mixedQuantitySchema, parseMixedQuantity } from '@/features/shared/mixedQuantity';
+import {
+  createQuantityValues,
+  mixedQuantitySchema,
+  parseMixedQuantity,
+} from '@/features/shared/mixedQuantity';
 
 export const correctionSchema = mixedQuantitySchema
   .extend({
@@ -30,12 +33,9 @@ export function createCorrectionValues(
   receipt: Movement,
   item: Item
 ): z.input<typeof correctionSchema> {
-  const unit = findExactUnit(item, receipt.qty);
   return {
     item,
-    quantity: formatUnitCount(receipt.qty, unit),
-    unit: unit.kind,
-    remainder: '',
+    ...createQuantityValues(item, receipt.qty),
     cost: formatMoneyField(calculateValue(item.factor, receipt.unitCost)),
     reason: '',
   };

@@ -5,8 +5,9 @@ import { formatPurchaseQuantity } from '@loafbook/core/quantity';
 
 import { i18next } from '@/i18n';
 
-import { formatItemQuantity, getRowName, joinDetails } from '../../shared/names';
+import { getRowName, joinDetails } from '../../shared/names';
 import { describeUnits, omitEmptyLines } from './lines';
+import { createQuantityLine } from './stock';
 import type { DetailBuilders, ParsedData, RecordDetails } from './types';
 
 const { t } = i18next;
@@ -57,10 +58,7 @@ function describeDeclaration(
 export const distributionDetails = {
   'dispatch.send': ({ fromOutletId, toOutletId, lines }, books) => ({
     subtitle: describeRoute(books, fromOutletId, toOutletId),
-    lines: lines.map(({ itemId, qty }) => ({
-      label: getRowName(books, 'item', itemId),
-      detail: formatItemQuantity(books, itemId, qty),
-    })),
+    lines: lines.map((line) => createQuantityLine(books, line)),
   }),
   'dispatch.accept': ({ dispatchId, counts = [] }, books) => {
     const dispatch = books.getRow('dispatch', dispatchId);
@@ -74,6 +72,10 @@ export const distributionDetails = {
         })),
     };
   },
+  'dispatch.correct': ({ dispatchId, counts }, books) => ({
+    subtitle: describeDispatch(books, dispatchId),
+    lines: counts.map((line) => createQuantityLine(books, line)),
+  }),
   'dispatch.cancel': ({ dispatchId }, books) => ({ subtitle: describeDispatch(books, dispatchId) }),
   'trip.dispatch': ({ fromOutletId, vanId, driverId, lines, float }, books) => ({
     subtitle: describeRoute(books, fromOutletId, vanId),

@@ -42,7 +42,7 @@ function createReceivedLine(
   };
 }
 
-function createQuantityLine(
+export function createQuantityLine(
   books: Books,
   { itemId, qty }: { itemId: string; qty: Quantity }
 ): RecordLine {
