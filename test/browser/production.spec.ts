@@ -50,7 +50,10 @@ test('starting a run deducts a bag of flour and logs who used it', async ({
   await expect(logRow).toHaveText(/Flour.*Ada.*−1 bag/);
 });
 
-test('a count with an extra digit is queried before it is saved', async ({ bakery, openAsRole }) => {
+test('a count with an extra digit is queried before it is saved', async ({
+  bakery,
+  openAsRole,
+}) => {
   await saveDoughRecipe(bakery);
   const page = await openAsRole('production');
   await getButton(page, 'Baked it').click();

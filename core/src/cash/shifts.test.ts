@@ -88,6 +88,22 @@ test('a correction is flagged with the count that it replaced', () => {
   ]);
 });
 
+test('a correction of a mistyped float clears the charge', () => {
+  closeShift(500);
+  const amount = fromNaira(500);
+  bakery.submitRecord('shift.correct', { shiftId, countedCash: amount, float: amount });
+  expect(getCashierDebt()).toBe(0);
+});
+
+test('a correction of the cash handed over is flagged with both amounts', () => {
+  closeShift(1000);
+  const handedOver = fromNaira(4000);
+  bakery.submitRecord('shift.correct', { shiftId, countedCash: fromNaira(1000), handedOver });
+  expect(bakery.listFlagReasons()).toEqual([
+    { code: 'tally_corrected', field: 'handedOver', previousAmount: 0, amount: handedOver },
+  ]);
+});
+
 test('a second open shift is refused', () => {
   expect(openShift).toThrow('shift_already_open');
 });

@@ -19,6 +19,10 @@ export interface ShiftTally {
   credit: Money;
 }
 
+/** The totals that a person types, and that no sale, payment or expense stands behind. */
+export const TYPED_TALLY_FIELDS = ['float', 'handedOver'] as const;
+export type TypedTallyField = (typeof TYPED_TALLY_FIELDS)[number];
+
 /** One person's responsibility for cash. Its `id` is that of the record that opened it. */
 export interface Shift {
   id: string;

@@ -1,5 +1,6 @@
 import { allowPermission, type TableDefinition } from '../books/tableDefinition';
 import type { Instant } from '../calendar';
+import type { TypedTallyField } from '../cash/tables';
 import type { Money } from '../money';
 import type { OrderDayStatus } from '../orders/schedule';
 import { hasPermission, type Role } from '../permissions';
@@ -28,6 +29,7 @@ export type FlagReason =
   | { code: 'refund_due'; customerId: string; amount: Money }
   | { code: 'over_refund'; customerId: string; excess: Money }
   | { code: 'repayment_voided'; customerId: string; amount: Money; reason: string }
+  | { code: 'tally_corrected'; field: TypedTallyField; previousAmount: Money; amount: Money }
   | { code: 'cash_count_corrected'; shiftId: string; previousCash: Money }
   | { code: 'discount_over_limit'; discount: Money; maxPercent: number }
   | { code: 'over_return'; itemId: string; excessUnits: number }

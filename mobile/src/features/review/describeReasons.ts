@@ -94,6 +94,12 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
     }),
   cash_count_corrected: ({ previousCash }, books) =>
     t('review.flags.cash_count_corrected', { amount: formatAmount(books, previousCash) }),
+  tally_corrected: ({ field, previousAmount, amount }, books) =>
+    t('review.flags.tally_corrected', {
+      figure: t(`cash.correct.fields.${field}`),
+      previousAmount: formatAmount(books, previousAmount),
+      amount: formatAmount(books, amount),
+    }),
   dispatch_corrected: ({ itemId, previousQty, qty }, books) =>
     t('review.flags.dispatch_corrected', {
       item: getRowName(books, 'item', itemId),
