@@ -107,3 +107,12 @@ test('offline, a receipt is shared as an image and printed at the chosen width',
   const frame = page.locator('iframe[srcdoc*="size: 80mm"]').contentFrame();
   await expect(frame.locator('body')).toContainText(/Nkechi <b>& Sons.*₦5,000/s);
 });
+
+test('a till left in Return mode is ready to sell on its next visit', async ({ openAsMember }) => {
+  const page = await openAsMember(shop.owner, { path: '/till' });
+  await page.getByRole('radio', { name: 'Return' }).click();
+  await page.getByRole('tab', { name: 'Stock' }).click();
+  await expect(page.getByRole('heading', { name: 'Stock', exact: true })).toBeVisible();
+  await page.getByRole('tab', { name: 'Till' }).click();
+  await expect(page.getByRole('radio', { name: 'Retail' })).toBeChecked();
+});

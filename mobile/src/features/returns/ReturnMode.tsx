@@ -1,13 +1,20 @@
 // The till's body in Return mode. It scrolls itself, so its Screen needs `isScrollable={false}`.
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useSegments } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SaleList } from '@/features/salesHistory/SaleList';
 import { Button, LeadCard } from '@/ui';
 
-export function ReturnMode(): ReactElement {
+/** Calls `onLeave` when another tab is shown, so that the till is ready to sell on its next visit. */
+export function ReturnMode({ onLeave }: { onLeave: () => void }): ReactElement {
   const { t } = useTranslation();
+  const segments: string[] = useSegments();
+  const isOnOtherTab = segments[0] === '(tabs)' && segments[1] !== 'till';
+  useEffect(() => {
+    if (isOnOtherTab) onLeave();
+  }, [isOnOtherTab, onLeave]);
+
   return (
     <SaleList
       header={

@@ -103,7 +103,7 @@ export function TillScreen(): ReactElement {
       {isSelling ? (
         <ProductBrowser key={till.outletId} till={till} query={query} onChangeQuery={setQuery} />
       ) : (
-        <ReturnMode />
+        <ReturnMode onLeave={() => setIsSelling(true)} />
       )}
       {isPickerVisible && <TillOutletPicker onClose={() => setIsPickerVisible(false)} />}
     </Screen>
