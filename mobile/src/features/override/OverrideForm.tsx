@@ -99,6 +99,7 @@ export function OverrideForm({ request }: { request: OverrideRequest }): ReactEl
             name="reason"
             label={t('override.reason')}
             hint={t('override.reasonHint')}
+            autoFocus={form.getValues('reason') === ''}
             onSubmitEditing={submitForm}
           />
           {needsApproval && (

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { getRowName, joinDetails } from '@/features/shared/names';
 import { useDateFormat } from '@/features/shared/useDateFormat';
 import { i18next } from '@/i18n';
-import { useBooks, useFormatMoney } from '@/state/books';
+import { selectMember, useBooks, useFormatMoney } from '@/state/books';
 import { ListRow } from '@/ui';
 
 const MAX_NAMED_LINES = 2;
@@ -22,7 +22,7 @@ interface SaleRowProps {
 function selectSummary(
   books: Books,
   { row, children }: HistoryEntry<'sale'>
-): { products: string; customerName: string | null } {
+): { products: string; customerName: string | null; outletName: string | null } {
   const lines = sortBy(children.saleLine ?? [], (line) => line.ordinal);
   const parts: string[] = lines.slice(0, MAX_NAMED_LINES).map(({ itemId, qty }) =>
     i18next.t('salesHistory.line', {
@@ -32,7 +32,11 @@ function selectSummary(
   );
   if (lines.length > MAX_NAMED_LINES)
     parts.push(i18next.t('salesHistory.moreLines', { lineCount: lines.length - MAX_NAMED_LINES }));
+  // A cashier also holds a customer's sales from other outlets, which are not in their drawer.
+  const isOwnOutlet =
+    books.listRows('outlet').length === 1 || row.outletId === selectMember(books).outletId;
   return {
+    outletName: isOwnOutlet ? null : getRowName(books, 'outlet', row.outletId),
     products: parts.join(', '),
     customerName: row.customerId && getRowName(books, 'customer', row.customerId),
   };
@@ -42,7 +46,7 @@ export function SaleRow({ entry, onPress }: SaleRowProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { formatInstant } = useDateFormat();
-  const { products, customerName } = useBooks(selectSummary, entry);
+  const { products, customerName, outletName } = useBooks(selectSummary, entry);
   const { row: sale, children } = entry;
   const isReturn = sale.mode === 'return';
 
@@ -57,7 +61,12 @@ export function SaleRow({ entry, onPress }: SaleRowProps): ReactElement {
   return (
     <ListRow
       title={sale.mode === 'keptDeposit' ? t('orders.depositKept') : products}
-      subtitle={joinDetails(sale.receiptNumber, formatInstant(sale.createdAt), customerName)}
+      subtitle={joinDetails(
+        sale.receiptNumber,
+        formatInstant(sale.createdAt),
+        customerName,
+        outletName
+      )}
       value={formatMoney(sale.total)}
       valueColor={isReturn ? 'plum' : undefined}
       valueCaption={getCaption()}

@@ -104,7 +104,8 @@ export const stockDetails = {
     const receivedLines = lines.map((line) => createReceivedLine(books, line));
     return {
       subtitle: joinLabels(receivedLines),
-      amount: sumMoney(receivedLines, (line) => line.amount),
+      // A role that does not hold the items cannot value them.
+      amount: sumMoney(receivedLines, (line) => line.amount) || undefined,
       lines: omitEmptyLines([
         ...receivedLines,
         { label: t('sync.fields.supplier'), detail: supplier },
