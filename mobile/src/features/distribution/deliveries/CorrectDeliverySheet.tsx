@@ -9,10 +9,10 @@ import { createQuantityValues } from '@/features/shared/mixedQuantity';
 import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
 import { useBooks } from '@/state/books';
-import { Card, closeSheet, Sheet, showToast, Text } from '@/ui';
+import { closeSheet, Sheet, showToast, Text } from '@/ui';
 
+import { DeliveryCountFields } from './DeliveryCountFields';
 import { describeRoute } from './describeDelivery';
-import { LineQuantityField } from './LineQuantityField';
 import { createBlankLine, useQuantitiesForm } from './quantitiesForm';
 
 export function CorrectDeliverySheet({ dispatch }: { dispatch: Dispatch }): ReactElement {
@@ -52,18 +52,13 @@ export function CorrectDeliverySheet({ dispatch }: { dispatch: Dispatch }): Reac
       <Text color="secondary">
         {t(dispatch.tripId ? 'deliveries.correct.vanHint' : 'deliveries.correct.hint')}
       </Text>
-      <Card gap="md">
-        {dispatch.lines.map((line, index) => (
-          <LineQuantityField
-            key={line.itemId}
-            form={form}
-            item={line}
-            index={index}
-            lineCount={dispatch.lines.length}
-            hint={t('deliveries.correct.sent', { quantity: formatExactQuantity(line.qty, line) })}
-          />
-        ))}
-      </Card>
+      <DeliveryCountFields
+        form={form}
+        lines={dispatch.lines}
+        getHint={(line) =>
+          t('deliveries.correct.sent', { quantity: formatExactQuantity(line.qty, line) })
+        }
+      />
     </Sheet>
   );
 }

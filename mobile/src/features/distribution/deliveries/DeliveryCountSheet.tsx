@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmitFooter } from '@/features/shared/SubmitFooter';
 import { useRecordSubmission } from '@/features/shared/useRecordSubmission';
-import { Card, Sheet, Text } from '@/ui';
+import { Sheet, Text } from '@/ui';
 
+import { DeliveryCountFields } from './DeliveryCountFields';
 import { DeliveryLeadCard } from './DeliveryLeadCard';
 import { FloatNotice } from './FloatNotice';
-import { LineQuantityField } from './LineQuantityField';
 import { createBlankLine, useQuantitiesForm } from './quantitiesForm';
 
 export function DeliveryCountSheet({ dispatch }: { dispatch: Dispatch }): ReactElement {
@@ -34,17 +34,7 @@ export function DeliveryCountSheet({ dispatch }: { dispatch: Dispatch }): ReactE
     >
       <DeliveryLeadCard dispatch={dispatch} />
       <Text color="secondary">{t('deliveries.count.hint')}</Text>
-      <Card gap="md">
-        {dispatch.lines.map((line, index) => (
-          <LineQuantityField
-            key={line.itemId}
-            form={form}
-            item={line}
-            index={index}
-            lineCount={dispatch.lines.length}
-          />
-        ))}
-      </Card>
+      <DeliveryCountFields form={form} lines={dispatch.lines} />
       <FloatNotice dispatch={dispatch} />
     </Sheet>
   );
