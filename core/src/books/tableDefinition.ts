@@ -15,6 +15,7 @@ type RestrictedField<Row> = {
 export interface RecentWindow<Field extends string = string> {
   /** An Instant or a Day. A row whose `field` is null is still open and always kept. */
   field: Field;
+  /** Not counting today. */
   days: number;
   maxRows?: number;
 }

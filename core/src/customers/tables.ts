@@ -72,7 +72,7 @@ const customer: TableDefinition<Customer> = {
 
 const customerEntry: TableDefinition<CustomerEntry> = {
   isAppendOnly: true,
-  retention: { type: 'recent', field: 'createdAt', days: 62, maxRows: 250 },
+  retention: { type: 'recent', field: 'createdAt', days: 62, maxRows: 120 },
   isVisible: allowPermission('sell'),
   getHiddenFields: restrictFields('supervise', ['shiftId', 'clearedDebts']),
 };

@@ -171,7 +171,7 @@ const supplierTotal: TotalTable<SupplierTotal> = summaryTable;
 
 const breakdownTable = {
   isAppendOnly: false,
-  retention: { type: 'recent', field: 'day', days: 8 },
+  retention: { type: 'recent', field: 'day', days: 7 },
   isVisible,
 } as const;
 
@@ -182,7 +182,7 @@ const sellerTotal: TotalTable<SellerTotal> = breakdownTable;
 
 const stockTotal: TotalTable<StockTotal> = {
   isAppendOnly: false,
-  retention: { type: 'recent', field: 'day', days: 8 },
+  retention: { type: 'recent', field: 'day', days: 7 },
   isVisible: (viewer, row) => hasPermission(viewer, row.isProduct ? 'readFinance' : 'manageStock'),
 };
 

@@ -68,5 +68,5 @@ export function sumTotals<Kind extends TotalKind, Field extends Dimension<Kind>>
 
 /** Splits `range` into the days whose totals a device holds whole, and the earlier days. */
 export function splitAtRetention(kind: TotalKind, range: DayRange, today: Day): SplitDayRange {
-  return splitDayRange(range, addDays(today, 1 - financeTables[kind].retention.days));
+  return splitDayRange(range, addDays(today, -financeTables[kind].retention.days));
 }

@@ -112,7 +112,7 @@ const payment: TableDefinition<Payment> = {
     type: 'withParent',
     parentKind: 'sale',
     parentIdField: 'saleId',
-    withoutParent: TILL_WINDOW,
+    withoutParent: { ...TILL_WINDOW, maxRows: 100 },
   },
   isVisible: isTillRowVisible,
 };

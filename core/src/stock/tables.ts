@@ -187,7 +187,7 @@ const stockLevel: TableDefinition<StockLevel> = {
 
 const movement: TableDefinition<Movement> = {
   isAppendOnly: true,
-  retention: { type: 'recent', field: 'createdAt', days: 30, maxRows: 200 },
+  retention: { type: 'recent', field: 'createdAt', days: 30, maxRows: 150 },
   // A run's inputs together with its outputs would reveal the recipe.
   isVisible: (viewer, row) =>
     hasPermission(viewer, 'manageStock') &&

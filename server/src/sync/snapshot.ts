@@ -1,6 +1,6 @@
 // A snapshot pins the head, pages through the tables while they keep changing, and then hands over
 // to the log at the pinned position. The replay corrects whatever changed between pages.
-import { getLocalDay, type Day, type Instant } from '@loafbook/core/calendar';
+import { getLocalDay, HOUR_MS, toInstant, type Day, type Instant } from '@loafbook/core/calendar';
 import type { PullChange } from '@loafbook/core/sync/protocol';
 import type { Bakery } from '@loafbook/core/team/tables';
 
@@ -30,7 +30,9 @@ export function startSnapshot(
   now: Instant,
   oldestQueuedId: string | undefined
 ): SnapshotProgress {
-  return { today: getLocalDay(now, bakery.timeZone), scanIndex: 0, nextRecordId: oldestQueuedId };
+  // Just after midnight, a device's clock may still show the day before.
+  const today = getLocalDay(toInstant(Date.parse(now) - HOUR_MS), bakery.timeZone);
+  return { today, scanIndex: 0, nextRecordId: oldestQueuedId };
 }
 
 async function readAcknowledgementChunk(
