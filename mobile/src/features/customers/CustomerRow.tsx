@@ -6,7 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatMoney, useToday } from '@/state/books';
-import { Button, ListRow, Row, StatusBadge, type Status } from '@/ui';
+import { Button, Figure, ListRow, Row, StatusBadge, type Status, useTheme } from '@/ui';
 
 import { useCustomerText } from './useCustomerText';
 
@@ -30,11 +30,13 @@ export const CustomerRow = memo(function CustomerRow({
   const { describeCredit } = useCustomerText();
   const age = getOldestDebtAge(customer, useToday());
   const { name, balance, refundDue } = customer;
+  // With large touch, the balance and the button together would leave no room for the name.
+  const isBalanceBelow = useTheme().scale > 1 && balance > 0;
   return (
     <ListRow
       title={name}
       subtitle={describeCredit(customer)}
-      value={formatMoney(balance)}
+      value={isBalanceBelow ? undefined : formatMoney(balance)}
       valueColor={balance > 0 ? 'primary' : 'tertiary'}
       onPress={() => onPress(customer.id)}
       trailing={
@@ -49,6 +51,7 @@ export const CustomerRow = memo(function CustomerRow({
         )
       }
     >
+      {isBalanceBelow && <Figure>{formatMoney(balance)}</Figure>}
       {(age !== null || refundDue > 0) && (
         <Row gap="xxs" wrap>
           {age && (

@@ -17,7 +17,7 @@ type FormQuantityFieldProps<Values extends FieldValues, Output> = ComponentProps
   remainderName?: FieldPath<Values>;
   /** The accessible name of the unit choice. */
   unitLabel?: string;
-  /** Hides the label and puts the units beside the input. */
+  /** Hides the label and puts the units beside the input, unless large touch leaves no room. */
   isInline?: boolean;
 };
 
@@ -30,7 +30,7 @@ export function FormQuantityField<Values extends FieldValues, Output>({
   ...fieldProps
 }: FormQuantityFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const { sizes } = useTheme();
+  const { scale, sizes } = useTheme();
   const { value, onChange } = useController({
     control: fieldProps.form.control,
     name: unitName,
@@ -52,6 +52,14 @@ export function FormQuantityField<Values extends FieldValues, Output>({
     />
   );
 
+  if (isInline && scale > 1) {
+    return (
+      <Column gap="xs">
+        <FormTextField keypad="decimal" isLabelHidden {...fieldProps} />
+        {unitSegments}
+      </Column>
+    );
+  }
   if (isInline) {
     return (
       <Row gap="xs" align="flex-start">
