@@ -1,22 +1,21 @@
 import { z } from 'zod';
 
 import { requireRow, type Books } from '../books/books';
-import { addToTally } from '../cash/shifts';
 import { toInstant } from '../calendar';
 import { toMoney } from '../money';
 import { defineRecord, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { flagRecord } from '../review/flagRecord';
-import type { PaymentPart } from '../sales/amounts';
-import { getPaymentId, moneyPaymentSchema, postPayments } from '../sales/payments';
-import type { PaymentMethod } from '../sales/tables';
+import { postCorrection, voidPayment } from '../sales/paymentCorrections';
+import { getPaymentId, moneyPaymentSchema, type PaymentOrigin } from '../sales/payments';
+import type { MoneyMethod } from '../sales/tables';
 import { idSchema, reasonSchema } from '../schemas';
 import { getReversalId } from '../stock/movements';
 import { postCustomerEntry } from './ledger';
 import type { CustomerEntry } from './tables';
 
 export type RepaymentEntry = CustomerEntry & {
-  method: Exclude<PaymentMethod, 'credit'>;
+  method: MoneyMethod;
   outletId: string;
 };
 
@@ -35,16 +34,8 @@ export function isVoidableRepayment(books: Books, entry: CustomerEntry): entry i
   );
 }
 
-/** Posts `part` under the outlet, user and shift of `original`, even if that shift is closed. */
-function postCorrection(
-  context: RuleContext,
-  { outletId, userId, shiftId }: RepaymentEntry,
-  part: PaymentPart & { customerId: string }
-): void {
-  const { customerId, method, amount } = part;
-  // With `shiftId`, `postPayments` would tally a negative cash amount as a refund.
-  postPayments(context, [part], { outletId, userId, customerId, purpose: 'repayment' });
-  if (shiftId) addToTally(context, shiftId, method === 'cash' ? 'cashRepayments' : method, amount);
+function getOrigin({ outletId, customerId, userId, shiftId }: RepaymentEntry): PaymentOrigin {
+  return { purpose: 'repayment', outletId, customerId, userId, shiftId };
 }
 
 function postReversal(context: RuleContext, original: RepaymentEntry, reason: string): void {
@@ -68,9 +59,6 @@ function postReversal(context: RuleContext, original: RepaymentEntry, reason: st
     outletId,
     restoredDebts: original.clearedDebts,
   });
-  // Payment ids derive from `recordId`, and the record's own is reserved for the replacement.
-  const reversal = { customerId, method, amount: toMoney(-total) };
-  postCorrection({ ...context, recordId: reversalId }, original, reversal);
 }
 
 function postReplacement(
@@ -89,7 +77,7 @@ function postReplacement(
     userId,
     shiftId,
   });
-  postCorrection(context, original, replacement);
+  postCorrection(context, replacement, { ...getOrigin(original), customerId });
 }
 
 /** Reverses a repayment as of its own time, and optionally posts the correct one in its place. */
@@ -102,25 +90,18 @@ export const voidRepayment = defineRecord({
   }),
 
   checkAndMove(context, { entryId, reason, replacement }) {
-    const { books, author, at } = context;
+    const { books } = context;
     const original = requireRow(books, 'customerEntry', entryId);
     if (!isVoidableRepayment(books, original)) throw new Refusal('repayment_voided', { entryId });
-    const { customerId, createdAt, total } = original;
+    const { customerId, createdAt, method, total } = original;
 
     postReversal({ ...context, at: createdAt }, original, reason);
+    const payment = { id: getRepaymentId(original), method, amount: total, createdAt };
+    voidPayment(context, payment, getOrigin(original));
     if (replacement) {
       // The offset of 1 ms sorts the replacement after the reversal in the ledger.
       const replacedAt = toInstant(Date.parse(createdAt) + 1);
       postReplacement({ ...context, at: replacedAt }, original, replacement);
-    }
-    if (original.method !== 'cash') {
-      books.putRow('paymentCheck', {
-        id: getRepaymentId(original),
-        hasArrived: false,
-        isVoided: true,
-        checkedBy: author.userId,
-        checkedAt: at,
-      });
     }
     flagRecord(context, { code: 'repayment_voided', customerId, amount: total, reason });
   },

@@ -1,6 +1,7 @@
 import type { Books } from '../books/books';
 import { groupBy, sortBy } from '../collections';
 import { sumMoney } from '../money';
+import { omitVoidedPayments } from '../sales/paymentCorrections';
 import type { PaymentMethod } from '../sales/tables';
 import type { BaseInsight } from './insightRule';
 
@@ -15,9 +16,9 @@ export interface TopPaymentMethodInsight extends BaseInsight<'topPaymentMethod'>
 
 /** Finds the method used most often in the latest sales. The larger amount breaks a tie. */
 export function findTopPaymentMethod(books: Books): TopPaymentMethodInsight | null {
-  const salePayments = books
-    .listRows('payment')
-    .filter(({ purpose, amount }) => purpose === 'sale' && amount > 0);
+  const salePayments = omitVoidedPayments(books.listRows('payment')).filter(
+    ({ purpose, amount }) => purpose === 'sale' && amount > 0
+  );
   const latestPayments = sortBy(
     salePayments,
     ({ createdAt }) => createdAt,

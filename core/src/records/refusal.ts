@@ -61,6 +61,7 @@ export interface RefusalDetails {
   already_closed: { id: string };
   not_closed: { id: string };
   payment_not_reversible: { paymentId: string };
+  payment_not_changeable: { paymentId: string };
   repayment_voided: { entryId: string };
   invalid_destination: { outletId: string };
   dispatch_decided: { id: string };
@@ -129,6 +130,8 @@ const REFUSAL_SUMMARIES: Record<RefusalCode, string> = {
   already_closed: 'The shift or trip is already closed',
   not_closed: 'The shift or trip is still open',
   payment_not_reversible: 'Only a transfer or card payment can be reversed, and only once',
+  payment_not_changeable:
+    "Only a sale's cash, transfer or card payment can change to another method, and only once",
   repayment_voided: 'Only a repayment can be voided, and only once',
   invalid_destination: 'A trip needs a van, and other dispatches a different store or shop',
   dispatch_decided: 'The dispatch is already accepted or cancelled',

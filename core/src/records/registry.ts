@@ -45,6 +45,7 @@ import { setRecipeActive } from '../recipes/setRecipeActive';
 import { acceptRejection } from '../review/acceptRejection';
 import { dismissRejection } from '../review/dismissRejection';
 import { settleFlags } from '../review/settleFlags';
+import { changePaymentMethod } from '../sales/changePaymentMethod';
 import { makeSale } from '../sales/makeSale';
 import { returnSale } from '../sales/returnSale';
 import { adjustStock } from '../stock/adjustStock';
@@ -112,6 +113,7 @@ export const RECORD_DEFINITIONS = {
   'shift.handOver': handOverCash,
   'shift.close': closeShift,
   'shift.correct': correctShift,
+  'payment.changeMethod': changePaymentMethod,
   'payment.confirm': confirmPayments,
   'payment.reverse': reverseUnreceivedPayment,
   'staff.settle': settleStaffDebt,

@@ -7,6 +7,7 @@ import { hasPermission, type Role } from '../permissions';
 import type { RunStage } from '../production/tables';
 import type { Quantity } from '../quantity';
 import type { RefusalReason } from '../records/refusal';
+import type { MoneyMethod } from '../sales/tables';
 import type { MovementType } from '../stock/tables';
 
 /** Why an accepted record needs a Manager's attention. */
@@ -29,6 +30,13 @@ export type FlagReason =
   | { code: 'refund_due'; customerId: string; amount: Money }
   | { code: 'over_refund'; customerId: string; excess: Money }
   | { code: 'repayment_voided'; customerId: string; amount: Money; reason: string }
+  | {
+      code: 'payment_method_changed';
+      amount: Money;
+      previousMethod: MoneyMethod;
+      method: MoneyMethod;
+      reason: string;
+    }
   | { code: 'tally_corrected'; field: TypedTallyField; previousAmount: Money; amount: Money }
   | { code: 'cash_count_corrected'; shiftId: string; previousCash: Money }
   | { code: 'discount_over_limit'; discount: Money; maxPercent: number }

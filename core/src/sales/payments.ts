@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { addToTally } from '../cash/shifts';
+import type { ShiftTally } from '../cash/tables';
 import { deriveRowId } from '../ids';
 import { LIMITS } from '../limits';
 import { toMoney, type Money } from '../money';
@@ -9,7 +10,7 @@ import type { RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { createListSchema, moneySchema, nameSchema, positiveMoneySchema } from '../schemas';
 import { sumPayments, type PaymentPart } from './amounts';
-import { MONEY_METHODS, PAYMENT_METHODS, type Payment } from './tables';
+import { MONEY_METHODS, PAYMENT_METHODS, type Payment, type PaymentMethod } from './tables';
 
 const referenceSchema = nameSchema.nullish();
 
@@ -26,7 +27,7 @@ export const paymentPartsSchema = createListSchema(
   LIMITS.paymentsPerSale
 );
 
-type PaymentOrigin = Pick<Payment, 'outletId' | 'purpose'> &
+export type PaymentOrigin = Pick<Payment, 'outletId' | 'purpose'> &
   Partial<Pick<Payment, 'saleId' | 'customerId' | 'userId'> & { shiftId: string | null }>;
 
 export function getPaymentId(recordId: string, purpose: Payment['purpose'], index: number): string {
@@ -42,15 +43,22 @@ export function negatePayments(parts: readonly PaymentPart[]): PaymentPart[] {
   return parts.map((part) => ({ ...part, amount: toMoney(-part.amount) }));
 }
 
+export function getTakingsField(
+  method: PaymentMethod,
+  purpose: Payment['purpose']
+): keyof ShiftTally {
+  if (method !== 'cash') return method;
+  if (purpose === 'deposit') return 'cashDeposits';
+  return purpose === 'sale' ? 'cashSales' : 'cashRepayments';
+}
+
 function addPaymentToTally(
   context: RuleContext,
   shiftId: string,
   { method, amount, purpose }: Payment
 ): void {
-  if (method !== 'cash') addToTally(context, shiftId, method, amount);
-  else if (amount < 0) addToTally(context, shiftId, 'cashRefunds', -amount);
-  else if (purpose === 'deposit') addToTally(context, shiftId, 'cashDeposits', amount);
-  else addToTally(context, shiftId, purpose === 'sale' ? 'cashSales' : 'cashRepayments', amount);
+  if (method === 'cash' && amount < 0) addToTally(context, shiftId, 'cashRefunds', -amount);
+  else addToTally(context, shiftId, getTakingsField(method, purpose), amount);
 }
 
 export function postPayments(

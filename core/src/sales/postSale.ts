@@ -49,7 +49,7 @@ export function isCustomerMissing(
 /** The caller has checked that `payments` and `depositUsed` add up to the amount of any lines. */
 export function postSale(context: RuleContext, till: Till, sale: NewSale): void {
   const { books, recordId: saleId } = context;
-  const { outletId, tripId } = till;
+  const { outletId, shiftId, tripId } = till;
   const { customerId, mode, receiptNumber, lines, payments } = sale;
   const { originalSaleId = null, depositUsed = ZERO_MONEY } = sale;
   const total = toMoney(sumPayments(payments) + depositUsed);
@@ -79,6 +79,7 @@ export function postSale(context: RuleContext, till: Till, sale: NewSale): void 
     discount: sale.discount ?? null,
     orderId: sale.orderId ?? null,
     tripId,
+    shiftId,
     total,
     depositUsed,
     receiptCounter: getReceiptCounter(receiptNumber),

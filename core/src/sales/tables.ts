@@ -1,6 +1,5 @@
 import { allowPermission, restrictFields, type TableDefinition } from '../books/tableDefinition';
 import type { Instant } from '../calendar';
-import { isOwnOrSupervised } from '../cash/tables';
 import type { Money } from '../money';
 import { canAccessOutlet, hasPermission } from '../permissions';
 import type { Quantity } from '../quantity';
@@ -13,6 +12,7 @@ export type SaleMode = (typeof SALE_MODES)[number];
 
 /** The methods by which money changes hands. */
 export const MONEY_METHODS = ['cash', 'transfer', 'card'] as const;
+export type MoneyMethod = (typeof MONEY_METHODS)[number];
 export const PAYMENT_METHODS = [...MONEY_METHODS, 'credit'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
@@ -29,6 +29,8 @@ interface TillRow {
 export interface Sale extends TillRow {
   mode: SaleMode;
   tripId?: string | null;
+  /** The shift or trip whose tally holds the sale's payments. */
+  shiftId?: string | null;
   /** The sale that a return belongs to. */
   originalSaleId: string | null;
   /** The order that the sale collects, or whose deposit it keeps. */
@@ -95,8 +97,10 @@ const sale: TableDefinition<Sale> = {
   isAppendOnly: true,
   retention: { type: 'recent', ...TILL_WINDOW },
   isVisible: isTillRowVisible,
-  getHiddenFields: (viewer, row) =>
-    !row.tripId || isOwnOrSupervised(viewer, row) ? [] : ['tripId'],
+  getHiddenFields(viewer, row) {
+    if (hasPermission(viewer, 'supervise')) return [];
+    return !row.tripId || row.userId === viewer.userId ? ['shiftId'] : ['shiftId', 'tripId'];
+  },
 };
 
 const saleLine: TableDefinition<SaleLine> = {

@@ -112,6 +112,7 @@ export const ROUTE_EXAMPLES: { name: string; role: Role; urls: string[] }[] = [
       '/sales',
       '/sales/return',
       '/sales/:sale',
+      '/sales/:sale/method',
       '/sales/:sale/return',
     ],
   },

@@ -1,4 +1,5 @@
 import type { RecordData } from '@loafbook/core/records/registry';
+import { getPaymentId } from '@loafbook/core/sales/payments';
 import type { Sale } from '@loafbook/core/sales/tables';
 
 import { LOAF_PRICE, type Actor, type BaseBakery } from '../baseBakery';
@@ -30,6 +31,7 @@ export const salesPolicy: ModulePolicy = {
       fields: `id outletId mode customerId total receiptNumber cashTendered userId deviceId
         originalSaleId orderId depositUsed discount receiptCounter balanceAfter createdAt`,
       restrictedFields: {
+        shiftId: MANAGERS,
         tripId: (row, viewer) => (!row.tripId || row.userId === viewer.userId ? SELLERS : MANAGERS),
       },
     },
@@ -54,6 +56,14 @@ export const salesPolicy: ModulePolicy = {
         outletId: bakery.otherOutletId,
         receiptNumber: OTHER_OUTLET_RECEIPT_NUMBER,
       }),
+    },
+    'payment.changeMethod': {
+      roles: MANAGERS,
+      async buildData(bakery) {
+        const saleId = await bakery.owner.saveRecord('sale.make', buildSale(bakery));
+        const paymentId = getPaymentId(saleId, 'sale', 0);
+        return { saleId, paymentId, method: 'transfer', reason: 'Wrong button' };
+      },
     },
     'sale.return': {
       roles: COUNTER_STAFF,

@@ -73,6 +73,16 @@ export const cashActions = {
     },
   },
 
+  'payment.changeMethod': {
+    weight: 2,
+    buildData({ runtime, books }) {
+      const payment = runtime.pickElement(books.findRows('payment', 'purpose', 'sale'));
+      if (!payment?.saleId) return undefined;
+      const method = payment.method === 'cash' ? 'transfer' : 'cash';
+      return { saleId: payment.saleId, paymentId: payment.id, method, reason: 'Wrong button' };
+    },
+  },
+
   'payment.confirm': {
     weight: 2,
     buildData({ runtime, books }) {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SaleRow } from '@/features/salesHistory/SaleRow';
+import { usePermission } from '@/state/books';
 import { RECEIPT_WIDTHS_MM, setPreferences, usePreferences } from '@/state/preferences';
 import { layout, spacing } from '@/theme';
 import { Button, ListCard, SectionHeading, Segments, Sheet, Surface } from '@/ui';
@@ -17,7 +18,9 @@ import { useSale } from './useSale';
 export function ReceiptSheet(): ReactElement {
   const { t } = useTranslation();
   const { saleId } = useLocalSearchParams<{ saleId: string }>();
-  const { receipt, returns, returnableProducts, status, retryLookup } = useSale(saleId);
+  const { receipt, returns, returnableProducts, changeablePayments, status, retryLookup } =
+    useSale(saleId);
+  const canSupervise = usePermission('supervise');
   const { receiptWidthMm } = usePreferences();
   const paperRef = useRef<View>(null);
   const title = t('receipts.title');
@@ -37,6 +40,14 @@ export function ReceiptSheet(): ReactElement {
           icon="corner-up-left"
           label={t('returns.title')}
           onPress={() => router.push(`/sales/${saleId}/return`)}
+        />
+      )}
+      {canSupervise && changeablePayments.length > 0 && (
+        <Button
+          variant="secondary"
+          icon="edit-2"
+          label={t('receipts.changeMethod.open')}
+          onPress={() => router.push(`/sales/${saleId}/method`)}
         />
       )}
       {originalSaleId !== null && (

@@ -2,6 +2,7 @@ import type { Books } from '@loafbook/core/books/books';
 import { sortBy } from '@loafbook/core/collections';
 import { ZERO_MONEY, type Money } from '@loafbook/core/money';
 import { calculateChange } from '@loafbook/core/sales/amounts';
+import { omitVoidedPayments } from '@loafbook/core/sales/paymentCorrections';
 import {
   PAYMENT_METHODS,
   type Payment,
@@ -19,6 +20,8 @@ export interface Receipt {
   customerName: string;
   lines: (SaleLine & { name: string })[];
   payments: Payment[];
+  /** Null once a payment's method has changed, because the tender no longer matches the cash. */
+  cashTendered: Money | null;
   change: Money;
 }
 
@@ -28,9 +31,11 @@ export function selectReceipt(books: Books, saleId: string | null): Receipt | nu
   if (!sale) return null;
 
   const lines = sortBy(books.findRows('saleLine', 'saleId', sale.id), (line) => line.ordinal);
-  const payments = books
+  const postedPayments = books
     .findRows('payment', 'saleId', sale.id)
     .filter(({ purpose }) => purpose === 'sale');
+  const payments = omitVoidedPayments(postedPayments);
+  const cashTendered = payments.length === postedPayments.length ? sale.cashTendered : null;
   return {
     sale,
     outletName: getRowName(books, 'outlet', sale.outletId),
@@ -38,6 +43,7 @@ export function selectReceipt(books: Books, saleId: string | null): Receipt | nu
     customerName: sale.customerId ? getRowName(books, 'customer', sale.customerId) : '',
     lines: lines.map((line) => ({ ...line, name: getRowName(books, 'item', line.itemId) })),
     payments: sortBy(payments, (payment) => PAYMENT_METHODS.indexOf(payment.method)),
-    change: sale.cashTendered === null ? ZERO_MONEY : calculateChange(sale.cashTendered, payments),
+    cashTendered,
+    change: cashTendered === null ? ZERO_MONEY : calculateChange(cashTendered, payments),
   };
 }

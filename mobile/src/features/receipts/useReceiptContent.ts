@@ -33,8 +33,9 @@ export function useReceiptContent(receipt: Receipt): ReceiptContent {
   const bakery = useBakery();
   const formatMoney = useFormatMoney();
   const { formatFullInstant } = useDateFormat();
-  const { sale, outletName, sellerName, customerName, lines, payments, change } = receipt;
-  const { discount, depositUsed, cashTendered, balanceAfter } = sale;
+  const { sale, outletName, sellerName, customerName, lines, payments, cashTendered, change } =
+    receipt;
+  const { discount, depositUsed, balanceAfter } = sale;
   const kind = sale.mode === 'return' ? 'return' : 'sale';
   const removeSign = (amount: Money): Money => toMoney(Math.abs(amount));
 

@@ -1,8 +1,14 @@
 // One sale with its returns, from the device or the server.
 import type { Books } from '@loafbook/core/books/books';
+import { sortBy } from '@loafbook/core/collections';
 import type { HistoryEntry } from '@loafbook/core/history/entries';
 import { includeEntries, type ReferencedEntries } from '@loafbook/core/history/referencedEntries';
+import {
+  listChangeablePayments,
+  type ChangeablePayment,
+} from '@loafbook/core/sales/changePaymentMethod';
 import { listReturnableProducts, type ReturnableProduct } from '@loafbook/core/sales/returnable';
+import { MONEY_METHODS } from '@loafbook/core/sales/tables';
 import { useMemo } from 'react';
 
 import { useBooks } from '@/state/books';
@@ -14,11 +20,12 @@ interface SaleView {
   receipt: Receipt | null;
   /** The products that still have units to return. */
   returnableProducts: ReturnableProduct[];
+  changeablePayments: ChangeablePayment[];
 }
 
 interface SaleLookup extends SaleView, Pick<HistoryLookup<'sale'>, 'status' | 'retryLookup'> {
   returns: HistoryEntry<'sale'>[];
-  /** The sale and its returns, for the device's check of a new return. */
+  /** The sale and its returns, for the device's check of a record that refers to them. */
   history: ReferencedEntries;
 }
 
@@ -32,6 +39,9 @@ function selectSaleView(deviceBooks: Books, saleId: string, history: ReferencedE
     receipt: selectReceipt(books, saleId),
     returnableProducts: listReturnableProducts(books, saleId).filter(
       ({ soldUnits, returnedUnits }) => returnedUnits < soldUnits
+    ),
+    changeablePayments: sortBy(listChangeablePayments(books, saleId), ({ method }) =>
+      MONEY_METHODS.indexOf(method)
     ),
   };
 }

@@ -143,6 +143,13 @@ const FLAG_WORDING: { [Code in FlagCode]: (reason: FlagReasons[Code], books: Boo
       amount: formatAmount(books, amount),
       reason,
     }),
+  payment_method_changed: ({ amount, previousMethod, method, reason }, books) =>
+    t('review.flags.payment_method_changed', {
+      amount: formatAmount(books, amount),
+      previousMethod: t(`sales.methods.${previousMethod}`),
+      method: t(`sales.methods.${method}`),
+      reason,
+    }),
   after_close: () => t('review.flags.after_close'),
   cash_handed_over: ({ amount, takenBy }, books) =>
     t('review.flags.cash_handed_over', { amount: formatAmount(books, amount), takenBy }),

@@ -3,6 +3,7 @@ import type { Books } from '@loafbook/core/books/books';
 import { sortBy } from '@loafbook/core/collections';
 import type { HistoryEntry } from '@loafbook/core/history/entries';
 import { convertQuantityToUnits } from '@loafbook/core/quantity';
+import { omitVoidedPayments } from '@loafbook/core/sales/paymentCorrections';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -52,7 +53,7 @@ export function SaleRow({ entry, onPress }: SaleRowProps): ReactElement {
 
   function getCaption(): string | undefined {
     if (isReturn) return t('salesHistory.return');
-    const [payment, ...otherPayments] = children.payment ?? [];
+    const [payment, ...otherPayments] = omitVoidedPayments(children.payment ?? []);
     if (sale.depositUsed > 0) return t(payment ? 'salesHistory.split' : 'orders.deposit.amount');
     if (otherPayments.length > 0) return t('salesHistory.split');
     return payment && t(`sales.methods.${payment.method}`);

@@ -1,11 +1,9 @@
 // Chooses how money changes hands.
-import { MONEY_METHODS } from '@loafbook/core/sales/tables';
+import { MONEY_METHODS, type MoneyMethod } from '@loafbook/core/sales/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, Segments } from '@/ui';
-
-type MoneyMethod = (typeof MONEY_METHODS)[number];
 
 interface PaymentMethodFieldProps {
   value: MoneyMethod;

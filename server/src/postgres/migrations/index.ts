@@ -12,6 +12,7 @@ import { summaries } from './0010-summaries';
 import { orders } from './0011-orders';
 import { rollups } from './0012-rollups';
 import { repaymentVoids } from './0013-repaymentVoids';
+import { saleShifts } from './0014-saleShifts';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accountsAndSync': accountsAndSync,
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0011-orders': orders,
   '0012-rollups': rollups,
   '0013-repaymentVoids': repaymentVoids,
+  '0014-saleShifts': saleShifts,
 };

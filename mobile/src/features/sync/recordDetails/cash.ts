@@ -22,6 +22,13 @@ export const cashDetails = {
   'shift.handOver': ({ amount, takenBy }) => ({ subtitle: takenBy, amount }),
   'shift.close': describeCashCount,
   'shift.correct': describeCashCount,
+  'payment.changeMethod': ({ saleId, paymentId, method }, books) => ({
+    subtitle: joinDetails(
+      books.getRow('sale', saleId)?.receiptNumber,
+      t(`sales.methods.${method}`)
+    ),
+    amount: books.getRow('payment', paymentId)?.amount,
+  }),
   'payment.confirm': () => ({}),
   'payment.reverse': ({ paymentId, customerId }, books) => {
     const payment = books.getRow('payment', paymentId);

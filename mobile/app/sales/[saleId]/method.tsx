@@ -1,0 +1,1 @@
+export { ChangeMethodSheet as default } from '@/features/receipts/ChangeMethodSheet';

@@ -1,0 +1,3 @@
+export const saleShifts = `
+ALTER TABLE sale ADD COLUMN shift_id uuid;
+`;
