@@ -5,7 +5,7 @@ import { flagRecord } from '../review/flagRecord';
 import { moneySchema } from '../schemas';
 import { closeShift } from './closeShift';
 import { addToTally, requireShift, updateShift } from './shifts';
-import { TYPED_TALLY_FIELDS } from './tables';
+import { TYPED_TALLY_FIELDS, type TypedTallyField } from './tables';
 
 /** Sets a closed shift's `countedCash`, and flags the record if that changes an earlier count. */
 export function replaceCashCount(context: RuleContext, shiftId: string, countedCash: Money): void {
@@ -14,6 +14,19 @@ export function replaceCashCount(context: RuleContext, shiftId: string, countedC
   // A correction is not blind, and can clear its author's own shortage.
   if (previousCash !== null && previousCash !== countedCash)
     flagRecord(context, { code: 'cash_count_corrected', shiftId, previousCash });
+}
+
+/** Sets `field` of a shift's tally and flags the record, unless `amount` is omitted or unchanged. */
+export function replaceTallyAmount(
+  context: RuleContext,
+  shiftId: string,
+  field: TypedTallyField,
+  amount: Money | undefined
+): void {
+  const previousAmount = requireShift(context, shiftId).tally[field];
+  if (amount === undefined || amount === previousAmount) return;
+  addToTally(context, shiftId, field, amount - previousAmount);
+  flagRecord(context, { code: 'tally_corrected', field, previousAmount, amount }, field);
 }
 
 /** Replaces mistyped figures. The difference is booked as a correcting loss and charge. */
@@ -26,16 +39,10 @@ export const correctShift = defineRecord({
 
   checkAndMove(context, data) {
     const { shiftId } = data;
-    const { countedCash, tally } = requireShift(context, shiftId);
+    const { countedCash } = requireShift(context, shiftId);
     if (countedCash === null) throw new Refusal('not_closed', { id: shiftId });
     replaceCashCount(context, shiftId, data.countedCash);
-
-    for (const field of TYPED_TALLY_FIELDS) {
-      const previousAmount = tally[field];
-      const amount = data[field] ?? previousAmount;
-      if (amount === previousAmount) continue;
-      addToTally(context, shiftId, field, amount - previousAmount);
-      flagRecord(context, { code: 'tally_corrected', field, previousAmount, amount }, field);
-    }
+    for (const field of TYPED_TALLY_FIELDS)
+      replaceTallyAmount(context, shiftId, field, data[field]);
   },
 });

@@ -364,3 +364,24 @@ test('a late return that was not brought back is short at the cost in force at t
   bakery.returnLoaves(saleId, 1, { outletId: vanId, tripId }, { ...AS_DRIVER, at, isLate: true });
   expect(bakery.getProfit().losses.shortage).toBe(fromNaira(700));
 });
+
+describe('a float of ₦3,000 that was typed as ₦30,000, once corrected', () => {
+  const [float, typedFloat] = [fromNaira(3000), fromNaira(30_000)];
+  beforeEach(() => {
+    bakery = new VanBakery();
+    tripId = bakery.startTrip(30, { float: typedFloat });
+    bakery.closeTrip(tripId, { units: 30, naira: 3000 });
+    bakery.submitRecord('trip.confirm', { tripId, float });
+  });
+
+  test('leaves no cash short', () => {
+    expect(bakery.getDriverAccount().cash).toBe(0);
+    expect(bakery.getProfit().losses.cash).toBe(0);
+  });
+
+  test('is flagged with both amounts', () => {
+    expect(bakery.listFlagReasons()).toEqual([
+      { code: 'tally_corrected', field: 'float', previousAmount: typedFloat, amount: float },
+    ]);
+  });
+});

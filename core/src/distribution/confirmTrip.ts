@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { replaceCashCount } from '../cash/correctShift';
+import { replaceCashCount, replaceTallyAmount } from '../cash/correctShift';
 import { defineRecord, type RuleContext } from '../records/recordDefinition';
 import { Refusal } from '../records/refusal';
 import { flagRecord } from '../review/flagRecord';
@@ -27,16 +27,17 @@ function flagCorrectedLeftovers(context: RuleContext, trip: Trip, leftovers: Lef
   }
 }
 
-/** Confirms the driver's declaration. Either figure, if given, replaces the driver's. */
+/** Confirms the driver's declaration. Each figure that is given replaces the trip's. */
 export const confirmTrip = defineRecord({
   permission: 'supervise',
   schema: z.object({
     tripId: idSchema,
     returned: leftoversSchema.optional(),
     cashHandedIn: moneySchema.optional(),
+    float: moneySchema.optional(),
   }),
 
-  checkAndMove(context, { tripId, returned, cashHandedIn }) {
+  checkAndMove(context, { tripId, returned, cashHandedIn, float }) {
     const { books, author, at } = context;
     const trip = requireTrip(books, tripId);
     const { closedAt } = trip;
@@ -50,5 +51,6 @@ export const confirmTrip = defineRecord({
       declareLeftovers(context, { ...trip, closedAt }, returned);
     }
     if (cashHandedIn !== undefined) replaceCashCount(context, trip.id, cashHandedIn);
+    replaceTallyAmount(context, trip.id, 'float', float);
   },
 });

@@ -4,6 +4,7 @@ import { type ReactElement, useCallback } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatMoney } from '@/state/books';
 import { Card, Column, FormTextField, Notice, Row, Sheet, Text } from '@/ui';
 
 import { FormMoneyField } from '../../shared/FormMoneyField';
@@ -36,6 +37,7 @@ export function TripCountSheet({
   onSubmit,
 }: TripCountSheetProps): ReactElement {
   const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
   const form = useForm({
     resolver: zodResolver(createTripCountSchema(details)),
     defaultValues: createTripCountValues(details),
@@ -96,6 +98,14 @@ export function TripCountSheet({
         label={t('cash.tally.handedIn')}
         hint={cashHint}
       />
+      {purpose === 'correct' && (
+        <FormMoneyField
+          form={form}
+          name="float"
+          label={t('cash.correct.fields.float')}
+          hint={t('trip.correct.currentCash', { amount: formatMoney(details.shift.tally.float) })}
+        />
+      )}
     </Sheet>
   );
 }

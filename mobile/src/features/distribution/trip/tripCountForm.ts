@@ -17,6 +17,7 @@ const fieldsSchema = z.object({
     z.object({ itemId: z.string(), name: z.string(), units: z.string(), damagedUnits: z.string() })
   ),
   cashHandedIn: z.string(),
+  float: z.string(),
 });
 
 export type TripCountValues = z.infer<typeof fieldsSchema>;
@@ -24,6 +25,8 @@ export type TripCountValues = z.infer<typeof fieldsSchema>;
 export interface TripCount {
   returned: { itemId: string; units: number; damagedUnits: number }[];
   cashHandedIn: Money;
+  /** Only a correction asks for it. */
+  float?: Money;
 }
 
 /** Reads a blank field as `fallback`. A null `fallback` makes the field required. */
@@ -41,8 +44,9 @@ export function createTripCountSchema({
   lines,
 }: TripDetails): z.ZodType<TripCount, TripCountValues> {
   const unitsField = createUnitsField({ allowZero: true });
-  const cashField = applyFallback(createMoneyField({ allowZero: true }), shift.countedCash);
-  return fieldsSchema.transform(({ products, cashHandedIn }, context) => ({
+  const moneyField = createMoneyField({ allowZero: true });
+  const cashField = applyFallback(moneyField, shift.countedCash);
+  return fieldsSchema.transform(({ products, cashHandedIn, float }, context) => ({
     returned: products.map((product, index) => {
       const { itemId } = product;
       const { broughtBack = 0, damaged = 0 } = lines.find((line) => line.itemId === itemId) ?? {};
@@ -59,6 +63,7 @@ export function createTripCountSchema({
       };
     }),
     cashHandedIn: parseDependentField(cashField, cashHandedIn, context, ['cashHandedIn']),
+    float: parseDependentField(allowBlank(moneyField), float, context, ['float']) ?? undefined,
   }));
 }
 
@@ -74,5 +79,9 @@ export function createTripCountValues({ lines, unacceptedLoads }: TripDetails): 
   const allLines = [...unacceptedLoads.flatMap((load) => load.lines), ...lines];
   const namesById = new Map(allLines.map(({ itemId, name }) => [itemId, name]));
   const products = [...namesById].map(([itemId, name]) => createProductFields(itemId, name));
-  return { products: sortBy(products, ({ name }) => name.toLowerCase()), cashHandedIn: '' };
+  return {
+    products: sortBy(products, ({ name }) => name.toLowerCase()),
+    cashHandedIn: '',
+    float: '',
+  };
 }

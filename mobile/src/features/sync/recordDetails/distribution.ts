@@ -2,6 +2,7 @@ import type { Books } from '@loafbook/core/books/books';
 import { applyAcceptedCounts } from '@loafbook/core/distribution/dispatches';
 import type { Money } from '@loafbook/core/money';
 import { formatPurchaseQuantity } from '@loafbook/core/quantity';
+import type { Money } from '@loafbook/core/money';
 
 import { i18next } from '@/i18n';
 
@@ -40,7 +41,7 @@ function describeTrip(books: Books, tripId: string): string | undefined {
 }
 
 function describeDeclaration(
-  { tripId, returned = [], cashHandedIn }: Declaration,
+  { tripId, returned = [], cashHandedIn, float }: Declaration & { float?: Money },
   books: Books
 ): RecordDetails {
   return {
@@ -51,6 +52,7 @@ function describeDeclaration(
         detail: t('sync.fields.leftovers', { units, damagedUnits }),
       })),
       { label: t('sync.fields.cashHandedIn'), amount: cashHandedIn },
+      { label: t('sync.fields.float'), amount: float },
     ]),
   };
 }
