@@ -105,12 +105,15 @@ test('a duplicate phone number is queried, and leads to the existing customer', 
 
 test('a mistyped repayment that is corrected offline reaches the server and Review', async ({
   openAsMember,
+  server,
 }) => {
   const customerId = await addDebtor();
   const { owner, outletId } = shop;
   const amount = fromNaira(3000);
   await owner.saveRecord('customer.pay', { customerId, outletId, method: 'cash', amount });
-  const page = await openAsMember(owner, { path: `/customers/${customerId}` });
+  const page = await openAsMember(await inviteMember(server, owner, 'manager'), {
+    path: `/customers/${customerId}`,
+  });
   await expect(getBalanceCard(page)).toContainText('₦1,000');
   await goOffline(page);
 
