@@ -1,5 +1,5 @@
 import { toMoney } from '../money';
-import { buildLossReport, calculateLossRate } from './lossReport';
+import { buildLossReport, calculateLossRate, isExtraYield } from './lossReport';
 
 const report = buildLossReport([
   { cause: 'cash', userId: 'sani', amount: -500 },
@@ -41,4 +41,12 @@ test('ranks equal amounts in the same order whatever order the sums came in', ()
     { cause: 'cash', userId: 'sani', amount: 200 },
   ] as const;
   expect(buildLossReport(sums)).toEqual(buildLossReport([...sums].reverse()));
+});
+
+test.each([
+  ['yield', -600, true],
+  ['yield', 600, false],
+  ['cash', -600, false],
+] as const)('isExtraYield of a %s loss of %d is %p', (cause, amount, expected) => {
+  expect(isExtraYield(cause, amount)).toBe(expected);
 });

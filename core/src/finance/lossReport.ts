@@ -56,3 +56,8 @@ export function buildLossReport(sums: readonly LossSum[]): LossReport {
 export function calculateLossRate(loss: Money, revenue: Money): Money | null {
   return loss > 0 && revenue > 0 ? toMoney(scaleInteger(loss, LOSS_RATE_BASE, revenue)) : null;
 }
+
+/** A run above its expected units is a gain, not the recovery of an earlier loss. */
+export function isExtraYield(cause: LossCause, amount: number): boolean {
+  return cause === 'yield' && amount < 0;
+}

@@ -6,7 +6,7 @@ import {
   type Day,
   type Instant,
 } from '@loafbook/core/calendar';
-import { buildLossReport, LOSS_GROUP_FIELDS } from '@loafbook/core/finance/lossReport';
+import { buildLossReport, isExtraYield, LOSS_GROUP_FIELDS } from '@loafbook/core/finance/lossReport';
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import type { LossCause } from '@loafbook/core/finance/tables';
 import { formatMoney, type Money } from '@loafbook/core/money';
@@ -27,6 +27,11 @@ const CAUSE_LABELS: Record<LossCause, string> = {
   cash: 'Cash short',
   badDebt: 'Debts written off',
 };
+
+function describeCause(cause: LossCause, amount: Money): string {
+  if (isExtraYield(cause, amount)) return 'Extra yield';
+  return `${CAUSE_LABELS[cause]}${amount < 0 ? ' (recovered)' : ''}`;
+}
 
 export async function composeSummary(
   reader: BakeryReader,
@@ -53,7 +58,7 @@ export async function composeSummary(
     formatLine('Expenses', profit.expenses),
     formatLine('Losses', losses.total),
     ...losses.byCause.map(({ key, amount }) =>
-      formatLine(`  ${CAUSE_LABELS[key]}${amount < 0 ? ' (recovered)' : ''}`, amount)
+      formatLine(`  ${describeCause(key, amount)}`, amount)
     ),
     formatLine('Net profit', profit.netProfit),
     '',

@@ -18,6 +18,7 @@ import { useTotals } from '@/state/totals';
 import { LeadCard, Notice, Sheet, VirtualList } from '@/ui';
 
 import { buildLossListCsv } from './buildLossListCsv';
+import { describeCause } from './describeCause';
 import { LossRow } from './LossRow';
 
 export function LossListSheet(): ReactElement {
@@ -38,7 +39,7 @@ export function LossListSheet(): ReactElement {
 
   return (
     <Sheet
-      title={joinDetails(cause && t(`losses.causes.${cause}`), userName) || t('losses.title')}
+      title={joinDetails(cause && describeCause(cause, total), userName) || t('losses.title')}
       overline={scopeLabel}
       isScrollable={false}
     >

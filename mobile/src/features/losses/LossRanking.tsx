@@ -32,7 +32,7 @@ export function LossRanking({ rows, onOpen }: LossRankingProps): ReactElement {
   // In a ListRow a bar's width would depend on the amount beside it, so bars would not compare.
   return (
     <ListCard>
-      {rows.map(({ key, name, details, amount }) => (
+      {rows.map(({ key, name, details, amount, isRecovery }) => (
         <FlatPressable key={key} isSingleTap onPress={() => onOpen(key)}>
           <Row style={styles.row}>
             <Column flex={1} gap="xxs">
@@ -43,7 +43,7 @@ export function LossRanking({ rows, onOpen }: LossRankingProps): ReactElement {
                 <Figure align="right">{formatMoney(amount)}</Figure>
               </Row>
               <Text variant="caption" color="secondary">
-                {joinDetails(amount <= 0 && t('losses.netRecovery'), details)}
+                {joinDetails(isRecovery && t('losses.netRecovery'), details)}
               </Text>
               {amount > 0 && (
                 <ProgressBar label={t('losses.share', { name })} fraction={amount / maxAmount} />

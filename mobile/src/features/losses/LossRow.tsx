@@ -1,5 +1,6 @@
 // One loss or recovery. It opens the record that explains it.
 import type { Books } from '@loafbook/core/books/books';
+import { isExtraYield } from '@loafbook/core/finance/lossReport';
 import type { Loss, LossSource } from '@loafbook/core/finance/tables';
 import { toQuantity } from '@loafbook/core/quantity';
 import { router, type Href } from 'expo-router';
@@ -10,6 +11,8 @@ import { formatItemQuantity, getRowName, getUserName, joinDetails } from '@/feat
 import { useDateFormat } from '@/features/shared/useDateFormat';
 import { useBooks, useFormatMoney } from '@/state/books';
 import { ListRow } from '@/ui';
+
+import { describeCause } from './describeCause';
 
 const SOURCE_ROUTES: Record<LossSource['kind'], (id: string) => Href> = {
   productionRun: (id) => `/bake/${id}`,
@@ -44,9 +47,11 @@ export function LossRow({ loss }: { loss: Loss }): ReactElement {
   return (
     <ListRow
       title={subject || t(`losses.sources.${source.kind}`)}
-      subtitle={joinDetails(t(`losses.causes.${cause}`), holder, formatInstant(createdAt))}
+      subtitle={joinDetails(describeCause(cause, amount), holder, formatInstant(createdAt))}
       value={formatMoney(amount)}
-      valueCaption={amount < 0 ? t('losses.netRecovery') : undefined}
+      valueCaption={
+        amount < 0 && !isExtraYield(cause, amount) ? t('losses.netRecovery') : undefined
+      }
       hasChevron
       onPress={() => router.push(SOURCE_ROUTES[source.kind](source.id))}
     />

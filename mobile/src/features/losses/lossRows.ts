@@ -1,10 +1,16 @@
 // Words a loss report's groups, for the screen and the PDF.
 import type { Books } from '@loafbook/core/books/books';
-import type { LossGroupField, LossReport } from '@loafbook/core/finance/lossReport';
+import {
+  isExtraYield,
+  type LossGroupField,
+  type LossReport,
+} from '@loafbook/core/finance/lossReport';
 import type { Money } from '@loafbook/core/money';
 
 import { getUserName, joinDetails } from '@/features/shared/names';
 import { i18next } from '@/i18n';
+
+import { describeCause } from './describeCause';
 
 const { t } = i18next;
 
@@ -16,6 +22,7 @@ export interface LossGroupRow {
   /** A cause's people, or a person's causes, largest first. */
   details: string;
   amount: Money;
+  isRecovery: boolean;
 }
 
 export type LossRows = Record<LossGroupField, LossGroupRow[]>;
@@ -33,14 +40,16 @@ export function selectLossRows(books: Books, { byCause, byPerson }: LossReport):
     cause: byCause.map(({ key, amount, parts }) => ({
       key,
       amount,
-      name: t(`losses.causes.${key}`),
+      name: describeCause(key, amount),
+      isRecovery: amount <= 0 && !isExtraYield(key, amount),
       details: summarizeNames(parts.map(({ userId }) => getUserName(books, userId))),
     })),
     userId: byPerson.map(({ key, amount, parts }) => ({
       key,
       amount,
       name: getUserName(books, key),
-      details: summarizeNames(parts.map(({ cause }) => t(`losses.causes.${cause}`))),
+      isRecovery: amount <= 0 && !parts.every((part) => isExtraYield(part.cause, part.amount)),
+      details: summarizeNames(parts.map((part) => describeCause(part.cause, part.amount))),
     })),
   };
 }
