@@ -89,3 +89,14 @@ export function formatPurchaseQuantity(qty: Quantity, units: ItemUnits): string 
   if (hundredths === 0 && qty !== 0) return formatQuantity(qty, units.recipeUnit);
   return joinCountAndNoun(formatDecimal(hundredths, 2), units.purchaseUnit);
 }
+
+export function isBelowOneUnit(qty: Quantity, unitSize: Quantity): boolean {
+  return qty !== 0 && Math.abs(qty) < unitSize;
+}
+
+/** Formats in purchase units, or in the recipe unit below one of them: "2 kg", not "0.04 bags". */
+export function formatStockQuantity(qty: Quantity, units: ItemUnits): string {
+  return isBelowOneUnit(qty, units.factor)
+    ? formatQuantity(qty, units.recipeUnit)
+    : formatPurchaseQuantity(qty, units);
+}

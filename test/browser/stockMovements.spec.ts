@@ -37,7 +37,7 @@ test("a storekeeper's offline count survives a restart and moves stock once appr
   await storePage.reload();
   await pressButton(storePage, 'Finish count');
   await pressButton(storePage, 'Finish');
-  await expect(getListRow(storePage, 'Expected 4 bags')).toContainText('−0.76 bags−₦45,600');
+  await expect(getListRow(storePage, 'Expected 4 bags')).toContainText('−38 kg−₦45,600');
   await expect(storePage.getByRole('dialog')).toContainText('Awaiting approval');
   await unblockSync(storePage);
 

@@ -1,6 +1,6 @@
 import { singularizeNoun, toQuantity, type ItemUnits } from '../quantity';
 import {
-  findExactUnit,
+  findDisplayUnit,
   findRemainderUnit,
   formatExactQuantity,
   formatQuantityChange,
@@ -28,10 +28,12 @@ test('an item without a bulk unit falls back to its purchase unit', () => {
 test.each([
   ['1.2 bag', flour, 60_000_000],
   ['60.001 kg', flour, 60_001_000],
+  ['2 kg', flour, 2_000_000],
+  ['250 g', flour, 250_000],
   ['10 piece', eggs, 10_000],
 ])('a stored quantity is shown without rounding as %s', (expected, units, thousandths) => {
   const qty = toQuantity(thousandths);
-  const unit = findExactUnit(units, qty);
+  const unit = findDisplayUnit(units, qty);
   expect(`${formatUnitCount(qty, unit)} ${unit.name}`).toBe(expected);
 });
 
@@ -48,6 +50,7 @@ test.each([
   [45_000, '1.5 crates'],
   [-10_000, '−10 pieces'],
   [3000, '3 pieces'],
+  [24_000, '24 pieces'],
   [0, '0 crates'],
 ])('a movement of %d thousandths of an egg reads as %p', (thousandths, expected) => {
   expect(formatExactQuantity(toQuantity(thousandths), eggs)).toBe(expected);

@@ -3,8 +3,9 @@ import { scaleInteger } from '../arithmetic';
 import { formatDecimal } from '../decimal';
 import {
   BULK_UNIT_SYMBOLS,
-  formatPurchaseQuantity,
   formatQuantity,
+  formatStockQuantity,
+  isBelowOneUnit,
   ONE_BULK_UNIT,
   ONE_RECIPE_UNIT,
   type ItemUnits,
@@ -48,11 +49,21 @@ export function findRemainderUnit(units: ItemUnits, unit: EntryUnit): EntryUnit 
   return listEntryUnits(units).find(({ kind, size }) => kind !== 'purchase' && size < unit.size);
 }
 
-/** Returns the first unit in which `formatUnitCount` shows `qty` without rounding. */
-export function findExactUnit(units: ItemUnits, qty: Quantity): EntryUnit {
+/** Returns the first of `candidates` in which `formatUnitCount` shows `qty` without rounding. */
+export function findExactUnit(
+  units: ItemUnits,
+  qty: Quantity,
+  candidates = listEntryUnits(units)
+): EntryUnit {
   const isExact = (unit: EntryUnit): boolean => (BigInt(qty) * 1000n) % BigInt(unit.size) === 0n;
-  const largerUnits = listEntryUnits(units).filter(({ kind }) => kind !== 'recipe');
+  const largerUnits = candidates.filter(({ kind }) => kind !== 'recipe');
   return largerUnits.find(isExact) ?? getEntryUnit(units, 'recipe');
+}
+
+/** Like `findExactUnit`, but skips units larger than `qty`: 2 kg, not 0.04 bags. */
+export function findDisplayUnit(units: ItemUnits, qty: Quantity): EntryUnit {
+  const candidates = listEntryUnits(units).filter(({ size }) => !isBelowOneUnit(qty, size));
+  return findExactUnit(units, qty, candidates);
 }
 
 /** Formats `qty` as a count of `unit`, to the three decimals that `parseQuantity` accepts. */
@@ -60,16 +71,10 @@ export function formatUnitCount(qty: Quantity, unit: EntryUnit): string {
   return formatDecimal(scaleInteger(qty, 1000, unit.size), 3);
 }
 
-/**
- * Formats in purchase units unless that would round or be under half of one, so that 10 eggs never
- * read as 0.33 crates, nor 2 kg as 0.04 bags.
- */
+/** Like `formatStockQuantity`, but never rounds, so that 40 eggs do not read as 1.33 crates. */
 export function formatExactQuantity(qty: Quantity, units: ItemUnits): string {
   const isExact = (BigInt(qty) * 100n) % BigInt(units.factor) === 0n;
-  const isSmall = qty !== 0 && Math.abs(qty) * 2 < units.factor;
-  return isExact && !isSmall
-    ? formatPurchaseQuantity(qty, units)
-    : formatQuantity(qty, units.recipeUnit);
+  return isExact ? formatStockQuantity(qty, units) : formatQuantity(qty, units.recipeUnit);
 }
 
 /** Like `formatExactQuantity`, with a plus sign on an increase. */

@@ -3,7 +3,7 @@ import { LIMITS } from '@loafbook/core/limits';
 import { toQuantity, type ItemUnits, type Quantity } from '@loafbook/core/quantity';
 import {
   ENTRY_UNIT_KINDS,
-  findExactUnit,
+  findDisplayUnit,
   findRemainderUnit,
   formatUnitCount,
   getEntryUnit,
@@ -30,7 +30,7 @@ export const BLANK_QUANTITY: MixedQuantityValues = {
 };
 
 export function createQuantityValues(units: ItemUnits, qty: Quantity): MixedQuantityValues {
-  const unit = findExactUnit(units, qty);
+  const unit = findDisplayUnit(units, qty);
   return { quantity: formatUnitCount(qty, unit), unit: unit.kind, remainder: '' };
 }
 

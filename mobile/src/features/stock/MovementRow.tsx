@@ -1,6 +1,6 @@
 // One read-only row of the audit log.
 import type { Books } from '@loafbook/core/books/books';
-import { formatPurchaseQuantity } from '@loafbook/core/quantity';
+import { formatStockQuantity } from '@loafbook/core/quantity';
 import { formatQuantityChange } from '@loafbook/core/stock/entryUnits';
 import type { Item, Movement } from '@loafbook/core/stock/tables';
 import { router } from 'expo-router';
@@ -59,7 +59,7 @@ export function MovementRow({
       value={formatQuantityChange(qty, item)}
       valueColor={qty > 0 ? 'teal' : 'primary'}
       valueCaption={t('stock.log.balance', {
-        quantity: formatPurchaseQuantity(balanceAfter, item),
+        quantity: formatStockQuantity(balanceAfter, item),
       })}
     >
       <Text variant="caption" color="tertiary">

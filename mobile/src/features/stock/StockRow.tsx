@@ -1,10 +1,11 @@
 // One item in a list: its quantity on hand, its value, the days it will last and its warnings.
-import { formatPurchaseQuantity } from '@loafbook/core/quantity';
+import { formatPurchaseQuantity, formatStockQuantity } from '@loafbook/core/quantity';
 import type { StockSummary } from '@loafbook/core/stock/summaries';
 import { canSeeCost, isProduct } from '@loafbook/core/stock/tables';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@/features/shared/names';
 import { useFormatMoney, useMember } from '@/state/books';
 import { ListRow, Row, StatusBadge } from '@/ui';
 
@@ -34,13 +35,20 @@ export const StockRow = memo(function StockRow({
     cost === null || hasBadge
       ? undefined
       : t('stock.costPerUnit', { cost: formatMoney(cost), unit: item.purchaseUnit });
+  const purchaseQuantity = formatPurchaseQuantity(qty, item);
+  const stockQuantity = formatStockQuantity(qty, item);
+  // The column stays in purchase units, so the caption explains a fraction of one.
+  const caption = joinDetails(
+    stockQuantity !== purchaseQuantity && stockQuantity,
+    isCostVisible && valueText
+  );
   return (
     <ListRow
       title={item.name}
       subtitle={daysLeftText ?? (isCostVisible ? costText : undefined)}
-      value={formatPurchaseQuantity(qty, item)}
+      value={purchaseQuantity}
       valueColor={qty < 0 ? 'red' : 'primary'}
-      valueCaption={isCostVisible ? valueText : undefined}
+      valueCaption={caption || undefined}
       onPress={() => onPress(item.id)}
     >
       {hasBadge && (
@@ -52,7 +60,7 @@ export const StockRow = memo(function StockRow({
               status="warning"
               icon="truck"
               label={t('deliveries.inTransitQuantity', {
-                quantity: formatPurchaseQuantity(inTransitQty, item),
+                quantity: formatStockQuantity(inTransitQty, item),
               })}
             />
           )}

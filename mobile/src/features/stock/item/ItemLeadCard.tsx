@@ -1,5 +1,5 @@
 // An item's picture, quantity on hand, value and days of stock left.
-import { formatPurchaseQuantity } from '@loafbook/core/quantity';
+import { formatStockQuantity } from '@loafbook/core/quantity';
 import type { StockSummary } from '@loafbook/core/stock/summaries';
 import { canSeeCost, isProduct } from '@loafbook/core/stock/tables';
 import type { ReactElement } from 'react';
@@ -24,7 +24,7 @@ export function ItemLeadCard({ summary }: { summary: StockSummary }): ReactEleme
     <LeadCard
       color={isLow || isNegative ? 'yellow' : 'teal'}
       overline={t('stock.item.onHand')}
-      figure={formatPurchaseQuantity(qty, item)}
+      figure={formatStockQuantity(qty, item)}
       caption={[isCostVisible && valueText, daysLeftText].filter(Boolean).join('\n')}
       trailing={<ItemPicture item={item} size={80} />}
     />

@@ -1,5 +1,5 @@
 // An item's stock at each outlet and on the way. Hidden when the bakery has one outlet.
-import { formatPurchaseQuantity } from '@loafbook/core/quantity';
+import { formatStockQuantity } from '@loafbook/core/quantity';
 import type { StockSummary } from '@loafbook/core/stock/summaries';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function ItemOutlets({ summary }: { summary: StockSummary }): ReactElemen
             key={id}
             title={name}
             titleVariant="body"
-            value={formatPurchaseQuantity(qty, summary.item)}
+            value={formatStockQuantity(qty, summary.item)}
             valueColor={qty < 0 ? 'red' : 'primary'}
           />
         ))}

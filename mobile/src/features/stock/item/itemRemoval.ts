@@ -1,5 +1,5 @@
 // Deleting, archiving and restoring an item, with their confirmations and toasts.
-import { formatPurchaseQuantity } from '@loafbook/core/quantity';
+import { formatStockQuantity } from '@loafbook/core/quantity';
 import { hasItemHistory } from '@loafbook/core/stock/removeItem';
 import type { StockSummary } from '@loafbook/core/stock/summaries';
 import type { Item } from '@loafbook/core/stock/tables';
@@ -22,7 +22,7 @@ export async function removeItem({ item, qty }: StockSummary): Promise<void> {
   const action = hasItemHistory(getBooks(), itemId) ? 'archive' : 'delete';
   const sentences: string[] = [t(`stock.removal.${action}.message`)];
   if (qty > 0)
-    sentences.push(t('stock.removal.stockLeft', { quantity: formatPurchaseQuantity(qty, item) }));
+    sentences.push(t('stock.removal.stockLeft', { quantity: formatStockQuantity(qty, item) }));
   const isConfirmed = await requestConfirmation({
     title: t(`stock.removal.${action}.title`, { name }),
     message: sentences.join(' '),

@@ -11,7 +11,7 @@ import {
 } from '@loafbook/core/quantity';
 import {
   ENTRY_UNIT_KINDS,
-  findExactUnit,
+  findDisplayUnit,
   formatUnitCount,
   getEntryUnit,
 } from '@loafbook/core/stock/entryUnits';
@@ -78,7 +78,7 @@ export function createBlankValues(presetValues: Partial<ItemValues> = {}): ItemV
 }
 
 export function convertItemToValues(item: Item): ItemValues {
-  const reorderUnit = findExactUnit(item, item.reorderLevel);
+  const reorderUnit = findDisplayUnit(item, item.reorderLevel);
   return {
     name: item.name,
     category: item.category,

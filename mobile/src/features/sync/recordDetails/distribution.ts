@@ -1,8 +1,7 @@
 import type { Books } from '@loafbook/core/books/books';
 import { applyAcceptedCounts } from '@loafbook/core/distribution/dispatches';
 import type { Money } from '@loafbook/core/money';
-import { formatPurchaseQuantity } from '@loafbook/core/quantity';
-import type { Money } from '@loafbook/core/money';
+import { formatStockQuantity } from '@loafbook/core/quantity';
 
 import { i18next } from '@/i18n';
 
@@ -70,7 +69,7 @@ export const distributionDetails = {
         dispatch &&
         applyAcceptedCounts(dispatch, counts).map((line) => ({
           label: line.name,
-          detail: formatPurchaseQuantity(line.acceptedQty, line),
+          detail: formatStockQuantity(line.acceptedQty, line),
         })),
     };
   },
