@@ -14,6 +14,13 @@ import { HISTORY_MS } from './seedSampleBakery';
 import { simulateTrade } from './simulateTrade';
 
 const NOON = Date.parse('2026-03-04T12:00:00+01:00');
+const CORRECTION_TYPES = [
+  'customer.voidPayment',
+  'dispatch.correct',
+  'order.refund',
+  'payment.changeMethod',
+  'stock.correct',
+];
 
 function createSample(now: number, historyMs: number) {
   const bakery = new TestBakery();
@@ -51,6 +58,17 @@ describe.each(['2026-03-02T00:05', '2026-05-16T06:55', '2026-08-09T13:30', '2026
 
     test('has a few returns', () => {
       expect(bakery.books.findRows('sale', 'mode', 'return').length).toBeGreaterThan(2);
+    });
+
+    test.each(CORRECTION_TYPES)('has a %s record', (type) => {
+      expect(sample.records.some(({ record }) => record.type === type)).toBe(true);
+    });
+
+    test('leaves at most one correction in Review', () => {
+      const openFlags = bakery
+        .listRows('reviewFlag')
+        .filter((flag) => CORRECTION_TYPES.includes(flag.recordType) && flag.settledAt === null);
+      expect(openFlags.length).toBeLessThanOrEqual(1);
     });
 
     test('has a shortage on some van trips but not all', () => {

@@ -1,5 +1,6 @@
 // The registry of activities. A key seeds its activity's randomness and record ids.
 import type { Activity } from '../activity';
+import { planCorrections } from './corrections';
 import { planDistribution } from './distribution';
 import { planExpenses } from './expenses';
 import { planOrders } from './orders';
@@ -24,4 +25,5 @@ export const ACTIVITIES: Record<string, Activity> = {
   review: planReview,
   shifts: planShifts,
   storekeeping: planStorekeeping,
+  corrections: planCorrections,
 };

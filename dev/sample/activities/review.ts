@@ -45,18 +45,19 @@ function makeDiscountedSale(context: TaskContext, day: Day, sale: DiscountedSale
   );
 }
 
-function settleFlagsOfDay({ books, submitRecord }: TaskContext, day: Day): void {
-  const flagIds = DISCOUNTED_SALES.flatMap((sale) =>
-    books.findRows('reviewFlag', 'recordId', getSaleId(day, sale)).map((flag) => flag.id)
+export function settleRecordFlags({ books, submitRecord }: TaskContext, recordIds: string[]): void {
+  const flagIds = recordIds.flatMap((recordId) =>
+    books.findRows('reviewFlag', 'recordId', recordId).map((flag) => flag.id)
   );
   if (flagIds.length > 0) submitRecord('owner', 'review.settle', { flagIds });
 }
 
 export function planReview(day: Day): Task[] {
   const checkedDay = addDays(day, -DAYS_UNTIL_CHECKED);
+  const checkedIds = DISCOUNTED_SALES.map((sale) => getSaleId(checkedDay, sale));
   const saleTasks = DISCOUNTED_SALES.map((sale): Task => ({
     hour: sale.hour,
     execute: (context) => makeDiscountedSale(context, day, sale),
   }));
-  return [...saleTasks, { hour: 10, execute: (context) => settleFlagsOfDay(context, checkedDay) }];
+  return [...saleTasks, { hour: 10, execute: (context) => settleRecordFlags(context, checkedIds) }];
 }
