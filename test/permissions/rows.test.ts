@@ -1,5 +1,6 @@
 import { applyChanges, MemoryBooks } from '@loafbook/core/books/memoryBooks';
-import { ROW_KINDS, type Row, type RowKind } from '@loafbook/core/books/tables';
+import { ROW_KINDS, TABLES, type Row, type RowKind } from '@loafbook/core/books/tables';
+import { sortBy } from '@loafbook/core/collections';
 import { ROLES } from '@loafbook/core/permissions';
 
 import type { PullResult } from '../../dev/api/memberClient';
@@ -37,6 +38,17 @@ function listExpectedRows(viewer: Actor, kind: RowKind) {
     const entries = Object.entries(row).filter(([field]) => visibleFields.includes(field));
     return { ...Object.fromEntries(entries), ...getViewerFields?.(row, viewer) } as { id: string };
   });
+}
+
+/** A snapshot holds only the newest `maxRows` of a ledger. */
+function applyRowLimit(kind: RowKind, rows: { id: string }[]) {
+  const { isAppendOnly, retention } = TABLES[kind];
+  if (!isAppendOnly || retention.type !== 'recent' || !retention.maxRows) return rows;
+  return sortBy(
+    rows,
+    (row) => String(Reflect.get(row, retention.field)),
+    ({ id }) => id
+  ).slice(-retention.maxRows);
 }
 
 /** Keys rows by kind and id, so that a failure names the row. `bakeryId` exists only in a pull. */
@@ -95,7 +107,8 @@ describe.each(ALL_ROLES)('a member with role %s', (role) => {
   });
 
   it('receives exactly their rows and fields in a snapshot', () => {
-    expect(indexRows((kind) => snapshot.books.listRows(kind))).toEqual(indexExpectedRows());
+    const expectedRows = indexRows((kind) => applyRowLimit(kind, listExpectedRows(viewer, kind)));
+    expect(indexRows((kind) => snapshot.books.listRows(kind))).toEqual(expectedRows);
   });
 
   it('receives exactly their rows and fields in a delta', () => {
