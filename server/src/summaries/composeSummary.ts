@@ -6,7 +6,11 @@ import {
   type Day,
   type Instant,
 } from '@loafbook/core/calendar';
-import { buildLossReport, isExtraYield, LOSS_GROUP_FIELDS } from '@loafbook/core/finance/lossReport';
+import {
+  buildLossReport,
+  isExtraYield,
+  LOSS_GROUP_FIELDS,
+} from '@loafbook/core/finance/lossReport';
 import { buildProfitReport } from '@loafbook/core/finance/profitReport';
 import type { LossCause } from '@loafbook/core/finance/tables';
 import { formatMoney, type Money } from '@loafbook/core/money';
