@@ -29,7 +29,8 @@ export function describeMarginDrop(
   { cause, priceField, before, after }: Details
 ): { title: string; body: string } {
   const item = getRowName(books, 'item', itemId);
-  const drop = t('prices.alert.drop', {
+  const dropKey = before.percent === after.percent ? 'smallDrop' : 'drop';
+  const drop = t(`prices.alert.${dropKey}`, {
     priceName: t(`recipes.margin.${priceField}`),
     before: formatDecimal(before.percent),
     after: formatDecimal(after.percent),
