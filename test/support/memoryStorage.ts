@@ -39,6 +39,18 @@ export class MemoryStorage {
     return values;
   }
 
+  exportValues(): Record<string, Record<string, string>> {
+    return Object.fromEntries(
+      [...this.namespaces].map(([namespace, values]) => [namespace, Object.fromEntries(values)])
+    );
+  }
+
+  importValues(valuesByNamespace: Record<string, Record<string, string>>) {
+    for (const [namespace, values] of Object.entries(valuesByNamespace)) {
+      this.namespaces.set(namespace, new Map(Object.entries(values)));
+    }
+  }
+
   /** Allows `writeCount` more writes and fails all later ones, as a crash or a full disk does. */
   failAfterWrites(writeCount: number) {
     this.remainingWriteCount = writeCount;
