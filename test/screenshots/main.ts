@@ -46,6 +46,10 @@ async function captureScreens(browser: Browser, server: TestServer): Promise<Buf
     await page.goto(screenPath);
     await page.getByRole('heading').first().waitFor();
     await page.waitForTimeout(SETTLE_DELAY_MS);
+    // Without a pointer event, a sheet's first control shows its keyboard focus ring.
+    await page.evaluate(
+      'document.activeElement.style.cssText += "outline: none; box-shadow: none"'
+    );
     screenshots.push(await page.screenshot());
   }
   return screenshots;
