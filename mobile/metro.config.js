@@ -5,6 +5,9 @@ const { requireServerUrl } = require('./scripts/requireServerUrl');
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const config = getDefaultConfig(__dirname);
 
+// The default is one worker on two cores, which doubles the time of a cold build.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 // The address is inlined into a module, which the cache would reuse for another address.
 if (serverUrl) config.cacheVersion = `${config.cacheVersion} ${serverUrl}`;
 
